@@ -1,0 +1,42 @@
+// Sending a photo, and reading its bytes back.
+
+import * as z from 'zod';
+import { endpoint } from './endpoint';
+import { photoSchema } from './models';
+import { clientIdField, textField } from './fields';
+
+/** What the device read from the original. A date or position that makes no sense counts as absent. */
+export const uploadMetaSchema = z.object({
+  clientId: clientIdField,
+  /** The camera's clock, like `2026-05-05T08:10:00.250`. */
+  localTime: z.string().max(64).nullish(),
+  offsetMinutes: z.number().nullish(),
+  fileDate: z.string().max(64).nullish(),
+  deviceZone: z.string().max(64).nullish(),
+  lat: z.number().nullish(),
+  lng: z.number().nullish(),
+  camera: textField(200).nullish(),
+  sha256: z
+    .string()
+    .regex(/^[0-9a-fA-F]{64}$/, 'Not a SHA-256 in hex')
+    .toLowerCase()
+    .nullish(),
+  /** The date in the file's name, like `2026-05-05`, to offer when the photo has none. */
+  nameTime: z.string().max(64).nullish(),
+});
+export type UploadMeta = z.infer<typeof uploadMetaSchema>;
+
+/** `repeat` says why no new photo was made: the same request again, or the same original again. */
+export const uploadedPhotoSchema = photoSchema.extend({
+  repeat: z.enum(['retry', 'duplicate']).optional(),
+});
+
+export const uploadsApi = {
+  uploadPhoto: endpoint({
+    method: 'POST',
+    path: '/albums/:id/photos',
+    summary: 'Add a photo to an album',
+    multipart: { files: ['image', 'thumb'], meta: uploadMetaSchema },
+    response: uploadedPhotoSchema,
+  }),
+};

@@ -1,0 +1,14 @@
+// What app and server share: the API's schemas, the limits and the pure logic.
+
+export * from './api/accounts';
+export * from './api/endpoint';
+export * from './api/fields';
+export * from './api/layers';
+export * from './api/models';
+export * from './api/system';
+export * from './api/uploads';
+export * from './geo/sphere';
+export * from './journey/photo';
+export * from './limits';
+export * from './text';
+export * from './units';
