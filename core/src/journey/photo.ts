@@ -2,6 +2,9 @@
 
 import type { Place, TimeSource } from '../api/models';
 
+/** A town or a region, by name alone. */
+export type PlaceName = Pick<Place, 'name' | 'region' | 'country'>;
+
 export type JourneyPhoto = {
   id: string;
   albumId: string;
@@ -10,13 +13,17 @@ export type JourneyPhoto = {
   takenAt: number;
   utcOffsetMinutes: number;
   timeSource: TimeSource;
-  /** The same for every viewer: the centre of the town when `placeHidden`. */
+  /** The same for every viewer. When `placeHidden`: the centre of the town, or null without one. */
   lat: number | null;
   lng: number | null;
-  place: Place | null;
+  place: PlaceName | null;
   placeHidden: boolean;
   width: number;
   height: number;
   color: string;
   caption: string;
 };
+
+/** A file's date and the moment of upload only stand in for a capture time. */
+export const isTimeGuessed = ({ timeSource }: { timeSource?: TimeSource }): boolean =>
+  timeSource === 'file' || timeSource === 'upload';

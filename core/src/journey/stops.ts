@@ -1,0 +1,65 @@
+// A stop is a run of photos close in time and place. A leg joins two stops.
+
+import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
+import { MINUTE } from '../units';
+import { runsOf, type Run } from './runs';
+
+type Moment = { takenAt: number; lat: number | null; lng: number | null };
+
+export type Stop<P> = Run<P> & {
+  /** The middle of its located photos. */
+  centre: LatLng | null;
+};
+
+export type Leg = {
+  /** Null unless both stops have a position. */
+  metres: number | null;
+  milliseconds: number;
+};
+
+export const STOP_RADIUS_METRES = 250;
+export const STOP_PAUSE = 90 * MINUTE;
+
+/**
+ * Takes photos in capture order. A stop ends after a long pause, or at a photo too far from the
+ * stop's first position. Photos without a position stay with their neighbours in time.
+ */
+export function stopsOf<P extends Moment>(photos: readonly P[]): Stop<P>[] {
+  // Measured from where the stop began, so that a slow walk is not one endless stop.
+  let anchor = positionOf(photos[0]);
+  const runs = runsOf(photos, (photo, run) => {
+    const ends =
+      photo.takenAt - run.last.takenAt > STOP_PAUSE ||
+      (anchor !== null && isLocated(photo) && metresBetween(anchor, photo) > STOP_RADIUS_METRES);
+    if (ends || !anchor) anchor = positionOf(photo);
+    return ends;
+  });
+  return runs.map(({ photos, first, last }) => ({ photos, first, last, centre: centreOf(photos) }));
+}
+
+export function legBetween(from: Stop<Moment>, to: Stop<Moment>): Leg {
+  return {
+    metres: from.centre && to.centre ? metresBetween(from.centre, to.centre) : null,
+    milliseconds: to.first.takenAt - from.last.takenAt,
+  };
+}
+
+const positionOf = (photo?: Moment): LatLng | null => (photo && isLocated(photo) ? photo : null);
+
+const wrapDegrees = (lng: number) => lng - 360 * Math.round(lng / 360);
+
+function centreOf(photos: readonly Moment[]): LatLng | null {
+  const located = photos.filter(isLocated);
+  const origin = located[0];
+  if (!origin) return null;
+  let north = 0;
+  let east = 0;
+  for (const { lat, lng } of located) {
+    north += lat - origin.lat;
+    east += wrapDegrees(lng - origin.lng);
+  }
+  return {
+    lat: origin.lat + north / located.length,
+    lng: wrapDegrees(origin.lng + east / located.length),
+  };
+}

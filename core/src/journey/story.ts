@@ -1,0 +1,81 @@
+// Lays a journey out as a story: days, the stops within them, and what happened in between.
+
+import { daysOf, localDayOf, type Day } from './days';
+import { isTimeGuessed, type JourneyPhoto, type PlaceName } from './photo';
+import { runsOf } from './runs';
+import { legBetween, stopsOf, type Leg, type Stop } from './stops';
+
+export type StoryStop = Stop<JourneyPhoto> & {
+  place: PlaceName | null;
+  placeHidden: boolean;
+  /** Its album has no earlier photo. */
+  opensAlbum: boolean;
+  /** How it was reached from the stop before. Null at the start, and next to a guessed time. */
+  leg: Leg | null;
+  /** How far the clocks moved since the stop before. */
+  clockChangeMinutes: number;
+};
+
+export type StoryDay = Day<JourneyPhoto> & {
+  stops: StoryStop[];
+  /** Whole days without a photo since the day before. */
+  daysSkipped: number;
+};
+
+/** Whether one card could not tell the truth about both photos. */
+function differ(a: JourneyPhoto, b: JourneyPhoto): boolean {
+  return (
+    a.utcOffsetMinutes !== b.utcOffsetMinutes ||
+    a.placeHidden !== b.placeHidden ||
+    isTimeGuessed(a) !== isTimeGuessed(b)
+  );
+}
+
+function albumOpeners(photos: readonly JourneyPhoto[]): Set<JourneyPhoto> {
+  const firsts = new Map<string, JourneyPhoto>();
+  for (const photo of photos) if (!firsts.has(photo.albumId)) firsts.set(photo.albumId, photo);
+  return new Set(firsts.values());
+}
+
+/**
+ * Stops are cut further at midnight, and where an album begins, so that each heading stands at its
+ * own photos. Albums that overlap in time share their stops from then on.
+ */
+export function storyOf(photos: readonly JourneyPhoto[]): StoryDay[] {
+  const openers = albumOpeners(photos);
+  let previous: Stop<JourneyPhoto> | undefined;
+  let knownOffset: number | undefined;
+
+  const tell = (stop: Stop<JourneyPhoto>): StoryStop => {
+    const { first } = stop;
+    const from = previous;
+    const sure = !isTimeGuessed(first);
+    // A guessed time carries the uploading device's zone, which says nothing about the trip.
+    const offset = sure ? first.utcOffsetMinutes : knownOffset;
+    const clockChangeMinutes = (offset ?? 0) - (knownOffset ?? offset ?? 0);
+    knownOffset = offset;
+    previous = stop;
+    return {
+      photos: stop.photos,
+      first,
+      last: stop.last,
+      centre: stop.centre,
+      place: stop.photos.find((photo) => photo.place)?.place ?? null,
+      placeHidden: first.placeHidden,
+      opensAlbum: openers.has(first),
+      leg: from && sure && !isTimeGuessed(from.last) ? legBetween(from, stop) : null,
+      clockChangeMinutes,
+    };
+  };
+
+  return daysOf(photos).map((day, index, days) => {
+    const dayBefore = days[index - 1] ?? day;
+    return {
+      ...day,
+      daysSkipped: Math.max(0, localDayOf(day.first) - localDayOf(dayBefore.first) - 1),
+      stops: runsOf(day.photos, (photo, run) => openers.has(photo) || differ(photo, run.last))
+        .flatMap((run) => stopsOf(run.photos))
+        .map(tell),
+    };
+  });
+}
