@@ -8,6 +8,7 @@ export * from './api/layers';
 export * from './api/models';
 export * from './api/system';
 export * from './api/uploads';
+export * from './capture';
 export * from './geo/sphere';
 export * from './journey/days';
 export * from './journey/digest';

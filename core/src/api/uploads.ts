@@ -23,6 +23,8 @@ export const uploadMetaSchema = z.object({
     .nullish(),
   /** The date in the file's name, like `2026-05-05`, to offer when the photo has none. */
   nameTime: z.string().max(64).nullish(),
+  /** The file has position tags whose values were wiped, as a photo picker may do. */
+  placeBlanked: z.boolean().nullish(),
 });
 export type UploadMeta = z.infer<typeof uploadMetaSchema>;
 

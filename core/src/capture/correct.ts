@@ -1,0 +1,48 @@
+// The reading that each kind of time correction puts in force.
+
+import { fixedZone, shownClock } from './clock';
+import { readingOf, type Capture, type Reading } from './reading';
+import type { CaptureTime } from './resolve';
+
+/** A photo as it stands before the correction. */
+type Timed = Capture & CaptureTime;
+
+export function shiftedReading(photo: Capture, milliseconds: number): Reading {
+  const { reading } = readingOf(photo);
+  return 'clock' in reading
+    ? { ...reading, clock: reading.clock + milliseconds }
+    : { ...reading, instant: reading.instant + milliseconds };
+}
+
+/** `clock` says the time shown was right and in another zone; `instant` shows that moment there. */
+export function rezonedReading(photo: Timed, zone: string, keep: 'clock' | 'instant'): Reading {
+  return keep === 'clock'
+    ? { clock: shownClock(photo), offsetMinutes: null, chosenZone: zone }
+    : { instant: photo.takenAt, chosenZone: zone };
+}
+
+/** A local time that a person typed. It is shown as typed, whatever the neighbours say. */
+export function typedReading(photo: Timed, clock: number): Reading {
+  const { reading } = readingOf(photo);
+  const tagged = 'clock' in reading && reading.offsetMinutes !== null;
+  const keepsOffset = tagged && !photo.positionZone?.onLand;
+  const chosenZone =
+    reading.chosenZone ?? (keepsOffset ? fixedZone(photo.utcOffsetMinutes) : undefined);
+  return { clock, offsetMinutes: null, ...(chosenZone && { chosenZone }) };
+}
+
+/** How a camera's clock relates to true time, learnt from two photos taken together. */
+export type ClockMatch = { aheadOfUtc: number; utcOffsetMinutes: number };
+
+export function matchClock(cameraClock: number, reference: CaptureTime): ClockMatch {
+  const { takenAt, utcOffsetMinutes } = reference;
+  return { aheadOfUtc: cameraClock - takenAt, utcOffsetMinutes };
+}
+
+/** An instant, not a shifted clock, so that it stays right when the trip moves on to another zone. */
+export function matchedReading(cameraClock: number, match: ClockMatch): Reading {
+  return {
+    instant: cameraClock - match.aheadOfUtc,
+    matchedZone: fixedZone(match.utcOffsetMinutes),
+  };
+}

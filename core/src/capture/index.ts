@@ -1,0 +1,7 @@
+// When and where a photo was taken: the rules, and corrections to them.
+
+export * from './clock';
+export * from './correct';
+export * from './reading';
+export * from './resolve';
+export * from './suggest';
