@@ -40,10 +40,6 @@ export function readingOf(capture: Capture): { reading: Reading; timeSource: Tim
     : { reading: { instant: fileDate }, timeSource: 'file' };
 }
 
-/** File and upload times say little about when a photo was taken. */
-export const isGuessedTime = (timeSource: TimeSource): boolean =>
-  timeSource === 'file' || timeSource === 'upload';
-
 /** Cameras without a fix write 0,0 or a huge number, and neither is a place. */
 export function positionOf({
   lat,

@@ -1,9 +1,10 @@
 // Decides the instant of each photo in a trail, and the offset that it is shown in.
 
 import type { TimeSource } from '../api/models';
+import { isTimeGuessed } from '../journey/photo';
 import { DAY, HOUR, MINUTE } from '../units';
 import { zoneRules, type ZoneRules } from './clock';
-import { isGuessedTime, readingOf, type Capture } from './reading';
+import { readingOf, type Capture } from './reading';
 
 /** The furthest that a neighbour can be and still lend its offset. */
 export const NEIGHBOUR_REACH = 2 * DAY;
@@ -49,7 +50,7 @@ function resolveAlone(capture: Capture, zones: ZoneRules): Alone {
 
   const local = tag !== null && positionZone?.onLand ? zones.atInstant(zone, takenAt) : clockOffset;
   const knowsOffset = tag !== null || ownZone !== undefined;
-  const trusted = !isGuessedTime(timeSource);
+  const trusted = !isTimeGuessed({ timeSource });
   return {
     takenAt,
     utcOffsetMinutes: isOnHomeTime(clockOffset, local) ? local : clockOffset,

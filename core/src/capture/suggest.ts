@@ -1,9 +1,8 @@
 // Guesses where a photo without a position was taken, from the photos just before and after it.
 
 import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
-import type { JourneyPhoto } from '../journey/photo';
+import { isTimeGuessed, type JourneyPhoto } from '../journey/photo';
 import { HOUR } from '../units';
-import { isGuessedTime } from './reading';
 
 /** One neighbour is enough this close in time. */
 const ALONE_REACH = 2 * HOUR;
@@ -27,7 +26,7 @@ function likelyNeighbour(at: number, before?: Located, after?: Located): Located
 
 /** `photos` are in capture order. A photo whose time is itself a guess gets and gives no place. */
 export function suggestPlaces(photos: readonly JourneyPhoto[]): PlaceSuggestion[] {
-  const dated = photos.filter((photo) => !isGuessedTime(photo.timeSource));
+  const dated = photos.filter((photo) => !isTimeGuessed(photo));
   const located = dated.filter(isLocated);
   const suggestions: PlaceSuggestion[] = [];
   let passed = 0;
