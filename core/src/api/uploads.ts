@@ -21,8 +21,10 @@ export const uploadMetaSchema = z.object({
     .regex(/^[0-9a-fA-F]{64}$/, 'Not a SHA-256 in hex')
     .toLowerCase()
     .nullish(),
-  /** The date in the file's name, like `2026-05-05`, to offer when the photo has none. */
+  /** The date in the file's name, like `2026-05-05` or `2026-05-05T08:10:00`, to offer when the photo has none. */
   nameTime: z.string().max(64).nullish(),
+  /** The file has GPS tags, but their values were wiped. */
+  placeBlanked: z.boolean().nullish(),
   /** The file has position tags whose values were wiped, as a photo picker may do. */
   placeBlanked: z.boolean().nullish(),
 });
