@@ -18,26 +18,36 @@ const HOME_DAYS = 5;
 /** The shortest month. */
 const HOME_SPREAD_DAYS = 28;
 
-/** About 110 m. A spot is a cell with the eight around it, which allows for poor GPS indoors. */
+/** About 110 m. A spot is a cell with those around it, which allows for poor GPS indoors. */
 const CELL_DEGREES = 0.001;
 const MOST_COLUMNS = 360 / CELL_DEGREES;
 
 /** `days` stops growing at HOME_DAYS, which is all that the rule needs to know. */
 type Cell = { at: LatLng; firstDay: number; lastDay: number; days: number[] };
 
+const rowOf = (at: LatLng) => Math.round(at.lat / CELL_DEGREES);
 /** Rows nearer the poles have fewer columns, so that cells stay square. */
-function cellKey(row: number, lng: number, step = 0): number {
-  const columns = Math.max(1, Math.floor(MOST_COLUMNS * Math.cos(row * CELL_DEGREES * RADIANS)));
-  const column = (Math.floor(((lng + 180) / 360) * columns) + step + columns) % columns;
-  return row * MOST_COLUMNS + column;
+const columnsIn = (row: number) =>
+  Math.max(1, Math.floor(MOST_COLUMNS * Math.cos(row * CELL_DEGREES * RADIANS)));
+const columnOf = (at: LatLng, columns: number) => Math.floor(((at.lng + 180) / 360) * columns);
+const keyOf = (row: number, column: number, columns: number) =>
+  row * MOST_COLUMNS + (((column % columns) + columns) % columns);
+
+function cellKey(at: LatLng): number {
+  const columns = columnsIn(rowOf(at));
+  return keyOf(rowOf(at), columnOf(at, columns), columns);
 }
 
-const rowOf = (at: LatLng) => Math.round(at.lat / CELL_DEGREES);
-
+/** The cell of a position, and every cell within one cell's width of that cell. */
 function spotAround(at: LatLng): number[] {
+  const ownColumns = columnsIn(rowOf(at));
+  const ownColumn = columnOf(at, ownColumns);
   const keys = [];
   for (let row = rowOf(at) - 1; row <= rowOf(at) + 1; row++) {
-    for (let step = -1; step <= 1; step++) keys.push(cellKey(row, at.lng, step));
+    const columns = columnsIn(row);
+    const west = Math.floor(((ownColumn - 1) * columns) / ownColumns);
+    const east = Math.ceil(((ownColumn + 2) * columns) / ownColumns);
+    for (let column = west; column < east; column++) keys.push(keyOf(row, column, columns));
   }
   return keys;
 }
@@ -46,7 +56,7 @@ function cellsOf(photos: readonly Sighting[]): Map<number, Cell> {
   const cells = new Map<number, Cell>();
   for (const photo of photos) {
     if (!isLocated(photo)) continue;
-    const key = cellKey(rowOf(photo), photo.lng);
+    const key = cellKey(photo);
     const day = localDayOf(photo);
     const cell = cells.get(key);
     if (!cell) {
@@ -83,7 +93,7 @@ export function homesOf(photos: readonly Sighting[]): Homes {
     const spot = spotAround(at);
     if (isLivedIn(spot, cells)) for (const key of spot) homeCells.add(key);
   }
-  return homeCells.size === 0 ? noHomes : (at) => homeCells.has(cellKey(rowOf(at), at.lng));
+  return homeCells.size === 0 ? noHomes : (at) => homeCells.has(cellKey(at));
 }
 
 export type Concealable = {
