@@ -13,7 +13,8 @@ const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffse
 const OTHER_IMAGE =
   /^(GIF8|II[*RU]|MM\0\*|FUJIFILM|BM[^]{4}\0{4}|8BPS|\xff\x0a|\0\0\0\x0c(JXL|jP)|[^]*<svg)/;
 /** AVI, Matroska and WebM, old QuickTime, MPEG, Flash, Windows Media. */
-const VIDEO = /^(RIFF[^]{4}AVI|\x1aE\xdf\xa3|[^]{4}(moov|mdat|wide)|\0\0\x01[\xb3\xba]|FLV|0&\xb2u)/;
+const VIDEO =
+  /^(RIFF[^]{4}AVI|\x1aE\xdf\xa3|[^]{4}(moov|mdat|wide)|\0\0\x01[\xb3\xba]|FLV|0&\xb2u)/;
 
 function kindOfBrands(brands: string[]): FileKind {
   const has = (pattern: RegExp) => brands.some((brand) => pattern.test(brand));

@@ -46,5 +46,7 @@ export function gpsPosition(tags: Tags): LatLng | null {
 
 /** Android hides a position by overwriting its tags with zeros, which leaves them in the file. */
 export function isBlanked(tags: Tags): boolean {
-  return tags.GPSLatitude !== undefined && !degreesOf(tags.GPSLatitude) && !degreesOf(tags.GPSLongitude);
+  return (
+    tags.GPSLatitude !== undefined && !degreesOf(tags.GPSLatitude) && !degreesOf(tags.GPSLongitude)
+  );
 }
