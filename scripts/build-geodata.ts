@@ -1,0 +1,12 @@
+// Turns the GeoNames and Natural Earth packages into the read-only files that the server queries.
+
+import { mkdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { writeShapes } from './geodata/shapes';
+import { writeTowns } from './geodata/towns';
+
+const dir = fileURLToPath(new URL('../dist/geodata', import.meta.url));
+
+mkdirSync(dir, { recursive: true });
+writeShapes(dir);
+writeTowns(dir);

@@ -1,0 +1,24 @@
+// Reads a data package, and writes one SQLite file whole or not at all.
+
+import { renameSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { GEODATA_FILES } from '../../server/src/places/files';
+
+/** Not an import: the type checker would read every megabyte of the data. */
+export const readPackage = <Data>(name: string) => createRequire(import.meta.url)(name) as Data;
+
+export function writeGeodata(
+  dir: string,
+  name: keyof typeof GEODATA_FILES,
+  fill: (db: Database.Database) => void,
+): void {
+  const db = new Database(':memory:');
+  db.transaction(fill)(db);
+  db.exec('VACUUM');
+  const path = join(dir, GEODATA_FILES[name]);
+  writeFileSync(`${path}.new`, db.serialize());
+  renameSync(`${path}.new`, path);
+  db.close();
+}

@@ -1,0 +1,58 @@
+// Place names and time zones, from data files that ship with the server.
+
+import zoneOf from '@photostructure/tz-lookup';
+import { RADIANS, type LatLng, type Place } from '@travel-memory/core';
+import { LRUCache } from 'lru-cache';
+import { placeAt } from './naming';
+import { searchTowns } from './search';
+import { openShapes } from './shapes';
+import { openTowns } from './towns';
+
+export { openShapes, SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
+export type { Path, Shapes, ShapeStore, TileAddress } from './shapes';
+export { openTowns, radiusOf } from './towns';
+export type { Box, Label, TownStore } from './towns';
+
+export type Places = {
+  /** The town, else the region or country, else null. Throws when the data cannot be read. */
+  near(at: LatLng): Place | null;
+  /** Towns by the start of their name, the likeliest first. */
+  search(text: string): Place[];
+  /** Never throws. Coastal waters count as land, since they keep its time. */
+  zoneAt(at: LatLng): { zone: string; onLand: boolean };
+  close(): void;
+};
+
+const CELLS_PER_DEGREE = 1000;
+
+/** The middle of a cell of about 100 m, so that a name never depends on who asked first. */
+function cellOf(at: LatLng): LatLng {
+  const lat = Math.round(at.lat * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  const across = Math.max(1, Math.round(CELLS_PER_DEGREE * Math.cos(lat * RADIANS)));
+  return { lat, lng: Math.round(at.lng * across) / across };
+}
+
+export function openPlaces(dir: string): Places {
+  const towns = openTowns(dir);
+  const shapes = openShapes(dir);
+  const cells = new LRUCache<string, { place: Place | null }>({ max: 10_000 });
+
+  return {
+    near(at) {
+      const cell = cellOf(at);
+      const key = `${cell.lat},${cell.lng}`;
+      const known = cells.get(key) ?? { place: placeAt(cell, towns, shapes) };
+      cells.set(key, known);
+      return known.place;
+    },
+    search: (text) => searchTowns(text, towns),
+    zoneAt({ lat, lng }) {
+      const zone = zoneOf(lat, lng);
+      return { zone, onLand: !zone.startsWith('Etc/') };
+    },
+    close() {
+      towns.close();
+      shapes.close();
+    },
+  };
+}

@@ -1,0 +1,77 @@
+// Decides what a position is called: its town, else its region or country, else nothing.
+
+import { metresBetween, type LatLng, type Place } from '@travel-memory/core';
+import type { ShapeStore } from './shapes';
+import { boxAround, radiusOf, type Town, type TownStore } from './towns';
+
+/** Beyond this from a town's edge, nobody would say that they were there. */
+const TOWN_REACH_METRES = 10_000;
+const REGION_REACH_METRES = [60_000, 400_000];
+/** Keeps the very centre of a suburb from outweighing the city around it. */
+const CENTRE_METRES = 700;
+/** A town across a border counts as this much further away. */
+const ABROAD = 2;
+const COAST_METRES = 3000;
+
+export const placeOf = ({ name, region, country, lat, lng }: Town): Place => ({
+  name,
+  region,
+  country,
+  lat,
+  lng,
+});
+
+const liesIn = (town: Town, code: string) => town.countryCode === code || town.outlineCode === code;
+
+/** Among towns that hold the position, the one it is deepest in; else the nearest edge. */
+function townAt(at: LatLng, code: string | null, towns: TownStore): Town | undefined {
+  let best: { town: Town; cost: number } | undefined;
+  for (const town of towns.around(at, TOWN_REACH_METRES)) {
+    const metres = metresBetween(at, town) * (code && !liesIn(town, code) ? ABROAD : 1);
+    const radius = radiusOf(town);
+    if (metres - radius > TOWN_REACH_METRES) continue;
+    const cost = metres < radius ? -radius / (metres + CENTRE_METRES) : metres - radius;
+    if (!best || cost < best.cost) best = { town, cost };
+  }
+  return best?.town;
+}
+
+/** The outlines are coarse, so a beach can fall just outside them. */
+function countryAshore(at: LatLng, shapes: ShapeStore): string | null {
+  const { west, south, east, north } = boxAround(at, COAST_METRES);
+  const corners = [south, north].flatMap((lat) => [west, east].map((lng) => ({ lat, lng })));
+  return corners.map(shapes.countryAt).find(Boolean) ?? null;
+}
+
+/**
+ * We have no outlines of regions, so one is named only when the nearest towns agree on it.
+ * Its position is the middle of the whole region, which says nothing about `at`.
+ */
+function areaAt(at: LatLng, code: string, towns: TownStore): Place | null {
+  let nearest: Town[] = [];
+  for (const reach of REGION_REACH_METRES) {
+    nearest = towns
+      .around(at, reach)
+      .filter((town) => liesIn(town, code))
+      .map((town) => ({ town, metres: metresBetween(at, town) }))
+      .sort((a, b) => a.metres - b.metres)
+      .filter(({ metres }, _, [first]) => metres <= first!.metres * 1.5)
+      .map(({ town }) => town);
+    if (nearest.length > 0) break;
+  }
+  const [first] = nearest;
+  if (first?.region && nearest.every((town) => town.regionId === first.regionId)) {
+    const centre = towns.regionCentre(first.regionId)!;
+    return { name: first.region, region: null, country: first.country, ...centre };
+  }
+  const country = towns.country(first?.countryCode ?? code);
+  return country ? { ...country, region: null, country: null } : null;
+}
+
+export function placeAt(at: LatLng, towns: TownStore, shapes: ShapeStore): Place | null {
+  const code = shapes.countryAt(at);
+  const town = townAt(at, code, towns);
+  if (town) return placeOf(town);
+  const ashore = code ?? countryAshore(at, shapes);
+  return ashore ? areaAt(at, ashore, towns) : null;
+}

@@ -1,0 +1,67 @@
+// Land, lakes, rivers, borders and countries, read from tiles that were cut at build time.
+
+import { inflateRawSync } from 'node:zlib';
+import { lngNear, toMapPoint, type LatLng } from '@travel-memory/core';
+import { LRUCache } from 'lru-cache';
+import { geodataFile } from './files';
+
+/** The deepest stored zoom. It holds all the detail that the source has. */
+export const SHAPES_MAX_ZOOM = 6;
+/** A tile's side, in the units of its paths. */
+export const TILE_EXTENT = 4096;
+
+export type Path = [x: number, y: number][];
+export type Shapes = Record<'land' | 'lakes' | 'rivers' | 'borders', Path[]>;
+/** `countries` is by ISO code, and only at the deepest zoom. */
+export type StoredTile = Shapes & { countries: Record<string, Path[]> };
+export type TileAddress = { z: number; x: number; y: number };
+
+const OPEN_SEA: StoredTile = { land: [], lakes: [], rivers: [], borders: [], countries: {} };
+
+function encloses(rings: Path[], x: number, y: number): boolean {
+  let inside = false;
+  for (const ring of rings) {
+    for (let index = 1; index < ring.length; index++) {
+      const from = ring[index - 1]!;
+      const to = ring[index]!;
+      if (from[1] > y === to[1] > y) continue;
+      if (x < from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1])) inside = !inside;
+    }
+  }
+  return inside;
+}
+
+export function openShapes(dir: string) {
+  const file = geodataFile(dir, 'shapes', (db) =>
+    db
+      .prepare<TileAddress, Buffer>('SELECT data FROM tiles WHERE z = @z AND x = @x AND y = @y')
+      .pluck(),
+  );
+  const recent = new LRUCache<string, StoredTile>({ max: 12 });
+
+  function tile({ z, x, y }: TileAddress): StoredTile {
+    const key = `${z}/${x}/${y}`;
+    let found = recent.get(key);
+    if (!found) {
+      const data = file.queries().get({ z, x, y });
+      found = data ? (JSON.parse(inflateRawSync(data).toString()) as StoredTile) : OPEN_SEA;
+      recent.set(key, found);
+    }
+    return found;
+  }
+
+  /** Null at sea. Coasts and borders are right to about a kilometre. */
+  function countryAt({ lat, lng }: LatLng): string | null {
+    const point = toMapPoint({ lat, lng: lngNear(lng) });
+    const x = point.x * 2 ** SHAPES_MAX_ZOOM;
+    const y = point.y * 2 ** SHAPES_MAX_ZOOM;
+    const { countries } = tile({ z: SHAPES_MAX_ZOOM, x: Math.floor(x), y: Math.floor(y) });
+    const holds = (code: string) =>
+      encloses(countries[code]!, (x % 1) * TILE_EXTENT, (y % 1) * TILE_EXTENT);
+    return Object.keys(countries).find(holds) ?? null;
+  }
+
+  return { tile, countryAt, close: file.close };
+}
+
+export type ShapeStore = ReturnType<typeof openShapes>;

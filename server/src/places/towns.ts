@@ -1,0 +1,79 @@
+// Queries on the gazetteer: towns by position, by name and by prominence.
+
+import { foldText, RADIANS, type LatLng, type Place } from '@travel-memory/core';
+import { geodataFile } from './files';
+
+export type Town = Place & {
+  regionId: number;
+  countryCode: string;
+  /** The country whose outline holds the town: France for Cayenne. */
+  outlineCode: string;
+  population: number;
+};
+export type Box = { west: number; south: number; east: number; north: number };
+export type Label = LatLng & { name: string; zoom: number; population: number };
+
+const METRES_PER_DEGREE = 111_195;
+const PEOPLE_PER_SQUARE_METRE = 0.004;
+const MAX_RADIUS_METRES = 25_000;
+
+/** How far a town's streets reach from its centre, judged by how many live there. */
+export const radiusOf = (town: { population: number }): number =>
+  Math.min(MAX_RADIUS_METRES, Math.sqrt(town.population / PEOPLE_PER_SQUARE_METRE / Math.PI));
+
+export function boxAround({ lat, lng }: LatLng, metres: number): Box {
+  const high = metres / METRES_PER_DEGREE;
+  const wide = Math.min(180, high / Math.cos(lat * RADIANS));
+  return { west: lng - wide, south: lat - high, east: lng + wide, north: lat + high };
+}
+
+/** One spelling for "St. John's" and "saint johns". */
+export const searchKey = (text: string): string =>
+  foldText(text)
+    .replace(/['‘ʻʼ`.]/g, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()
+    .replace(/\bst(e?) /g, 'saint$1 ');
+
+const TOWNS = `
+  SELECT t.name, r.name AS region, r.country, t.lat, t.lng, t.regionId, r.countryCode,
+    coalesce(t.outlineCode, r.countryCode) AS outlineCode, t.population
+  FROM towns t JOIN regions r ON r.id = t.regionId`;
+
+export function openTowns(dir: string) {
+  const file = geodataFile(dir, 'towns', (db) => ({
+    touching: db.prepare<Box, Town>(`${TOWNS} JOIN extents e ON e.id = t.id
+      WHERE e.east >= @west AND e.west <= @east AND e.north >= @south AND e.south <= @north`),
+    // A whole name counts for ten times the people, so "york" puts York before Yorkton.
+    named: db.prepare<{ key: string; within: string; limit: number }, Town>(`${TOWNS}
+      WHERE t.key >= @key AND t.key < @key || char(1114111) AND instr(r.keys, ' ' || @within)
+      ORDER BY t.population * iif(t.key = @key, 10, 1) DESC LIMIT @limit`),
+    labels: db.prepare<Box & { zoom: number }, Label>(`
+      SELECT name, lat, lng, labelZoom AS zoom, population FROM towns
+      WHERE labelZoom = @zoom AND lng BETWEEN @west AND @east AND lat BETWEEN @south AND @north`),
+    region: db.prepare<[number], LatLng>('SELECT lat, lng FROM regions WHERE id = ?'),
+    country: db.prepare<[string], LatLng & { name: string }>(
+      'SELECT name, lat, lng FROM countries WHERE code = ?',
+    ),
+  }));
+
+  return {
+    /** The towns, districts left out, whose streets may come within `metres` of a position. */
+    around(at: LatLng, metres: number): Town[] {
+      const box = boxAround(at, metres);
+      return [0, at.lng > 0 ? -360 : 360].flatMap((turn) =>
+        file.queries().touching.all({ ...box, west: box.west + turn, east: box.east + turn }),
+      );
+    },
+    /** `key` starts the town's name; `within` starts a word of its region or country. */
+    named: (key: string, within: string, limit: number) =>
+      file.queries().named.all({ key, within, limit }),
+    /** The names that first appear on the map at `zoom`. */
+    labels: (box: Box, zoom: number) => file.queries().labels.all({ ...box, zoom }),
+    regionCentre: (id: number) => file.queries().region.get(id),
+    country: (code: string) => file.queries().country.get(code),
+    close: file.close,
+  };
+}
+
+export type TownStore = ReturnType<typeof openTowns>;
