@@ -25,5 +25,6 @@ export * from './journey/stops';
 export * from './journey/story';
 export * from './journey/wire';
 export * from './limits';
+export * from './proposal';
 export * from './text';
 export * from './units';

@@ -1,0 +1,87 @@
+// Turns a plan into what the user reads: titles, photos in order and a cover for each layer.
+
+import { limits } from '../limits';
+import { bucketsOf } from './lists';
+import { namerFor, type Namer } from './names';
+import { byCaptureTime, isDated, shotsOf, type Shot } from './shots';
+import { NEW_TRAIL } from './types';
+import type { FilingTarget, Grouping, Plan, ProposalPhoto } from './types';
+import type { Vocabulary } from './vocabulary';
+
+type ProposedLayer = {
+  key: string;
+  saved: boolean;
+  title: string;
+  /** The picked photos that go here, dated ones first and in capture order. */
+  photos: ProposalPhoto[];
+};
+export type ProposedAlbum = ProposedLayer;
+export type ProposedSubTrail = ProposedLayer & { albums: ProposedAlbum[] };
+export type Proposal = { title: string; subTrails: ProposedSubTrail[] };
+
+type Unnamed = { layer: ProposedLayer; shots: Shot[]; parent: unknown };
+
+function withinLimit(title: string): string {
+  const characters = [...title];
+  if (characters.length <= limits.titleMax) return title;
+  return `${characters.slice(0, limits.titleMax - 1).join('')}…`;
+}
+
+/** Gives each layer without a title a suggested one, and tells equal ones apart. */
+function fillTitles(layers: Unnamed[], suggest: (shots: Shot[]) => string, namer: Namer) {
+  const named = layers.map((entry) => ({
+    ...entry,
+    name: entry.layer.title || suggest(entry.shots),
+  }));
+  for (const namesakes of bucketsOf(named, ({ name }) => name)) {
+    for (const [index, { layer, shots, parent, name }] of namesakes.entries()) {
+      if (layer.title) continue;
+      const alone = !namesakes.some((other) => other.layer !== layer && other.parent === parent);
+      layer.title = withinLimit(
+        alone && index === 0 ? name : namer.again(name, shots, alone && index === 1),
+      );
+    }
+  }
+}
+
+export function describePlan(
+  photos: readonly ProposalPhoto[],
+  { plan, grouping }: { plan: Plan; grouping: Grouping },
+  words: Vocabulary,
+  target: FilingTarget = NEW_TRAIL,
+): Proposal {
+  const all = shotsOf([...target.photos, ...photos]);
+  const namer = namerFor(all, grouping, words);
+  const photoById = new Map(photos.map((photo) => [photo.id, photo]));
+  const shotById = new Map(all.map((shot) => [shot.photo.id, shot]));
+  const inOrder = (some: ProposalPhoto[]) =>
+    some.sort((a, b) => Number(isDated(b)) - Number(isDated(a)) || byCaptureTime(a, b));
+  const unnamed = (layer: ProposedLayer, parent: unknown) => ({
+    layer,
+    parent,
+    shots: layer.photos.flatMap(({ id }) => shotById.get(id) ?? []),
+  });
+
+  const subTrails = plan.map(({ key, saved, title, albums: planned }) => {
+    const albums = planned.map((album) => ({
+      key: album.key,
+      saved: album.saved,
+      title: album.title ?? '',
+      photos: inOrder(album.photoIds.flatMap((id) => photoById.get(id) ?? [])),
+    }));
+    const inside = inOrder(albums.flatMap((album) => album.photos));
+    return { key, saved, title: title ?? '', photos: inside, albums };
+  });
+
+  fillTitles(
+    subTrails.map((subTrail) => unnamed(subTrail, subTrail)),
+    namer.subTrail,
+    namer,
+  );
+  fillTitles(
+    subTrails.flatMap((subTrail) => subTrail.albums.map((album) => unnamed(album, subTrail))),
+    namer.album,
+    namer,
+  );
+  return { title: withinLimit(namer.trail()), subTrails };
+}

@@ -1,0 +1,47 @@
+// Chooses between grouping by place, day and month, and applies the choice.
+
+import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
+import { groupByDay, groupByMonth } from './periods';
+import { daysIn, hourOf, metresApart, shotsOf, townOf, type Shot } from './shots';
+import type { Grouping, ProposalPhoto } from './types';
+import { groupByPlace, visitsOf } from './visits';
+
+const EVENING_HOUR = 16;
+/** Dinner in one town and dancing in the next is still one evening. */
+const EVENING_METRES = 40_000;
+/** Photos from one place over more days than this show a period, not a stay. */
+const LONGEST_STAY_DAYS = 45;
+/** More albums than this, with hardly a photo in each, are too thin. */
+const THIN_DAYS = 14;
+
+export function isOneEvening(shots: Filled<Shot>): boolean {
+  const [first] = shots;
+  return (
+    hourOf(first.photo) >= EVENING_HOUR &&
+    shots.every((shot) => shot.day === first.day && metresApart(shot, first) < EVENING_METRES)
+  );
+}
+
+export function chooseGrouping(photos: readonly ProposalPhoto[]): Grouping {
+  const shots = shotsOf(photos);
+  if (!isFilled(shots) || isOneEvening(shots)) return 'day';
+
+  const days = daysIn(shots);
+  const located = shots.filter((shot) => shot.spot);
+  const townDays = bucketsOf(located, townOf).map(daysIn);
+  const travels =
+    townDays.length > 1 && daysIn(located) * 3 >= days && visitsOf(located).length > 1;
+
+  if (lastOf(shots).day - shots[0].day > LONGEST_STAY_DAYS) {
+    const hasHome = townDays.some((count) => count >= 3 && count * 3 >= days);
+    return travels && !hasHome ? 'place' : 'month';
+  }
+  if (travels) return 'place';
+  return days > THIN_DAYS && shots.length < days * 3 ? 'month' : 'day';
+}
+
+/** The albums of each sub-trail, in time order. */
+export function groupShots(shots: Shot[], grouping: Grouping): Filled<Shot>[][] {
+  if (!isFilled(shots)) return [];
+  return { place: groupByPlace, day: groupByDay, month: groupByMonth }[grouping](shots);
+}

@@ -1,0 +1,8 @@
+// From picked photos to a proposed trail: grouping, names and the user's edits.
+
+export { arrangePhotos } from './arrange';
+export * from './describe';
+export * from './edits';
+export { isDated } from './shots';
+export * from './types';
+export * from './vocabulary';

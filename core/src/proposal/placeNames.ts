@@ -1,0 +1,51 @@
+// Says where a set of photos was taken, in as few words as stay true.
+
+import { placeKey } from '../api/models';
+import type { PlaceName } from '../journey/photo';
+import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
+import type { Shot } from './shots';
+import type { Vocabulary } from './vocabulary';
+
+/** A place with under a fifth of the photos of the busiest one is left out of a name. */
+const MENTION_SHARE = 0.2;
+
+/** The places worth a mention, in the order of first arrival. */
+function mentioned(places: PlaceName[], keyOf: (place: PlaceName) => unknown): Filled<PlaceName>[] {
+  const all = bucketsOf(places, keyOf);
+  const most = Math.max(...all.map((photos) => photos.length));
+  return all.filter((photos) => photos.length >= most * MENTION_SHARE);
+}
+
+const placesOf = (shots: Shot[]) => shots.flatMap(({ photo }) => photo.place ?? []);
+
+/** One, two or the ends of many. */
+function listed(names: string[], words: Vocabulary): string | null {
+  if (!isFilled(names)) return null;
+  const ends = { first: names[0], last: lastOf(names) };
+  if (ends.first === ends.last) return ends.first;
+  return words.say(names.length === 2 ? 'and' : 'to', ends);
+}
+
+export const townsOf = (shots: Shot[]): string[] =>
+  mentioned(placesOf(shots), placeKey).map(([place]) => place.name);
+
+/** "Genoa", "Genoa and Portofino", "Vernazza to Riomaggiore", or for day trips "Around Kyoto". */
+export function routeName(shots: Shot[], words: Vocabulary): string | null {
+  const towns = townsOf(shots);
+  const last = placesOf(shots).findLast((place) => towns.includes(place.name));
+  if (towns.length > 2 && last && last.name === towns[0]) {
+    return words.say('around', { place: last.name });
+  }
+  return listed(towns, words);
+}
+
+/** The smallest area that holds nearly all the photos: a town, a region, a country or two. */
+export function areaName(shots: Shot[], words: Vocabulary): string | null {
+  const places = placesOf(shots);
+  const namesAt = (level: 'region' | 'country') =>
+    mentioned(places, (place) => place[level]).flatMap(([place]) => place[level] ?? []);
+  const [towns, regions, countries] = [townsOf(shots), namesAt('region'), namesAt('country')];
+  if (towns.length <= 2) return listed(towns, words);
+  if (regions.length === 1 && countries.length <= 1) return listed(regions, words);
+  return listed(countries.length === 1 || countries.length === 2 ? countries : towns, words);
+}

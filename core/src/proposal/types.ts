@@ -1,0 +1,38 @@
+// What a proposal is made from, and the shape that it is kept and edited in.
+
+import type { JourneyPhoto } from '../journey/photo';
+
+/** A picked photo whose time and place are resolved. */
+export type ProposalPhoto = Pick<
+  JourneyPhoto,
+  'id' | 'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng' | 'place'
+> & {
+  /** The date in its file name, like `2026-05-05`. */
+  nameTime?: string | null;
+};
+
+export const groupings = ['place', 'day', 'month'] as const;
+export type Grouping = (typeof groupings)[number];
+
+type PlannedLayer = {
+  /** The layer's id when it is saved already. */
+  key: string;
+  saved: boolean;
+  /** Null while the name follows the photos. */
+  title: string | null;
+};
+export type PlannedAlbum = PlannedLayer & { photoIds: string[] };
+export type PlannedSubTrail = PlannedLayer & { albums: PlannedAlbum[] };
+
+/** Which picked photo goes where. Plain data, so that it can be stored as it is. */
+export type Plan = PlannedSubTrail[];
+
+/** The part of an existing trail that photos are being added to. */
+export type FilingTarget = {
+  subTrails: { id: string; title: string; albums: { id: string; title: string }[] }[];
+  photos: (ProposalPhoto & { albumId: string })[];
+  /** The highest layer that may be added. With `nothing` there must be an album. */
+  mayAdd: 'subTrails' | 'albums' | 'nothing';
+};
+
+export const NEW_TRAIL: FilingTarget = { subTrails: [], photos: [], mayAdd: 'subTrails' };
