@@ -34,12 +34,14 @@ function fillTitles(layers: Unnamed[], suggest: (shots: Shot[]) => string, namer
     name: entry.layer.title || suggest(entry.shots),
   }));
   for (const namesakes of bucketsOf(named, ({ name }) => name)) {
+    const given: string[] = [];
     for (const [index, { layer, shots, parent, name }] of namesakes.entries()) {
       if (layer.title) continue;
       const alone = !namesakes.some((other) => other.layer !== layer && other.parent === parent);
-      layer.title = withinLimit(
-        alone && index === 0 ? name : namer.again(name, shots, alone && index === 1),
-      );
+      const title = alone && index === 0 ? name : namer.again(name, shots, alone && index === 1);
+      const count = given.filter((other) => other === title).length + 1;
+      given.push(title);
+      layer.title = withinLimit(count > 1 ? `${title} (${count})` : title);
     }
   }
 }

@@ -6,18 +6,24 @@ import { daysIn, hourOf, metresApart, shotsOf, townOf, type Shot } from './shots
 import type { Grouping, ProposalPhoto } from './types';
 import { groupByPlace, visitsOf } from './visits';
 
-const EVENING_HOUR = 16;
+/** The hours from which an evening can start, and until which it lasts at least. */
+const EVENING_STARTS = 16;
+const EVENING_LASTS = 19;
 /** Dinner in one town and dancing in the next is still one evening. */
 const EVENING_METRES = 40_000;
 /** Photos from one place over more days than this show a period, not a stay. */
 const LONGEST_STAY_DAYS = 45;
 /** More albums than this, with hardly a photo in each, are too thin. */
 const THIN_DAYS = 14;
+/** More stray days than this, each with a photo or two, are not a series of trips. */
+const SCATTERED_DAYS = 4;
 
 export function isOneEvening(shots: Filled<Shot>): boolean {
   const [first] = shots;
+  const endHour = hourOf(lastOf(shots).photo);
   return (
-    hourOf(first.photo) >= EVENING_HOUR &&
+    hourOf(first.photo) >= EVENING_STARTS &&
+    (endHour >= EVENING_LASTS || endHour < EVENING_STARTS) &&
     shots.every((shot) => shot.day === first.day && metresApart(shot, first) < EVENING_METRES)
   );
 }
@@ -34,7 +40,9 @@ export function chooseGrouping(photos: readonly ProposalPhoto[]): Grouping {
 
   if (lastOf(shots).day - shots[0].day > LONGEST_STAY_DAYS) {
     const hasHome = townDays.some((count) => count >= 3 && count * 3 >= days);
-    return travels && !hasHome ? 'place' : 'month';
+    const scattered =
+      days > SCATTERED_DAYS && groupByPlace(shots).length * 2 > days && shots.length < days * 3;
+    return travels && !hasHome && !scattered ? 'place' : 'month';
   }
   if (travels) return 'place';
   return days > THIN_DAYS && shots.length < days * 3 ? 'month' : 'day';

@@ -3,9 +3,9 @@
 import { DAY } from '../units';
 import { isOneEvening } from './grouping';
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
-import { monthOf, monthsSpanned, seasonOf, yearOf } from './periods';
+import { monthOf, monthsSpanned, seasonOf, SEASONS_SPAN_MONTHS, yearOf } from './periods';
 import { areaName, routeName, townsOf } from './placeNames';
-import { hourOf, townOf, type Shot } from './shots';
+import { hourOf, isTown, townOf, type Shot } from './shots';
 import type { Grouping } from './types';
 import type { Vocabulary } from './vocabulary';
 
@@ -77,15 +77,19 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
       const length = monthsSpanned(all);
       if (length <= 4) return place ? dated(place, months(all, true)) : days(all, 'date');
       const isYear = place && townsOf(counted).length === 1 && length >= 10 && length <= 13;
-      return dated(isYear ? words.say('yearIn', { place }) : place, years(all));
+      return dated(
+        isYear ? words.say('yearIn', { place }) : (place ?? words.say('photos', {})),
+        years(all),
+      );
     },
 
     subTrail(shots: Shot[]): string {
       if (!isFilled(shots)) return words.say(isFilled(all) ? 'morePhotos' : 'photos', {});
       const isAll = shots.length === all.length;
       if (grouping === 'month') {
-        const wholeYear = overAYear && monthOf(lastOf(shots)) - monthOf(shots[0]) > 2;
-        return (isAll ? null : season(shots)) ?? (wholeYear ? years(shots) : months(shots, true));
+        const wholeYear = isFilled(all) && monthsSpanned(all) > SEASONS_SPAN_MONTHS;
+        if (wholeYear) return years(shots);
+        return (isAll ? null : season(shots)) ?? months(shots, true);
       }
       const route = grouping === 'place' || isAll || severalTowns ? routeName(shots, words) : null;
       return route ?? days(shots, 'date');
@@ -103,8 +107,8 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
     /** Tells apart layers that would share a name. `returning`: the journey has been away. */
     again(name: string, shots: Shot[], returning: boolean): string {
       if (!isFilled(shots)) return name;
-      const [town, another] = townsOf(shots);
-      if (returning && name === town && !another) return words.say('backIn', { place: name });
+      const inTown = shots.some(({ photo }) => photo.place?.name === name && isTown(photo.place));
+      if (returning && inTown) return words.say('backIn', { place: name });
       return dated(name, days(shots, overAYear ? 'date' : 'shortDay'));
     },
   };

@@ -9,7 +9,7 @@ import type { Shot } from './shots';
 const LONG_WEEK_DAYS = 9;
 const PAUSE_DAYS = 7;
 /** Beyond this, months are gathered in years and not in seasons. */
-const SEASONS_SPAN_MONTHS = 18;
+export const SEASONS_SPAN_MONTHS = 18;
 
 /** Months since January of year 0. */
 export function monthOf({ day }: Shot): number {

@@ -3,17 +3,18 @@
 import { placeKey } from '../api/models';
 import type { PlaceName } from '../journey/photo';
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
-import type { Shot } from './shots';
+import { monthsSpanned } from './periods';
+import { isTown, type Shot } from './shots';
 import type { Vocabulary } from './vocabulary';
 
-/** A place with under a fifth of the photos of the busiest one is left out of a name. */
+/** A place with at most a fifth of the photos of the busiest one is left out of a name. */
 const MENTION_SHARE = 0.2;
 
 /** The places worth a mention, in the order of first arrival. */
 function mentioned(places: PlaceName[], keyOf: (place: PlaceName) => unknown): Filled<PlaceName>[] {
   const all = bucketsOf(places, keyOf);
   const most = Math.max(...all.map((photos) => photos.length));
-  return all.filter((photos) => photos.length >= most * MENTION_SHARE);
+  return all.filter((photos) => photos.length > most * MENTION_SHARE);
 }
 
 const placesOf = (shots: Shot[]) => shots.flatMap(({ photo }) => photo.place ?? []);
@@ -26,8 +27,12 @@ function listed(names: string[], words: Vocabulary): string | null {
   return words.say(names.length === 2 ? 'and' : 'to', ends);
 }
 
-export const townsOf = (shots: Shot[]): string[] =>
-  mentioned(placesOf(shots), placeKey).map(([place]) => place.name);
+/** Regions stand in only where no town is worth a mention. */
+export function townsOf(shots: Shot[]): string[] {
+  const places = mentioned(placesOf(shots), placeKey).map(([place]) => place);
+  const towns = places.filter(isTown);
+  return [...new Set((towns.length > 0 ? towns : places).map((place) => place.name))];
+}
 
 /** "Genoa", "Genoa and Portofino", "Vernazza to Riomaggiore", or for day trips "Around Kyoto". */
 export function routeName(shots: Shot[], words: Vocabulary): string | null {
@@ -39,13 +44,20 @@ export function routeName(shots: Shot[], words: Vocabulary): string | null {
   return listed(towns, words);
 }
 
-/** The smallest area that holds nearly all the photos: a town, a region, a country or two. */
+/**
+ * The smallest area that holds nearly all the photos: a town, a region, a country or two.
+ * Beyond that, the two ends, unless the photos are too far apart in time to be one journey.
+ */
 export function areaName(shots: Shot[], words: Vocabulary): string | null {
   const places = placesOf(shots);
-  const namesAt = (level: 'region' | 'country') =>
-    mentioned(places, (place) => place[level]).flatMap(([place]) => place[level] ?? []);
-  const [towns, regions, countries] = [townsOf(shots), namesAt('region'), namesAt('country')];
-  if (towns.length <= 2) return listed(towns, words);
-  if (regions.length === 1 && countries.length <= 1) return listed(regions, words);
-  return listed(countries.length === 1 || countries.length === 2 ? countries : towns, words);
+  const namesBy = (nameOf: (place: PlaceName) => string | null) =>
+    mentioned(places, nameOf).flatMap(([place]) => nameOf(place) ?? []);
+  const spots = namesBy((place) => place.name);
+  const regions = namesBy((place) => place.region ?? (place.country && place.name));
+  const countries = namesBy((place) => place.country ?? place.name);
+  const towns = townsOf(shots);
+  if (spots.length <= 2 && towns.length === spots.length) return listed(towns, words);
+  if (regions.length === 1 && countries.length === 1) return listed(regions, words);
+  if (countries.length <= 2) return listed(countries, words);
+  return isFilled(shots) && monthsSpanned(shots) <= 12 ? listed(towns, words) : null;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { propose, taken, undated, type Town } from '../../test/proposals';
+import type { ProposalPhoto } from '.';
 
 const may = (day: number, time = '10:00') => `2026-05-${String(day).padStart(2, '0')}T${time}`;
 
@@ -160,4 +161,37 @@ test('a trail is named after the smallest area that holds it', () => {
   expect(titleOf('Genoa', 'Portofino', 'Rome')).toBe('Italy, May 2026');
   expect(titleOf('Berlin', 'Potsdam', 'Prague')).toBe('Germany and Czechia, May 2026');
   expect(titleOf('Berlin', 'Prague', 'Vienna')).toBe('Berlin to Vienna, May 2026');
+});
+
+test('a town names an album rather than the open country around it', () => {
+  const inTheHills = (photo: ProposalPhoto) => ({
+    ...photo,
+    lat: 44.5,
+    place: { name: 'Liguria', region: null, country: 'Italy' },
+  });
+  const photos = [
+    ...taken('Genoa', may(3, '09:00')).map(inTheHills),
+    ...taken('Genoa', may(3, '13:00')),
+    ...taken('Vernazza', may(4), 2),
+  ];
+  expect(propose(photos)).toMatchObject({
+    title: 'Liguria, May 2026',
+    lines: ['Genoa and Vernazza: Genoa (2); Vernazza (2)'],
+  });
+});
+
+test('stray photos from many years and countries are not called a journey', () => {
+  const towns: Town[] = ['Rome', 'Tokyo', 'Berlin', 'Hobart', 'Prague', 'Vienna'];
+  const photos = towns.flatMap((town, index) =>
+    taken(town, `${2020 + (index >> 1)}-0${index + 1}-10T12:00`),
+  );
+  const { title, subTrails } = propose(photos);
+  expect(title).toBe('Photos, 2020–2022');
+  expect(subTrails.map(({ albums }) => albums.length)).toEqual([2, 2, 2]);
+});
+
+test('a walk that ends at five is an afternoon', () => {
+  expect(propose(taken('Rome', may(6, '16:20'), 5)).lines).toEqual([
+    'Rome: Wednesday afternoon (5)',
+  ]);
 });

@@ -4,7 +4,7 @@ import { placeKey } from '../api/models';
 import { shownClock } from '../capture';
 import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
 import { localDayOf } from '../journey/days';
-import { isTimeGuessed } from '../journey/photo';
+import { isTimeGuessed, type PlaceName } from '../journey/photo';
 import { HOUR } from '../units';
 import { countDistinct } from './lists';
 import type { ProposalPhoto } from './types';
@@ -36,6 +36,9 @@ export const timeBetween = (a: ProposalPhoto, b: ProposalPhoto) => Math.abs(a.ta
 /** Zero when either place is unknown. */
 export const metresApart = (a: Shot, b: Shot) =>
   a.spot && b.spot ? metresBetween(a.spot, b.spot) : 0;
+
+/** Far from any town, the gazetteer gives a region or a country as the name. */
+export const isTown = (place: PlaceName) => place.region !== null;
 
 export const townOf = (shot: Shot) => shot.spot?.town;
 

@@ -22,7 +22,9 @@ function visitsOfDay(shots: Shot[]): Visit[] {
   for (const guest of [...visits].sort((a, b) => a.length - b.length)) {
     if (guest.length >= VISIT_PHOTOS) continue;
     const host = cheapest(visits, (other) => {
-      if (other === guest || !(crowded || other.length >= guest.length * 3)) return Infinity;
+      const lone = guest.length === 1 && metresApart(guest[0], other[0]) < STAGE_METRES;
+      const minor = crowded || lone || other.length >= guest.length * 3;
+      if (other === guest || !minor) return Infinity;
       return Math.min(
         ...[other[0], lastOf(other)].map((s) => timeBetween(s.photo, guest[0].photo)),
       );
