@@ -28,3 +28,4 @@ export * from './limits';
 export * from './proposal';
 export * from './text';
 export * from './units';
+export { timeInName } from './exif/clock';

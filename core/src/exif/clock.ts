@@ -21,8 +21,8 @@ const COMPACT = /^(\d{4})(\d\d)(\d\d)(.*)$/;
 const YEAR_LAST = /^(\d{1,2})([-:/.])(\d{1,2})[-:/.](\d{4})(?!\d)(.*)$/;
 const C_TIME = /^(?:[a-z]{3},? )?([a-z]{3}) (\d{1,2}) ([\d:]+)( \S+)? (\d{4})$/i;
 const DAY_MONTH_NAME = /^(?:[a-z]{3},? )?(\d{1,2}) ([a-z]{3})[a-z]* (\d{4})(.*)$/i;
-const TIME = /^[T_:, -]*(\d{1,2}) ?[:.-] ?(\d{1,2})(?: ?[:.-] ?(\d{1,2})(?:[.,:](\d+))?)?(.*)$/i;
-const COMPACT_TIME = /^[T_ -]?(\d\d)(\d\d)(\d\d)(?:[.,](\d+))?(.*)$/i;
+const TIME = /^[T_:, -]*(\d{1,2}) ?([:.-]) ?(\d{1,2})(?: ?\2 ?(\d{1,2})(?:[.,:](\d+))?)?(.*)$/i;
+const COMPACT_TIME = /^[T_ -]?(\d\d)()(\d\d)(\d\d)(?:[.,](\d+))?(.*)$/i;
 const HALF_OF_DAY = /^ ?(?:(a\.?m\.?|上午|午前)|(p\.?m\.?|下午|午後))/i;
 const OFFSET = /^(?:UTC|GMT)? ?([-+−])? ?(\d{1,2})(?::? ?(\d\d))?(?::00)?$/i;
 
@@ -79,7 +79,7 @@ export function readClock(text: string): ClockReading | null {
   if (!match) {
     return /\d/.test(rest) ? null : { date, time: null, fraction: null, offsetMinutes: null };
   }
-  const [, hours, minutes, seconds = '0', fraction = null, tail = ''] = match;
+  const [, hours, , minutes, seconds = '0', fraction = null, tail = ''] = match;
   if (Number(hours) > 24 || Number(minutes) > 59 || Number(seconds) > 60) return null;
 
   const half = HALF_OF_DAY.exec(tail);

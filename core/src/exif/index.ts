@@ -5,4 +5,3 @@ export { withoutExif, type ImageFormat } from './container';
 export { readPhoto, type FileFault, type PhotoFacts } from './read';
 export { isAbsurd, storedSizes, type Size } from './size';
 export type { Tags } from './tags';
-export { timeInName } from './clock';
