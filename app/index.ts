@@ -1,0 +1,7 @@
+// The entry point on every platform.
+
+import './src/services/validation';
+import { registerRootComponent } from 'expo';
+import { App } from './src/App';
+
+registerRootComponent(App);

@@ -1,0 +1,49 @@
+// The app: finds out who is signed in, then opens the screen that was asked for.
+
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { EmptyState } from './components/EmptyState';
+import { t } from './i18n';
+import { linking, navigator, redirect } from './navigation/linking';
+import { RootStack } from './navigation/RootStack';
+import { Providers } from './Providers';
+import { restoreSession, serverProblem, useSession, watchConnection } from './services/api';
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) =>
+    [...new Set([options?.title, t('common.appName')])].filter(Boolean).join(' · '),
+};
+
+async function start() {
+  watchConnection();
+  // Whatever stops the old session from being read, signing in again is the way forward.
+  await restoreSession().catch(() => undefined);
+  if (useSession.getState().status === 'starting') useSession.setState({ status: 'signedOut' });
+}
+
+export function App() {
+  const starting = useSession((session) => session.status === 'starting');
+
+  useEffect(() => {
+    if (!serverProblem) void start();
+  }, []);
+
+  if (serverProblem) {
+    return (
+      <Providers>
+        <EmptyState icon="server-off" title={serverProblem} />
+      </Providers>
+    );
+  }
+  if (starting) return null;
+  return (
+    <Providers
+      ref={navigator}
+      linking={linking}
+      onUnhandledAction={redirect}
+      documentTitle={documentTitle}>
+      <StatusBar style="auto" />
+      <RootStack />
+    </Providers>
+  );
+}

@@ -1,0 +1,43 @@
+// A person's picture, or their initial on a colour of their own.
+
+import type { Person } from '@travel-memory/core';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from 'react-native-paper';
+import { avatarColors, pickFor, useColors } from '../theme';
+import { Picture } from './Picture';
+
+type Props = {
+  person: Pick<Person, 'id' | 'displayName' | 'avatarUrl'>;
+  size?: number;
+  /** A light edge, to stand out on a photo. */
+  ring?: boolean;
+  /** For screen readers, where no name stands beside it. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Avatar({ person, size = 40, ring, label, style }: Props) {
+  const colors = useColors();
+  const [initial = ''] = person.displayName;
+  return (
+    <View
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      style={[
+        styles.disc,
+        { width: size, height: size, borderRadius: size / 2, backgroundColor: pickFor(person.id, avatarColors) },
+        ring && [styles.ring, { borderColor: colors.onOverlay }],
+        style,
+      ]}>
+      <Text variant="labelLarge" allowFontScaling={false} selectable={false} style={[styles.initial, { color: colors.onOverlay, fontSize: size * 0.45, lineHeight: size * 0.6 }]}>
+        {initial.toUpperCase()}
+      </Text>
+      {!!person.avatarUrl && <Picture path={person.avatarUrl} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  ring: { borderWidth: 1.5 },
+  initial: { letterSpacing: 0 },
+});

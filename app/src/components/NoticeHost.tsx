@@ -1,0 +1,95 @@
+// Draws the app's one snackbar and one question.
+
+import { SECOND } from '@travel-memory/core';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Snackbar, Surface, Text } from 'react-native-paper';
+import { TOUCH_SIZE, useColors } from '../theme';
+import { Button } from './Button';
+import { TAB_BAR_HEIGHT, useWide } from './layout';
+import { useNotices } from './notices';
+import { Overlay } from './Overlay';
+
+function Toast() {
+  const toast = useNotices((state) => state.toast);
+  const wide = useWide();
+  if (!toast) return null;
+  const dismiss = () => {
+    // The action may have put up the next message already.
+    if (useNotices.getState().toast === toast) useNotices.setState({ toast: undefined });
+  };
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      role="alert"
+      duration={(toast.action ? 10 : 5) * SECOND}
+      action={toast.action && { ...toast.action, contentStyle: styles.toastAction }}
+      onDismiss={dismiss}
+      wrapperStyle={[styles.toastArea, !wide && styles.aboveTabs]}
+      style={styles.toast}>
+      {toast.message}
+    </Snackbar>
+  );
+}
+
+function QuestionDialog() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const question = useNotices((state) => state.question);
+  if (!question) return null;
+  const { title, message, answer } = question;
+  return (
+    <Overlay label={title} onDismiss={() => answer(false)}>
+      <Surface elevation={3} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.words}>
+          <Text role="heading" variant="titleLarge">
+            {title}
+          </Text>
+          {!!message && <Text variant="bodyMedium">{message}</Text>}
+        </ScrollView>
+        <View style={styles.answers}>
+          <Button textColor={colors.onSurface} onPress={() => answer(false)}>
+            {question.cancelLabel ?? t('common.cancel')}
+          </Button>
+          <Button
+            mode="contained"
+            {...(question.destructive && { buttonColor: colors.error, textColor: colors.onError })}
+            onPress={() => answer(true)}>
+            {question.confirmLabel}
+          </Button>
+        </View>
+      </Surface>
+    </Overlay>
+  );
+}
+
+export function NoticeHost() {
+  const id = useId();
+  const onTop = useNotices((state) => state.hosts[state.hosts.length - 1] === id);
+
+  useEffect(() => {
+    useNotices.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useNotices.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  return (
+    onTop && (
+      <>
+        <Toast />
+        <QuestionDialog />
+      </>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  toastArea: { alignItems: 'center', paddingHorizontal: 8 },
+  aboveTabs: { bottom: TAB_BAR_HEIGHT },
+  toast: { width: '100%', maxWidth: 560, borderRadius: 10 },
+  toastAction: { minHeight: TOUCH_SIZE },
+  dialog: { margin: 'auto', width: '88%', maxWidth: 440, maxHeight: '85%', borderRadius: 24 },
+  words: { padding: 24, paddingBottom: 8, gap: 12 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, padding: 16 },
+});

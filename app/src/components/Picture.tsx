@@ -1,0 +1,62 @@
+// An image from our server, which fades in over its placeholder colour.
+
+import type { PictureSize } from '@travel-memory/core';
+import { Image, type ImageProps } from 'expo-image';
+import { memo, useEffect, useMemo, useState } from 'react';
+import { freshAccessToken, imageSource, useOnline } from '../services/api';
+
+type Props = Omit<ImageProps, 'source'> & {
+  /** Under `/api`: see `photoPath`. */
+  path: string;
+  color?: string;
+  /** Leave it out where the picture only decorates something that has a name. */
+  label?: string;
+};
+
+const FADE_MS = 150;
+
+export const photoPath = (id: string, size: PictureSize) => `/api/photos/${id}/${size}`;
+
+export const coverPath = (cover: { kind: 'photo' | 'picture'; id: string }, size: PictureSize) =>
+  `/api/${cover.kind}s/${cover.id}/${size}`;
+
+export function prefetchPictures(paths: string[]) {
+  const sources = paths.map(imageSource);
+  if (!sources[0]) return;
+  void Image.prefetch(sources.map(({ uri }) => uri), { headers: sources[0].headers, cachePolicy: 'disk' });
+}
+
+/** A picture that failed, offline or with an old token, is asked for once more when that is mended. */
+function useSecondTry(path: string) {
+  const online = useOnline();
+  const [failedPath, setFailedPath] = useState<string>();
+  const [retriedPath, setRetriedPath] = useState<string>();
+  useEffect(() => {
+    if (!online || !failedPath) return;
+    freshAccessToken().then(() => setRetriedPath(failedPath), () => undefined);
+  }, [online, failedPath]);
+  return { retried: retriedPath === path, fail: () => setFailedPath(path) };
+}
+
+export const Picture = memo(function Picture({ path, color, label = '', style, onError, ...image }: Props) {
+  const { retried, fail } = useSecondTry(path);
+  // A new source object makes expo-image fetch again.
+  const { source, key } = useMemo(() => ({ source: imageSource(path), key: `${path} ${retried}` }), [path, retried]);
+  return (
+    <Image
+      source={source}
+      recyclingKey={key}
+      accessibilityLabel={label}
+      accessible={label !== ''}
+      transition={FADE_MS}
+      cachePolicy="memory-disk"
+      draggable={false}
+      onError={(event) => {
+        fail();
+        onError?.(event);
+      }}
+      style={[{ backgroundColor: color }, style]}
+      {...image}
+    />
+  );
+});

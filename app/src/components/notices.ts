@@ -1,0 +1,39 @@
+// Tells or asks the user something, from anywhere. NoticeHost draws it.
+
+import { create } from 'zustand';
+
+export type ToastAction = { label: string; onPress: () => unknown };
+
+export type Question = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+};
+
+type State = {
+  toast?: { id: number; message: string; action?: ToastAction };
+  question?: Question & { answer: (confirmed: boolean) => void };
+  /** Only the last host draws, since a sheet covers whatever is beneath it. */
+  hosts: string[];
+};
+
+export const useNotices = create<State>(() => ({ hosts: [] }));
+
+let toasts = 0;
+
+export function toast(message: string, action?: ToastAction) {
+  useNotices.setState({ toast: { id: ++toasts, message, action } });
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  useNotices.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      useNotices.setState({ question: undefined });
+      resolve(confirmed);
+    };
+    useNotices.setState({ question: { ...question, answer } });
+  });
+}

@@ -1,0 +1,59 @@
+// Signing in with an email address and a password.
+
+import { accountsApi } from '@travel-memory/core';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { useForm } from '../../components/useForm';
+import { useGo } from '../../navigation/routes';
+import { ApiError, beginSession, send, useSession } from '../../services/api';
+import { emailInput, leadsTo } from './inputs';
+import { WelcomePage } from './WelcomePage';
+
+/** A refusal here is about what was typed, so it belongs beside the field. */
+function blamePassword(error: unknown): never {
+  if (!(error instanceof ApiError) || error.status !== 401 || error.fields) throw error;
+  throw new ApiError(error.status, error.code, error.message, { password: error.message });
+}
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const expiredEmail = useSession(({ status, account }) => (status === 'expired' ? account?.email : undefined));
+  const password = useRef<TextInput>(null);
+  const form = useForm({
+    schema: accountsApi.signIn.body,
+    initialValues: { email: expiredEmail ?? '', password: '' },
+    onSubmit: (body) => send(accountsApi.signIn, { body }).then(beginSession, blamePassword),
+  });
+
+  return (
+    <WelcomePage title={t('account.welcomeBack')} notice={expiredEmail && t('account.expired')}>
+      <TextField form={form} name="email" label={t('account.email')} {...emailInput} {...leadsTo(password)} />
+      <TextField
+        ref={password}
+        form={form}
+        name="password"
+        label={t('account.password')}
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="current-password"
+        returnKeyType="go"
+      />
+      <Button mode="contained" loading={form.isSubmitting} disabled={form.isSubmitting} onPress={form.submitForm}>
+        {t('account.signIn')}
+      </Button>
+      <View style={styles.other}>
+        <Text variant="bodyMedium">{t('account.newHere')}</Text>
+        <Button onPress={() => go.replace('SignUp')}>{t('account.signUp')}</Button>
+      </View>
+    </WelcomePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  other: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginTop: 8 },
+});

@@ -1,0 +1,66 @@
+// Ties navigation to URLs, and remembers where the user was going while they are asked to sign in.
+
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type LinkingOptions,
+  type NavigationAction,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useSession } from '../services/api';
+import { isGateScreen, pathTo, screenAt, screenIn, stateAt, type State } from './paths';
+import { isTabRoot, tabOf } from './tabs';
+
+export const navigator = createNavigationContainerRef<ParamListBase>();
+
+let destination: { path: string; state: State | NavigationState } | undefined;
+
+/** The screen that stands between the user and the app, if any. */
+export function gateOf({ status, account }: ReturnType<typeof useSession.getState>) {
+  if (status !== 'signedIn') return 'SignIn';
+  return account?.status === 'pendingDeletion' ? 'PendingDeletion' : undefined;
+}
+
+useSession.subscribe((now, before) => {
+  if (before.status !== 'signedIn' || now.status === 'signedIn') return;
+  const state = now.status === 'expired' && navigator.isReady() && navigator.getRootState();
+  destination = state && !gateOf(before) ? { path: pathTo(screenIn(state)), state } : undefined;
+});
+
+/** Once the gate has opened. */
+export function resumeJourney() {
+  if (destination && navigator.isReady()) navigator.resetRoot(destination.state);
+  destination = undefined;
+}
+
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['travelmemory://'],
+  getStateFromPath(path) {
+    const gate = gateOf(useSession.getState());
+    if (!gate) return stateAt(path);
+    const { name } = screenAt(path);
+    if (!isGateScreen(name) && name !== 'Explore') destination = { path, state: stateAt(path) };
+    return { routes: [{ name: gate === 'SignIn' && name === 'SignUp' ? name : gate }] };
+  },
+  getPathFromState(state) {
+    const screen = screenIn(state);
+    // The link stays in the address bar, where a reload finds it.
+    return screen.name === 'SignIn' && destination ? destination.path : pathTo(screen);
+  },
+};
+
+/** Carries out what the current stack cannot: going to another tab, or on from the photo viewer. */
+export function redirect(action: NavigationAction) {
+  const { name } = (action.payload ?? {}) as { name?: string };
+  const [tabs, viewer] = navigator.getRootState().routes;
+  if (!name || tabs?.name !== 'Tabs') return;
+  if (isTabRoot(name)) {
+    const params = { screen: tabOf(name), params: { screen: name, pop: true } };
+    navigator.dispatch(CommonActions.navigate('Tabs', params, { pop: true }));
+  } else if (viewer) {
+    const target = tabs.state?.routes[tabs.state.index ?? 0]?.state?.key;
+    navigator.goBack();
+    navigator.dispatch({ ...action, target });
+  }
+}

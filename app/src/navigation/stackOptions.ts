@@ -1,0 +1,9 @@
+// What every stack has in common.
+
+import type { StackNavigationOptions } from '@react-navigation/stack';
+
+export const stackOptions: StackNavigationOptions = {
+  headerShown: false,
+  // Otherwise a browser lets the page grow and scroll in place of the screen's own list.
+  cardStyle: { flex: 1, overflow: 'hidden' },
+};

@@ -1,0 +1,46 @@
+// Offline means no network, or a network on which our server does not answer.
+
+import { onlineManager } from '@tanstack/react-query';
+import { pathOf, SECOND, systemApi } from '@travel-memory/core';
+import axios from 'axios';
+import { useSyncExternalStore } from 'react';
+import { serverUrl } from './address';
+import { watchNetwork } from './network';
+
+const PROBE_INTERVAL = 3 * SECOND;
+const PROBE_TIMEOUT = 8 * SECOND;
+
+let hasNetwork = true;
+let probing = false;
+
+export function watchConnection() {
+  onlineManager.setEventListener((setOnline) => {
+    watchNetwork((connected) => {
+      hasNetwork = connected;
+      setOnline(connected);
+    });
+    return () => undefined;
+  });
+}
+
+const serverAnswers = () =>
+  axios.get(serverUrl + pathOf(systemApi.health), { timeout: PROBE_TIMEOUT }).then(
+    () => true,
+    () => false,
+  );
+
+/** After a request got no answer: stays offline for as long as the server is silent. */
+export async function probeServer() {
+  if (probing) return;
+  probing = true;
+  while (hasNetwork && !(await serverAnswers())) {
+    onlineManager.setOnline(false);
+    await new Promise((resolve) => setTimeout(resolve, PROBE_INTERVAL));
+  }
+  onlineManager.setOnline(hasNetwork);
+  probing = false;
+}
+
+export const isOnline = () => onlineManager.isOnline();
+
+export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, isOnline);

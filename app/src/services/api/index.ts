@@ -1,0 +1,19 @@
+// The server, the connection to it and the session with it.
+
+export { serverProblem, serverUrl } from './address';
+export { call, imageSource } from './call';
+export { isOnline, useOnline, watchConnection } from './connection';
+export { ApiError, hasStatus, messageOf } from './error';
+export {
+  beginSession,
+  currentAccount,
+  forgetSession,
+  onSignOut,
+  setAccount,
+  signedInUserId,
+  signOutWarnings,
+  useAccount,
+  useSession,
+} from './session';
+export { freshAccessToken, restoreSession } from './tokens';
+export { send } from './transport';

@@ -1,0 +1,12 @@
+// Whether the phone has a network, and whether the app is in front.
+
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+export function watchNetwork(listener: (connected: boolean) => void) {
+  // Left on, NetInfo tests the connection against a third party's server.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+}
