@@ -10,7 +10,9 @@ const render = (svg: string) => sharp(Buffer.from(svg), { density: 800 }).resize
 const icon = await readFile(asset('icon.svg'), 'utf8');
 
 // iOS rounds the corners itself, and refuses an icon with transparency.
-await render(icon.replace(/ rx="\d+"/, '')).removeAlpha().toFile(asset('icon.png'));
+await render(icon.replace(/ rx="\d+"/, ''))
+  .removeAlpha()
+  .toFile(asset('icon.png'));
 
 // Android crops to a circle two thirds as wide, over a ground of its own.
 const mark = icon.replace(/<rect id="ground"[^>]*>/, '').replace('0 0 96 96', '-24 -24 144 144');

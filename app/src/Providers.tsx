@@ -1,6 +1,6 @@
 // What every screen stands on: the cache, navigation, the theme and the notices.
 
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, type ComponentProps } from 'react';
 import { PaperProvider } from 'react-native-paper';
@@ -10,7 +10,7 @@ import { queryClient } from './data/client';
 import './i18n';
 import { useSystemTheme } from './theme';
 
-type Props = ComponentProps<typeof NavigationContainer>;
+type Props = ComponentProps<typeof NavigationContainer<ParamListBase>>;
 
 export function Providers({ children, ...navigation }: Props) {
   const theme = useSystemTheme();

@@ -32,8 +32,13 @@ async function robotoRules(out: string) {
 
 /** Any string in the bundles that is an icon's name counts, which takes in Paper's own icons too. */
 async function iconRules(out: string) {
-  const glyphs = require(`${ICONS}/glyphmaps/MaterialCommunityIcons.json`) as Record<string, number>;
-  const bundles = await Promise.all((await filesIn(out, /\.js$/)).map((file) => readFile(file, 'utf8')));
+  const glyphs = require(`${ICONS}/glyphmaps/MaterialCommunityIcons.json`) as Record<
+    string,
+    number
+  >;
+  const bundles = await Promise.all(
+    (await filesIn(out, /\.js$/)).map((file) => readFile(file, 'utf8')),
+  );
   const strings = new Set(bundles.join('').match(/(?<=["'`])[a-z0-9-]+(?=["'`])/g));
   const used = Object.entries(glyphs).filter(([name]) => strings.has(name));
 
@@ -43,13 +48,19 @@ async function iconRules(out: string) {
   const url = await writeHashed(out, 'icons.woff2', subset);
   return [
     `@font-face{font-family:icons;font-display:block;src:url(${url})}`,
-    ...used.map(([name, code]) => `[data-icon="${name}"]::before{content:"\\${code.toString(16)}"/""}`),
+    ...used.map(
+      ([name, code]) => `[data-icon="${name}"]::before{content:"\\${code.toString(16)}"/""}`,
+    ),
   ];
 }
 
 export async function writeStyleSheet(out: string) {
   const base = join(out, 'page.css');
-  const rules = [await readFile(base, 'utf8'), ...(await robotoRules(out)), ...(await iconRules(out))];
+  const rules = [
+    await readFile(base, 'utf8'),
+    ...(await robotoRules(out)),
+    ...(await iconRules(out)),
+  ];
   const url = await writeHashed(out, 'page.css', rules.join('\n'));
   await rm(base);
   const page = join(out, 'index.html');

@@ -21,14 +21,28 @@ export function Avatar({ person, size = 40, ring, label, style }: Props) {
   const [initial = ''] = person.displayName;
   return (
     <View
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={[
         styles.disc,
-        { width: size, height: size, borderRadius: size / 2, backgroundColor: pickFor(person.id, avatarColors) },
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 2,
+          backgroundColor: pickFor(person.id, avatarColors),
+        },
         ring && [styles.ring, { borderColor: colors.onOverlay }],
         style,
       ]}>
-      <Text variant="labelLarge" allowFontScaling={false} selectable={false} style={[styles.initial, { color: colors.onOverlay, fontSize: size * 0.45, lineHeight: size * 0.6 }]}>
+      <Text
+        variant="labelLarge"
+        allowFontScaling={false}
+        selectable={false}
+        style={[
+          styles.initial,
+          { color: colors.onOverlay, fontSize: size * 0.45, lineHeight: size * 0.6 },
+        ]}>
         {initial.toUpperCase()}
       </Text>
       {!!person.avatarUrl && <Picture path={person.avatarUrl} style={StyleSheet.absoluteFill} />}

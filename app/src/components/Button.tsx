@@ -13,7 +13,11 @@ export function Button({ contentStyle, ...props }: ButtonProps) {
   return <PaperButton {...props} contentStyle={[styles.content, contentStyle]} />;
 }
 
-export function IconButton({ label, style, ...props }: Omit<IconButtonProps, 'ref'> & { label: string }) {
+export function IconButton({
+  label,
+  style,
+  ...props
+}: Omit<IconButtonProps, 'ref'> & { label: string }) {
   return <PaperIconButton accessibilityLabel={label} {...props} style={[styles.icon, style]} />;
 }
 

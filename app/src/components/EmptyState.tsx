@@ -31,7 +31,11 @@ export function EmptyState({ icon, title, hint, actions = [], children }: Props)
       )}
       <View style={styles.actions}>
         {actions.map((action, index) => (
-          <Button key={action.label} mode={index === 0 ? 'contained' : 'outlined'} icon={action.icon} onPress={() => action.onPress()}>
+          <Button
+            key={action.label}
+            mode={index === 0 ? 'contained' : 'outlined'}
+            icon={action.icon}
+            onPress={() => action.onPress()}>
             {action.label}
           </Button>
         ))}
@@ -42,8 +46,28 @@ export function EmptyState({ icon, title, hint, actions = [], children }: Props)
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 24, paddingVertical: 40, gap: 8 },
-  disc: { width: 76, height: 76, borderRadius: 38, alignItems: 'center', justifyContent: 'center', marginBottom: 8 },
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 24,
+    paddingVertical: 40,
+    gap: 8,
+  },
+  disc: {
+    width: 76,
+    height: 76,
+    borderRadius: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 8,
+  },
   text: { textAlign: 'center', maxWidth: 360 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8, marginTop: 8 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+    marginTop: 8,
+  },
 });

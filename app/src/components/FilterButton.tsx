@@ -14,7 +14,17 @@ type Props<Value> = {
   icon?: string;
 };
 
-export function OutlinedButton({ icon, label, children, onPress }: { icon: string; label?: string; children: string; onPress: () => void }) {
+export function OutlinedButton({
+  icon,
+  label,
+  children,
+  onPress,
+}: {
+  icon: string;
+  label?: string;
+  children: string;
+  onPress: () => void;
+}) {
   const colors = useColors();
   return (
     <Button
@@ -32,12 +42,22 @@ export function OutlinedButton({ icon, label, children, onPress }: { icon: strin
   );
 }
 
-export function FilterButton<Value>({ label, value, options, onChange, icon = 'chevron-down' }: Props<Value>) {
+export function FilterButton<Value>({
+  label,
+  value,
+  options,
+  onChange,
+  icon = 'chevron-down',
+}: Props<Value>) {
   const current = options.find((option) => option.value === value)?.label ?? label;
   return (
     <PopupMenu
       label={label}
-      items={options.map((option) => ({ ...option, checked: option.value === value, onPress: () => onChange(option.value) }))}
+      items={options.map((option) => ({
+        ...option,
+        checked: option.value === value,
+        onPress: () => onChange(option.value),
+      }))}
       anchor={(open) => (
         <OutlinedButton icon={icon} label={`${label}: ${current}`} onPress={open}>
           {current}

@@ -16,8 +16,19 @@ export function Landscape({ seed, style }: Props) {
   const [sky, sun, ...hills] = pickFor(seed, landscapes);
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: sky }, style]}>
-      <Svg width="100%" height="100%" viewBox="0 0 320 200" preserveAspectRatio="xMidYMid slice" style={StyleSheet.absoluteFill}>
-        <Circle cx={pickFor(`${seed}sun`, [84, 176, 208, 236])} cy={56} r={17} fill={sun} opacity={0.85} />
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 320 200"
+        preserveAspectRatio="xMidYMid slice"
+        style={StyleSheet.absoluteFill}>
+        <Circle
+          cx={pickFor(`${seed}sun`, [84, 176, 208, 236])}
+          cy={56}
+          r={17}
+          fill={sun}
+          opacity={0.85}
+        />
         {RIDGES.map((ridge, index) => (
           <Path key={ridge} d={ridge} fill={hills[index]} />
         ))}

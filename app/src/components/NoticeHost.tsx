@@ -71,7 +71,8 @@ export function NoticeHost() {
 
   useEffect(() => {
     useNotices.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () => useNotices.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+    return () =>
+      useNotices.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
 
   return (
@@ -91,5 +92,11 @@ const styles = StyleSheet.create({
   toastAction: { minHeight: TOUCH_SIZE },
   dialog: { margin: 'auto', width: '88%', maxWidth: 440, maxHeight: '85%', borderRadius: 24 },
   words: { padding: 24, paddingBottom: 8, gap: 12 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, padding: 16 },
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 16,
+  },
 });

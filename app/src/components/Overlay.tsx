@@ -27,7 +27,10 @@ export function Overlay({ label, onDismiss, clear, children }: Props) {
         onResponderRelease={onDismiss}
         style={[StyleSheet.absoluteFill, !clear && { backgroundColor: colors.backdrop }]}
       />
-      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onDismiss} style={styles.content}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onDismiss}
+        style={styles.content}>
         {children}
       </KeyboardAvoidingView>
     </Modal>

@@ -16,7 +16,12 @@ type Props<Item> = Omit<FlashListProps<Item>, 'data'> & {
 
 const idOf = (item: { id: string }) => item.id;
 
-export function PagedList<Item extends { id: string }>({ query, empty, skeleton, ...list }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  skeleton,
+  ...list
+}: Props<Item>) {
   const { t } = useTranslation();
   const [refreshing, setRefreshing] = useState(false);
 

@@ -48,7 +48,13 @@ export function PersonRow({ person, description = `@${person.handle}`, onPress, 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  person: { flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 64, paddingHorizontal: 16 },
+  person: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 64,
+    paddingHorizontal: 16,
+  },
   fill: { flex: 1 },
   name: { fontSize: 15 },
   right: { paddingRight: 12, gap: 4 },

@@ -23,7 +23,10 @@ export const coverPath = (cover: { kind: 'photo' | 'picture'; id: string }, size
 export function prefetchPictures(paths: string[]) {
   const sources = paths.map(imageSource);
   if (!sources[0]) return;
-  void Image.prefetch(sources.map(({ uri }) => uri), { headers: sources[0].headers, cachePolicy: 'disk' });
+  void Image.prefetch(
+    sources.map(({ uri }) => uri),
+    { headers: sources[0].headers, cachePolicy: 'disk' },
+  );
 }
 
 /** A picture that failed, offline or with an old token, is asked for once more when that is mended. */
@@ -33,15 +36,28 @@ function useSecondTry(path: string) {
   const [retriedPath, setRetriedPath] = useState<string>();
   useEffect(() => {
     if (!online || !failedPath) return;
-    freshAccessToken().then(() => setRetriedPath(failedPath), () => undefined);
+    freshAccessToken().then(
+      () => setRetriedPath(failedPath),
+      () => undefined,
+    );
   }, [online, failedPath]);
   return { retried: retriedPath === path, fail: () => setFailedPath(path) };
 }
 
-export const Picture = memo(function Picture({ path, color, label = '', style, onError, ...image }: Props) {
+export const Picture = memo(function Picture({
+  path,
+  color,
+  label = '',
+  style,
+  onError,
+  ...image
+}: Props) {
   const { retried, fail } = useSecondTry(path);
   // A new source object makes expo-image fetch again.
-  const { source, key } = useMemo(() => ({ source: imageSource(path), key: `${path} ${retried}` }), [path, retried]);
+  const { source, key } = useMemo(
+    () => ({ source: imageSource(path), key: `${path} ${retried}` }),
+    [path, retried],
+  );
   return (
     <Image
       source={source}

@@ -31,7 +31,11 @@ function Row({ item, onPress }: { item: MenuItem; onPress: () => void }) {
   const colors = useColors();
   const color = item.destructive ? colors.error : colors.onSurface;
   return (
-    <TouchableRipple role="menuitem" aria-label={item.label} aria-current={item.checked} onPress={onPress}>
+    <TouchableRipple
+      role="menuitem"
+      aria-label={item.label}
+      aria-current={item.checked}
+      onPress={onPress}>
       <View style={styles.row}>
         {!!item.icon && <Icon source={item.icon} size={20} color={color} />}
         <Text variant="bodyLarge" style={[styles.text, { color }]}>
@@ -53,7 +57,9 @@ export function PopupMenu({ label, items, anchor }: Props) {
   const shown = items.flatMap((item) => item || []);
 
   const open = () => {
-    anchorView.current?.measureInWindow((x, y, width, height) => setCorner({ right: x + width, bottom: y + height }));
+    anchorView.current?.measureInWindow((x, y, width, height) =>
+      setCorner({ right: x + width, bottom: y + height }),
+    );
     setVisible(true);
   };
   const choose = (item: MenuItem) => {
@@ -63,7 +69,11 @@ export function PopupMenu({ label, items, anchor }: Props) {
 
   const height = shown.length * TOUCH_SIZE + 2 * MARGIN;
   const top = Math.max(MARGIN, Math.min(corner.bottom, window.height - height - 5 * MARGIN));
-  const position = { top, left: Math.max(MARGIN, corner.right - WIDTH), maxHeight: window.height - top - MARGIN };
+  const position = {
+    top,
+    left: Math.max(MARGIN, corner.right - WIDTH),
+    maxHeight: window.height - top - MARGIN,
+  };
   return (
     <View ref={anchorView} collapsable={false}>
       {anchor ? anchor(open) : <IconButton icon="dots-vertical" label={name} onPress={open} />}
@@ -84,6 +94,12 @@ export function PopupMenu({ label, items, anchor }: Props) {
 
 const styles = StyleSheet.create({
   menu: { position: 'absolute', width: WIDTH, paddingVertical: MARGIN, borderRadius: 12 },
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16 },
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+  },
   text: { flex: 1, fontSize: 15, letterSpacing: 0.1 },
 });

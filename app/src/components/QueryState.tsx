@@ -29,7 +29,12 @@ export function NotAvailable() {
       icon="eye-off-outline"
       title={t('common.notAvailable.title')}
       hint={t('common.notAvailable.hint')}
-      actions={[{ label: t('common.notAvailable.action'), onPress: () => go.navigate('Explore', undefined, { pop: true }) }]}
+      actions={[
+        {
+          label: t('common.notAvailable.action'),
+          onPress: () => go.navigate('Explore', undefined, { pop: true }),
+        },
+      ]}
     />
   );
 }
@@ -40,7 +45,13 @@ export function QueryState<Data>({ query, skeleton, children }: Props<Data>) {
   if (hasStatus(query.error, 404)) return <NotAvailable />;
   if (query.data !== undefined) return children(query.data);
   if (!online && !query.isFetching) {
-    return <EmptyState icon="cloud-off-outline" title={t('common.offline.title')} hint={t('common.offline.hint')} />;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('common.offline.title')}
+        hint={t('common.offline.hint')}
+      />
+    );
   }
   if (!query.error || query.isFetching) return skeleton ?? <Loading />;
   return (

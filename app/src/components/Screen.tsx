@@ -20,7 +20,15 @@ type Props = PropsWithChildren<
   }
 >;
 
-export function Screen({ actions, scroll, padded, footer, width = 'narrow', children, ...bar }: Props) {
+export function Screen({
+  actions,
+  scroll,
+  padded,
+  footer,
+  width = 'narrow',
+  children,
+  ...bar
+}: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   // On a wide screen the rail covers the left inset, and no tab bar covers the bottom one.
@@ -28,7 +36,12 @@ export function Screen({ actions, scroll, padded, footer, width = 'narrow', chil
   const column = [styles.column, { maxWidth: contentWidths[width] }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={[styles.fill, edges, { paddingRight: insets.right, backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.fill,
+          edges,
+          { paddingRight: insets.right, backgroundColor: colors.background },
+        ]}>
         <TopBar {...bar} width={width}>
           {actions}
         </TopBar>

@@ -75,5 +75,11 @@ const styles = StyleSheet.create({
   title: { flex: 1, fontSize: 18 },
   fill: { flex: 1 },
   body: { paddingHorizontal: 16, paddingBottom: 16, gap: 12 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, padding: 12 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 12,
+  },
 });

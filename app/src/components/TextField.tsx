@@ -19,7 +19,16 @@ type Props<Values extends FormikValues> = Omit<TextInputProps, 'label' | 'ref'> 
   ref?: Ref<NativeInput>;
 };
 
-export function TextField<Values extends FormikValues>({ form, name, label, hint, limit, secureTextEntry, ref, ...input }: Props<Values>) {
+export function TextField<Values extends FormikValues>({
+  form,
+  name,
+  label,
+  hint,
+  limit,
+  secureTextEntry,
+  ref,
+  ...input
+}: Props<Values>) {
   const { t } = useTranslation();
   const colors = useColors();
   const noteId = useId();
@@ -45,7 +54,9 @@ export function TextField<Values extends FormikValues>({ form, name, label, hint
         secureTextEntry={secureTextEntry && !revealed}
         onChangeText={(text) => form.setFieldValue(name, text)}
         onBlur={() => form.setFieldTouched(name)}
-        onSubmitEditing={input.multiline ? undefined : () => !form.isSubmitting && form.submitForm()}
+        onSubmitEditing={
+          input.multiline ? undefined : () => !form.isSubmitting && form.submitForm()
+        }
         outlineStyle={styles.outline}
         contentStyle={[secureTextEntry && styles.beforeToggle, input.multiline && styles.multiline]}
         {...input}
@@ -60,7 +71,11 @@ export function TextField<Values extends FormikValues>({ form, name, label, hint
         </View>
       )}
       <View style={styles.notes}>
-        <Text id={noteId} role={error ? 'alert' : undefined} variant="bodySmall" style={[styles.note, note]}>
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          variant="bodySmall"
+          style={[styles.note, note]}>
           {error ?? hint}
         </Text>
         {!!limit && length > limit * 0.8 && (

@@ -56,11 +56,20 @@ export function TopBar({ title, subtitle, loading, width = 'full', onBack, child
       <View style={[styles.row, { maxWidth: contentWidths[width] }]}>
         {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={back} />}
         <View style={[styles.titles, !back && styles.firstTitles]}>
-          <Text role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} variant="titleMedium" style={back ? styles.title : styles.firstTitle}>
+          <Text
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            variant="titleMedium"
+            style={back ? styles.title : styles.firstTitle}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="bodySmall" numberOfLines={1} maxFontSizeMultiplier={1.4} style={{ color: colors.onSurfaceVariant }}>
+            <Text
+              variant="bodySmall"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={{ color: colors.onSurfaceVariant }}>
               {subtitle}
             </Text>
           )}

@@ -33,8 +33,10 @@ export function formatDateRange(span: Span, { year = true } = {}) {
   const first = localTime(span.startAt, span.startOffsetMinutes);
   const last = localTime(span.endAt, span.endOffsetMinutes);
   // Across the date line a trip can end on an earlier date than it began.
-  const [start, end] = first.toFormat('yyyyLLdd') <= last.toFormat('yyyyLLdd') ? [first, last] : [last, first];
-  if (start.year !== end.year) return `${start.toFormat('d LLL yyyy')} – ${end.toFormat('d LLL yyyy')}`;
+  const [start, end] =
+    first.toFormat('yyyyLLdd') <= last.toFormat('yyyyLLdd') ? [first, last] : [last, first];
+  if (start.year !== end.year)
+    return `${start.toFormat('d LLL yyyy')} – ${end.toFormat('d LLL yyyy')}`;
   const ending = end.toFormat(year ? 'd LLL yyyy' : 'd LLL');
   if (start.month !== end.month) return `${start.toFormat('d LLL')} – ${ending}`;
   return start.day === end.day ? ending : `${start.day}–${ending}`;

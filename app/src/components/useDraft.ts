@@ -4,7 +4,11 @@ import { useEffect, useRef } from 'react';
 import { clearDraft, loadDraft, saveDraft } from '../services/drafts';
 
 /** `value` is undefined while there is nothing worth keeping. What was kept is given to `restore`. */
-export function useDraft<Value>(name: string | undefined, value: Value | undefined, restore: (value: Value) => unknown) {
+export function useDraft<Value>(
+  name: string | undefined,
+  value: Value | undefined,
+  restore: (value: Value) => unknown,
+) {
   const latest = useRef({ value, restore });
   const stored = useRef(false);
   useEffect(() => {
@@ -15,7 +19,8 @@ export function useDraft<Value>(name: string | undefined, value: Value | undefin
     if (!name) return;
     let current = true;
     void loadDraft<Value>(name).then((draft) => {
-      if (current && draft !== undefined && latest.current.value === undefined) latest.current.restore(draft);
+      if (current && draft !== undefined && latest.current.value === undefined)
+        latest.current.restore(draft);
     });
     return () => {
       current = false;

@@ -18,7 +18,12 @@ type Options<Values, Parsed> = {
 
 export type Form<Values extends FormikValues> = ReturnType<typeof useFormik<Values>>;
 
-export function useForm<Values extends FormikValues, Parsed>({ schema, initialValues, onSubmit, draft }: Options<Values, Parsed>): Form<Values> {
+export function useForm<Values extends FormikValues, Parsed>({
+  schema,
+  initialValues,
+  onSubmit,
+  draft,
+}: Options<Values, Parsed>): Form<Values> {
   const form: Form<Values> = useFormik<Values>({
     initialValues,
     // Checking on blur would wipe out what the server said about a field.
@@ -41,6 +46,8 @@ export function useForm<Values extends FormikValues, Parsed>({ schema, initialVa
       }
     },
   });
-  useDraft(draft, form.dirty ? form.values : undefined, (values) => form.setValues({ ...initialValues, ...values }));
+  useDraft(draft, form.dirty ? form.values : undefined, (values) =>
+    form.setValues({ ...initialValues, ...values }),
+  );
   return form;
 }

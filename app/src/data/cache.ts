@@ -11,7 +11,8 @@ export const refreshContent = () => queryClient.invalidateQueries(CONTENT);
 /** Rebuilds an answer around the changed trail, keeping the identity of every untouched part. */
 function withTrail(value: unknown, id: string, change: (trail: Trail) => Trail): unknown {
   if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return value;
-  if ('id' in value) return value.id === id && 'likeCount' in value ? change(value as Trail) : value;
+  if ('id' in value)
+    return value.id === id && 'likeCount' in value ? change(value as Trail) : value;
   const before = Object.values(value);
   const after = before.map((part) => withTrail(part, id, change));
   if (after.every((part, index) => Object.is(part, before[index]))) return value;

@@ -22,7 +22,27 @@ import trail from './en/trail.json';
 import uploads from './en/uploads.json';
 import viewer from './en/viewer.json';
 
-const translation = { account, album, chat, comments, common, corrections, explore, filing, layers, map, notifications, people, search, settings, sharing, timeline, trail, uploads, viewer };
+const translation = {
+  account,
+  album,
+  chat,
+  comments,
+  common,
+  corrections,
+  explore,
+  filing,
+  layers,
+  map,
+  notifications,
+  people,
+  search,
+  settings,
+  sharing,
+  timeline,
+  trail,
+  uploads,
+  viewer,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -52,7 +52,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           </Pressable>
         )}
         renderLabel={({ route }) => (
-          <Text variant="labelMedium" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+          <Text
+            variant="labelMedium"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}>
             {route.title}
           </Text>
         )}
@@ -65,7 +69,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       style={[
         styles.rail,
-        { backgroundColor: colors.elevation.level2, paddingTop: insets.top, paddingLeft: insets.left },
+        {
+          backgroundColor: colors.elevation.level2,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+        },
       ]}>
       <View style={styles.mark}>
         <AppMark size={36} />
@@ -73,8 +81,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" aria-orientation="vertical">
         {routes.map((route) => (
           <Pressable key={route.key} {...route.pressable} style={styles.railItem}>
-            <View style={[styles.pill, route.selected && { backgroundColor: colors.primaryContainer }]}>
-              <Icon source={route.selected ? route.focusedIcon : route.unfocusedIcon} size={24} color={colors.onSurface} />
+            <View
+              style={[styles.pill, route.selected && { backgroundColor: colors.primaryContainer }]}>
+              <Icon
+                source={route.selected ? route.focusedIcon : route.unfocusedIcon}
+                size={24}
+                color={colors.onSurface}
+              />
               <Badge visible={route.badge} size={8} style={styles.badge} />
             </View>
             <Text variant="labelMedium">{route.title}</Text>
@@ -86,7 +99,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  barItem: { flex: 1, height: TAB_BAR_HEIGHT, justifyContent: 'center', paddingTop: 4, overflow: 'hidden' },
+  barItem: {
+    flex: 1,
+    height: TAB_BAR_HEIGHT,
+    justifyContent: 'center',
+    paddingTop: 4,
+    overflow: 'hidden',
+  },
   label: { textAlign: 'center' },
   rail: { alignItems: 'center' },
   mark: { height: 60, justifyContent: 'center', marginBottom: 8 },

@@ -53,7 +53,7 @@ export const linking: LinkingOptions<ParamListBase> = {
 /** Carries out what the current stack cannot: going to another tab, or on from the photo viewer. */
 export function redirect(action: NavigationAction) {
   const { name } = (action.payload ?? {}) as { name?: string };
-  const [tabs, viewer] = navigator.getRootState().routes;
+  const [tabs, viewer] = navigator.getRootState()?.routes ?? [];
   if (!name || tabs?.name !== 'Tabs') return;
   if (isTabRoot(name)) {
     const params = { screen: tabOf(name), params: { screen: name, pop: true } };

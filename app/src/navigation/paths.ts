@@ -54,7 +54,11 @@ const homes: Record<string, TabRoot> = {
   messages: 'Messages',
   settings: 'Me',
 };
-const layerScreens: Record<string, string> = { trail: 'Trail', subTrail: 'SubTrail', album: 'Album' };
+const layerScreens: Record<string, string> = {
+  trail: 'Trail',
+  subTrail: 'SubTrail',
+  album: 'Album',
+};
 const NOT_FOUND: Leaf = { name: 'NotFound' };
 
 export const isGateScreen = (name: string) =>

@@ -10,10 +10,15 @@ export type Units = 'km' | 'mi';
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
 
 const useStore = create<{ units: Units }>()(
-  persist((): { units: Units } => ({ units: MILE_REGIONS.includes(getLocales()[0]?.regionCode ?? '') ? 'mi' : 'km' }), {
-    name: 'units',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): { units: Units } => ({
+      units: MILE_REGIONS.includes(getLocales()[0]?.regionCode ?? '') ? 'mi' : 'km',
+    }),
+    {
+      name: 'units',
+      storage: createJSONStorage(() => AsyncStorage),
+    },
+  ),
 );
 
 export const useUnits = () => useStore((state) => state.units);

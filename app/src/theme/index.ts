@@ -134,7 +134,10 @@ export const useSystemTheme = () => themes[useColorScheme() === 'dark' ? 'dark' 
 export const useColors = (): Colors => useTheme<typeof themes.light>().colors;
 
 /** The same choice for the same id, on every device. */
-export function pickFor<Choice>(id: string, choices: readonly [Choice, ...Choice[]]): Choice {
+export function pickFor<Choices extends readonly [unknown, ...unknown[]]>(
+  id: string,
+  choices: Choices,
+): Choices[number] {
   const sum = [...id].reduce((total, letter) => (total * 31 + letter.charCodeAt(0)) % 9973, 0);
-  return choices[sum % choices.length] ?? choices[0];
+  return choices[sum % choices.length];
 }

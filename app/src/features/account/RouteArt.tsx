@@ -28,7 +28,13 @@ export function RouteArt() {
         />
         {PHOTOS.map(({ x, y, tilt, colors: [sky, sun, far, , near] }) => (
           <G key={x} transform={`translate(${x} ${y})`}>
-            <Circle cy={24} r={4.5} fill={colors.warning} stroke={colors.onBrand} strokeWidth={1.5} />
+            <Circle
+              cy={24}
+              r={4.5}
+              fill={colors.warning}
+              stroke={colors.onBrand}
+              strokeWidth={1.5}
+            />
             <G transform={`rotate(${tilt})`}>
               <Rect x={-25} y={-32} width={50} height={46} rx={6} fill={colors.onBrand} />
               <Rect x={-22} y={-29} width={44} height={40} rx={3} fill={sky} />

@@ -22,7 +22,9 @@ function blamePassword(error: unknown): never {
 export function SignInScreen() {
   const { t } = useTranslation();
   const go = useGo();
-  const expiredEmail = useSession(({ status, account }) => (status === 'expired' ? account?.email : undefined));
+  const expiredEmail = useSession(({ status, account }) =>
+    status === 'expired' ? account?.email : undefined,
+  );
   const password = useRef<TextInput>(null);
   const form = useForm({
     schema: accountsApi.signIn.body,
@@ -32,7 +34,13 @@ export function SignInScreen() {
 
   return (
     <WelcomePage title={t('account.welcomeBack')} notice={expiredEmail && t('account.expired')}>
-      <TextField form={form} name="email" label={t('account.email')} {...emailInput} {...leadsTo(password)} />
+      <TextField
+        form={form}
+        name="email"
+        label={t('account.email')}
+        {...emailInput}
+        {...leadsTo(password)}
+      />
       <TextField
         ref={password}
         form={form}
@@ -43,7 +51,11 @@ export function SignInScreen() {
         autoComplete="current-password"
         returnKeyType="go"
       />
-      <Button mode="contained" loading={form.isSubmitting} disabled={form.isSubmitting} onPress={form.submitForm}>
+      <Button
+        mode="contained"
+        loading={form.isSubmitting}
+        disabled={form.isSubmitting}
+        onPress={form.submitForm}>
         {t('account.signIn')}
       </Button>
       <View style={styles.other}>

@@ -26,7 +26,13 @@ export function SignUpScreen() {
 
   return (
     <WelcomePage title={t('account.join')}>
-      <TextField form={form} name="email" label={t('account.email')} {...emailInput} {...leadsTo(password)} />
+      <TextField
+        form={form}
+        name="email"
+        label={t('account.email')}
+        {...emailInput}
+        {...leadsTo(password)}
+      />
       <TextField
         ref={password}
         form={form}
@@ -49,8 +55,20 @@ export function SignUpScreen() {
         autoCorrect={false}
         {...leadsTo(displayName)}
       />
-      <TextField ref={displayName} form={form} name="displayName" label={t('account.displayName')} autoComplete="name" autoCapitalize="words" returnKeyType="go" />
-      <Button mode="contained" loading={form.isSubmitting} disabled={form.isSubmitting} onPress={form.submitForm}>
+      <TextField
+        ref={displayName}
+        form={form}
+        name="displayName"
+        label={t('account.displayName')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="go"
+      />
+      <Button
+        mode="contained"
+        loading={form.isSubmitting}
+        disabled={form.isSubmitting}
+        onPress={form.submitForm}>
         {t('account.createAccount')}
       </Button>
       <Button style={styles.other} onPress={() => go.replace('SignIn')}>

@@ -25,12 +25,16 @@ export function WelcomePage({ title, notice, children }: Props) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.page, wide && styles.row]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, wide && styles.row]}>
         <View style={[wide && styles.fill, { backgroundColor: colors.brand, paddingTop: top }]}>
           <View style={[styles.brand, wide && styles.wideBrand]}>
             <View style={styles.name}>
               <AppMark size={wide ? 72 : 52} />
-              <Text variant={wide ? 'displaySmall' : 'headlineMedium'} style={[styles.title, onBrand]}>
+              <Text
+                variant={wide ? 'displaySmall' : 'headlineMedium'}
+                style={[styles.title, onBrand]}>
                 {t('common.appName')}
               </Text>
             </View>
@@ -46,7 +50,13 @@ export function WelcomePage({ title, notice, children }: Props) {
               {title}
             </Text>
             {!!notice && (
-              <Text role="alert" variant="bodyMedium" style={[styles.notice, { backgroundColor: colors.tertiaryContainer, color: colors.onTertiaryContainer }]}>
+              <Text
+                role="alert"
+                variant="bodyMedium"
+                style={[
+                  styles.notice,
+                  { backgroundColor: colors.tertiaryContainer, color: colors.onTertiaryContainer },
+                ]}>
                 {notice}
               </Text>
             )}

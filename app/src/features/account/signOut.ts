@@ -10,7 +10,12 @@ export async function signOut(): Promise<void> {
   // Only the server can end a session, and take back a browser's cookies.
   if (!requireOnline()) return;
   const message = signOutWarnings().join('\n\n');
-  const question = { title: t('account.signOutTitle'), message, confirmLabel: t('account.signOut'), destructive: true };
+  const question = {
+    title: t('account.signOutTitle'),
+    message,
+    confirmLabel: t('account.signOut'),
+    destructive: true,
+  };
   if (message && !(await confirm(question))) return;
   try {
     await call(accountsApi.signOut);

@@ -35,8 +35,7 @@ export const signedInUserId = ({ status, account }: State) =>
 
 export async function storedAccount() {
   return (JSON.parse((await AsyncStorage.getItem(ACCOUNT_KEY)) ?? 'null') ?? undefined) as
-    | Account
-    | undefined;
+    Account | undefined;
 }
 
 /** After the server has changed the signed-in user's profile or status. */

@@ -1,0 +1,5 @@
+// The Album screen.
+
+import { Screen } from '../../components/Screen';
+
+export const AlbumScreen = () => <Screen title="Album" />;

@@ -1,0 +1,3 @@
+// Private messages.
+
+export const useHasUnreadMessages = (): boolean => false;

@@ -1,0 +1,5 @@
+// The PlaceFeed screen.
+
+import { Screen } from '../../components/Screen';
+
+export const PlaceFeedScreen = () => <Screen title="PlaceFeed" />;

@@ -1,0 +1,5 @@
+// The Proposal screen.
+
+import { Screen } from '../../components/Screen';
+
+export const ProposalScreen = () => <Screen title="Proposal" />;

@@ -1,0 +1,3 @@
+// Notifications.
+
+export const LiveHost = () => null;

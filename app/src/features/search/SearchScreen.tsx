@@ -1,0 +1,5 @@
+// The Search screen.
+
+import { Screen } from '../../components/Screen';
+
+export const SearchScreen = () => <Screen title="Search" />;

@@ -1,0 +1,5 @@
+// The Visibility screen.
+
+import { Screen } from '../../components/Screen';
+
+export const VisibilityScreen = () => <Screen title="Visibility" />;

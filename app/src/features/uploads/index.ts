@@ -1,0 +1,3 @@
+// Uploads.
+
+export const UploadsHost = () => null;

@@ -1,0 +1,5 @@
+// The Viewer screen.
+
+import { Screen } from '../../components/Screen';
+
+export const ViewerScreen = () => <Screen title="Viewer" />;
