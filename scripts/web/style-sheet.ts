@@ -14,18 +14,18 @@ const subsetFont = require('subset-font') as (
 
 const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const WEIGHTS = [400, 500, 700];
-/** A browser fetches one only when the page shows one of its characters. */
-const SCRIPTS = ['latin', 'latin-ext', 'cyrillic', 'greek', 'vietnamese'];
 
+/** One rule per script and weight. A browser fetches a file only when it shows one of its characters. */
 async function robotoRules(out: string) {
-  const ranges = require('@fontsource/roboto/unicode.json') as Record<string, string>;
-  const faces = SCRIPTS.flatMap((script) => WEIGHTS.map((weight) => ({ script, weight })));
+  const sheets = WEIGHTS.map((weight) =>
+    readFile(require.resolve(`@fontsource/roboto/${weight}.css`), 'utf8'),
+  );
+  const rules = (await Promise.all(sheets)).join('').match(/@font-face[^}]+}/g) ?? [];
   return Promise.all(
-    faces.map(async ({ script, weight }) => {
-      const name = `roboto-${script}-${weight}-normal.woff2`;
+    rules.map(async (rule) => {
+      const [name = ''] = /roboto[\w-]+\.woff2/.exec(rule) ?? [];
       const font = await readFile(require.resolve(`@fontsource/roboto/files/${name}`));
-      const url = await writeHashed(out, name, font);
-      return `@font-face{font-family:Roboto;font-weight:${weight};font-display:swap;src:url(${url});unicode-range:${ranges[script]}}`;
+      return rule.replace(/src:[^;]+/, `src: url(${await writeHashed(out, name, font)})`);
     }),
   );
 }
