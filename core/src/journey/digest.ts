@@ -25,27 +25,25 @@ export type Figures = Omit<Digest, 'highlights'>;
 /** A phone that lies on a table still wanders by this much. */
 export const GPS_NOISE_METRES = 60;
 const HIGHLIGHTS = 5;
-const SKETCH_DETAIL = 150;
-export const SKETCH_POINTS = 300;
 
-/** Drops each point that is closer than `metres` to the last one kept. */
-function spacedOut(points: readonly LatLng[], metres: number) {
-  const kept = points.slice(0, 1);
-  let length = 0;
+/** Counts a move only once it is longer than the noise. */
+function metresAlong(points: readonly LatLng[]): number {
+  let from = points[0];
+  let metres = 0;
   for (const point of points) {
-    const step = metresBetween(kept.at(-1) ?? point, point);
-    if (step < metres) continue;
-    kept.push(point);
-    length += step;
+    const step = metresBetween(from ?? point, point);
+    if (step < GPS_NOISE_METRES) continue;
+    from = point;
+    metres += step;
   }
-  return { kept, length };
+  return metres;
 }
 
 export function figuresOf(photos: readonly JourneyPhoto[]): Figures {
   const places = photos.map((photo) => photo.place).filter((place) => place !== null);
   return {
     days: daySpanOf(photos).days,
-    distanceMetres: Math.round(spacedOut(photos.filter(isLocated), GPS_NOISE_METRES).length),
+    distanceMetres: Math.round(metresAlong(photos.filter(isLocated))),
     placeCount: new Set([...new Set(places)].map(placeKey)).size,
     startPlace: places[0] ?? null,
     endPlace: places.at(-1) ?? null,
@@ -68,18 +66,4 @@ export function highlightsOf(photos: readonly JourneyPhoto[], count = HIGHLIGHTS
     const equals = stretch.filter((photo) => appeal(photo) === best);
     return equals[Math.floor((equals.length - 1) / 2)] ?? [];
   }).flat();
-}
-
-/** The route with no more detail than a small picture shows. It keeps its start and its end. */
-export function routeSketchOf(photos: readonly JourneyPhoto[]): LatLng[] {
-  const points = photos.filter(isLocated);
-  const [start, end] = [points[0], points.at(-1)];
-  if (!start || !end) return [];
-  const reach = points.reduce((most, point) => Math.max(most, metresBetween(start, point)), 0);
-  const { kept } = spacedOut(points, Math.max(1, reach / SKETCH_DETAIL));
-  // An odd stride, so that years of going back and forth between two places keep both.
-  const stride = Math.ceil(kept.length / (SKETCH_POINTS - 1)) | 1;
-  const sketch = kept.filter((_, index) => index % stride === 0);
-  if (metresBetween(sketch.at(-1) ?? end, end) > 0) sketch.push(end);
-  return sketch.map(({ lat, lng }) => ({ lat, lng }));
 }

@@ -1,5 +1,6 @@
 // A stop is a run of photos close in time and place. A leg joins two stops.
 
+import { lngNear } from '../geo/mercator';
 import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
 import { MINUTE } from '../units';
 import { runsOf, type Run } from './runs';
@@ -46,8 +47,6 @@ export function legBetween(from: Stop<Moment>, to: Stop<Moment>): Leg {
 
 const positionOf = (photo?: Moment): LatLng | null => (photo && isLocated(photo) ? photo : null);
 
-const wrapDegrees = (lng: number) => lng - 360 * Math.round(lng / 360);
-
 function centreOf(photos: readonly Moment[]): LatLng | null {
   const located = photos.filter(isLocated);
   const origin = located[0];
@@ -56,10 +55,10 @@ function centreOf(photos: readonly Moment[]): LatLng | null {
   let east = 0;
   for (const { lat, lng } of located) {
     north += lat - origin.lat;
-    east += wrapDegrees(lng - origin.lng);
+    east += lngNear(lng - origin.lng);
   }
   return {
     lat: origin.lat + north / located.length,
-    lng: wrapDegrees(origin.lng + east / located.length),
+    lng: lngNear(origin.lng + east / located.length),
   };
 }
