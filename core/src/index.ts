@@ -1,12 +1,14 @@
 // What app and server share: the API's schemas, the limits and the pure logic.
 
 export * from './api/accounts';
+export * from './api/corrections';
 export * from './api/endpoint';
 export * from './api/fields';
 export * from './api/journeys';
 export * from './api/layers';
 export * from './api/maps';
 export * from './api/models';
+export * from './api/photos';
 export * from './api/system';
 export * from './api/uploads';
 export * from './capture';

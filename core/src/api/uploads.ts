@@ -25,8 +25,6 @@ export const uploadMetaSchema = z.object({
   nameTime: z.string().max(64).nullish(),
   /** The file has GPS tags, but their values were wiped. */
   placeBlanked: z.boolean().nullish(),
-  /** The file has position tags whose values were wiped, as a photo picker may do. */
-  placeBlanked: z.boolean().nullish(),
 });
 export type UploadMeta = z.infer<typeof uploadMetaSchema>;
 

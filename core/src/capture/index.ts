@@ -5,3 +5,4 @@ export * from './correct';
 export * from './reading';
 export * from './resolve';
 export * from './suggest';
+export * from './undated';

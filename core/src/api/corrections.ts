@@ -1,0 +1,102 @@
+// Correcting the time and place of many photos at once.
+
+import * as z from 'zod';
+import { EARLIEST_CAPTURE, isZone, LATEST_CAPTURE } from '../capture/clock';
+import { limits } from '../limits';
+import { endpoint } from './endpoint';
+import { idField, latField, lngField, textField } from './fields';
+import { photoIdsField } from './photos';
+
+const position = { lat: latField, lng: lngField };
+const WIDEST_SHIFT = LATEST_CAPTURE - EARLIEST_CAPTURE;
+
+const correctionSchema = z.discriminatedUnion('action', [
+  z.object({
+    action: z.literal('shift'),
+    milliseconds: z.int().min(-WIDEST_SHIFT).max(WIDEST_SHIFT),
+  }),
+  z.object({
+    action: z.literal('setZone'),
+    zone: z.string().max(64).refine(isZone, 'Not a time zone'),
+    keep: z.enum(['clock', 'instant']),
+  }),
+  /** Both touch only photos whose time is a guess. */
+  z.object({ action: z.enum(['dateFromNames', 'dateFromAlbum']) }),
+  z.object({
+    action: z.literal('setPlace'),
+    ...position,
+    /** The town that was picked by name, so that a larger neighbour does not take its place. */
+    name: textField(200).optional(),
+  }),
+  z.object({
+    action: z.literal('setEachPlace'),
+    /** One for each of `photoIds`, in the same order. */
+    positions: z.array(z.object(position)).max(limits.photosPerSelection),
+  }),
+  z.object({
+    action: z.enum(['removePlace', 'hidePlace', 'revealPlace', 'undoTime', 'undoPlace']),
+  }),
+]);
+export type Correction = z.infer<typeof correctionSchema>;
+
+const changedSchema = z.object({ photoIds: z.array(z.string()) });
+
+const hintsSchema = z.object({
+  /** Photos that arrived with their position wiped and still have none. */
+  blankedIds: z.array(z.string()),
+  /** Photos whose time is a guess, and how many of them have a date in their file's name. */
+  undatedIds: z.array(z.string()),
+  namedCount: z.int(),
+  /** Cameras that record neither offset nor position, in a trail where another one does. */
+  unzonedCameras: z.array(z.object({ camera: z.string(), photoId: z.string() })),
+});
+export type PhotoHints = z.infer<typeof hintsSchema>;
+
+const cameraSchema = z.object({
+  camera: z.string().nullable(),
+  /** What the same person uploaded to this trail from this camera. */
+  photoIds: z.array(z.string()),
+  matched: z.boolean(),
+});
+export type CameraPhotos = z.infer<typeof cameraSchema>;
+
+export const correctionsApi = {
+  correctPhotos: endpoint({
+    method: 'POST',
+    path: '/trails/:id/corrections',
+    summary: "Correct several of a trail's photos, all or none, and list those that changed",
+    body: z
+      .object({ photoIds: photoIdsField, correction: correctionSchema })
+      .refine(
+        ({ photoIds, correction }) =>
+          correction.action !== 'setEachPlace' || correction.positions.length === photoIds.length,
+        { path: ['correction'], error: 'Give one position for each photo' },
+      ),
+    response: changedSchema,
+  }),
+  getPhotoHints: endpoint({
+    method: 'GET',
+    path: '/trails/:id/photo-hints',
+    summary: 'What may need correcting among the photos that you can edit',
+    query: z.object({ subTrailId: idField.optional(), albumId: idField.optional() }),
+    response: hintsSchema,
+  }),
+  getCamera: endpoint({
+    method: 'GET',
+    path: '/photos/:id/camera',
+    summary: 'All photos in the trail from the camera that took this one',
+    response: cameraSchema,
+  }),
+  matchCameraClock: endpoint({
+    method: 'PUT',
+    path: '/photos/:id/camera/match',
+    summary: "Set this camera's clock by another photo taken at the same moment",
+    body: z.object({ referenceId: idField }),
+    response: changedSchema,
+  }),
+  unmatchCameraClock: endpoint({
+    method: 'DELETE',
+    path: '/photos/:id/camera/match',
+    summary: "Go back to this camera's own clock",
+  }),
+};
