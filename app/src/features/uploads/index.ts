@@ -1,3 +1,13 @@
-// Uploads.
+// Picking photos, and the queue that reads, resizes and sends them.
 
-export const UploadsHost = () => null;
+export { DropZone } from './DropZone';
+export { PendingTile } from './PendingTile';
+export { pickPicture } from './pickPicture';
+export { discardItems, fileItems } from './queue/actions';
+export { NEW_TRAIL_DRAFT, type Destination, type QueueItem } from './queue/item';
+export { QueuedThumb } from './QueuedThumb';
+export { UploadPanel } from './UploadPanel';
+export { UploadRow } from './UploadRow';
+export { UploadsHost } from './UploadsHost';
+export { usePhotoPicker } from './usePhotoPicker';
+export { usePendingPhotos, useQueue, useQueueLoaded } from './useQueue';

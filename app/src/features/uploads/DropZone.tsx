@@ -1,0 +1,13 @@
+// Phones have nothing to drop photos from.
+
+import type { PropsWithChildren } from 'react';
+import type { Destination } from './queue/item';
+
+export type Props = PropsWithChildren<{
+  /** Without one, nothing can be dropped. */
+  destination?: Destination | null;
+  /** Called after a drop, with how many files were taken. */
+  onDrop?: (count: number) => void;
+}>;
+
+export const DropZone = ({ children }: Props) => children;

@@ -1,0 +1,71 @@
+// Takes photos that are dropped anywhere on the page while its screen is in front.
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Portal, Text } from 'react-native-paper';
+import { useColors } from '../../theme';
+import type { Props } from './DropZone';
+import { pickedFile } from './pick/browserFile';
+import { takeBatch } from './usePhotoPicker';
+
+export function DropZone({ destination, onDrop, children }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const open = useIsFocused() && !!destination;
+  // Entering a child comes before leaving its parent, so the drag is over the page while this is above 0.
+  const [depth, setDepth] = useState(0);
+
+  const handle = useEffectEvent((event: DragEvent) => {
+    if (!destination || !event.dataTransfer?.types.includes('Files')) return;
+    event.preventDefault();
+    if (event.type === 'dragenter') setDepth((now) => now + 1);
+    if (event.type === 'dragleave') setDepth((now) => Math.max(0, now - 1));
+    if (event.type !== 'drop') return;
+    setDepth(0);
+    const taken = takeBatch(Array.from(event.dataTransfer.files, pickedFile), destination);
+    if (taken > 0) onDrop?.(taken);
+  });
+
+  useEffect(() => {
+    if (!open) return;
+    const closed = new AbortController();
+    for (const type of ['dragenter', 'dragover', 'dragleave', 'drop'] as const) {
+      window.addEventListener(type, (event) => handle(event), { signal: closed.signal });
+    }
+    return () => closed.abort();
+  }, [open]);
+
+  return (
+    <>
+      {children}
+      {open && depth > 0 && (
+        <Portal>
+          <View style={[styles.veil, { backgroundColor: colors.backdrop }]}>
+            <View
+              style={[
+                styles.target,
+                { borderColor: colors.primary, backgroundColor: colors.stop },
+              ]}>
+              <Icon source="image-plus" size={48} color={colors.primary} />
+              <Text variant="titleLarge">{t('uploads.drop')}</Text>
+            </View>
+          </View>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  veil: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  target: {
+    alignItems: 'center',
+    gap: 12,
+    padding: 48,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderRadius: 24,
+  },
+});

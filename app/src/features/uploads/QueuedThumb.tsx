@@ -1,0 +1,55 @@
+// The thumbnail of a queued photo, from the queue's own copy.
+
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { useColors } from '../../theme';
+import type { QueueItem } from './queue/item';
+import { addressOf, loadFile } from './queue/store';
+
+type Props = {
+  item: QueueItem;
+  /** The side of a rounded square. Without it, the thumbnail fills its parent. */
+  size?: number;
+};
+
+function useThumbUri({ id, accountId, copy }: QueueItem): string | undefined {
+  const [thumb, setThumb] = useState<{ id: string; uri: string }>();
+  useEffect(() => {
+    if (copy !== 'resized') return;
+    const address = loadFile({ id, accountId }, 'thumb').then(
+      (content) => (content ? addressOf(content) : undefined),
+      () => undefined,
+    );
+    void address.then((found) => setThumb(found && { id, uri: found.uri }));
+    return () => void address.then((found) => found?.release?.());
+  }, [id, accountId, copy]);
+  // Lists reuse a row for another item.
+  return thumb?.id === id ? thumb.uri : undefined;
+}
+
+export function QueuedThumb({ item, size }: Props) {
+  const colors = useColors();
+  const uri = useThumbUri(item);
+  const shape = size ? { width: size, height: size, borderRadius: size / 5 } : styles.fill;
+  return (
+    <View aria-hidden style={[styles.frame, shape, { backgroundColor: colors.outlineVariant }]}>
+      {uri ? (
+        <Image source={{ uri }} style={styles.fill} />
+      ) : (
+        size && (
+          <Icon
+            source={item.state === 'failed' ? 'image-broken-variant' : 'image-outline'}
+            size={size / 2}
+            color={colors.onSurfaceVariant}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  fill: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,71 @@
+// Mounted once while someone is signed in: runs their queue, and reports on it wherever they are.
+
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { toast } from '../../components/notices';
+import { setBarProgress } from '../../components/progress';
+import { t } from '../../i18n';
+import { useGo } from '../../navigation/routes';
+import { onSignOut, useAccount, useOnline } from '../../services/api';
+import { AccessExplainer } from './AccessExplainer';
+import { isQueueInView } from './inView';
+import { discardItems, wipeQueue } from './queue/actions';
+import { tally } from './queue/item';
+import { resume, runQueue } from './queue/runner';
+import { queue, shown } from './queue/state';
+
+/** Long enough to read how a batch ended. */
+const FINISHED_STAY_MS = 10_000;
+
+onSignOut({
+  warning: () => {
+    const unsent = queue.getState().items.filter((item) => !item.photoId && item.copy !== 'none');
+    return unsent.length > 0 ? t('uploads.signOutWarning', { count: unsent.length }) : undefined;
+  },
+  wipe: wipeQueue,
+});
+
+function clearFinished() {
+  const finished = shown.getState().items.filter(({ state }) => state === 'ready');
+  void discardItems(finished.map(({ id }) => id));
+}
+
+export function UploadsHost() {
+  const accountId = useAccount().id;
+  const online = useOnline();
+  const go = useGo();
+  const { underWay, ready, duplicates, failed, progress } = useStore(
+    shown,
+    useShallow(({ items }) => tally(items)),
+  );
+  const idle = underWay === 0;
+
+  useEffect(() => {
+    resume(online);
+    const listener = AppState.addEventListener('change', () => resume(online));
+    return () => listener.remove();
+  }, [online]);
+
+  useEffect(() => runQueue(accountId), [accountId]);
+
+  useEffect(() => setBarProgress(progress ?? null), [progress]);
+  useEffect(() => () => setBarProgress(null), []);
+
+  useEffect(() => {
+    if (!idle || ready === 0) return;
+    const timer = setTimeout(clearFinished, FINISHED_STAY_MS);
+    return () => clearTimeout(timer);
+  }, [idle, ready]);
+
+  useEffect(() => {
+    if (!idle || failed + duplicates === 0 || isQueueInView()) return;
+    const message = failed
+      ? t('uploads.failedToast', { count: failed })
+      : t('uploads.duplicatesToast', { count: duplicates });
+    toast(message, { label: t('uploads.review'), onPress: () => go.navigate('Uploads') });
+  }, [idle, failed, duplicates, go]);
+
+  return <AccessExplainer />;
+}

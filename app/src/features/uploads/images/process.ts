@@ -1,0 +1,57 @@
+// Reads and resizes picked files on phones.
+
+import { storedSizes, type Size, type Tags } from '@travel-memory/core/exif';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { inspectBytes } from './inspect';
+import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
+
+/** One decoded photo at a time is all that a small phone has memory for. */
+export const imageSlots = 1;
+
+export async function inspect(original: Content, pickerTags?: Tags): Promise<Inspection> {
+  const bytes = await new File(original as string).bytes().catch(() => {
+    throw new Refusal('notKept');
+  });
+  return inspectBytes(bytes, (data) => digest(CryptoDigestAlgorithm.SHA256, data), pickerTags);
+}
+
+export async function resize(original: Content, { format }: Encoding): Promise<Resized> {
+  // The manipulator cannot paint a background, and Android's JPEG turns transparency black.
+  // WebP keeps it, and the server flattens it onto white.
+  const opaque = format === 'jpeg' || format === 'heic';
+  const options = { format: opaque ? SaveFormat.JPEG : SaveFormat.WEBP, compress: 0.85 };
+  const bitmaps: { release(): void }[] = [];
+
+  async function render(source: string | ImageRef, size?: Size) {
+    const context = ImageManipulator.manipulate(source);
+    bitmaps.push(context);
+    const image = await (size ? context.resize(size) : context).renderAsync();
+    bitmaps.push(image);
+    return image;
+  }
+
+  try {
+    const upright = await render(original as string);
+    const sizes = storedSizes(upright);
+    const image = await render(upright, sizes.image);
+    // Android scales in one step, which from the original would leave a thumbnail grainy.
+    const thumb = await render(image, sizes.thumb);
+    return {
+      ...sizes.image,
+      image: (await image.saveAsync(options)).uri,
+      thumb: (await thumb.saveAsync(options)).uri,
+    };
+  } catch {
+    throw new Refusal('damaged');
+  } finally {
+    // The garbage collector does not see how large these are.
+    for (const bitmap of bitmaps) bitmap.release();
+  }
+}
+
+/** As a part of a multipart request. The server judges the type by content. */
+export function appendImage(form: FormData, name: string, content: Content): void {
+  form.append(name, { uri: content, name, type: 'application/octet-stream' } as unknown as Blob);
+}

@@ -1,0 +1,78 @@
+// Reads and resizes picked files in the browser, in a few workers so that the page never stalls.
+
+import type { Tags } from '@travel-memory/core/exif';
+import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
+import type { Answer, Job } from './worker/serve';
+
+/** Each holds a decoded photo, so more would cost memory and starve the page. */
+export const imageSlots = Math.max(1, Math.min(4, navigator.hardwareConcurrency));
+
+const IDLE_MS = 5_000;
+const STUCK_MS = 120_000;
+
+type Hand = { worker: Worker; decodesHeic: boolean; retirement?: ReturnType<typeof setTimeout> };
+
+const idle = new Set<Hand>();
+/** Safari decodes HEIC itself. Elsewhere the first such file shows that the decoder is needed. */
+let needsHeicDecoder = false;
+
+function hire(decodesHeic: boolean): Hand {
+  const hand = [...idle].find((each) => each.decodesHeic || !decodesHeic);
+  if (hand) {
+    idle.delete(hand);
+    clearTimeout(hand.retirement);
+    return hand;
+  }
+  const worker = decodesHeic
+    ? new Worker(new URL('./worker/heic', window.location.href))
+    : new Worker(new URL('./worker/plain', window.location.href));
+  return { worker, decodesHeic };
+}
+
+function release(hand: Hand): void {
+  idle.add(hand);
+  hand.retirement = setTimeout(() => {
+    idle.delete(hand);
+    hand.worker.terminate();
+  }, IDLE_MS);
+}
+
+function ask(job: Job, decodesHeic: boolean): Promise<Answer> {
+  const hand = hire(decodesHeic);
+  return new Promise((resolve, reject) => {
+    const giveUp = (error: Error) => {
+      clearTimeout(watchdog);
+      hand.worker.terminate();
+      reject(error);
+    };
+    const watchdog = setTimeout(() => giveUp(new Refusal('tooHeavy')), STUCK_MS);
+    hand.worker.onerror = () => giveUp(new Error('The image worker could not be loaded'));
+    hand.worker.onmessage = ({ data }: MessageEvent<Answer>) => {
+      clearTimeout(watchdog);
+      release(hand);
+      resolve(data);
+    };
+    hand.worker.postMessage(job);
+  });
+}
+
+async function run<Result>(job: Job): Promise<Result> {
+  const isHeic = job.encoding?.format === 'heic';
+  const withDecoder = isHeic && needsHeicDecoder;
+  const answer = await ask(job, withDecoder);
+  if ('result' in answer) return answer.result as Result;
+  if (!isHeic || withDecoder) throw new Refusal(answer.reason);
+  needsHeicDecoder = true;
+  return run(job);
+}
+
+export const inspect = (original: Content, _pickerTags?: Tags): Promise<Inspection> =>
+  run({ original: original as Blob });
+
+export const resize = (original: Content, encoding: Encoding): Promise<Resized> =>
+  run({ original: original as Blob, encoding });
+
+/** As a part of a multipart request. */
+export function appendImage(form: FormData, name: string, content: Content): void {
+  form.append(name, content as Blob, name);
+}

@@ -1,0 +1,33 @@
+// A phone's own photo picker, set to hand over the original bytes.
+
+import { limits } from '@travel-memory/core';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import type { PickResult } from './types';
+
+export async function pickFromLibrary(multiple: boolean): Promise<PickResult> {
+  // Limited access counts as granted.
+  const { granted } = await requestMediaLibraryPermissionsAsync();
+  if (!granted) return { denied: 'photos' };
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ['images'],
+    allowsMultipleSelection: multiple,
+    selectionLimit: multiple ? limits.photosPerBatch : 1,
+    exif: true,
+    // With any other two values the picker encodes the photo anew, without its metadata.
+    quality: 1,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+  });
+  return {
+    files: (assets ?? []).map(({ uri, fileName, fileSize, mimeType, exif }) => ({
+      name: fileName ?? uri.slice(uri.lastIndexOf('/') + 1),
+      bytes: fileSize ?? 0,
+      mimeType: mimeType ?? '',
+      content: uri,
+      pickerTags: exif ?? undefined,
+    })),
+  };
+}

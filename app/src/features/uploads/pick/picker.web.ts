@@ -1,0 +1,33 @@
+// Picking in the browser.
+
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { pickedFile } from './browserFile';
+import type { PickedFile, PickOptions, PickResult } from './types';
+
+const fileInputOf = ({ target }: Event) =>
+  target instanceof HTMLInputElement && target.type === 'file' ? target : null;
+
+/**
+ * The library would load every image on the main thread, and refuse the whole batch over one file
+ * with an unknown type. So the files are taken from its input first, and it sees a cancel.
+ */
+export async function pickFiles({ multiple }: PickOptions): Promise<PickResult> {
+  let files: PickedFile[] = [];
+  const done = new AbortController();
+  const early = { capture: true, signal: done.signal };
+
+  // Some systems do not count these among `image/*`.
+  const widen = (event: Event) =>
+    fileInputOf(event)?.setAttribute('accept', 'image/*,.heic,.heif,.avif');
+  const take = (event: Event) => {
+    const input = fileInputOf(event);
+    if (!input) return;
+    files = Array.from(input.files ?? [], pickedFile);
+    input.value = '';
+  };
+  document.addEventListener('click', widen, early);
+  document.addEventListener('change', take, early);
+
+  await launchImageLibraryAsync({ allowsMultipleSelection: multiple }).finally(() => done.abort());
+  return { files };
+}

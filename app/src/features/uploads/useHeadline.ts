@@ -1,0 +1,24 @@
+// Where a set of uploads stands, in a few words.
+
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '../../services/api';
+import { tally, type QueueItem } from './queue/item';
+
+export function useHeadline(items: QueueItem[]): string {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { underWay, ready, duplicates, failed, total } = tally(items);
+  if (underWay > 0) {
+    return online
+      ? t('uploads.headline.uploading', { number: ready + 1, total })
+      : t('uploads.headline.offline', { count: underWay });
+  }
+  const added = ready - duplicates;
+  return [
+    added > 0 && t('uploads.headline.added', { count: added }),
+    duplicates > 0 && t('uploads.headline.duplicates', { count: duplicates }),
+    failed > 0 && t('uploads.headline.failed', { count: failed }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

@@ -1,0 +1,41 @@
+// The queue, for screens.
+
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { albumOf, type QueueItem } from './queue/item';
+import { shown } from './queue/state';
+
+export type QueueFilter = { albumIds?: readonly string[]; draftId?: string };
+
+function matches(item: QueueItem, { albumIds, draftId }: QueueFilter): boolean {
+  if (draftId) return 'draftId' in item.destination && item.destination.draftId === draftId;
+  return !albumIds || albumIds.includes(albumOf(item) ?? '');
+}
+
+function useItems(keep: (item: QueueItem) => boolean): QueueItem[] {
+  return useStore(
+    shown,
+    useShallow(({ items }) => items.filter(keep)),
+  );
+}
+
+/** In the order of picking. With no filter, every item. */
+export const useQueue = (filter: QueueFilter = {}): QueueItem[] =>
+  useItems((item) => matches(item, filter));
+
+/** False just after the start, while an empty queue may only mean that it has not been read yet. */
+export const useQueueLoaded = (): boolean => useStore(shown, ({ loaded }) => loaded);
+
+/** What an album's grid shows besides `photos`: items on their way, until they are among them. */
+export function usePendingPhotos(albumId: string, photos?: readonly { id: string }[]): QueueItem[] {
+  const present = useMemo(() => new Set(photos?.map(({ id }) => id)), [photos]);
+  return useItems(
+    (item) =>
+      albumOf(item) === albumId &&
+      item.state !== 'failed' &&
+      !item.listed &&
+      !item.duplicate &&
+      !present.has(item.photoId ?? ''),
+  );
+}
