@@ -1,6 +1,7 @@
 // What app and server share: the API's schemas, the limits and the pure logic.
 
 export * from './api/accounts';
+export * from './api/chat';
 export * from './api/corrections';
 export * from './api/endpoint';
 export * from './api/fields';
@@ -8,7 +9,10 @@ export * from './api/journeys';
 export * from './api/layers';
 export * from './api/maps';
 export * from './api/models';
+export * from './api/notifications';
+export * from './api/people';
 export * from './api/photos';
+export * from './api/search';
 export * from './api/system';
 export * from './api/uploads';
 export * from './capture';

@@ -1,3 +1,4 @@
 // Notifications.
 
 export const LiveHost = () => null;
+export { NotificationBell } from './NotificationBell';

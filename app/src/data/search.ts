@@ -1,0 +1,53 @@
+// Search results and the user's recent queries.
+
+import { useQuery } from '@tanstack/react-query';
+import { searchApi, searchField } from '@travel-memory/core';
+import { call } from '../services/api';
+import { useAction } from './action';
+import { queryClient } from './client';
+import { usePaged } from './paging';
+
+const RECENT = { queryKey: ['recentSearches'] };
+
+export const isSearchable = (text: string) => searchField.safeParse(text).success;
+
+/** Asks nothing, and has no data, until the text is searchable. */
+export function usePeopleSearch(text: string) {
+  const q = text.trim();
+  return usePaged(
+    ['people', 'search', q],
+    (cursor, signal) => call(searchApi.searchUsers, { query: { q, cursor } }, { signal }),
+    { enabled: isSearchable(q) },
+  );
+}
+
+export function useTrailSearch(text: string) {
+  const q = text.trim();
+  return usePaged(
+    ['content', 'search', q],
+    (cursor, signal) => call(searchApi.searchTrails, { query: { q, cursor } }, { signal }),
+    { enabled: isSearchable(q) },
+  );
+}
+
+export const useRecentSearches = () =>
+  useQuery({
+    ...RECENT,
+    queryFn: ({ signal }) => call(searchApi.listRecent, {}, { signal }),
+    select: (page) => page.items,
+  });
+
+/** A query that could not be remembered is not worth interrupting the user for. */
+export function rememberSearch(query: string) {
+  if (!isSearchable(query)) return;
+  call(searchApi.addRecent, { body: { query } }).then(
+    () => queryClient.invalidateQueries(RECENT),
+    () => undefined,
+  );
+}
+
+export const useClearSearches = () =>
+  useAction({
+    mutationFn: () => call(searchApi.clearRecent),
+    onSuccess: () => queryClient.invalidateQueries(RECENT),
+  });
