@@ -10,6 +10,12 @@ export const systemApi = {
     summary: 'Whether the server and its database answer',
     response: z.object({ status: z.literal('ok') }),
   }),
+  clientConfig: endpoint({
+    method: 'GET',
+    path: '/client-config',
+    summary: 'The settings that the browser app takes from its server',
+    response: z.object({ sentryDsn: z.string().nullable() }),
+  }),
   openApi: endpoint({
     method: 'GET',
     path: '/openapi.json',

@@ -1,0 +1,23 @@
+// The one place that answers "may this user see or change this?". Nothing here is cached.
+
+import { layerRules } from './layers';
+import { peopleRules } from './people';
+import { photoRules } from './photos';
+import { callerRules } from './rule';
+
+export const allow = {
+  ...callerRules,
+  ...layerRules,
+  ...peopleRules,
+  ...photoRules,
+};
+
+export {
+  canSeeContribution,
+  canSeeTrail,
+  canSeeUser,
+  contributors,
+  isCoEditor,
+  notBlocked,
+} from './conditions';
+export type { Rule } from './rule';

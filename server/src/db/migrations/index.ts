@@ -1,0 +1,18 @@
+// The migrations, applied in order of name. A released one is never edited.
+
+import { accounts } from './0001-accounts';
+import { layers } from './0002-layers';
+import { photos } from './0003-photos';
+import { reactions } from './0004-reactions';
+import { notifications } from './0005-notifications';
+import { jobs } from './0006-jobs';
+import type { Migration } from './builder';
+
+export const migrations: Record<string, Migration> = {
+  '0001-accounts': accounts,
+  '0002-layers': layers,
+  '0003-photos': photos,
+  '0004-reactions': reactions,
+  '0005-notifications': notifications,
+  '0006-jobs': jobs,
+};

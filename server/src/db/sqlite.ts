@@ -1,0 +1,48 @@
+// SQLite, for one machine.
+
+import Database from 'better-sqlite3';
+import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Engine } from './engine';
+
+/** SQLite can roll a schema change back, but Kysely assumes otherwise and would leave half of one. */
+class AtomicMigrationsDialect extends SqliteDialect {
+  override createAdapter() {
+    return new (class extends SqliteAdapter {
+      override get supportsTransactionalDdl() {
+        return true;
+      }
+    })();
+  }
+}
+
+export function sqliteEngine(file: string): Engine {
+  const database = new Database(file);
+  for (const pragma of [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'secure_delete = ON',
+    'foreign_keys = ON',
+  ])
+    database.pragma(pragma);
+
+  const statements = new LRUCache<string, Database.Statement>({
+    max: 400,
+    // Statements with thousands of parameters are large and rarely repeat.
+    maxEntrySize: 10_000,
+    sizeCalculation: (_, text) => text.length,
+    // Taking the write lock first makes a transaction wait for another process, not fail midway.
+    memoMethod: (text) => database.prepare(text === 'begin' ? 'begin immediate' : text),
+  });
+
+  return {
+    name: 'sqlite',
+    dialect: new AtomicMigrationsDialect({
+      database: { prepare: (text) => statements.memo(text), close: () => database.close() },
+    }),
+    idType: 'text',
+    // A transaction already has the whole database to itself.
+    lockRows: (query) => query,
+    eraseDeleted: async (db) => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+  };
+}

@@ -1,0 +1,19 @@
+// The database as Kysely sees it. Times are milliseconds since 1970; flags are 0 or 1.
+
+import type { Selectable } from 'kysely';
+import type { AccountTables } from './accounts';
+import type { JobTables } from './jobs';
+import type { LayerColumns, LayerTables } from './layers';
+import type { NotificationTables } from './notifications';
+import type { PhotoTables } from './photos';
+import type { ReactionTables } from './reactions';
+
+export type Tables = AccountTables &
+  JobTables &
+  LayerTables &
+  NotificationTables &
+  PhotoTables &
+  ReactionTables;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
+export type LayerRow = Selectable<LayerColumns>;

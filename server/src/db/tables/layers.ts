@@ -1,0 +1,58 @@
+// Rows of the three layers, and of who shares them.
+
+import type { Visibility } from '@travel-memory/core';
+import type { Generated } from 'kysely';
+
+/** Written only by `summaries`. */
+type Summary = {
+  photoCount: Generated<number>;
+  startAt: number | null;
+  startOffsetMinutes: number | null;
+  endAt: number | null;
+  endOffsetMinutes: number | null;
+  /** The automatic cover. */
+  bestPhotoId: string | null;
+  coverPhotoId: string | null;
+  coverColor: string | null;
+};
+
+export type LayerColumns = Summary & {
+  id: string;
+  title: string;
+  description: string;
+  /** The owner's choice of cover: one of the layer's photos, or a picture, which wins. */
+  pickedPhotoId: string | null;
+  pictureId: string | null;
+  createdAt: number;
+};
+
+export type LayerTables = {
+  trails: LayerColumns & {
+    ownerId: string;
+    /** The title, through `foldText`. */
+    searchText: string;
+    visibility: Visibility;
+    /** 1 while the owner's account is pending deletion. */
+    hidden: Generated<number>;
+    likeCount: Generated<number>;
+    commentCount: Generated<number>;
+    version: Generated<number>;
+    updatedAt: number;
+  };
+  /** The custom list. It counts only while the visibility is `custom`. */
+  trailViewers: { trailId: string; userId: string };
+  subTrails: LayerColumns & { trailId: string; order: number };
+  albums: LayerColumns & { trailId: string; subTrailId: string; order: number };
+  albumEditors: { albumId: string; userId: string; trailId: string };
+  /** The towns of an album's photos. Written only by `summaries`. */
+  albumPlaces: { albumId: string; placeKey: string; trailId: string; searchText: string };
+  invites: {
+    id: string;
+    albumId: string;
+    trailId: string;
+    fromId: string;
+    toId: string;
+    status: 'pending' | 'accepted' | 'declined' | 'revoked';
+    createdAt: number;
+  };
+};

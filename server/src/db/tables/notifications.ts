@@ -1,0 +1,15 @@
+import type { NotificationType } from '@travel-memory/core';
+import type { Generated } from 'kysely';
+
+export type NotificationTables = {
+  notifications: {
+    id: string;
+    userId: string;
+    type: NotificationType;
+    actorId: string;
+    targetId: string;
+    title: string | null;
+    read: Generated<number>;
+    createdAt: number;
+  };
+};

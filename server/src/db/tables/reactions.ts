@@ -1,0 +1,10 @@
+// Likes and comments. `hidden` means what it does on a photo.
+
+import type { Generated } from 'kysely';
+
+type Reaction = { trailId: string; hidden: Generated<number>; createdAt: number };
+
+export type ReactionTables = {
+  likes: Reaction & { userId: string };
+  comments: Reaction & { id: string; authorId: string; text: string };
+};

@@ -1,0 +1,8 @@
+// Every feature of the server.
+
+import { accounts } from './accounts';
+import type { Feature } from './http';
+import { layers } from './layers';
+import { system } from './system';
+
+export const features: Feature[] = [accounts, layers, system];

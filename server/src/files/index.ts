@@ -1,0 +1,3 @@
+export { diskStore } from './disk';
+export { handleFileRemoval, removeFilesAfterCommit } from './removal';
+export type { FileStore } from './store';

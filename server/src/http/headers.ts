@@ -1,0 +1,30 @@
+// Security headers. The page may load and reach only this server, and Sentry when it is set.
+
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+
+export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+  const sentry = settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [];
+  await app.register(helmet, {
+    strictTransportSecurity: Boolean(settings.tls ?? settings.proxies) && {
+      includeSubDomains: false,
+    },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // react-native-web and Leaflet write their styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        workerSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:', ...sentry],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+}

@@ -1,0 +1,2 @@
+export { invalidInput } from './errors';
+export type { Call, Feature, Route } from './route';

@@ -1,0 +1,33 @@
+// Finds who is calling. The session is read on every call, so ending it takes effect at once.
+
+import { prepared, type Db } from '../db';
+import { HttpError, sessionEnded } from '../errors';
+import type { Purpose, Tokens } from './tokens';
+
+export type Caller = { userId: string; sessionId: string };
+
+const sessionById = prepared<{ id: string }>()((db, { id }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.userId', 'users.status'])
+    .where('sessions.id', '=', id),
+);
+
+export async function authenticate(
+  { db, tokens }: { db: Db; tokens: Tokens },
+  purpose: Purpose,
+  token: string | undefined,
+  { whilePendingDeletion = false } = {},
+): Promise<Caller> {
+  const { sessionId } = await tokens.read(purpose, token);
+  const [session] = await sessionById(db, { id: sessionId });
+  if (!session) throw sessionEnded();
+  if (session.status !== 'active' && !whilePendingDeletion)
+    throw new HttpError(
+      403,
+      'pending_deletion',
+      'This account is being deleted. Cancel that to use it.',
+    );
+  return { userId: session.userId, sessionId };
+}

@@ -1,0 +1,60 @@
+// Starting, renewing and ending sessions.
+
+import type { Context } from '../context';
+import { afterCommit, transact, type Tx } from '../db';
+import { sessionEnded } from '../errors';
+import { newId } from '../ids';
+import { SESSION_LIFETIME } from './tokens';
+
+/** `generation` numbers the refresh token to hand out next. */
+export type Grant = { userId: string; sessionId: string; generation: number };
+
+export async function startSession(ctx: Context, userId: string): Promise<Grant> {
+  const sessionId = newId();
+  await ctx.db
+    .insertInto('sessions')
+    .values({ id: sessionId, userId, usedAt: ctx.now() })
+    .execute();
+  return { userId, sessionId, generation: 0 };
+}
+
+/**
+ * A refresh token works until its successor is first used, so a lost answer can be retried.
+ * Using it after that means that two parties hold it, and ends the session.
+ */
+export async function renewSession(ctx: Context, refreshToken: string | undefined): Promise<Grant> {
+  const { sessionId, generation } = await ctx.tokens.read('refresh', refreshToken);
+  const session = await ctx.db
+    .updateTable('sessions')
+    .set({ generation, usedAt: ctx.now() })
+    .where('id', '=', sessionId)
+    .where('generation', '<=', generation)
+    .returning('userId')
+    .executeTakeFirst();
+  if (session) return { userId: session.userId, sessionId, generation: generation + 1 };
+  await transact(ctx.db, (tx) => endSessions(ctx, tx, { sessionId }));
+  throw sessionEnded();
+}
+
+type Which = { sessionId: string } | { userId: string; except?: string };
+
+/** Their sockets close too, on every node. */
+export async function endSessions({ live }: Context, tx: Tx, which: Which) {
+  const ended = await tx
+    .deleteFrom('sessions')
+    .where((eb) =>
+      'sessionId' in which
+        ? eb('id', '=', which.sessionId)
+        : eb('userId', '=', which.userId).and('id', '!=', which.except ?? ''),
+    )
+    .returning('id')
+    .execute();
+  afterCommit(tx, () => ended.forEach(({ id }) => live.closeSession(id)));
+}
+
+export async function forgetIdleSessions(ctx: Context): Promise<void> {
+  await ctx.db
+    .deleteFrom('sessions')
+    .where('usedAt', '<', ctx.now() - SESSION_LIFETIME)
+    .execute();
+}

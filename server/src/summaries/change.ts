@@ -1,0 +1,38 @@
+// Every change to a trail or anything in it goes through here.
+
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { transact, type Row, type Tx } from '../db';
+import { found } from '../errors';
+
+/**
+ * Takes the trail's row, so that changes to one trail happen one after another, and raises its
+ * version, which outdates its cached journey. With `at`, also moves it up the feed.
+ */
+export async function claimTrail(tx: Tx, trailId: string, at?: number) {
+  return tx
+    .updateTable('trails')
+    .set((eb) => ({
+      version: eb('version', '+', 1),
+      // Never backwards, whatever the nodes' clocks say, or a feed could repeat the trail.
+      updatedAt:
+        at === undefined
+          ? undefined
+          : sql<number>`case when "updatedAt" > ${at} then "updatedAt" else ${at} end`,
+    }))
+    .where('id', '=', trailId)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Runs `work` in a transaction that holds the trail. A `quiet` change leaves `updatedAt` alone. */
+export function changeTrail<Result>(
+  ctx: Context,
+  trailId: string,
+  work: (tx: Tx, trail: Row<'trails'>) => Promise<Result>,
+  { quiet = false } = {},
+): Promise<Result> {
+  return transact(ctx.db, async (tx) =>
+    work(tx, found(await claimTrail(tx, trailId, quiet ? undefined : ctx.now()))),
+  );
+}

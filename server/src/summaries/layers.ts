@@ -1,0 +1,80 @@
+// Counts, dates and covers. An album's come from its photos, by index; the layers above add up
+// their albums. So the cost follows the albums that changed, not the size of the trail.
+
+import { sql, type RawBuilder } from 'kysely';
+import { chunksOf, type Tx } from '../db';
+import { summarisePlaces } from './places';
+
+type LayerTable = 'albums' | 'subTrails' | 'trails';
+
+const BEST_FIRST = sql`order by "coverScore" desc, "takenAt", "photos"."id" limit 1`;
+
+async function summariseAlbums(tx: Tx, which: RawBuilder<unknown>) {
+  const photos = sql`from "photos" where "albumId" = "albums"."id" and "hidden" = 0`;
+  await sql`update "albums" set
+    "photoCount" = (select count(*) ${photos}),
+    ("startAt", "startOffsetMinutes") = (select "takenAt", "utcOffsetMinutes" ${photos}
+      order by "takenAt", "createdAt", "id" limit 1),
+    ("endAt", "endOffsetMinutes") = (select "takenAt", "utcOffsetMinutes" ${photos}
+      order by "takenAt" desc, "createdAt" desc, "id" desc limit 1),
+    "bestPhotoId" = (select "id" ${photos} ${BEST_FIRST})
+    where ${which}`.execute(tx);
+  await resolveCovers(tx, 'albums', sql`"photos"."albumId" = "albums"."id"`, which);
+}
+
+async function addUpAlbums(tx: Tx, table: LayerTable, parent: string, which: RawBuilder<unknown>) {
+  const albums = sql`from "albums" where ${sql.id('albums', parent)} = ${sql.id(table, 'id')}
+    and "albums"."photoCount" > 0`;
+  await sql`update ${sql.id(table)} set
+    "photoCount" = (select coalesce(sum("photoCount"), 0) ${albums}),
+    ("startAt", "startOffsetMinutes") = (select "startAt", "startOffsetMinutes" ${albums}
+      order by "startAt", "startOffsetMinutes" limit 1),
+    ("endAt", "endOffsetMinutes") = (select "endAt", "endOffsetMinutes" ${albums}
+      order by "endAt" desc, "endOffsetMinutes" desc limit 1),
+    "bestPhotoId" = (select "id" from "photos"
+      where "id" in (select "bestPhotoId" ${albums}) ${BEST_FIRST})
+    where ${which}`.execute(tx);
+  await resolveCovers(
+    tx,
+    table,
+    sql`exists (select 1 ${albums} and "albums"."id" = "photos"."albumId")`,
+    which,
+  );
+}
+
+/** A picked photo is the cover only while it is shown and still in the layer. */
+async function resolveCovers(
+  tx: Tx,
+  table: LayerTable,
+  inLayer: RawBuilder<unknown>,
+  which: RawBuilder<unknown>,
+) {
+  const own = (column: string) => sql.id(table, column);
+  const photoId = sql`coalesce(
+    (select "id" from "photos" where "id" = ${own('pickedPhotoId')} and "hidden" = 0 and ${inLayer}),
+    ${own('bestPhotoId')})`;
+  await sql`update ${sql.id(table)} set
+    "coverPhotoId" = case when "pictureId" is null then ${photoId} end,
+    "coverColor" = coalesce(
+      (select "color" from "pictures" where "id" = ${own('pictureId')}),
+      (select "color" from "photos" as "cover" where "cover"."id" = ${photoId}))
+    where ${which}`.execute(tx);
+}
+
+/**
+ * Call last in a `changeTrail`, naming the albums whose photos or cover changed: none if only the
+ * layers above did. Without a list, every album is recounted.
+ */
+export async function summarise(tx: Tx, trailId: string, albumIds?: Iterable<string>) {
+  const changed =
+    albumIds ??
+    (await tx.selectFrom('albums').select('id').where('trailId', '=', trailId).execute()).map(
+      ({ id }) => id,
+    );
+  for (const ids of chunksOf([...new Set(changed)])) {
+    await summariseAlbums(tx, sql`"id" in (${sql.join(ids)})`);
+    await summarisePlaces(tx, trailId, ids);
+  }
+  await addUpAlbums(tx, 'subTrails', 'subTrailId', sql`"trailId" = ${trailId}`);
+  await addUpAlbums(tx, 'trails', 'trailId', sql`"id" = ${trailId}`);
+}

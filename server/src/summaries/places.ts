@@ -1,0 +1,38 @@
+// The towns that each album passes through, for search and for the feed of a place.
+
+import { foldText, placeKey } from '@travel-memory/core';
+import { chunksOf, type Tx } from '../db';
+
+export async function summarisePlaces(tx: Tx, trailId: string, albumIds: string[]) {
+  const towns = await tx
+    .selectFrom('photos')
+    .select(['albumId', 'placeName as name', 'region', 'country'])
+    .distinct()
+    .where('albumId', 'in', albumIds)
+    .where('hidden', '=', 0)
+    .where('placeName', 'is not', null)
+    .$narrowType<{ name: string }>()
+    .execute();
+  const stored = await tx
+    .selectFrom('albumPlaces')
+    .select(['albumId', 'placeKey'])
+    .where('albumId', 'in', albumIds)
+    .execute();
+
+  const outdated = new Map(stored.map((row) => [row.albumId + row.placeKey, row]));
+  const added = towns
+    .filter((town) => !outdated.delete(town.albumId + placeKey(town)))
+    .map((town) => ({
+      albumId: town.albumId,
+      trailId,
+      placeKey: placeKey(town),
+      searchText: foldText([town.name, town.region, town.country].join(' ')),
+    }));
+
+  for (const row of outdated.values())
+    await tx
+      .deleteFrom('albumPlaces')
+      .where((eb) => eb.and(row))
+      .execute();
+  for (const rows of chunksOf(added)) await tx.insertInto('albumPlaces').values(rows).execute();
+}

@@ -1,0 +1,133 @@
+// Trails, sub-trails and albums as the API shows them.
+
+import type { Album, Cover, Layer, SubTrail, Trail } from '@travel-memory/core';
+import { canSeeUser } from '../access';
+import type { Db, LayerRow, Row } from '../db';
+import { found } from '../errors';
+import { peopleById } from './people';
+import { isoTime, optionalTime } from './time';
+
+function coverView({
+  pictureId,
+  coverPhotoId,
+  pickedPhotoId,
+  coverColor: color,
+}: LayerRow): Cover | null {
+  if (color === null) return null;
+  if (pictureId) return { kind: 'picture', id: pictureId, color, automatic: false };
+  return coverPhotoId
+    ? { kind: 'photo', id: coverPhotoId, color, automatic: coverPhotoId !== pickedPhotoId }
+    : null;
+}
+
+const layerView = (row: LayerRow, ownerId: string): Layer => ({
+  id: row.id,
+  ownerId,
+  title: row.title,
+  description: row.description,
+  coverPhotoId: row.coverPhotoId,
+  cover: coverView(row),
+  photoCount: row.photoCount,
+  startAt: optionalTime(row.startAt),
+  endAt: optionalTime(row.endAt),
+  startOffsetMinutes: row.startOffsetMinutes ?? 0,
+  endOffsetMinutes: row.endOffsetMinutes ?? 0,
+  createdAt: isoTime(row.createdAt),
+});
+
+/** The custom lists of those trails that are the viewer's own. */
+async function customLists(db: Db, viewerId: string, rows: Row<'trails'>[]) {
+  const custom = rows.filter((row) => row.ownerId === viewerId && row.visibility === 'custom');
+  if (custom.length === 0) return [];
+  return db
+    .selectFrom('trailViewers')
+    .innerJoin('users', 'users.id', 'trailViewers.userId')
+    .select(['trailId', 'userId'])
+    .where(
+      'trailId',
+      'in',
+      custom.map((row) => row.id),
+    )
+    .where(canSeeUser(viewerId))
+    .execute();
+}
+
+/** Three queries at most, however many trails. */
+export async function trailViews(
+  db: Db,
+  viewerId: string,
+  rows: Row<'trails'>[],
+): Promise<Trail[]> {
+  if (rows.length === 0) return [];
+  const [owners, likes, listed] = await Promise.all([
+    peopleById(
+      db,
+      rows.map((row) => row.ownerId),
+    ),
+    db
+      .selectFrom('likes')
+      .select('trailId')
+      .where(
+        'trailId',
+        'in',
+        rows.map((row) => row.id),
+      )
+      .where('userId', '=', viewerId)
+      .execute(),
+    customLists(db, viewerId, rows),
+  ]);
+
+  return rows.map((row) => ({
+    ...layerView(row, row.ownerId),
+    owner: found(owners.get(row.ownerId)),
+    visibility: row.visibility,
+    allowedUserIds:
+      row.ownerId === viewerId
+        ? listed.filter(({ trailId }) => trailId === row.id).map(({ userId }) => userId)
+        : undefined,
+    likeCount: row.likeCount,
+    likedByMe: likes.some(({ trailId }) => trailId === row.id),
+    commentCount: row.commentCount,
+    version: row.version,
+    updatedAt: isoTime(row.updatedAt),
+  }));
+}
+
+export const trailView = async (db: Db, viewerId: string, row: Row<'trails'>): Promise<Trail> =>
+  found((await trailViews(db, viewerId, [row]))[0]);
+
+export const subTrailView = (trail: Row<'trails'>, row: Row<'subTrails'>): SubTrail => ({
+  ...layerView(row, trail.ownerId),
+  trailId: row.trailId,
+  order: row.order,
+});
+
+export async function albumViews(
+  db: Db,
+  viewerId: string,
+  trail: Row<'trails'>,
+  rows: Row<'albums'>[],
+): Promise<Album[]> {
+  const editors = await db
+    .selectFrom('albumEditors')
+    .innerJoin('users', 'users.id', 'albumEditors.userId')
+    .select(['albumId', 'userId'])
+    .where('trailId', '=', trail.id)
+    .where(canSeeUser(viewerId))
+    .orderBy('users.handle')
+    .execute();
+  return rows.map((row) => ({
+    ...layerView(row, trail.ownerId),
+    trailId: row.trailId,
+    subTrailId: row.subTrailId,
+    editorIds: editors.filter(({ albumId }) => albumId === row.id).map(({ userId }) => userId),
+    order: row.order,
+  }));
+}
+
+export const albumView = async (
+  db: Db,
+  viewerId: string,
+  trail: Row<'trails'>,
+  row: Row<'albums'>,
+): Promise<Album> => found((await albumViews(db, viewerId, trail, [row]))[0]);

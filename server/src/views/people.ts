@@ -1,0 +1,48 @@
+// Users as the API shows them.
+
+import type { Account, Notification, Person } from '@travel-memory/core';
+import type { Db, Row } from '../db';
+import { isoTime, optionalTime } from './time';
+
+export const personColumns = [
+  'users.id',
+  'users.handle',
+  'users.displayName',
+  'users.avatarId',
+] as const;
+
+export const personView = (
+  user: Pick<Row<'users'>, 'id' | 'handle' | 'displayName' | 'avatarId'>,
+): Person => ({
+  id: user.id,
+  handle: user.handle,
+  displayName: user.displayName,
+  avatarUrl: user.avatarId && `/api/pictures/${user.avatarId}/thumb`,
+});
+
+export const accountView = (user: Row<'users'>): Account => ({
+  ...personView(user),
+  email: user.email,
+  bio: user.bio,
+  status: user.status,
+  deletionRequestedAt: optionalTime(user.deletionRequestedAt),
+  createdAt: isoTime(user.createdAt),
+});
+
+/** Checks no access: the caller already knows that these people may be shown. */
+export async function peopleById(db: Db, ids: string[]): Promise<Map<string, Person>> {
+  if (ids.length === 0) return new Map();
+  const users = await db
+    .selectFrom('users')
+    .select(personColumns)
+    .where('id', 'in', [...new Set(ids)])
+    .execute();
+  return new Map(users.map((user) => [user.id, personView(user)]));
+}
+
+export const notificationView = (row: Row<'notifications'>, actor: Person): Notification => ({
+  ...row,
+  actor,
+  read: row.read === 1,
+  createdAt: isoTime(row.createdAt),
+});
