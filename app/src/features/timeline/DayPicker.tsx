@@ -1,0 +1,68 @@
+// Every day of the journey as a list, for the exact jump that dragging cannot make in ten years.
+
+import { FlashList } from '@shopify/flash-list';
+import type { StoryDay } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { photoPath, Picture } from '../../components/Picture';
+import { Sheet } from '../../components/Sheet';
+import { useColors } from '../../theme';
+import { dayLabel, joined, placesOn } from './labels';
+import { Tap } from './Tap';
+
+type Props = {
+  visible: boolean;
+  story: StoryDay[];
+  current: number;
+  onPick: (dayIndex: number) => void;
+  onDismiss: () => void;
+};
+
+/** Kept in view above the current day. */
+const DAYS_ABOVE = 4;
+
+export function DayPicker({ visible, story, current, onPick, onDismiss }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Sheet tall visible={visible} title={t('timeline.jumpToDay')} onDismiss={onDismiss}>
+      <FlashList
+        data={story}
+        keyExtractor={(day) => day.first.id}
+        initialScrollIndex={Math.max(0, current - DAYS_ABOVE)}
+        renderItem={({ item: day, index }) => (
+          <Tap
+            label={dayLabel(day)}
+            aria-current={index === current}
+            onPress={() => onPick(index)}
+            style={[styles.row, index === current && { backgroundColor: colors.stop }]}>
+            <Picture
+              path={photoPath(day.first.id, 'thumb')}
+              color={day.first.color}
+              style={styles.thumb}
+            />
+            <View style={styles.texts}>
+              <Text variant="titleSmall">{dayLabel(day)}</Text>
+              <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+                {joined([t('common.photos', { count: day.photos.length }), placesOn(day)])}
+              </Text>
+            </View>
+          </Tap>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 8,
+    paddingHorizontal: 16,
+  },
+  thumb: { width: 48, height: 48, borderRadius: 8 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+// A closed stop's photos: a few from across its time, and the captions beneath.
+
+import { highlightsOf, type StoryStop } from '@travel-memory/core';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { photoPath, Picture } from '../../../components/Picture';
+import { t } from '../../../i18n';
+import { TOUCH_SIZE, useColors } from '../../../theme';
+import { useReading } from '../reading';
+import { MOSAIC_TILES } from '../rows';
+import { Tap } from '../Tap';
+import { mosaicLayout } from './mosaicLayout';
+import { PhotoTile } from './PhotoTile';
+
+type Props = { stop: StoryStop };
+
+export function Mosaic({ stop }: Props) {
+  const colors = useColors();
+  const { photosWidth, setOpen } = useReading();
+  const { photos } = stop;
+  const [shown, captioned] = useMemo(
+    () => [highlightsOf(photos, MOSAIC_TILES), photos.filter((photo) => photo.caption)],
+    [photos],
+  );
+  const { height, frames } = mosaicLayout(shown, photosWidth);
+  const open = () => setOpen(stop, true);
+  const more =
+    photos.length > MOSAIC_TILES
+      ? {
+          count: photos.length - MOSAIC_TILES + 1,
+          label: t('timeline.showAll', { count: photos.length }),
+          onPress: open,
+        }
+      : undefined;
+  const moreCaptions =
+    captioned.length > MOSAIC_TILES &&
+    t('timeline.moreCaptions', { count: captioned.length - MOSAIC_TILES });
+
+  // Keyed by position, so that a recycled card keeps its views.
+  return (
+    <>
+      <View style={[styles.mosaic, { height }]}>
+        {shown.map((photo, index) => {
+          const frame = frames[index];
+          return (
+            frame && (
+              <PhotoTile
+                key={index}
+                photo={photo}
+                frame={frame}
+                showTime={!more && photos.length > 1}
+                more={index === MOSAIC_TILES - 1 ? more : undefined}
+              />
+            )
+          );
+        })}
+      </View>
+      {captioned.slice(0, MOSAIC_TILES).map((photo, index) => (
+        <View key={index} style={styles.caption}>
+          {photos.length > 1 && (
+            <Picture path={photoPath(photo.id, 'thumb')} color={photo.color} style={styles.thumb} />
+          )}
+          <Text variant="bodyMedium" style={styles.text}>
+            {photo.caption}
+          </Text>
+        </View>
+      ))}
+      {moreCaptions && (
+        <Tap label={moreCaptions} onPress={open} style={styles.moreCaptions}>
+          <Text variant="labelLarge" style={{ color: colors.onPrimaryContainer }}>
+            {moreCaptions}
+          </Text>
+        </Tap>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  mosaic: { borderRadius: 10, overflow: 'hidden' },
+  caption: { flexDirection: 'row', gap: 8, marginTop: 8 },
+  thumb: { width: 28, height: 28, borderRadius: 6 },
+  text: { flex: 1, alignSelf: 'center', letterSpacing: 0.1 },
+  moreCaptions: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});

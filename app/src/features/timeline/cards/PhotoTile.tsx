@@ -1,0 +1,86 @@
+// One photo in a stop, with its time and who added it.
+
+import { limits, type JourneyPhoto } from '@travel-memory/core';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Avatar } from '../../../components/Avatar';
+import { photoPath, Picture } from '../../../components/Picture';
+import { t } from '../../../i18n';
+import { useColors } from '../../../theme';
+import { joined, timeLabel } from '../labels';
+import { useReading } from '../reading';
+import { Tap } from '../Tap';
+import type { Frame } from './mosaicLayout';
+
+type Props = {
+  photo: JourneyPhoto;
+  frame: Frame;
+  showTime: boolean;
+  /** Turns the tile into the way to the photos that do not fit. */
+  more?: { count: number; label: string; onPress: () => void };
+};
+
+/** A thumbnail still looks sharp when enlarged this much. */
+const THUMB_STRETCH = 1.4;
+
+function sizeFor({ width, height }: JourneyPhoto, frame: Frame) {
+  const scale = Math.max(frame.width / width, frame.height / height);
+  const pixels = Math.max(width, height) * scale * Math.min(2, PixelRatio.get());
+  return pixels > limits.thumbSide * THUMB_STRETCH ? 'card' : 'thumb';
+}
+
+export function PhotoTile({ photo, frame, showTime, more }: Props) {
+  const colors = useColors();
+  const { openPhoto, creditOf } = useReading();
+  const time = timeLabel(photo);
+  const uploader = creditOf(photo);
+  const overlay = { backgroundColor: colors.overlay, color: colors.onOverlay };
+  const label = joined(
+    [
+      t('timeline.photo', { time }),
+      photo.place?.name,
+      uploader && t('timeline.addedBy', { name: uploader.displayName }),
+    ],
+    ', ',
+  );
+  return (
+    <Tap
+      label={more?.label ?? label}
+      onPress={more?.onPress ?? (() => openPhoto(photo))}
+      style={[styles.tile, frame]}>
+      <Picture
+        path={photoPath(photo.id, sizeFor(photo, frame))}
+        color={photo.color}
+        style={StyleSheet.absoluteFill}
+      />
+      {showTime && (
+        <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={[styles.time, overlay]}>
+          {time}
+        </Text>
+      )}
+      {uploader && !more && <Avatar person={uploader} size={22} ring style={styles.credit} />}
+      {more && (
+        <View style={[styles.more, { backgroundColor: colors.overlay }]}>
+          <Text variant="titleMedium" maxFontSizeMultiplier={1.3} style={{ color: overlay.color }}>
+            {t('timeline.more', { count: more.count })}
+          </Text>
+        </View>
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute' },
+  time: {
+    position: 'absolute',
+    left: 4,
+    bottom: 4,
+    paddingHorizontal: 5,
+    borderRadius: 6,
+    letterSpacing: 0.2,
+    overflow: 'hidden',
+  },
+  credit: { position: 'absolute', right: 4, top: 4 },
+  more: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,31 @@
+// What every row of a timeline needs to know and can do, without passing it through the list.
+
+import type { JourneyPhoto, Person, StoryStop } from '@travel-memory/core';
+import { createContext, useContext } from 'react';
+import type { MenuItem } from '../../components/PopupMenu';
+
+export type Reading = {
+  /** The room for photos inside a card. */
+  photosWidth: number;
+  columns: number;
+  /** Who is credited on a photo. Nobody is while the owner took them all. */
+  creditOf: (photo: JourneyPhoto) => Person | undefined;
+  openPhoto: (photo: JourneyPhoto) => void;
+  showOnMap: (stop: StoryStop) => void;
+  setOpen: (stop: StoryStop, open: boolean) => void;
+  /** Empty for those who may change nothing about the stop. */
+  menuOf: (stop: StoryStop) => MenuItem[];
+};
+
+export const CARD_MARGIN = 16;
+export const CARD_PADDING = 10;
+export const PHOTO_GAP = 2;
+export const DAY_BAR_HEIGHT = 48;
+
+export const ReadingContext = createContext<Reading | null>(null);
+
+export function useReading(): Reading {
+  const reading = useContext(ReadingContext);
+  if (!reading) throw new Error('A timeline row was drawn outside a timeline');
+  return reading;
+}

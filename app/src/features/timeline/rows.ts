@@ -1,0 +1,116 @@
+// Flattens a story into the rows of a list. An opened stop becomes many rows, so that 500 photos
+// at one party are drawn only as they come into view.
+
+import {
+  runsOf,
+  STOP_RADIUS_METRES,
+  type Album,
+  type JourneyPhoto,
+  type Outline,
+  type Scope,
+  type StoryDay,
+  type StoryStop,
+  type SubTrail,
+} from '@travel-memory/core';
+
+export type Row = { key: string; dayIndex: number; stop: StoryStop } & (
+  | { kind: 'day'; day: StoryDay }
+  | { kind: 'passage'; to: StoryStop; daysSkipped: number }
+  | { kind: 'subTrail'; layer: SubTrail }
+  | { kind: 'album'; layer: Album }
+  | { kind: 'stop'; open: boolean }
+  | { kind: 'photos'; photos: JourneyPhoto[] }
+  | { kind: 'stopEnd' }
+);
+
+export type RowOf<Kind extends Row['kind']> = Extract<Row, { kind: Kind }>;
+
+export const MOSAIC_TILES = 5;
+
+type Options = {
+  scope: Scope;
+  outline: Outline;
+  /** The ids of the first photos of the stops that are open. */
+  opened: ReadonlySet<string>;
+  columns: number;
+};
+
+export const hasMoved = ({ leg }: StoryStop) => (leg?.metres ?? 0) > STOP_RADIUS_METRES / 2;
+
+/** The album of each album id, with its sub-trail. */
+export function layersByAlbum({ albums, subTrails }: Outline) {
+  const subTrailsById = new Map(subTrails.map((subTrail) => [subTrail.id, subTrail]));
+  return new Map(
+    albums.map((album) => [album.id, { album, subTrail: subTrailsById.get(album.subTrailId) }]),
+  );
+}
+
+/** A heading that only repeats the one above it is left out. */
+const adds = (layer: Album | SubTrail, above: { title: string }) =>
+  layer.title !== above.title || layer.description !== '';
+
+export function rowsOf(story: StoryDay[], { scope, outline, opened, columns }: Options): Row[] {
+  const layers = layersByAlbum(outline);
+  const begun = new Set([scope.id]);
+  const rows: Row[] = [];
+  let previous: StoryStop | undefined;
+
+  story.forEach((day, dayIndex) => {
+    for (const stop of day.stops) {
+      const { id, albumId } = stop.first;
+      const opensDay = stop === day.stops[0];
+      const daysSkipped = opensDay ? day.daysSkipped : 0;
+
+      // A night in the same place needs no more than the next day's heading.
+      const told = stop.leg && (!opensDay || daysSkipped > 0 || hasMoved(stop));
+      if (told || stop.clockChangeMinutes !== 0) {
+        rows.push({
+          kind: 'passage',
+          key: `to ${id}`,
+          dayIndex: opensDay ? dayIndex - 1 : dayIndex,
+          stop: previous ?? stop,
+          to: stop,
+          daysSkipped,
+        });
+      }
+      if (opensDay) rows.push({ kind: 'day', key: `day ${id}`, dayIndex, stop, day });
+
+      const { album, subTrail } = (stop.opensAlbum && layers.get(albumId)) || {};
+      if (album && subTrail) {
+        if (!begun.has(subTrail.id) && adds(subTrail, outline.trail)) {
+          rows.push({ kind: 'subTrail', key: subTrail.id, dayIndex, stop, layer: subTrail });
+        }
+        begun.add(subTrail.id);
+        if (adds(album, subTrail)) {
+          rows.push({ kind: 'album', key: album.id, dayIndex, stop, layer: album });
+        }
+      }
+
+      const open = opened.has(id) && stop.photos.length > MOSAIC_TILES;
+      rows.push({ kind: 'stop', key: id, dayIndex, stop, open });
+      if (open) {
+        for (const { first, photos } of linesOf(stop.photos, columns)) {
+          rows.push({ kind: 'photos', key: `from ${first.id}`, dayIndex, stop, photos });
+        }
+        rows.push({ kind: 'stopEnd', key: `end ${id}`, dayIndex, stop });
+      }
+      previous = stop;
+    }
+  });
+  return rows;
+}
+
+/** A photo with a caption has a line to itself. */
+const linesOf = (photos: JourneyPhoto[], columns: number) =>
+  runsOf(
+    photos,
+    (photo, line) => line.photos.length === columns || !!photo.caption || !!line.last.caption,
+  );
+
+function photosIn(row: Row): JourneyPhoto[] {
+  if (row.kind === 'photos') return row.photos;
+  return row.kind === 'stop' && !row.open ? row.stop.photos : [];
+}
+
+export const rowIndexOfPhoto = (rows: Row[], photoId: string) =>
+  rows.findIndex((row) => photosIn(row).some((photo) => photo.id === photoId));
