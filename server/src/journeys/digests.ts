@@ -49,7 +49,10 @@ async function rebuild(ctx: Context, trails: JourneyTrail[]) {
   );
   await transact(ctx.db, async (tx) => {
     // A trail that was changed or deleted meanwhile, or is being so now, gets nothing stored.
-    const query = tx.selectFrom('trails').select(['id', 'version']).where('id', 'in', idsOf(trails));
+    const query = tx
+      .selectFrom('trails')
+      .select(['id', 'version'])
+      .where('id', 'in', idsOf(trails));
     const held = await ctx.engine.lockRows(query, { skipLocked: true }).execute();
     const versions = new Map(held.map(({ id, version }) => [id, version]));
     const current = built.filter(({ trailId, version }) => versions.get(trailId) === version);

@@ -6,6 +6,7 @@ import { photos } from './0003-photos';
 import { reactions } from './0004-reactions';
 import { notifications } from './0005-notifications';
 import { jobs } from './0006-jobs';
+import { digests } from './0009-digests';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, Migration> = {
   '0004-reactions': reactions,
   '0005-notifications': notifications,
   '0006-jobs': jobs,
+  '0009-digests': digests,
 };

@@ -2,6 +2,7 @@
 
 import type { Selectable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { DigestTables } from './digests';
 import type { JobTables } from './jobs';
 import type { LayerColumns, LayerTables } from './layers';
 import type { NotificationTables } from './notifications';
@@ -9,6 +10,7 @@ import type { PhotoTables } from './photos';
 import type { ReactionTables } from './reactions';
 
 export type Tables = AccountTables &
+  DigestTables &
   JobTables &
   LayerTables &
   NotificationTables &
