@@ -1,0 +1,25 @@
+// Finds the browser that tests, benchmarks and screenshots use.
+
+import { existsSync } from 'node:fs';
+import { chromium } from '@playwright/test';
+import which from 'which';
+
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+/** CHROMIUM_PATH, else an installed browser, else the one that Playwright downloaded. */
+export function findChromium(): string | undefined {
+  const installed = NAMES.map((name) => which.sync(name, { nothrow: true }));
+  return (
+    [process.env.CHROMIUM_PATH, ...installed, chromium.executablePath()].find(
+      (path) => path && existsSync(path),
+    ) ?? undefined
+  );
+}
+
+export const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic'] });
