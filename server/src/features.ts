@@ -1,9 +1,10 @@
 // Every feature of the server.
 
 import { accounts } from './accounts';
+import { basemap } from './basemap';
 import type { Feature } from './http';
 import { journeys } from './journeys';
 import { layers } from './layers';
 import { system } from './system';
 
-export const features: Feature[] = [accounts, journeys, layers, system];
+export const features: Feature[] = [accounts, basemap, journeys, layers, system];

@@ -50,3 +50,12 @@ export function arcBetween(from: LatLng, to: LatLng): LatLng[] {
   );
   return [from, ...inner, to];
 }
+
+/** Where a replay is. `progress` counts positions: 2.5 is half way from the third to the fourth. */
+export function positionAlong(points: readonly LatLng[], progress: number): LatLng | null {
+  const index = Math.max(0, Math.min(points.length - 1, Math.floor(progress)));
+  const [from, to] = [points[index], points[index + 1]];
+  if (!from) return null;
+  if (!to || progress <= index) return { lat: from.lat, lng: from.lng };
+  return positionBetween(from, to, progress - index);
+}

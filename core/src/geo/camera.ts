@@ -1,6 +1,6 @@
 // What a map of a given size must look at to show some bounds.
 
-import { fromMapPoint, toMapPoint, type MapPoint } from './mercator';
+import { fromMapPoint, lngNear, toMapPoint, type MapPoint } from './mercator';
 import type { Bounds } from './route';
 import type { LatLng } from './sphere';
 
@@ -43,4 +43,15 @@ export function boundsInView({ centre, zoom }: Camera, size: Size): Bounds {
   const corner = fromMapPoint({ x: x - across, y: y - down });
   const opposite = fromMapPoint({ x: x + across, y: y + down });
   return { west: corner.lng, north: corner.lat, east: opposite.lng, south: opposite.lat };
+}
+
+/** The reverse of `pixelsFor`. */
+export function positionAtPixel({ centre, zoom }: Camera, size: Size, pixel: MapPoint): LatLng {
+  const middle = toMapPoint(centre);
+  const worldPixels = WORLD_PIXELS * 2 ** zoom;
+  const { lat, lng } = fromMapPoint({
+    x: middle.x + (pixel.x - size.width / 2) / worldPixels,
+    y: middle.y + (pixel.y - size.height / 2) / worldPixels,
+  });
+  return { lat, lng: lngNear(lng) };
 }

@@ -12,6 +12,8 @@ const light = {
   label: '#4f5b66',
   route: '#0077aa',
   onRoute: '#ffffff',
+  frame: '#ffffff',
+  shadow: 'rgba(15, 28, 38, 0.4)',
 };
 export type MapColors = typeof light;
 
@@ -26,6 +28,8 @@ export const mapColors: Record<MapTheme, MapColors> = {
     label: '#b4c0ca',
     route: '#7fcbf5',
     onRoute: '#0c2230',
+    frame: '#e1e8ee',
+    shadow: 'rgba(0, 0, 0, 0.6)',
   },
 };
 

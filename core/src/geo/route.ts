@@ -3,7 +3,7 @@
 import simplify from 'simplify-js';
 import { arcBetween, isLongHop } from './arc';
 import { fromMapPoint, lngNear, toMapPoint } from './mercator';
-import type { LatLng } from './sphere';
+import { metresBetween, type LatLng } from './sphere';
 
 /** Across the date line, `west` is below -180 or `east` is above 180. Their middle never is. */
 export type Bounds = { west: number; south: number; east: number; north: number };
@@ -93,3 +93,7 @@ export function simplifyRoute(points: readonly LatLng[], maxPoints = 120): LatLn
   while (kept.length > Math.max(2, maxPoints)) kept = thin(kept, (tolerance *= 1.5));
   return kept.map(({ index }) => ({ lat: points[index]!.lat, lng: points[index]!.lng }));
 }
+
+/** Whether a route stays within `metres` of its start, and so has no shape to show. */
+export const staysWithin = (points: readonly LatLng[], metres: number): boolean =>
+  points.every((point) => metresBetween(points[0]!, point) < metres);

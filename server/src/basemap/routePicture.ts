@@ -6,7 +6,6 @@ import {
   GPS_NOISE_METRES,
   lngNear,
   mapColors,
-  metresBetween,
   middleLng,
   PAPER_ZOOM,
   pixelsFor,
@@ -14,11 +13,11 @@ import {
   routeEndGlyphs,
   routeLines,
   splitAtMapEdge,
+  staysWithin,
   toMapPoint,
   WORLD_PIXELS,
 } from '@travel-memory/core';
 import type { Camera, LatLng, MapColors, MapPoint, MapTheme } from '@travel-memory/core';
-import sharp from 'sharp';
 import { SHAPES_MAX_ZOOM, TILE_EXTENT, type Path, type ShapeStore } from '../places';
 
 /** Wide, with the route in its middle, so that a card can crop it to any shape from 5:4 up. */
@@ -79,7 +78,7 @@ function routeSvg(route: LatLng[], theme: MapTheme, shapes: ShapeStore): string 
   const colors = mapColors[theme];
   const bounds = routeBounds(route)!;
   const [first, last] = [route[0]!, route.at(-1)!];
-  const isSpot = route.every((point) => metresBetween(first, point) < GPS_NOISE_METRES);
+  const isSpot = staysWithin(route, GPS_NOISE_METRES);
   const camera = cameraFor(bounds, ROUTE_AREA, PADDING, isSpot ? SPOT_ZOOM : Infinity);
   const middle = middleLng(bounds);
   const pixel = pixelsFor(camera, SIZE);
@@ -109,7 +108,9 @@ function routeSvg(route: LatLng[], theme: MapTheme, shapes: ShapeStore): string 
 }
 
 /** `route` has one position or more. */
-export function drawRoute(route: LatLng[], theme: MapTheme, shapes: ShapeStore): Promise<Buffer> {
+export async function drawRoute(route: LatLng[], theme: MapTheme, shapes: ShapeStore) {
+  // Loaded on first use, to keep start-up quick and small.
+  const { default: sharp } = await import('sharp');
   return sharp(Buffer.from(routeSvg(route, theme, shapes)))
     .webp({ quality: 82, effort: 2 })
     .toBuffer();

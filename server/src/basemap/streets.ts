@@ -1,39 +1,51 @@
 // Reads the street-level map that an operator can supply as a .pmtiles file.
 
+import { closeSync, openSync, readSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import type { StreetMap } from '@travel-memory/core';
-import { PMTiles, TileType } from 'pmtiles';
+import { bytesToHeader, PMTiles, TileType } from 'pmtiles';
+import { errorText, OperatorError } from '../errors';
 import type { TileAddress } from '../places';
 
-export type Streets = {
-  coverage: StreetMap;
-  /** Empty where the file has nothing. */
-  tile(address: TileAddress): Promise<Buffer>;
-  close(): Promise<void>;
-};
+const HEADER_BYTES = 127;
+const SIGNATURE = 'PMTiles\x03';
 
-export async function openStreets(path: string): Promise<Streets> {
-  const file = await open(path);
+/** Read at start-up, so that a wrong file stops the server with one clear line. */
+function readCoverage(path: string): StreetMap {
+  const bytes = new Uint8Array(HEADER_BYTES);
+  const refuse = (why: string) => new OperatorError(`Cannot use BASEMAP_FILE ${path}: ${why}`);
+  try {
+    const file = openSync(path, 'r');
+    readSync(file, bytes);
+    closeSync(file);
+  } catch (error) {
+    throw refuse(errorText(error));
+  }
+  if (!Buffer.from(bytes).toString('latin1').startsWith(SIGNATURE))
+    throw refuse('it is not a PMTiles file of version 3.');
+  const { tileType, minZoom, maxZoom, minLon, minLat, maxLon, maxLat } = bytesToHeader(
+    bytes.buffer,
+  );
+  if (tileType !== TileType.Mvt) throw refuse('it must hold vector tiles.');
+  return { bounds: { west: minLon, south: minLat, east: maxLon, north: maxLat }, minZoom, maxZoom };
+}
+
+export function openStreets(path: string) {
+  const coverage = readCoverage(path);
   const archive = new PMTiles({
     getKey: () => path,
     async getBytes(offset, length) {
-      const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
+      const file = await open(path);
+      const { buffer, bytesRead } = await file
+        .read(new Uint8Array(length), 0, length, offset)
+        .finally(() => file.close());
       return { data: buffer.buffer.slice(0, bytesRead) };
     },
   });
-  try {
-    const { tileType, minZoom, maxZoom, minLon, minLat, maxLon, maxLat } =
-      await archive.getHeader();
-    if (tileType !== TileType.Mvt) throw new Error('it holds pictures, not vector tiles');
-    const bounds = { west: minLon, south: minLat, east: maxLon, north: maxLat };
-    return {
-      coverage: { bounds, minZoom, maxZoom },
-      tile: async ({ z, x, y }) =>
-        Buffer.from((await archive.getZxy(z, x, y))?.data ?? new ArrayBuffer(0)),
-      close: () => file.close(),
-    };
-  } catch (error) {
-    await file.close();
-    throw error;
-  }
+  return {
+    coverage,
+    /** Empty where the file has nothing. */
+    tile: async ({ z, x, y }: TileAddress) =>
+      Buffer.from((await archive.getZxy(z, x, y))?.data ?? new ArrayBuffer(0)),
+  };
 }

@@ -5,13 +5,12 @@ import { RADIANS, type LatLng, type Place } from '@travel-memory/core';
 import { LRUCache } from 'lru-cache';
 import { placeAt } from './naming';
 import { searchTowns } from './search';
-import { openShapes } from './shapes';
-import { openTowns } from './towns';
+import { openShapes, type ShapeStore } from './shapes';
+import { openTowns, type TownStore } from './towns';
 
-export { openShapes, SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
+export { SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
 export type { Path, Shapes, ShapeStore, TileAddress } from './shapes';
-export { openTowns, radiusOf } from './towns';
-export type { Box, Label, TownStore } from './towns';
+export type { TownStore } from './towns';
 
 export type Places = {
   /** The town, else the region or country, else null. Throws when the data cannot be read. */
@@ -20,6 +19,9 @@ export type Places = {
   search(text: string): Place[];
   /** Never throws. Coastal waters count as land, since they keep its time. */
   zoneAt(at: LatLng): { zone: string; onLand: boolean };
+  /** The data itself, for drawing maps. */
+  shapes: ShapeStore;
+  towns: TownStore;
   close(): void;
 };
 
@@ -50,6 +52,8 @@ export function openPlaces(dir: string): Places {
       const zone = zoneOf(lat, lng);
       return { zone, onLand: !zone.startsWith('Etc/') };
     },
+    shapes,
+    towns,
     close() {
       towns.close();
       shapes.close();

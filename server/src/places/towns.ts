@@ -1,6 +1,6 @@
 // Queries on the gazetteer: towns by position, by name and by prominence.
 
-import { foldText, RADIANS, type LatLng, type Place } from '@travel-memory/core';
+import { foldText, RADIANS, type Bounds, type LatLng, type Place } from '@travel-memory/core';
 import { geodataFile } from './files';
 
 export type Town = Place & {
@@ -10,8 +10,7 @@ export type Town = Place & {
   outlineCode: string;
   population: number;
 };
-export type Box = { west: number; south: number; east: number; north: number };
-export type Label = LatLng & { name: string; zoom: number; population: number };
+type Label = LatLng & { name: string; population: number };
 
 const METRES_PER_DEGREE = 111_195;
 const PEOPLE_PER_SQUARE_METRE = 0.004;
@@ -21,7 +20,7 @@ const MAX_RADIUS_METRES = 25_000;
 export const radiusOf = (town: { population: number }): number =>
   Math.min(MAX_RADIUS_METRES, Math.sqrt(town.population / PEOPLE_PER_SQUARE_METRE / Math.PI));
 
-export function boxAround({ lat, lng }: LatLng, metres: number): Box {
+export function boxAround({ lat, lng }: LatLng, metres: number): Bounds {
   const high = metres / METRES_PER_DEGREE;
   const wide = Math.min(180, high / Math.cos(lat * RADIANS));
   return { west: lng - wide, south: lat - high, east: lng + wide, north: lat + high };
@@ -42,14 +41,14 @@ const TOWNS = `
 
 export function openTowns(dir: string) {
   const file = geodataFile(dir, 'towns', (db) => ({
-    touching: db.prepare<Box, Town>(`${TOWNS} JOIN extents e ON e.id = t.id
+    touching: db.prepare<Bounds, Town>(`${TOWNS} JOIN extents e ON e.id = t.id
       WHERE e.east >= @west AND e.west <= @east AND e.north >= @south AND e.south <= @north`),
     // A whole name counts for ten times the people, so "york" puts York before Yorkton.
     named: db.prepare<{ key: string; within: string; limit: number }, Town>(`${TOWNS}
       WHERE t.key >= @key AND t.key < @key || char(1114111) AND instr(r.keys, ' ' || @within)
       ORDER BY t.population * iif(t.key = @key, 10, 1) DESC LIMIT @limit`),
-    labels: db.prepare<Box & { zoom: number }, Label>(`
-      SELECT name, lat, lng, labelZoom AS zoom, population FROM towns
+    labels: db.prepare<Bounds & { zoom: number }, Label>(`
+      SELECT name, lat, lng, population FROM towns
       WHERE labelZoom = @zoom AND lng BETWEEN @west AND @east AND lat BETWEEN @south AND @north`),
     region: db.prepare<[number], LatLng>('SELECT lat, lng FROM regions WHERE id = ?'),
     country: db.prepare<[string], LatLng & { name: string }>(
@@ -69,7 +68,7 @@ export function openTowns(dir: string) {
     named: (key: string, within: string, limit: number) =>
       file.queries().named.all({ key, within, limit }),
     /** The names that first appear on the map at `zoom`. */
-    labels: (box: Box, zoom: number) => file.queries().labels.all({ ...box, zoom }),
+    labels: (box: Bounds, zoom: number) => file.queries().labels.all({ ...box, zoom }),
     regionCentre: (id: number) => file.queries().region.get(id),
     country: (code: string) => file.queries().country.get(code),
     close: file.close,

@@ -1,0 +1,145 @@
+// A trail's or sub-trail's photos on a map, with replay and the "No location" list beneath.
+
+import { useIsFocused } from '@react-navigation/native';
+import { isLocated, type JourneyPhoto, type Scope } from '@travel-memory/core';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+import { EmptyState } from '../../components/EmptyState';
+import { Overlay } from '../../components/Overlay';
+import { useGo } from '../../navigation/routes';
+import { useAccount } from '../../services/api';
+import { useColors } from '../../theme';
+import { FilterChoice } from './lists/FilterChoice';
+import { NoLocation } from './lists/NoLocation';
+import { SpotSheet } from './lists/SpotSheet';
+import { MapFrame } from './MapFrame';
+import type { MapPhoto } from './plot';
+import { CurrentPhoto } from './replay/CurrentPhoto';
+import { ReplayBar } from './replay/ReplayBar';
+import { useJourneyMap, type JourneyMapOptions } from './useJourneyMap';
+
+type Props = JourneyMapOptions & {
+  scope: Scope;
+  onShowInTimeline: (photoId: string) => void;
+  onSetPlace?: (photoIds: string[]) => void;
+  footer?: ReactNode;
+};
+
+export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...options }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const go = useGo();
+  const focused = useIsFocused();
+  const me = useAccount();
+  const { photos, outline, onFocusChange } = options;
+  const { filters, filter, setFilter, shown, plot, camera, replay } = useJourneyMap(options);
+  const [fullScreen, setFullScreen] = useState(false);
+  const [spot, setSpot] = useState<MapPhoto[] | null>(null);
+  const unplaced = useMemo(() => shown.filter((photo) => !isLocated(photo)), [shown]);
+  const mayEdit = (photo: JourneyPhoto) =>
+    [outline.trail.ownerId, photo.uploaderId].includes(me.id);
+
+  function open(photo: JourneyPhoto) {
+    replay.pause();
+    go.navigate('Viewer', { kind: scope.kind, id: scope.id, photoId: photo.id });
+  }
+  function showInTimeline(photoId: string) {
+    replay.pause();
+    setSpot(null);
+    setFullScreen(false);
+    onShowInTimeline(photoId);
+  }
+  const onPressPin = useLatestCallback((members: MapPhoto[]) => {
+    if (members.length === 1) return open(members[0]!);
+    replay.pause();
+    if (!camera.steer.zoomInto(members)) setSpot(members);
+    onFocusChange?.(members[0]!.id);
+  });
+
+  const actions = [
+    { icon: 'image-filter-center-focus', label: t('map.fit'), onPress: camera.steer.showWhole },
+    {
+      icon: fullScreen ? 'fullscreen-exit' : 'fullscreen',
+      label: t(fullScreen ? 'map.exitFullScreen' : 'map.fullScreen'),
+      onPress: () => setFullScreen(!fullScreen),
+    },
+  ];
+  const { current } = replay;
+  const map = (
+    <>
+      <MapFrame
+        label={t('map.label')}
+        plot={plot}
+        camera={camera}
+        cursor={replay.cursor}
+        actions={actions}
+        onPressPin={onPressPin}>
+        {filters.length > 0 && (
+          <FilterChoice filters={filters} value={filter} onChange={setFilter} />
+        )}
+        {current && replay.touring && (
+          <CurrentPhoto photo={current} upcoming={replay.upcoming} onPress={() => open(current)} />
+        )}
+      </MapFrame>
+      {plot.photos.length > 0 && (
+        <ReplayBar
+          replay={replay}
+          photos={plot.photos}
+          journey={photos}
+          onShowInTimeline={showInTimeline}
+        />
+      )}
+      {spot && focused && (
+        <SpotSheet
+          photos={spot}
+          onOpen={open}
+          onShowInTimeline={showInTimeline}
+          onDismiss={() => setSpot(null)}
+        />
+      )}
+    </>
+  );
+
+  // A modal would lie over the viewer, so it steps aside while that is open.
+  if (fullScreen && focused) {
+    return (
+      <Overlay label={t('map.label')} onDismiss={() => setFullScreen(false)}>
+        <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+          {map}
+        </SafeAreaView>
+      </Overlay>
+    );
+  }
+  return (
+    <View style={styles.fill}>
+      {photos.some(isLocated) ? (
+        map
+      ) : (
+        <EmptyState
+          icon="map-marker-off-outline"
+          title={t('map.empty.title')}
+          hint={t(photos.length > 0 ? 'map.empty.noPlaces' : 'map.empty.noPhotos')}
+        />
+      )}
+      <ScrollView style={styles.beneath}>
+        {unplaced.length > 0 && (
+          <NoLocation
+            photos={unplaced}
+            editable={onSetPlace ? unplaced.filter(mayEdit) : []}
+            onOpen={open}
+            onSetPlace={(ids) => onSetPlace?.(ids)}
+          />
+        )}
+        {footer}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beneath: { flexGrow: 0, maxHeight: '32%' },
+});

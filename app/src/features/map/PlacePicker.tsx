@@ -1,0 +1,135 @@
+// Chooses a position, by a town's name or by a tap on the map.
+
+import { placeKey, type LatLng, type Place } from '@travel-memory/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { List, Searchbar, Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { usePlaceNear, usePlaceSearch } from '../../data/maps';
+import { messageOf } from '../../services/api';
+import { useColors } from '../../theme';
+import { TOWN_ZOOM, WORLD } from './framing';
+import { MapFrame } from './MapFrame';
+import { plotOf } from './plot';
+import { createCursor } from './replay/useReplay';
+import { useCamera } from './useCamera';
+import { joined, whereIs } from './words';
+
+type Props = {
+  visible: boolean;
+  /** Where the map starts. */
+  near?: LatLng | null;
+  onPick: (at: LatLng, place: Place | null) => void;
+  onDismiss: () => void;
+};
+
+const NO_ROUTE = plotOf([]);
+const SEARCH_LENGTH = { min: 2, max: 100 };
+
+function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [start] = useState(
+    near ? { centre: { lat: near.lat, lng: near.lng }, zoom: TOWN_ZOOM } : WORLD,
+  );
+  const camera = useCamera(NO_ROUTE, start);
+  const [cursor] = useState(createCursor);
+  const [text, setText] = useState('');
+  const [choice, setChoice] = useState<{ at: LatLng; town?: Place }>();
+  const searching = text.trim().length >= SEARCH_LENGTH.min;
+  const search = usePlaceSearch(searching ? text.trim() : '');
+  const named = usePlaceNear(choice?.town ? undefined : choice?.at);
+  const place = choice?.town ?? named.data?.place ?? null;
+  const towns = search.data?.items;
+
+  function choose({ lat, lng }: LatLng, town?: Place) {
+    Keyboard.dismiss();
+    setText('');
+    setChoice({ at: { lat, lng }, town });
+    cursor.setState({ at: { lat, lng } });
+    if (town) camera.steer.go({ centre: { lat, lng }, zoom: TOWN_ZOOM });
+  }
+
+  const position = choice && `${choice.at.lat.toFixed(4)}, ${choice.at.lng.toFixed(4)}`;
+  const footer = (
+    <>
+      <View aria-live="polite" style={styles.choice}>
+        <Text variant={choice ? 'titleSmall' : 'bodyMedium'} numberOfLines={2}>
+          {place?.name ?? position ?? t('map.picker.hint')}
+        </Text>
+        {place && (
+          <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+            {joined([whereIs(place), !choice?.town && position])}
+          </Text>
+        )}
+      </View>
+      <Button
+        mode="contained"
+        disabled={!choice}
+        onPress={() => choice && onPick(choice.at, place)}>
+        {t('map.picker.use')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Sheet visible tall title={t('map.picker.title')} footer={footer} onDismiss={onDismiss}>
+      <Searchbar
+        value={text}
+        placeholder={t('map.picker.search')}
+        accessibilityLabel={t('map.picker.search')}
+        clearAccessibilityLabel={t('map.picker.clear')}
+        maxLength={SEARCH_LENGTH.max}
+        autoCorrect={false}
+        loading={search.isFetching}
+        onChangeText={setText}
+        onSubmitEditing={() =>
+          searching && !search.isPlaceholderData && towns?.[0] && choose(towns[0], towns[0])
+        }
+        style={styles.search}
+      />
+      <View style={styles.fill}>
+        <MapFrame
+          label={t('map.picker.label')}
+          plot={NO_ROUTE}
+          camera={camera}
+          cursor={cursor}
+          onPressGround={choose}
+        />
+        {searching && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={[styles.results, { backgroundColor: colors.elevation.level1 }]}>
+            {towns?.map((town) => (
+              <List.Item
+                key={placeKey(town)}
+                role="button"
+                title={town.name}
+                description={whereIs(town)}
+                onPress={() => choose(town, town)}
+              />
+            ))}
+            {(search.error ?? towns?.length === 0) && (
+              <Text style={styles.note}>
+                {search.error ? messageOf(search.error) : t('map.picker.nothing')}
+              </Text>
+            )}
+          </ScrollView>
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+/** Starts afresh each time that it is shown. */
+export const PlacePicker = ({ visible, ...props }: Props) => visible && <Picker {...props} />;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { marginHorizontal: 12, marginBottom: 12 },
+  results: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '100%' },
+  note: { padding: 16, paddingTop: 4 },
+  choice: { flex: 1, justifyContent: 'center', paddingLeft: 4 },
+});

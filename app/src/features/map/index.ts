@@ -1,0 +1,6 @@
+// What other features use of the map.
+
+export { exportGpx } from './exportGpx';
+export { JourneyMap } from './JourneyMap';
+export { PlacePicker } from './PlacePicker';
+export { RoutePicture } from './RoutePicture';

@@ -1,0 +1,36 @@
+// What a map draws of a journey, and the sizes that every kind of map draws it at.
+
+import { isLocated, routeBounds, routeLines } from '@travel-memory/core';
+import type { Bounds, JourneyPhoto, LatLng, RouteLine } from '@travel-memory/core';
+
+export type MapPhoto = JourneyPhoto & LatLng;
+
+export type Plot = {
+  /** In capture order. */
+  photos: MapPhoto[];
+  lines: RouteLine[];
+  bounds: Bounds | null;
+};
+
+export const MIN_ZOOM = 0;
+export const MAX_ZOOM = 18;
+/** Photos closer than this on the screen share a pin. */
+export const CLUSTER_PIXELS = 60;
+export const PIN_SIZE = 48;
+/** A pin stands this far above its position, which leaves the route and its ends in view. */
+export const PIN_LIFT = 14;
+export const END_SIZE = 24;
+
+export function plotOf(journey: readonly JourneyPhoto[]): Plot {
+  const photos = journey.filter(isLocated);
+  return { photos, lines: routeLines(photos), bounds: routeBounds(photos) };
+}
+
+/** The start is last, so that it lies on top where a route ends as it began. */
+export function endsOf({ photos, lines }: Plot): { kind: 'start' | 'end'; at: LatLng }[] {
+  if (lines.length === 0) return [];
+  return [
+    { kind: 'end', at: photos.at(-1)! },
+    { kind: 'start', at: photos[0]! },
+  ];
+}

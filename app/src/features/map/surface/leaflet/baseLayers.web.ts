@@ -1,0 +1,105 @@
+// What lies under the route in a browser: our own world map, squared paper, and any street map.
+
+import { BASEMAP_MAX_ZOOM, mapColors, mapsApi, PAPER_ZOOM } from '@travel-memory/core';
+import type { Endpoint, MapColors, MapTheme, StreetMap } from '@travel-memory/core';
+import L from 'leaflet';
+import {
+  CircleSymbolizer,
+  GroupSymbolizer,
+  leafletLayer,
+  LineSymbolizer,
+  OffsetTextSymbolizer,
+  PolygonSymbolizer,
+  type Feature,
+  type LabelRule,
+  type LeafletLayerOptions,
+  type PaintRule,
+} from 'protomaps-leaflet';
+import { t } from '../../../../i18n';
+import { serverUrl } from '../../../../services/api';
+import { MAX_ZOOM } from '../../plot';
+
+/** Further out, the built-in map is as good, and has no edge where an extract ends. */
+const STREETS_FROM_ZOOM = 11;
+const CITY_POPULATION = 250_000;
+
+const tileLayer = ({ path }: Endpoint, options: LeafletLayerOptions) =>
+  leafletLayer({
+    url: `${serverUrl}/api${path.replace(/:(\w)/g, '{$1}')}`,
+    maxZoom: MAX_ZOOM,
+    updateWhenZooming: false,
+    ...options,
+  }) as unknown as L.GridLayer;
+
+function paintRules({ land, water, coast, border }: MapColors): PaintRule[] {
+  const shore = { stroke: coast, width: 0.8 };
+  return [
+    { dataLayer: 'land', symbolizer: new PolygonSymbolizer({ fill: land, ...shore }) },
+    {
+      dataLayer: 'rivers',
+      symbolizer: new LineSymbolizer({ color: coast, width: 1.2 }),
+      minzoom: 4,
+      // Closer in, a river would be drawn kilometres from where it flows.
+      maxzoom: 9,
+    },
+    { dataLayer: 'lakes', symbolizer: new PolygonSymbolizer({ fill: water, ...shore }) },
+    {
+      dataLayer: 'borders',
+      symbolizer: new LineSymbolizer({ color: border, width: 1 }),
+      minzoom: 2,
+    },
+  ];
+}
+
+function labelRules({ label, land }: MapColors): LabelRule[] {
+  const font = (_zoom: number, town?: Feature) =>
+    `${Number(town?.props.population) >= CITY_POPULATION ? '500 13px' : '400 12px'} Roboto, sans-serif`;
+  const symbolizer = new GroupSymbolizer([
+    new CircleSymbolizer({ radius: 2, fill: label }),
+    new OffsetTextSymbolizer({
+      font,
+      fill: label,
+      stroke: land,
+      width: 1.5,
+      offsetX: 5,
+      offsetY: 4,
+    }),
+  ]);
+  return [
+    { dataLayer: 'towns', symbolizer, sort: (a, b) => Number(b.population) - Number(a.population) },
+  ];
+}
+
+export function worldLayers(theme: MapTheme): L.Layer {
+  const colors = mapColors[theme];
+  return L.layerGroup([
+    tileLayer(mapsApi.worldTile, {
+      attribution: t('map.credit'),
+      maxDataZoom: BASEMAP_MAX_ZOOM,
+      backgroundColor: colors.water,
+      paintRules: paintRules(colors),
+      labelRules: labelRules(colors),
+      maxZoom: PAPER_ZOOM - 1,
+    }),
+    tileLayer(mapsApi.worldTile, {
+      attribution: t('map.credit'),
+      maxDataZoom: BASEMAP_MAX_ZOOM,
+      labelRules: labelRules(colors),
+      minZoom: PAPER_ZOOM,
+      className: 'map-paper',
+    }),
+  ]);
+}
+
+export function streetLayer({ bounds, minZoom, maxZoom }: StreetMap, theme: MapTheme): L.Layer {
+  return tileLayer(mapsApi.streetTile, {
+    attribution: t('map.streetCredit'),
+    flavor: theme,
+    lang: 'en',
+    zIndex: 2,
+    bounds: L.latLngBounds([bounds.south, bounds.west], [bounds.north, bounds.east]),
+    // A vector tile is shown one zoom deeper than its own.
+    minZoom: Math.max(STREETS_FROM_ZOOM, minZoom + 1),
+    maxDataZoom: maxZoom,
+  });
+}

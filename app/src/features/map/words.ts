@@ -1,0 +1,34 @@
+// How the map names photos, days and places.
+
+import type { Day, JourneyPhoto, PlaceName } from '@travel-memory/core';
+import { formatCount, formatDate, formatDateTime, formatDay } from '../../components/format';
+import { t } from '../../i18n';
+
+export const joined = (parts: unknown[], separator = ' · ') =>
+  parts.filter(Boolean).join(separator);
+
+/** Like "Tuscany, Italy", without repeating the town's own name. */
+export const whereIs = ({ name, region, country }: PlaceName) =>
+  joined(
+    [...new Set([region, country])].filter((part) => part !== name),
+    ', ',
+  );
+
+/** Like "Day 3 · Tue 5 May", or the full date in a trail that does not count its days. */
+export const dayName = ({ number, first }: Day<JourneyPhoto>) =>
+  number === null
+    ? formatDate(first.takenAt, first.utcOffsetMinutes)
+    : joined([t('map.day', { number }), formatDay(first.takenAt, first.utcOffsetMinutes)]);
+
+/** For screen readers: one photo, or `count` photos of which this is the first. */
+export function photoLabel(photo: JourneyPhoto, count = 1): string {
+  const when = (count > 1 ? formatDate : formatDateTime)(photo.takenAt, photo.utcOffsetMinutes);
+  const details = joined([photo.place?.name, when, photo.placeHidden && t('map.hidden')], ', ');
+  return count > 1
+    ? t('map.cluster', { photos: t('common.photos', { count }), details })
+    : t('map.photo', { details });
+}
+
+/** Short enough for the corner of a pin. */
+export const pinCount = (count: number) =>
+  count < 10_000 ? formatCount(count) : `${Math.floor(count / 1000)}k`;

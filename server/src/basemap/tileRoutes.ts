@@ -1,0 +1,51 @@
+// Serves the browser's base map and place search. None of it depends on who asks.
+
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { BASEMAP_MAX_ZOOM, DAY, mapsApi, SECOND } from '@travel-memory/core';
+import { allow } from '../access';
+import { found, notFound } from '../errors';
+import type { Call, Feature } from '../http';
+import type { TileAddress } from '../places';
+import { openStreets } from './streets';
+import { worldTile } from './worldTiles';
+
+type TileCall = Call<typeof mapsApi.worldTile | typeof mapsApi.streetTile, void>;
+
+const KEPT_SECONDS = (7 * DAY) / SECOND;
+
+function addressOf({ params }: TileCall, maxZoom: number): TileAddress {
+  const whole = (text: string) => (/^\d{1,9}$/.test(text) ? Number(text) : NaN);
+  const [z, x, y] = [whole(params.z), whole(params.x), whole(params.y)];
+  if (z <= maxZoom && x < 2 ** z && y < 2 ** z) return { z, x, y };
+  throw notFound();
+}
+
+async function sendTile({ request, reply }: TileCall, tile: Buffer) {
+  reply.headers({ 'cache-control': `private, max-age=${KEPT_SECONDS}`, vary: 'accept-encoding' });
+  if (!/\bgzip\b/.test(String(request.headers['accept-encoding']))) return tile;
+  reply.header('content-encoding', 'gzip');
+  return promisify(gzip)(tile);
+}
+
+export const tileRoutes: Feature = (route, { places, settings }) => {
+  const streets = settings.basemapFile ? openStreets(settings.basemapFile) : null;
+
+  route(mapsApi.basemap, allow.member, () => ({ streets: streets?.coverage ?? null }));
+
+  route(mapsApi.worldTile, allow.memberMedia, (call) =>
+    sendTile(call, worldTile(addressOf(call, BASEMAP_MAX_ZOOM), places.shapes, places.towns)),
+  );
+
+  route(mapsApi.streetTile, allow.memberMedia, async (call) => {
+    const { coverage, tile } = found(streets);
+    return sendTile(call, await tile(addressOf(call, coverage.maxZoom)));
+  });
+
+  route(mapsApi.searchPlaces, allow.member, ({ query }) => ({
+    items: places.search(query.q),
+    nextCursor: null,
+  }));
+
+  route(mapsApi.placeNear, allow.member, ({ body }) => ({ place: places.near(body) }));
+};
