@@ -1,3 +1,7 @@
 // Private messages.
 
-export const useHasUnreadMessages = (): boolean => false;
+import { useUnread } from '../../data/notifications';
+
+export { connectChat } from './outbox';
+
+export const useHasUnreadMessages = () => useUnread('conversations') > 0;

@@ -1,5 +1,37 @@
-// The Notifications screen.
+// What other people did that concerns the user. Looking at the list marks it as read.
 
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { markNotificationsRead, useNotifications } from '../../data/notifications';
+import { NotificationRow } from './NotificationRow';
 
-export const NotificationsScreen = () => <Screen title="Notifications" />;
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const query = useNotifications();
+  const focused = useIsFocused();
+  const newestUnread = query.data?.find(({ read }) => !read)?.createdAt;
+
+  useEffect(() => {
+    if (focused && newestUnread) markNotificationsRead(newestUnread);
+  }, [focused, newestUnread]);
+
+  return (
+    <Screen title={t('notifications.title')}>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <NotificationRow notification={item} />}
+        empty={
+          <EmptyState
+            icon="bell-outline"
+            title={t('notifications.empty')}
+            hint={t('notifications.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,4 +1,4 @@
-// Notifications.
+// Notifications, and the live connection that brings them.
 
-export const LiveHost = () => null;
+export { LiveHost } from './LiveHost';
 export { NotificationBell } from './NotificationBell';

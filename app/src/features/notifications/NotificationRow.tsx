@@ -1,0 +1,75 @@
+// One notification, which opens what it is about.
+
+import type { Notification } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Avatar } from '../../components/Avatar';
+import { formatAge } from '../../components/format';
+import { useGo } from '../../navigation/routes';
+import { useColors } from '../../theme';
+import { InviteActions } from '../sharing';
+
+type Props = { notification: Notification };
+
+/** Where the trail is gone or not yet open to the reader, the person is all there is to show. */
+const kinds = {
+  follow: { icon: 'account-plus-outline', opens: 'Profile' },
+  like: { icon: 'heart-outline', opens: 'Trail' },
+  comment: { icon: 'comment-outline', opens: 'Comments' },
+  invite: { icon: 'image-plus', opens: 'Profile' },
+  message: { icon: 'message-outline', opens: 'Conversation' },
+  photosDeleted: { icon: 'delete-outline', opens: 'Trail' },
+  trailDeleted: { icon: 'delete-outline', opens: 'Profile' },
+  audienceWidened: { icon: 'eye-outline', opens: 'Trail' },
+  ownerLeaving: { icon: 'account-off-outline', opens: undefined },
+} as const;
+
+export function NotificationRow({ notification }: Props) {
+  const { type, actor, targetId, title, read, createdAt } = notification;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const go = useGo();
+  const { icon, opens } = kinds[type];
+  const age = formatAge(createdAt);
+
+  const content = (
+    <View style={styles.row}>
+      <Avatar person={actor} />
+      <View style={styles.fill}>
+        <Text variant="bodyMedium" style={styles.text}>
+          {t(`notifications.says.${type}`, { name: actor.displayName, title })}
+        </Text>
+        <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+          {read ? age : `${t('notifications.new')} · ${age}`}
+        </Text>
+      </View>
+      <Icon source={icon} size={20} color={colors.onSurfaceVariant} />
+    </View>
+  );
+  return (
+    <View style={!read && { backgroundColor: colors.surfaceVariant }}>
+      {opens ? (
+        <TouchableRipple
+          role="button"
+          onPress={() => go.push(opens, { id: opens === 'Profile' ? actor.id : targetId })}>
+          {content}
+        </TouchableRipple>
+      ) : (
+        content
+      )}
+      {type === 'invite' && (
+        <View style={styles.invite}>
+          <InviteActions key={targetId} inviteId={targetId} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16, paddingVertical: 12 },
+  fill: { flex: 1, gap: 2 },
+  text: { fontSize: 15, letterSpacing: 0.1 },
+  invite: { paddingLeft: 70, paddingRight: 16, paddingBottom: 12 },
+});

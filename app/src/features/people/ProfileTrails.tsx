@@ -1,0 +1,78 @@
+// A profile's header over the grid of its trails. On the user's own, also the trails shared with them.
+
+import type { Profile, Trail } from '@travel-memory/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { QueryState } from '../../components/QueryState';
+import type { Paged } from '../../data/paging';
+import { useSharedTrails, useTrailsOf } from '../../data/people';
+import { useGo } from '../../navigation/routes';
+import { ProfileHeader } from './ProfileHeader';
+import { TrailTile } from './TrailTile';
+
+type Props = { profile: Profile; own: boolean; onRefresh: () => unknown };
+type Shelf = 'own' | 'shared';
+
+const THREE_COLUMNS_FROM = 600;
+
+export function ProfileTrails({ profile, own, onRefresh }: Props) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const columns = useWindowDimensions().width < THREE_COLUMNS_FROM ? 2 : 3;
+  const [shelf, setShelf] = useState<Shelf>('own');
+  const query = { own: useTrailsOf(profile.id), shared: useSharedTrails({ enabled: own }) }[shelf];
+  const refetch = () => {
+    onRefresh();
+    return query.refetch();
+  };
+  const hint = own ? shelf : 'other';
+  const create = { label: t('people.createTrail'), onPress: () => go.navigate('Create') };
+
+  return (
+    <PagedList
+      // The header stays while the trails load or fail to.
+      query={{ ...query, data: query.data ?? [], refetch } as Paged<Trail>}
+      numColumns={columns}
+      contentContainerStyle={styles.grid}
+      renderItem={({ item }) => <TrailTile trail={item} withOwner={shelf === 'shared'} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ProfileHeader profile={profile} own={own} />
+          {own && (
+            <SegmentedButtons
+              value={shelf}
+              onValueChange={setShelf}
+              buttons={(['own', 'shared'] as const).map((value) => ({
+                value,
+                label: t(`people.shelves.${value}`),
+                labelStyle: styles.shelf,
+              }))}
+            />
+          )}
+        </View>
+      }
+      empty={
+        <QueryState query={query}>
+          {() => (
+            <EmptyState
+              icon="map-marker-path"
+              title={t(`people.noTrails.${hint}`)}
+              hint={t(`people.noTrailsHint.${hint}`)}
+              actions={hint === 'own' ? [create] : []}
+            />
+          )}
+        </QueryState>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { padding: 10 },
+  header: { padding: 6, paddingBottom: 10, gap: 14 },
+  shelf: { lineHeight: 26 },
+});
