@@ -1,0 +1,35 @@
+// Every test runs twice, as the iOS app and as the Android app, against one real server.
+
+/** Packages that ship only as ES modules or with JSX. */
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  'color',
+  'supercluster',
+  'kdbush',
+  'react-error-boundary',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testEnvironment: '<rootDir>/src/testing/environment.js',
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/eachTest.ts'],
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/src/testing/startServer.js',
+  globalTeardown: '<rootDir>/src/testing/stopServer.js',
+  testTimeout: 60_000,
+};

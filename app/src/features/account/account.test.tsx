@@ -1,0 +1,64 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { accountsApi } from '@travel-memory/core';
+import { onSignOut, useSession } from '../../services/api';
+import { failNext, PASSWORD, renderScreen, signIn, signUp } from '../../testing';
+import { SignInScreen, signOut, SignUpScreen } from '.';
+
+const fill = (label: string, text: string) => userEvent.paste(screen.getByLabelText(label), text);
+const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+const status = () => useSession.getState().status;
+
+test('sign-up says what is wrong beside each field, whether the app or the server noticed', async () => {
+  const ken = await signUp('Ken');
+  renderScreen(SignUpScreen, 'SignUp');
+  await fill('Email', `new-${ken.email}`);
+  await fill('Password', 'short');
+  await fill('Handle', ken.handle);
+  await fill('Display name', 'Mara');
+  await press('Create account');
+  expect(await screen.findByRole('alert')).toHaveTextContent('Use at least 8 characters');
+
+  await fill('Password', PASSWORD);
+  await press('Create account');
+  expect(await screen.findByText(/handle is taken/i)).toBeOnTheScreen();
+
+  await fill('Handle', `${ken.handle}_2`);
+  await press('Create account');
+  await waitFor(() => expect(status()).toBe('signedIn'));
+});
+
+test('sign-in keeps what was typed through a wrong password and a failure', async () => {
+  const mara = await signUp();
+  renderScreen(SignInScreen, 'SignIn');
+  await fill('Email', mara.email);
+  await fill('Password', 'not the password');
+  await press('Sign in');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/password/);
+
+  await fill('Password', PASSWORD);
+  failNext(accountsApi.signIn, 503);
+  await press('Sign in');
+  await press('Retry');
+  await waitFor(() => expect(useSession.getState().account?.id).toBe(mara.id));
+});
+
+test('signing out asks first when something would be lost, and then ends the session', async () => {
+  const mara = await signIn();
+  const wipe = jest.fn();
+  const stop = onSignOut({ warning: () => '2 photos are not sent', wipe });
+  renderScreen(() => null);
+
+  const declined = signOut();
+  expect(await screen.findByText('2 photos are not sent')).toBeOnTheScreen();
+  await press('Cancel');
+  await declined;
+  expect(status()).toBe('signedIn');
+
+  const accepted = signOut();
+  await press('Sign out');
+  await accepted;
+  stop();
+  expect(status()).toBe('signedOut');
+  expect(wipe).toHaveBeenCalledWith(mara.id);
+  await expect(mara.call(accountsApi.me)).rejects.toMatchObject({ status: 401 });
+});
