@@ -6,6 +6,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { precompress } from './web/compress';
+import { writeServiceWorker } from './web/service-worker';
 import { writeStyleSheet } from './web/style-sheet';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
@@ -20,4 +21,5 @@ execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-d
 });
 await copyFile(join(app, 'assets/icon.svg'), join(out, 'icon.svg'));
 await writeStyleSheet(out);
+await writeServiceWorker(join(app, 'src/services/offline/worker.web.ts'), out);
 if (!process.argv.includes('--quick')) await precompress(out);

@@ -3,11 +3,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { EmptyState } from './components/EmptyState';
+import { enableOfflineReading } from './data/offline';
 import { t } from './i18n';
 import { linking, navigator, redirect } from './navigation/linking';
 import { RootStack } from './navigation/RootStack';
 import { Providers } from './Providers';
 import { restoreSession, serverProblem, useSession, watchConnection } from './services/api';
+import { watchForCrashes } from './services/crashes';
+import { leaveBreadcrumb } from './services/crashes/report';
 
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
@@ -15,6 +18,7 @@ const documentTitle = {
 };
 
 async function start() {
+  watchForCrashes();
   watchConnection();
   // Whatever stops the old session from being read, signing in again is the way forward.
   await restoreSession().catch(() => undefined);
@@ -25,7 +29,10 @@ export function App() {
   const starting = useSession((session) => session.status === 'starting');
 
   useEffect(() => {
-    if (!serverProblem) void start();
+    if (serverProblem) return;
+    const stop = enableOfflineReading();
+    void start();
+    return stop;
   }, []);
 
   if (serverProblem) {
@@ -40,6 +47,7 @@ export function App() {
     <Providers
       ref={navigator}
       linking={linking}
+      onStateChange={() => leaveBreadcrumb('navigation', navigator.getCurrentRoute()?.name ?? '')}
       onUnhandledAction={redirect}
       documentTitle={documentTitle}>
       <StatusBar style="auto" />

@@ -11,6 +11,7 @@ export * from './api/maps';
 export * from './api/models';
 export * from './api/notifications';
 export * from './api/people';
+export * from './api/offline';
 export * from './api/photos';
 export * from './api/search';
 export * from './api/system';

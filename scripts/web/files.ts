@@ -12,11 +12,13 @@ export async function filesIn(folder: string, pattern: RegExp) {
   return names.filter((name) => pattern.test(name)).map((name) => join(folder, name));
 }
 
+export const hashOf = (content: string | Buffer) =>
+  createHash('sha256').update(content).digest('hex').slice(0, 32);
+
 /** Returns the file's URL. */
 export async function writeHashed(out: string, fileName: string, content: string | Buffer) {
   const { name, ext } = parse(fileName);
-  const hash = createHash('sha256').update(content).digest('hex').slice(0, 16);
-  const url = `/${HASHED}/${name}-${hash}${ext}`;
+  const url = `/${HASHED}/${name}-${hashOf(content)}${ext}`;
   await mkdir(join(out, HASHED), { recursive: true });
   await writeFile(join(out, url), content);
   return url;

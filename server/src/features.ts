@@ -5,6 +5,7 @@ import { basemap } from './basemap';
 import type { Feature } from './http';
 import { journeys } from './journeys';
 import { layers } from './layers';
+import { offline } from './offline';
 import { system } from './system';
 
-export const features: Feature[] = [accounts, basemap, journeys, layers, system];
+export const features: Feature[] = [accounts, basemap, journeys, layers, offline, system];

@@ -4,6 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
+import { reportCrash } from '../services/crashes';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -17,5 +18,9 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 }
 
 export function Contained({ children }: PropsWithChildren) {
-  return <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} onError={(error) => reportCrash(error)}>
+      {children}
+    </ErrorBoundary>
+  );
 }

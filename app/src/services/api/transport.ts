@@ -9,6 +9,7 @@ import {
   type ResponseOf,
 } from '@travel-memory/core';
 import axios from 'axios';
+import { leaveBreadcrumb } from '../crashes/report';
 import { serverUrl } from './address';
 import { probeServer } from './connection';
 import { usesCookies } from './credentials';
@@ -30,6 +31,7 @@ export async function send<E extends Endpoint>(
   { params, query, body }: Parts,
   { signal, onProgress, accessToken }: CallOptions & { accessToken?: string } = {},
 ): Promise<Answer<E>> {
+  leaveBreadcrumb('http', `${endpoint.method} ${endpoint.path}`);
   try {
     const response = await axios.request<Answer<E>>({
       method: endpoint.method,

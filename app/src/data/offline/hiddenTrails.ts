@@ -1,0 +1,67 @@
+// Removes a trail from the device once its reader may no longer see it, opened again or not.
+
+import type { QueryKey } from '@tanstack/react-query';
+import { offlineApi, TRAILS_PER_CHECK, type Outline } from '@travel-memory/core';
+import { call } from '../../services/api';
+import { forgetPictures } from '../../services/offline/pictures';
+import { queryClient } from '../client';
+import { findAnswers, removeAnswer, saveAnswers } from './answers';
+
+const isOutlineKey = (key: QueryKey) => key[0] === 'content' && key[1] === 'outline';
+
+const savedOutlines = async () =>
+  (await findAnswers(['outline']))
+    .filter(({ key }) => isOutlineKey(key))
+    .map(({ data }) => data as Outline);
+
+const layerIdsOf = ({ trail, subTrails, albums }: Outline) =>
+  [trail, ...subTrails, ...albums].map(({ id }) => id);
+
+/** The same answer, without these trails in any of its lists. */
+const withoutTrails = (data: unknown, ids: string[]): unknown =>
+  JSON.parse(JSON.stringify(data), (_, value: unknown) =>
+    Array.isArray(value)
+      ? value.filter((item: { id?: string } | null) => !ids.includes(item?.id ?? ''))
+      : value,
+  );
+
+async function forget(outlines: Outline[]) {
+  const ids = [...new Set(outlines.flatMap(layerIdsOf))];
+  const answers = await findAnswers(ids);
+  await Promise.all(answers.map(({ key }) => removeAnswer(key)));
+
+  const lists = (await findAnswers(['content'])).filter(({ data }) => {
+    const text = JSON.stringify(data);
+    return ids.some((id) => text.includes(id));
+  });
+  await saveAnswers(lists.map((list) => ({ ...list, data: withoutTrails(list.data, ids) })));
+
+  const gone = JSON.stringify(answers);
+  await forgetPictures((id) => gone.includes(id));
+
+  // Screens that show it ask again, and are told that it is not available.
+  await queryClient.resetQueries({
+    predicate: ({ queryHash, state }) => !state.error && ids.some((id) => queryHash.includes(id)),
+  });
+  await queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => queryKey[0] === 'content',
+    refetchType: 'none',
+  });
+}
+
+async function check(outlines: Outline[]) {
+  const ids = [...new Set(outlines.map(({ trail }) => trail.id))];
+  for (let from = 0; from < ids.length; from += TRAILS_PER_CHECK) {
+    const body = { ids: ids.slice(from, from + TRAILS_PER_CHECK) };
+    const hidden = (await call(offlineApi.hiddenTrails, { body })).ids;
+    if (hidden.length > 0) await forget(outlines.filter(({ trail }) => hidden.includes(trail.id)));
+  }
+}
+
+let lastCheck: Promise<unknown> = Promise.resolve();
+
+/** A check that fails is made again at the next contact with the server. */
+export function forgetHiddenTrails() {
+  lastCheck = lastCheck.then(async () => check(await savedOutlines())).catch(() => undefined);
+  return lastCheck;
+}

@@ -1,0 +1,16 @@
+// Pictures on a phone are kept by expo-image, on disk.
+
+import { Image } from 'expo-image';
+import { Platform } from 'react-native';
+
+/** Android's cache has this size too, and no setting. */
+const MAX_BYTES = 250 * 1024 * 1024;
+
+export function keepPictures() {
+  if (Platform.OS === 'ios') Image.configureCache({ maxDiskSize: MAX_BYTES });
+}
+
+/** expo-image cannot remove one picture, so here they all go, whichever `matches`. */
+export async function forgetPictures(_matches?: (id: string) => boolean) {
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
