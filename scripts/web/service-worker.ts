@@ -8,7 +8,11 @@ import { filesIn, hashOf } from './files';
 export async function writeServiceWorker(entry: string, out: string) {
   const page = await readFile(join(out, 'index.html'), 'utf8');
   const linked = page.match(/(?<=(?:src|href)=")\/[^"]+/g) ?? [];
-  const used = await filesIn(out, /(icons-\w+|roboto-latin-\d+-[\w-]+)\.woff2$|^assets.*\.svg$/);
+  // Fonts, drawings, and the worker that prepares photos for the upload queue.
+  const used = await filesIn(
+    out,
+    /(icons-\w+|roboto-latin-\d+-[\w-]+)\.woff2$|plain-\w+\.js$|^assets.*\.svg$/,
+  );
   const urls = [
     '/index.html',
     ...linked,

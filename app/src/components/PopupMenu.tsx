@@ -1,6 +1,6 @@
 // A menu beside the button that opens it, which works with a finger, a mouse and the keyboard.
 
-import { useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Surface, Text, TouchableRipple } from 'react-native-paper';
@@ -56,12 +56,14 @@ export function PopupMenu({ label, items, anchor }: Props) {
   const name = label ?? t('common.more');
   const shown = items.flatMap((item) => item || []);
 
-  const open = () => {
+  useLayoutEffect(() => {
+    if (!visible) return;
     anchorView.current?.measureInWindow((x, y, width, height) =>
       setCorner({ right: x + width, bottom: y + height }),
     );
-    setVisible(true);
-  };
+  }, [visible, window]);
+
+  const open = () => setVisible(true);
   const choose = (item: MenuItem) => {
     setVisible(false);
     item.onPress();

@@ -1,7 +1,7 @@
 // A labelled input of a form, with its hint or its error beneath it.
 
 import type { FormikValues } from 'formik';
-import { useId, useState, type Ref } from 'react';
+import { useId, useState, type Ref, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
@@ -16,6 +16,8 @@ type Props<Values extends FormikValues> = Omit<TextInputProps, 'label' | 'ref'> 
   hint?: string;
   /** Counts the characters as this limit comes near. Typing is never cut off. */
   limit?: number;
+  /** The field that the return key moves on to. Without one, it sends the form. */
+  next?: RefObject<NativeInput | null>;
   ref?: Ref<NativeInput>;
 };
 
@@ -26,6 +28,7 @@ export function TextField<Values extends FormikValues>({
   hint,
   limit,
   secureTextEntry,
+  next,
   ref,
   ...input
 }: Props<Values>) {
@@ -39,6 +42,10 @@ export function TextField<Values extends FormikValues>({
   const judged = form.submitCount > 0 || (form.touched[name] && value !== '');
   const error = judged ? (form.errors[name] as string | undefined) : undefined;
   const note = { color: error ? colors.error : colors.onSurfaceVariant };
+  const onReturn = () => {
+    if (next) next.current?.focus();
+    else if (!form.isSubmitting) void form.submitForm();
+  };
 
   return (
     <View>
@@ -54,9 +61,8 @@ export function TextField<Values extends FormikValues>({
         secureTextEntry={secureTextEntry && !revealed}
         onChangeText={(text) => form.setFieldValue(name, text)}
         onBlur={() => form.setFieldTouched(name)}
-        onSubmitEditing={
-          input.multiline ? undefined : () => !form.isSubmitting && form.submitForm()
-        }
+        onSubmitEditing={input.multiline ? undefined : onReturn}
+        {...(next && { returnKeyType: 'next', submitBehavior: 'submit' })}
         outlineStyle={styles.outline}
         contentStyle={[secureTextEntry && styles.beforeToggle, input.multiline && styles.multiline]}
         {...input}

@@ -10,7 +10,7 @@ import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/routes';
 import { ApiError, beginSession, send, useSession } from '../../services/api';
-import { emailInput, leadsTo } from './inputs';
+import { emailInput } from './emailInput';
 import { WelcomePage } from './WelcomePage';
 
 /** A refusal here is about what was typed, so it belongs beside the field. */
@@ -39,7 +39,7 @@ export function SignInScreen() {
         name="email"
         label={t('account.email')}
         {...emailInput}
-        {...leadsTo(password)}
+        next={password}
       />
       <TextField
         ref={password}

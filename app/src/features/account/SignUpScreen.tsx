@@ -9,7 +9,7 @@ import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/routes';
 import { beginSession, send } from '../../services/api';
-import { emailInput, leadsTo } from './inputs';
+import { emailInput } from './emailInput';
 import { WelcomePage } from './WelcomePage';
 
 export function SignUpScreen() {
@@ -31,7 +31,7 @@ export function SignUpScreen() {
         name="email"
         label={t('account.email')}
         {...emailInput}
-        {...leadsTo(password)}
+        next={password}
       />
       <TextField
         ref={password}
@@ -42,7 +42,7 @@ export function SignUpScreen() {
         secureTextEntry
         autoCapitalize="none"
         autoComplete="new-password"
-        {...leadsTo(handle)}
+        next={handle}
       />
       <TextField
         ref={handle}
@@ -53,7 +53,7 @@ export function SignUpScreen() {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        {...leadsTo(displayName)}
+        next={displayName}
       />
       <TextField
         ref={displayName}

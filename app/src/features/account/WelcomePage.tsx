@@ -44,8 +44,8 @@ export function WelcomePage({ title, notice, children }: Props) {
           </View>
           <RouteArt />
         </View>
-        <View style={[styles.side, wide && styles.wideSide, { paddingBottom: bottom }]}>
-          <View role="main" style={styles.form}>
+        <View role="main" style={[styles.side, wide && styles.wideSide, { paddingBottom: bottom }]}>
+          <View role="form" aria-label={title} style={styles.form}>
             <Text role="heading" variant="headlineSmall" style={styles.heading}>
               {title}
             </Text>

@@ -1,0 +1,8 @@
+// The keyboard for an email address.
+
+export const emailInput = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
