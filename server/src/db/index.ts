@@ -5,3 +5,4 @@ export { readCursor, readPage, toPage, type SortKey } from './paging';
 export { prepared } from './prepared';
 export type { LayerRow, Row, Tables } from './tables';
 export { afterCommit, transact } from './transaction';
+export { holdsText } from './text';
