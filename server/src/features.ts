@@ -6,6 +6,7 @@ import type { Feature } from './http';
 import { journeys } from './journeys';
 import { layers } from './layers';
 import { offline } from './offline';
+import { people } from './people';
 import { system } from './system';
 
-export const features: Feature[] = [accounts, basemap, journeys, layers, offline, system];
+export const features: Feature[] = [accounts, basemap, journeys, layers, offline, people, system];

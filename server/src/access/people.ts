@@ -8,7 +8,12 @@ import { memberRule } from './rule';
 
 const userWhere = async (db: Db, id: string, condition: ReturnType<typeof canSeeUser>) => ({
   user: found(
-    await db.selectFrom('users').selectAll().where('id', '=', id).where(condition).executeTakeFirst(),
+    await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', id)
+      .where(condition)
+      .executeTakeFirst(),
   ),
 });
 

@@ -95,7 +95,9 @@ export function pageOfFollows(
 ) {
   const query = follows(db, viewerId, userId, list)
     .select([...personColumns, 'follows.createdAt'])
-    .$if(!!q, (all) => all.where(holdsText('users.searchText', foldText(q ?? '').replace(/^@/, ''))));
+    .$if(!!q, (all) =>
+      all.where(holdsText('users.searchText', foldText(q ?? '').replace(/^@/, ''))),
+    );
   return readPage(query, {
     by: ['follows.createdAt', `follows.${sides[list][1]}`],
     keyOf: (row) => [row.createdAt, row.id],

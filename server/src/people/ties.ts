@@ -27,7 +27,11 @@ export async function follow(ctx: Context, tx: Tx, followerId: string, followeeI
     .values({ followerId, followeeId, mutual: followedBack ? 1 : 0, createdAt: ctx.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await notify(ctx, tx, [followeeId], { type: 'follow', actorId: followerId, targetId: followerId });
+  await notify(ctx, tx, [followeeId], {
+    type: 'follow',
+    actorId: followerId,
+    targetId: followerId,
+  });
 }
 
 export async function unfollow(tx: Tx, followerId: string, followeeId: string) {
