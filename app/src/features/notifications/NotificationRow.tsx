@@ -8,7 +8,6 @@ import { Avatar } from '../../components/Avatar';
 import { formatAge } from '../../components/format';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
-import { InviteActions } from '../sharing';
 
 type Props = { notification: Notification };
 
@@ -57,11 +56,6 @@ export function NotificationRow({ notification }: Props) {
         </TouchableRipple>
       ) : (
         content
-      )}
-      {type === 'invite' && (
-        <View style={styles.invite}>
-          <InviteActions key={targetId} inviteId={targetId} />
-        </View>
       )}
     </View>
   );
