@@ -7,6 +7,18 @@ import { journeys } from './journeys';
 import { layers } from './layers';
 import { offline } from './offline';
 import { people } from './people';
+import { photos } from './photos';
+import { pictures } from './pictures';
 import { system } from './system';
 
-export const features: Feature[] = [accounts, basemap, journeys, layers, offline, people, system];
+export const features: Feature[] = [
+  accounts,
+  basemap,
+  journeys,
+  layers,
+  offline,
+  people,
+  photos,
+  pictures,
+  system,
+];

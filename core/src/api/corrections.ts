@@ -3,8 +3,9 @@
 import * as z from 'zod';
 import { EARLIEST_CAPTURE, isZone, LATEST_CAPTURE } from '../capture/clock';
 import { limits } from '../limits';
-import { endpoint } from './endpoint';
+import { endpoint, pageOf } from './endpoint';
 import { idField, latField, lngField, textField } from './fields';
+import { placeSchema } from './models';
 import { photoIdsField } from './photos';
 
 const position = { lat: latField, lng: lngField };
@@ -80,6 +81,13 @@ export const correctionsApi = {
     summary: 'What may need correcting among the photos that you can edit',
     query: z.object({ subTrailId: idField.optional(), albumId: idField.optional() }),
     response: hintsSchema,
+  }),
+  findZones: endpoint({
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'Towns by name, each with its time zone',
+    query: z.object({ q: textField(limits.searchMax, { required: true }) }),
+    response: pageOf(placeSchema.extend({ zone: z.string() })),
   }),
   getCamera: endpoint({
     method: 'GET',

@@ -20,4 +20,5 @@ export {
   isCoEditor,
   notBlocked,
 } from './conditions';
+export { changeablePhotos, mayChangePhoto } from './photos';
 export type { Rule } from './rule';

@@ -1,8 +1,8 @@
 // Rules for photos and their bytes.
 
-import { prepared } from '../db';
-import { found } from '../errors';
-import { canSeeContribution, canSeeTrail } from './conditions';
+import { chunksOf, prepared, type Db, type Row } from '../db';
+import { forbidden, found, notFound } from '../errors';
+import { canSeeContribution, canSeeTrail, canSeeUser } from './conditions';
 import { forOwner, layerRules } from './layers';
 import { memberRule, type Rule } from './rule';
 
@@ -33,12 +33,52 @@ const viewPhotoBytes: Rule<{ storageKey: string; thumbKey: string }> = {
   check: async (db, userId, id) => found((await visiblePhotoKeys(db, { userId, id }))[0]),
 };
 
+/** A picked cover is seen with its trail, and an avatar with its owner's profile. */
+const viewPictureBytes: typeof viewPhotoBytes = {
+  caller: 'media',
+  check: async (db, userId, id) =>
+    found(
+      await db
+        .selectFrom('pictures')
+        .innerJoin('users', 'users.id', 'pictures.ownerId')
+        .leftJoin('trails', 'trails.id', 'pictures.trailId')
+        .select(['pictures.storageKey', 'pictures.thumbKey'])
+        .where('pictures.id', '=', id)
+        .where(canSeeUser(userId))
+        .where((eb) => eb.or([eb('pictures.trailId', 'is', null), canSeeTrail(userId)]))
+        .executeTakeFirst(),
+    ),
+};
+
+const NOT_YOURS = 'Only the uploader or the owner of the trail can change this photo.';
+
+export const mayChangePhoto = (userId: string, trail: Row<'trails'>, photo: Row<'photos'>) =>
+  trail.ownerId === userId || photo.uploaderId === userId;
+
+/** The photos that a request's body names, in a trail that the user can see. All or none. */
+export async function changeablePhotos(
+  db: Db,
+  userId: string,
+  trail: Row<'trails'>,
+  photoIds: string[],
+) {
+  const ids = [...new Set(photoIds)];
+  const photos: Row<'photos'>[] = [];
+  for (const chunk of chunksOf(ids)) {
+    const query = db.selectFrom('photos').selectAll().where('id', 'in', chunk);
+    photos.push(...(await query.where(canSeeContribution(userId, 'photos')).execute()));
+  }
+  if (photos.length < ids.length || photos.some(({ trailId }) => trailId !== trail.id))
+    throw notFound();
+  if (!photos.every((photo) => mayChangePhoto(userId, trail, photo))) throw forbidden(NOT_YOURS);
+  return photos;
+}
+
 export const photoRules = {
   viewPhoto,
   viewPhotoBytes,
-  changePhoto: forOwner(
-    viewPhoto,
-    'Only the uploader or the owner of the trail can change this photo.',
-    (_, userId, { photo }) => photo.uploaderId === userId,
+  viewPictureBytes,
+  changePhoto: forOwner(viewPhoto, NOT_YOURS, (_, userId, { trail, photo }) =>
+    mayChangePhoto(userId, trail, photo),
   ),
 };

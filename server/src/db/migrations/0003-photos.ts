@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Migration } from './builder';
 
 export const photos: Migration = async ({ type, table, index }) => {
@@ -18,6 +19,16 @@ export const photos: Migration = async ({ type, table, index }) => {
     takenAt: type.integer,
     utcOffsetMinutes: type.integer,
     timeSource: type.text,
+    localTime: type.optionalText,
+    offsetMinutes: type.optionalInteger,
+    fileDate: type.optionalText,
+    deviceZone: type.optionalText,
+    nameTime: type.optionalText,
+    timeCorrections: type.optionalText,
+    lendsClockAt: type.optionalInteger,
+    borrowsClockAt: type.optionalInteger,
+    lendsZoneAt: type.optionalInteger,
+    borrowsZoneAt: type.optionalInteger,
     lat: type.optionalReal,
     lng: type.optionalReal,
     placeName: type.optionalText,
@@ -26,6 +37,9 @@ export const photos: Migration = async ({ type, table, index }) => {
     townLat: type.optionalReal,
     townLng: type.optionalReal,
     placePrivacy: `${type.text} default 'auto'`,
+    placeBlanked: type.counter,
+    placePending: type.counter,
+    earlierPlaces: type.optionalText,
     camera: type.optionalText,
     caption: type.text,
     hidden: type.counter,
@@ -37,6 +51,21 @@ export const photos: Migration = async ({ type, table, index }) => {
   await index('photos', 'albumOrder', ['albumId', 'hidden', 'takenAt', 'createdAt', 'id']);
   await index('photos', 'albumCover', ['albumId', 'hidden', 'coverScore desc', 'takenAt', 'id']);
   await index('photos', 'albumPlace', ['albumId', 'hidden', 'placeName', 'region', 'country']);
+  for (const link of ['lendsClockAt', 'borrowsClockAt', 'lendsZoneAt', 'borrowsZoneAt'])
+    await index('photos', link, ['trailId', link], { where: sql`${sql.id(link)} is not null` });
+
+  await table(
+    'cameraClocks',
+    {
+      trailId: type.partOf('trails'),
+      uploaderId: type.partOf('users'),
+      camera: type.text,
+      aheadOfUtc: type.integer,
+      utcOffsetMinutes: type.integer,
+    },
+    ['trailId', 'uploaderId', 'camera'],
+  );
+  await index('cameraClocks', 'uploader', ['uploaderId']);
 
   await table('pictures', {
     id: type.key,

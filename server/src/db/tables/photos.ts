@@ -1,6 +1,6 @@
 // Rows that own stored images.
 
-import type { TimeSource } from '@travel-memory/core';
+import type { ClockMatch, TimeLinks, TimeSource } from '@travel-memory/core';
 import type { Generated } from 'kysely';
 
 type StoredImage = {
@@ -13,33 +13,50 @@ type StoredImage = {
 };
 
 export type PhotoTables = {
-  photos: StoredImage & {
-    albumId: string;
-    trailId: string;
-    uploaderId: string;
-    clientId: string;
-    sha256: string | null;
-    width: number;
-    height: number;
-    /** The highest becomes the automatic cover. */
-    coverScore: number;
-    takenAt: number;
-    utcOffsetMinutes: number;
-    timeSource: TimeSource;
-    lat: number | null;
-    lng: number | null;
-    placeName: string | null;
-    region: string | null;
-    country: string | null;
-    townLat: number | null;
-    townLng: number | null;
-    /** The uploader's choice. `auto` hides the position only where it looks like a home. */
-    placePrivacy: Generated<'auto' | 'hidden' | 'shown'>;
-    camera: string | null;
-    caption: string;
-    /** 1 while the uploader is pending deletion, or in a block with the trail's owner. */
-    hidden: Generated<number>;
-  };
+  photos: StoredImage &
+    TimeLinks & {
+      albumId: string;
+      trailId: string;
+      uploaderId: string;
+      clientId: string;
+      sha256: string | null;
+      width: number;
+      height: number;
+      /** The highest becomes the automatic cover. */
+      coverScore: number;
+      takenAt: number;
+      utcOffsetMinutes: number;
+      timeSource: TimeSource;
+      /** These five are as the device sent them. The three above are worked out from them. */
+      localTime: string | null;
+      offsetMinutes: number | null;
+      fileDate: string | null;
+      deviceZone: string | null;
+      nameTime: string | null;
+      /** A JSON list of readings. The last is in force. */
+      timeCorrections: string | null;
+      lat: number | null;
+      lng: number | null;
+      placeName: string | null;
+      region: string | null;
+      country: string | null;
+      townLat: number | null;
+      townLng: number | null;
+      /** The uploader's choice. `auto` hides the position only where it looks like a home. */
+      placePrivacy: Generated<'auto' | 'hidden' | 'shown'>;
+      /** 1 if the file arrived with its position wiped, until someone sets or removes the place. */
+      placeBlanked: Generated<number>;
+      /** 1 while the name of the place could not be looked up. */
+      placePending: Generated<number>;
+      /** A JSON list of the places that corrections replaced, the camera's own first. */
+      earlierPlaces: string | null;
+      camera: string | null;
+      caption: string;
+      /** 1 while the uploader is pending deletion, or in a block with the trail's owner. */
+      hidden: Generated<number>;
+    };
+  /** Applies to what this person uploads to this trail from this camera. */
+  cameraClocks: ClockMatch & { trailId: string; uploaderId: string; camera: string };
   /** A picked cover (with a trail) or an avatar (without). */
   pictures: StoredImage & { ownerId: string; trailId: string | null };
 };
