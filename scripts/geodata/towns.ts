@@ -31,6 +31,15 @@ const OTHER_NAMES: Record<string, string> = { AE: 'UAE', GB: 'UK', TR: 'Turkey',
 const officialNames = new Intl.DisplayNames('en', { type: 'region' });
 const countryName = (code: string) => EVERYDAY_NAMES[code] ?? officialNames.of(code) ?? code;
 
+const COMPASS_ONLY =
+  /^((far |upper )?(north|south|east|west|central)(ern)?[- ]?)+(?: (region|province|district))?$/i;
+
+/** "South" alone names no place, so it becomes "South Iceland". */
+function regionName(name: string | undefined, country: string): string | null {
+  if (!name || !COMPASS_ONLY.test(name)) return name ?? null;
+  return `${name.replace(/ (region|province|district)$/i, '')} ${country}`;
+}
+
 function groupBy(towns: Entry[], keyOf: (town: Entry) => string): Map<string, Entry[]> {
   const groups = new Map<string, Entry[]>();
   for (const town of towns) {
@@ -74,7 +83,8 @@ export function writeTowns(dir: string): void {
       (town) => `${town.countryCode}.${town.regionCode}`,
     )) {
       const { countryCode: code, regionCode } = members[0]!;
-      const [name, country] = [regionNames.get(key) ?? null, countryName(code)];
+      const country = countryName(code);
+      const name = regionName(regionNames.get(key), country);
       const keys = ` ${searchKey([name, regionCode, country, code, OTHER_NAMES[code]].join(' '))}`;
       const middle = middleOf(members);
       const region = addRegion.run(

@@ -39,18 +39,29 @@ export function openPlaces(dir: string): Places {
   const shapes = openShapes(dir);
   const cells = new LRUCache<string, { place: Place | null }>({ max: 10_000 });
 
+  function near(at: LatLng): Place | null {
+    const cell = cellOf(at);
+    const key = `${cell.lat},${cell.lng}`;
+    const known = cells.get(key) ?? { place: placeAt(cell, towns, shapes) };
+    cells.set(key, known);
+    return known.place;
+  }
+
+  /** The zone data gives wide seas to the nearest coast. An upload must not fail over this. */
+  function isOpenSea(at: LatLng): boolean {
+    try {
+      return near(at) === null;
+    } catch {
+      return false;
+    }
+  }
+
   return {
-    near(at) {
-      const cell = cellOf(at);
-      const key = `${cell.lat},${cell.lng}`;
-      const known = cells.get(key) ?? { place: placeAt(cell, towns, shapes) };
-      cells.set(key, known);
-      return known.place;
-    },
+    near,
     search: (text) => searchTowns(text, towns),
-    zoneAt({ lat, lng }) {
-      const zone = zoneOf(lat, lng);
-      return { zone, onLand: !zone.startsWith('Etc/') };
+    zoneAt(at) {
+      const zone = zoneOf(at.lat, at.lng);
+      return { zone, onLand: !zone.startsWith('Etc/') && !isOpenSea(at) };
     },
     shapes,
     towns,

@@ -11,6 +11,7 @@ const REGION_REACH_METRES = [60_000, 400_000];
 const CENTRE_METRES = 700;
 /** A town across a border counts as this much further away. */
 const ABROAD = 2;
+const HARDLY_FURTHER = 1.15;
 const COAST_METRES = 3000;
 
 export const placeOf = ({ name, region, country, lat, lng }: Town): Place => ({
@@ -43,24 +44,32 @@ function countryAshore(at: LatLng, shapes: ShapeStore): string | null {
   return corners.map(shapes.countryAt).find(Boolean) ?? null;
 }
 
-/**
- * We have no outlines of regions, so one is named only when the nearest towns agree on it.
- * Its position is the middle of the whole region, which says nothing about `at`.
- */
-function areaAt(at: LatLng, code: string, towns: TownStore): Place | null {
-  let nearest: Town[] = [];
+/** The nearest town of the same country and state, and any that are hardly further away. */
+function neighboursOf(at: LatLng, code: string, towns: TownStore, shapes: ShapeStore): Town[] {
+  const state = shapes.stateAt(at);
   for (const reach of REGION_REACH_METRES) {
-    nearest = towns
+    const nearestFirst = towns
       .around(at, reach)
       .filter((town) => liesIn(town, code))
       .map((town) => ({ town, metres: metresBetween(at, town) }))
-      .sort((a, b) => a.metres - b.metres)
-      .filter(({ metres }, _, [first]) => metres <= first!.metres * 1.5)
+      .sort((a, b) => a.metres - b.metres);
+    const nearest = nearestFirst.find(({ town }) => !state || shapes.stateAt(town) === state);
+    if (!nearest) continue;
+    if (state) return [nearest.town];
+    return nearestFirst
+      .filter(({ metres }) => metres <= nearest.metres * HARDLY_FURTHER)
       .map(({ town }) => town);
-    if (nearest.length > 0) break;
   }
-  const [first] = nearest;
-  if (first?.region && nearest.every((town) => town.regionId === first.regionId)) {
+  return [];
+}
+
+/**
+ * Most regions have no outline here, so one is named only when the nearest towns agree on it.
+ * Its position is the middle of the whole region, which says nothing about `at`.
+ */
+function areaAt(at: LatLng, code: string, towns: TownStore, shapes: ShapeStore): Place | null {
+  const [first, ...others] = neighboursOf(at, code, towns, shapes);
+  if (first?.region && others.every((town) => town.regionId === first.regionId)) {
     const centre = towns.regionCentre(first.regionId)!;
     return { name: first.region, region: null, country: first.country, ...centre };
   }
@@ -73,5 +82,5 @@ export function placeAt(at: LatLng, towns: TownStore, shapes: ShapeStore): Place
   const town = townAt(at, code, towns);
   if (town) return placeOf(town);
   const ashore = code ?? countryAshore(at, shapes);
-  return ashore ? areaAt(at, ashore, towns) : null;
+  return ashore ? areaAt(at, ashore, towns, shapes) : null;
 }

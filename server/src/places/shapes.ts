@@ -12,11 +12,19 @@ export const TILE_EXTENT = 4096;
 
 export type Path = [x: number, y: number][];
 export type Shapes = Record<'land' | 'lakes' | 'rivers' | 'borders', Path[]>;
-/** `countries` is by ISO code, and only at the deepest zoom. */
-export type StoredTile = Shapes & { countries: Record<string, Path[]> };
+/** Only at the deepest zoom. States are those of the United States, Canada, Brazil and Australia. */
+export type Outlines = Record<'countries' | 'states', Record<string, Path[]>>;
+export type StoredTile = Shapes & Outlines;
 export type TileAddress = { z: number; x: number; y: number };
 
-const OPEN_SEA: StoredTile = { land: [], lakes: [], rivers: [], borders: [], countries: {} };
+export const emptyTile = (): StoredTile => ({
+  land: [],
+  lakes: [],
+  rivers: [],
+  borders: [],
+  countries: {},
+  states: {},
+});
 
 function encloses(rings: Path[], x: number, y: number): boolean {
   let inside = false;
@@ -44,24 +52,30 @@ export function openShapes(dir: string) {
     let found = recent.get(key);
     if (!found) {
       const data = file.queries().get({ z, x, y });
-      found = data ? (JSON.parse(inflateRawSync(data).toString()) as StoredTile) : OPEN_SEA;
+      found = data ? (JSON.parse(inflateRawSync(data).toString()) as StoredTile) : emptyTile();
       recent.set(key, found);
     }
     return found;
   }
 
   /** Null at sea. Coasts and borders are right to about a kilometre. */
-  function countryAt({ lat, lng }: LatLng): string | null {
+  function outlineAt(kind: keyof Outlines, { lat, lng }: LatLng): string | null {
     const point = toMapPoint({ lat, lng: lngNear(lng) });
     const x = point.x * 2 ** SHAPES_MAX_ZOOM;
     const y = point.y * 2 ** SHAPES_MAX_ZOOM;
-    const { countries } = tile({ z: SHAPES_MAX_ZOOM, x: Math.floor(x), y: Math.floor(y) });
+    const outlines = tile({ z: SHAPES_MAX_ZOOM, x: Math.floor(x), y: Math.floor(y) })[kind];
     const holds = (code: string) =>
-      encloses(countries[code]!, (x % 1) * TILE_EXTENT, (y % 1) * TILE_EXTENT);
-    return Object.keys(countries).find(holds) ?? null;
+      encloses(outlines[code]!, (x % 1) * TILE_EXTENT, (y % 1) * TILE_EXTENT);
+    return Object.keys(outlines).find(holds) ?? null;
   }
 
-  return { tile, countryAt, close: file.close };
+  return {
+    tile,
+    /** The ISO code. */
+    countryAt: (at: LatLng) => outlineAt('countries', at),
+    stateAt: (at: LatLng) => outlineAt('states', at),
+    close: file.close,
+  };
 }
 
 export type ShapeStore = ReturnType<typeof openShapes>;

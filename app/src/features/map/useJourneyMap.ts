@@ -58,6 +58,7 @@ export function useJourneyMap({
     replay.show(photo.id);
     steer.reveal(photo, closeUp ? (photo.placeHidden ? TOWN_ZOOM : STREET_ZOOM) : 0);
   });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- a new focus is an event from outside
   useEffect(() => follow(), [focusPhotoId, closeUp]);
 
   function setFilter(chosen?: MapFilter) {
