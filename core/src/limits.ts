@@ -25,5 +25,6 @@ export const limits = {
   cardSide: 1080,
   thumbSide: 400,
   pageSize: 20,
+  feedCardsPerCheck: 1000,
   deletionGraceDays: 30,
 } as const;

@@ -2,6 +2,7 @@
 
 import { accounts } from './accounts';
 import { basemap } from './basemap';
+import { feed } from './feed';
 import type { Feature } from './http';
 import { journeys } from './journeys';
 import { layers } from './layers';
@@ -9,10 +10,13 @@ import { offline } from './offline';
 import { people } from './people';
 import { photos } from './photos';
 import { pictures } from './pictures';
+import { reactions } from './reactions';
 import { system } from './system';
 
 export const features: Feature[] = [
   accounts,
+  feed,
+  reactions,
   basemap,
   journeys,
   layers,

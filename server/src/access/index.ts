@@ -1,5 +1,6 @@
 // The one place that answers "may this user see or change this?". Nothing here is cached.
 
+import { commentRules } from './comments';
 import { layerRules } from './layers';
 import { peopleRules } from './people';
 import { photoRules } from './photos';
@@ -7,6 +8,7 @@ import { callerRules } from './rule';
 
 export const allow = {
   ...callerRules,
+  ...commentRules,
   ...layerRules,
   ...peopleRules,
   ...photoRules,
@@ -21,4 +23,5 @@ export {
   notBlocked,
 } from './conditions';
 export { changeablePhotos, mayChangePhoto } from './photos';
+export { followsOwner, isInFeed, isListable } from './feed';
 export type { Rule } from './rule';

@@ -70,6 +70,7 @@ export const accounts: Feature = (route, ctx) => {
     await transact(db, (tx) => endSessions(ctx, tx, { sessionId }));
     writeCookie(reply, 'refresh');
     writeCookie(reply, 'media');
+    reply.header('clear-site-data', '"cache"');
   });
 
   route(accountsApi.me, allow.anyAccount, ({ userId }) => accountOf(userId));

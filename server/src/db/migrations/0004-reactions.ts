@@ -17,10 +17,11 @@ export const reactions: Migration = async ({ type, table, index }) => {
     id: type.key,
     trailId: type.partOf('trails'),
     authorId: type.partOf('users'),
+    clientId: type.id,
     text: type.text,
     hidden: type.counter,
     createdAt: type.integer,
   });
   await index('comments', 'thread', ['trailId', 'hidden', 'createdAt', 'id']);
-  await index('comments', 'author', ['authorId']);
+  await index('comments', 'author', ['authorId', 'trailId', 'clientId'], { unique: true });
 };

@@ -7,6 +7,7 @@ import { reactions } from './0004-reactions';
 import { notifications } from './0005-notifications';
 import { jobs } from './0006-jobs';
 import { digests } from './0009-digests';
+import { feed } from './0010-feed';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, Migration> = {
   '0005-notifications': notifications,
   '0006-jobs': jobs,
   '0009-digests': digests,
+  '0010-feed': feed,
 };

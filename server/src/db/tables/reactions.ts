@@ -6,5 +6,5 @@ type Reaction = { trailId: string; hidden: Generated<number>; createdAt: number 
 
 export type ReactionTables = {
   likes: Reaction & { userId: string };
-  comments: Reaction & { id: string; authorId: string; text: string };
+  comments: Reaction & { id: string; authorId: string; clientId: string; text: string };
 };

@@ -1,0 +1,2 @@
+export { CommentsButton } from './CommentsButton';
+export { LikeButton } from './LikeButton';
