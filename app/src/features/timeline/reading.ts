@@ -8,7 +8,7 @@ export type Reading = {
   /** The room for photos inside a card. */
   photosWidth: number;
   columns: number;
-  /** Who is credited on a photo. Nobody is while the owner took them all. */
+  /** Whose badge a photo carries. The owner’s carry none. */
   creditOf: (photo: JourneyPhoto) => Person | undefined;
   openPhoto: (photo: JourneyPhoto) => void;
   showOnMap: (stop: StoryStop) => void;
