@@ -34,6 +34,7 @@ export type TimelineControls = {
 type Props = {
   ref: Ref<TimelineControls>;
   scope: Scope;
+  width: number;
   /** The header shows while these two are still loading. */
   outline?: Outline;
   photos?: JourneyPhoto[];
@@ -74,18 +75,18 @@ const keyOf = (row: Row) => row.key;
 const typeOf = (row: Row) =>
   row.kind === 'stop' && !row.open ? Math.min(MOSAIC_TILES, row.stop.photos.length) : row.kind;
 
-export function Timeline({ ref, scope, outline, photos, header, fallback, ...on }: Props) {
+export function Timeline({ ref, scope, width, outline, photos, header, fallback, ...on }: Props) {
   const go = useGo();
-  const [width, setWidth] = useState(0);
+  // A browser's scroll bar takes some of the width.
+  const [gutter, setGutter] = useState(0);
   const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
-  const photosWidth = width - 2 * (CARD_MARGIN + CARD_PADDING);
+  const photosWidth = width - gutter - 2 * (CARD_MARGIN + CARD_PADDING);
   const columns = Math.max(3, Math.floor(photosWidth / LEAST_TILE_WIDTH));
-  const measured = width > 0;
 
   const story = useMemo(() => storyOf(photos ?? []), [photos]);
   const rows = useMemo(
-    () => (outline && measured ? rowsOf(story, { scope, outline, opened, columns }) : []),
-    [story, scope, outline, opened, columns, measured],
+    () => (outline ? rowsOf(story, { scope, outline, opened, columns }) : []),
+    [story, scope, outline, opened, columns],
   );
   const { list, position, onScroll, toDay, toPhoto, toTop } = usePosition(rows, on.onRead);
 
@@ -139,7 +140,7 @@ export function Timeline({ ref, scope, outline, photos, header, fallback, ...on 
           keyExtractor={keyOf}
           getItemType={typeOf}
           onScroll={onScroll}
-          onContentSizeChange={setWidth}
+          onContentSizeChange={(inner) => inner > 0 && setGutter(width - inner)}
           ListHeaderComponent={header}
           ListEmptyComponent={fallback}
           contentContainerStyle={styles.content}

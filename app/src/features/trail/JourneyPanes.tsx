@@ -2,7 +2,7 @@
 
 import { isLocated, type JourneyPhoto, type Layer, type Outline, type Scope, type Trail } from '@travel-memory/core';
 import { useState, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWide } from '../../components/layout';
 import { QueryState } from '../../components/QueryState';
@@ -30,6 +30,9 @@ type Props = {
   photoId?: string;
 };
 
+const TIMELINE_WIDTH = 440;
+const COLUMN_WIDTH = 640;
+
 function FocusedMap({ focus, ...map }: ComponentProps<typeof JourneyMap> & { focus: MapFocus }) {
   const { photoId, closeUp } = useStore(focus);
   return <JourneyMap {...map} focusPhotoId={photoId} closeUp={closeUp} />;
@@ -39,6 +42,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const { scope, trail, outline, photos } = shown;
   const colors = useColors();
   const corrections = useCorrections(trail.id);
+  const { width } = useWindowDimensions();
   const onMap = view === 'map';
   // While the photos load, a route is the better guess: the header then stays where it is.
   const split = useWide() && (photos ? photos.some(isLocated) : shown.layer.photoCount > 0);
@@ -72,6 +76,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
         <Timeline
           ref={timeline}
           scope={scope}
+          width={split ? TIMELINE_WIDTH : Math.min(width, COLUMN_WIDTH)}
           outline={outline}
           photos={photos}
           header={header}
@@ -113,12 +118,10 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   );
 }
 
-const TIMELINE_WIDTH = 440;
-
 const styles = StyleSheet.create({
   fill: { flex: 1, alignItems: 'center' },
   pane: { position: 'absolute', top: 0, bottom: 0 },
-  centre: { width: '100%', maxWidth: 640 },
+  centre: { width: '100%', maxWidth: COLUMN_WIDTH },
   left: { left: 0, width: TIMELINE_WIDTH },
   right: { left: TIMELINE_WIDTH, right: 0, borderLeftWidth: StyleSheet.hairlineWidth },
   whole: { left: 0, right: 0 },
