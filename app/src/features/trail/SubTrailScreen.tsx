@@ -1,8 +1,5 @@
-// One part of a trail.
+// The SubTrail screen.
 
-import type { ScreenProps } from '../../navigation/routes';
-import { JourneyScreen } from './JourneyScreen';
+import { Screen } from '../../components/Screen';
 
-export const SubTrailScreen = ({ route: { params } }: ScreenProps<'SubTrail'>) => (
-  <JourneyScreen key={params.id} kind="subTrail" {...params} />
-);
+export const SubTrailScreen = () => <Screen title="SubTrail" />;

@@ -1,8 +1,5 @@
-// A whole trail.
+// The Trail screen.
 
-import type { ScreenProps } from '../../navigation/routes';
-import { JourneyScreen } from './JourneyScreen';
+import { Screen } from '../../components/Screen';
 
-export const TrailScreen = ({ route: { params } }: ScreenProps<'Trail'>) => (
-  <JourneyScreen key={params.id} kind="trail" {...params} />
-);
+export const TrailScreen = () => <Screen title="Trail" />;
