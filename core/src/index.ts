@@ -16,6 +16,8 @@ export * from './api/people';
 export * from './api/offline';
 export * from './api/photos';
 export * from './api/search';
+export * from './api/reshaping';
+export * from './api/sharing';
 export * from './api/system';
 export * from './api/uploads';
 export * from './capture';

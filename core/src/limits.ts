@@ -15,6 +15,8 @@ export const limits = {
   messageMax: 2000,
   searchMin: 2,
   searchMax: 100,
+  subTrailsPerTrail: 500,
+  albumsPerTrail: 2000,
   editorsPerAlbum: 20,
   allowedUsers: 500,
   photosPerBatch: 50,

@@ -5,6 +5,7 @@ import { basemap } from './basemap';
 import { feed } from './feed';
 import type { Feature } from './http';
 import { journeys } from './journeys';
+import { invites } from './invites';
 import { layers } from './layers';
 import { offline } from './offline';
 import { people } from './people';
@@ -19,6 +20,7 @@ export const features: Feature[] = [
   reactions,
   basemap,
   journeys,
+  invites,
   layers,
   offline,
   people,

@@ -2,7 +2,7 @@
 
 import { prepared, type Db, type Row } from '../db';
 import { forbidden, found } from '../errors';
-import { canSeeTrail } from './conditions';
+import { canSeeTrail, canSeeUser } from './conditions';
 import { memberRule, type Rule } from './rule';
 
 const visibleTrail = prepared<{ userId: string; id: string }>()((db, { userId, id }) =>
@@ -53,8 +53,48 @@ async function edits(
   return (await editor.limit(1).executeTakeFirst()) !== undefined;
 }
 
+/** An invitee sees the invite before they may see its trail. */
+const viewInvite = memberRule(async (db, userId, id) => ({
+  invite: found(
+    await db
+      .selectFrom('invites')
+      .innerJoin('users as sender', 'sender.id', 'invites.fromId')
+      .innerJoin('users as invitee', 'invitee.id', 'invites.toId')
+      .selectAll('invites')
+      .where('invites.id', '=', id)
+      .where((eb) => eb.or({ fromId: userId, toId: userId }))
+      .where(canSeeUser(userId, 'sender'))
+      .where(canSeeUser(userId, 'invitee'))
+      .executeTakeFirst(),
+  ),
+}));
+
+const answerInvite = memberRule(async (db, userId, id) => {
+  const subject = await viewInvite.check(db, userId, id);
+  if (subject.invite.toId !== userId) throw forbidden('Only the invited person can answer.');
+  return subject;
+});
+
+const notOwner = <Subject extends InTrail>(edit: Rule<Subject>) =>
+  memberRule(async (db, userId, id) => {
+    const subject = await edit.check(db, userId, id);
+    if (subject.trail.ownerId === userId)
+      throw forbidden('The owner cannot leave their own trail.');
+    return subject;
+  });
+
 const ONLY_OWNER = 'Only the owner of this trail can do that.';
 const ONLY_EDITORS = 'Only the owner and co-editors can do that.';
+
+/** The owner, or a co-editor of any of its albums. */
+const editTrail = forOwner(viewTrail, ONLY_EDITORS, (db, userId, { trail }) =>
+  edits(db, { userId, trailId: trail.id }),
+);
+
+/** The owner, or one of its co-editors. */
+const editAlbum = forOwner(viewAlbum, ONLY_EDITORS, (db, userId, { album }) =>
+  edits(db, { userId, albumId: album.id }),
+);
 
 export const layerRules = {
   viewTrail,
@@ -64,12 +104,10 @@ export const layerRules = {
   ownTrail: forOwner(viewTrail, ONLY_OWNER),
   ownSubTrail: forOwner(viewSubTrail, ONLY_OWNER),
   ownAlbum: forOwner(viewAlbum, ONLY_OWNER),
-  /** The owner, or a co-editor of any of its albums. */
-  editTrail: forOwner(viewTrail, ONLY_EDITORS, (db, userId, { trail }) =>
-    edits(db, { userId, trailId: trail.id }),
-  ),
-  /** The owner, or one of its co-editors. */
-  editAlbum: forOwner(viewAlbum, ONLY_EDITORS, (db, userId, { album }) =>
-    edits(db, { userId, albumId: album.id }),
-  ),
+  editTrail,
+  editAlbum,
+  coEditTrail: notOwner(editTrail),
+  coEditAlbum: notOwner(editAlbum),
+  viewInvite,
+  answerInvite,
 };

@@ -37,8 +37,8 @@ const layerView = (row: LayerRow, ownerId: string): Layer => ({
 
 /** The custom lists of those trails that are the viewer's own. */
 async function customLists(db: Db, viewerId: string, rows: Row<'trails'>[]) {
-  const custom = rows.filter((row) => row.ownerId === viewerId && row.visibility === 'custom');
-  if (custom.length === 0) return [];
+  const own = rows.filter((row) => row.ownerId === viewerId);
+  if (own.length === 0) return [];
   return db
     .selectFrom('trailViewers')
     .innerJoin('users', 'users.id', 'trailViewers.userId')
@@ -46,9 +46,10 @@ async function customLists(db: Db, viewerId: string, rows: Row<'trails'>[]) {
     .where(
       'trailId',
       'in',
-      custom.map((row) => row.id),
+      own.map((row) => row.id),
     )
     .where(canSeeUser(viewerId))
+    .orderBy('users.handle')
     .execute();
 }
 
@@ -116,11 +117,13 @@ export async function albumViews(
     .where(canSeeUser(viewerId))
     .orderBy('users.handle')
     .execute();
+  const editorIds = new Map(rows.map(({ id }) => [id, [] as string[]]));
+  for (const { albumId, userId } of editors) editorIds.get(albumId)?.push(userId);
   return rows.map((row) => ({
     ...layerView(row, trail.ownerId),
     trailId: row.trailId,
     subTrailId: row.subTrailId,
-    editorIds: editors.filter(({ albumId }) => albumId === row.id).map(({ userId }) => userId),
+    editorIds: editorIds.get(row.id) ?? [],
     order: row.order,
   }));
 }

@@ -13,4 +13,7 @@ export const table: RoleTable = {
   'GET /trails/:id/outline': { expect: viewers, request: (w) => ({ id: w.trail.id }) },
   'GET /sub-trails/:id': { expect: viewers, request: (w) => ({ id: w.subTrail.id }) },
   'GET /albums/:id': { expect: viewers, request: (w) => ({ id: w.album.id }) },
+  'GET /trails/:id/contents': { expect: ownerOnly, request: (w) => ({ id: w.trail.id }) },
+  'GET /sub-trails/:id/contents': { expect: ownerOnly, request: (w) => ({ id: w.subTrail.id }) },
+  'GET /albums/:id/contents': { expect: ownerOnly, request: (w) => ({ id: w.album.id }) },
 };

@@ -76,15 +76,21 @@ export const layers: Migration = async ({ type, table, index }) => {
 
   await table('invites', {
     id: type.key,
-    albumId: type.partOf('albums'),
+    albumId: type.id,
     trailId: type.partOf('trails'),
     fromId: type.partOf('users'),
     toId: type.partOf('users'),
     status: type.text,
     createdAt: type.integer,
   });
-  await index('invites', 'album', ['albumId']);
   await index('invites', 'trail', ['trailId']);
   await index('invites', 'from', ['fromId']);
   await index('invites', 'to', ['toId']);
+
+  await table(
+    'invitedAlbums',
+    { inviteId: type.partOf('invites'), albumId: type.partOf('albums') },
+    ['inviteId', 'albumId'],
+  );
+  await index('invitedAlbums', 'album', ['albumId']);
 };

@@ -1,6 +1,6 @@
 // Rows of the three layers, and of who shares them.
 
-import type { Visibility } from '@travel-memory/core';
+import type { Invite, Visibility } from '@travel-memory/core';
 import type { Generated } from 'kysely';
 
 /** Written only by `summaries`. */
@@ -48,11 +48,14 @@ export type LayerTables = {
   albumPlaces: { albumId: string; placeKey: string; trailId: string; searchText: string };
   invites: {
     id: string;
+    /** The first album that was offered, which may be gone. */
     albumId: string;
     trailId: string;
     fromId: string;
     toId: string;
-    status: 'pending' | 'accepted' | 'declined' | 'revoked';
+    status: Invite['status'];
     createdAt: number;
   };
+  /** What an invite offers. One that is left with no album is revoked. */
+  invitedAlbums: { inviteId: string; albumId: string };
 };

@@ -1,0 +1,57 @@
+// What is asked before a layer is deleted or merged away.
+
+import type { Album, Contents, Outline } from '@travel-memory/core';
+import type { Question } from '../../components/notices';
+import { t } from '../../i18n';
+import { listOf } from './words';
+
+export type Share = { name: string | null; count: number };
+
+/** Like "Photos: 12 yours and 3 by Ken.", where a null name is the user. Empty if all are theirs. */
+export function whosePhotos(shares: Share[]) {
+  if (shares.every(({ name }) => name === null)) return '';
+  const parts = shares.map(({ name, count }) =>
+    name === null
+      ? t('layers.deletion.yours', { count })
+      : t('layers.deletion.theirs', { count, name }),
+  );
+  return t('layers.deletion.whose', { shares: listOf(parts) });
+}
+
+export function deletionQuestion(title: string, contents: Contents, userId: string): Question {
+  const { subTrailCount, albumCount, photoCount, uploaders } = contents;
+  const things = [
+    subTrailCount > 0 && t('layers.subTrails', { count: subTrailCount }),
+    albumCount > 0 && t('layers.albums', { count: albumCount }),
+    photoCount > 0 && t('common.photos', { count: photoCount }),
+  ].flatMap((thing) => thing || []);
+  const whose = whosePhotos(
+    uploaders.map(({ person, photoCount: count }) => ({
+      name: person.id === userId ? null : person.displayName,
+      count,
+    })),
+  );
+  return {
+    title: t('layers.deletion.title', { title }),
+    message:
+      things.length === 0
+        ? t('layers.deletion.empty')
+        : `${t('layers.deletion.takes', { things: listOf(things) })}\n\n${whose}`.trim(),
+    confirmLabel: t('common.delete'),
+    destructive: true,
+  };
+}
+
+export function mergeQuestion(outline: Outline, from: Album, into: Album): Question {
+  const titles = { source: from.title, target: into.title };
+  const names = outline.people
+    .filter(({ id }) => from.editorIds.includes(id) && !into.editorIds.includes(id))
+    .map(({ displayName }) => displayName);
+  const lost =
+    names.length > 0 ? t('layers.merge.editorsLost', { ...titles, names: listOf(names) }) : '';
+  return {
+    title: t('layers.merge.title', titles),
+    message: `${t('layers.merge.message', titles)}\n\n${lost}`.trim(),
+    confirmLabel: t('layers.merge.confirm'),
+  };
+}

@@ -1,0 +1,110 @@
+// Picks several people: from those you follow, or by a search of everyone.
+
+import { limits, type Person } from '@travel-memory/core';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Searchbar, Text, TouchableRipple } from 'react-native-paper';
+import { EmptyState } from '../../components/EmptyState';
+import { toast } from '../../components/notices';
+import { PagedList } from '../../components/PagedList';
+import { PersonRow } from '../../components/PersonRow';
+import { Sheet } from '../../components/Sheet';
+import { useFollows } from '../../data/people';
+import { isSearchable, usePeopleSearch } from '../../data/search';
+import { useAccount } from '../../services/api';
+import { useColors } from '../../theme';
+
+type Props = {
+  title: string;
+  among: 'anyone' | 'followed';
+  chosen: string[];
+  most: number;
+  /** Why this person cannot be chosen, if they cannot. */
+  obstacleOf?: (person: Person) => string | undefined;
+  hint?: string;
+  footer: ReactNode;
+  onChange: (userIds: string[]) => void;
+  onDismiss: () => void;
+};
+
+export function PeopleSheet({ among, chosen, most, obstacleOf, hint, onChange, ...sheet }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const me = useAccount();
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text);
+  const everyone = among === 'anyone' && isSearchable(query);
+  const followed = useFollows(me.id, 'following', everyone ? '' : query);
+  const found = usePeopleSearch(everyone ? query : '');
+  const prompt = t(`sharing.picker.${among === 'anyone' ? 'searchAnyone' : 'searchFollowed'}`);
+
+  const toggle = (userId: string) => {
+    if (chosen.includes(userId)) onChange(chosen.filter((id) => id !== userId));
+    else if (chosen.length < most) onChange([...chosen, userId]);
+    else toast(t('sharing.picker.full', { count: most }));
+  };
+
+  const row = (person: Person) => {
+    if (person.id === me.id) return null;
+    const obstacle = obstacleOf?.(person);
+    if (obstacle) return <PersonRow person={person} description={obstacle} />;
+    const checked = chosen.includes(person.id);
+    return (
+      <TouchableRipple
+        role="checkbox"
+        aria-checked={checked}
+        aria-label={`${person.displayName}, @${person.handle}`}
+        onPress={() => toggle(person.id)}>
+        <PersonRow
+          person={person}
+          right={
+            <View style={styles.mark}>
+              <Icon
+                source={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                size={24}
+                color={checked ? colors.primary : colors.outline}
+              />
+            </View>
+          }
+        />
+      </TouchableRipple>
+    );
+  };
+
+  const noFollows = t(`sharing.picker.${among === 'anyone' ? 'searchHint' : 'followHint'}`);
+  return (
+    <Sheet visible tall {...sheet}>
+      <View style={styles.head}>
+        {!!hint && <Text variant="bodyMedium">{hint}</Text>}
+        <Searchbar
+          value={text}
+          onChangeText={setText}
+          placeholder={prompt}
+          aria-label={prompt}
+          clearAccessibilityLabel={t('sharing.picker.clear')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={limits.searchMax}
+        />
+      </View>
+      <PagedList
+        query={everyone ? found : followed}
+        extraData={chosen}
+        renderItem={({ item }) => row(item)}
+        empty={
+          <EmptyState
+            icon="account-search-outline"
+            title={t(query ? 'sharing.picker.nobodyFound' : 'sharing.picker.followNobody')}
+            hint={everyone ? t('sharing.picker.nobodyFoundHint') : noFollows}
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: 16, paddingBottom: 8, gap: 12 },
+  mark: { paddingHorizontal: 8 },
+});

@@ -1,0 +1,51 @@
+// Chooses who can see a trail: one of the four levels, and the people for the custom one.
+
+import { visibilities } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useColors } from '../../theme';
+import { ChoiceRow } from './ChoiceRow';
+import { CustomList } from './CustomList';
+import { levelIcons, type Audience } from './levels';
+
+type Props = { value: Audience; onChange: (value: Audience) => void };
+
+export function VisibilityPicker({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label={t('sharing.whoCanSee')}>
+        {visibilities.map((visibility) => (
+          <ChoiceRow
+            key={visibility}
+            icon={levelIcons[visibility]}
+            label={t(`sharing.levels.${visibility}`)}
+            hint={t(`sharing.levelHints.${visibility}`)}
+            chosen={visibility === value.visibility}
+            onPress={() => onChange({ ...value, visibility })}
+          />
+        ))}
+      </View>
+      {value.visibility === 'custom' && (
+        <CustomList
+          userIds={value.allowedUserIds}
+          onChange={(allowedUserIds) => onChange({ ...value, allowedUserIds })}
+        />
+      )}
+      <View style={styles.note}>
+        <Icon source="map-marker-outline" size={22} color={colors.onSurfaceVariant} />
+        <Text variant="bodySmall" style={[styles.noteText, { color: colors.onSurfaceVariant }]}>
+          {t('sharing.placesAreSeen')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: 12 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: 14 },
+  noteText: { flex: 1 },
+});

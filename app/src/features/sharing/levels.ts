@@ -1,0 +1,18 @@
+// The four levels of visibility, and the audience that a level and a custom list make together.
+
+import type { Visibility } from '@travel-memory/core';
+
+export type Audience = { visibility: Visibility; allowedUserIds: string[] };
+
+export const levelIcons: Record<Visibility, string> = {
+  private: 'lock-outline',
+  custom: 'account-check-outline',
+  friends: 'account-multiple',
+  public: 'earth',
+};
+
+/** A list that was tried and then left for another level is not sent. */
+export const settled = ({ visibility, allowedUserIds }: Audience): Audience => ({
+  visibility,
+  allowedUserIds: visibility === 'custom' ? allowedUserIds : [],
+});

@@ -1,0 +1,4 @@
+// Co-editing: invites, and the seats that they lead to.
+
+export { coEditorIds, copySeats, endCoEditing, revokeEmptyInvites } from './editors';
+export { invites } from './routes';
