@@ -66,3 +66,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // React Navigation's stack sets off a deprecation notice as it loads.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
+
+// A map that is ready at once, and goes wherever it is sent.
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class MapView extends Component {
+    state = { region: this.props.initialRegion };
+    componentDidMount = () => this.props.onMapReady?.();
+    animateToRegion = (region) =>
+      this.setState({ region }, () => this.props.onRegionChangeComplete?.(region, {}));
+    render = () => createElement('MapView', { ...this.props, ...this.state });
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline' };
+});
