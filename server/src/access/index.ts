@@ -24,4 +24,5 @@ export {
 } from './conditions';
 export { changeablePhotos, mayChangePhoto } from './photos';
 export { followsOwner, isInFeed, isListable } from './feed';
+export type { Checked } from './layers';
 export type { Rule } from './rule';

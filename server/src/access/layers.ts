@@ -27,6 +27,9 @@ const viewAlbum = memberRule(async (db, userId, id) => {
   return { album, ...(await viewTrail.check(db, userId, album.trailId)) };
 });
 
+/** What a rule loaded, and the way to run it again once the trail is held. */
+export type Checked<Subject> = { subject: Subject; recheck: (tx: Db) => Promise<Subject> };
+
 type InTrail = { trail: Row<'trails'> };
 
 /** Narrows a viewing rule to the trail's owner and, if given, those who pass `alsoIf`. */

@@ -1,16 +1,16 @@
-// Inviting, answering, revoking and leaving. None of it moves a trail up the feed.
+// Inviting, answering, revoking and leaving. Who co-edits is no news for the feed.
 
 import { sharingApi } from '@travel-memory/core';
-import { allow } from '../access';
-import { chunksOf, type Db, type Row, type Tx } from '../db';
+import { allow, type Checked } from '../access';
+import { chunksOf, type Row, type Tx } from '../db';
 import { HttpError } from '../errors';
 import type { Feature } from '../http';
-import { changeTrail } from '../summaries';
+import { removePhotos } from '../photos';
+import { changeTrail, claimTrail } from '../summaries';
 import { unseat } from './editors';
 import { sendInvite } from './send';
 import { readCoEditors, readInvite, visiblePeople } from './views';
 
-type Checked<Subject> = { subject: Subject; recheck: (tx: Db) => Promise<Subject> };
 type Shared = { trail: Row<'trails'>; album?: Row<'albums'> };
 
 export const invites: Feature = (route, ctx) => {
@@ -79,4 +79,16 @@ export const invites: Feature = (route, ctx) => {
   };
   route(sharingApi.revokeAlbumEditor, allow.ownAlbum, revoke);
   route(sharingApi.revokeTrailEditor, allow.ownTrail, revoke);
+
+  const leave = (call: Checked<Shared> & { userId: string; body: { removePhotos: boolean } }) =>
+    quietly(call.subject.trail.id, async (tx) => {
+      const { trail, album } = await call.recheck(tx);
+      await unseat(tx, trail.id, call.userId, album?.id);
+      if (!call.body.removePhotos) return;
+      const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };
+      if ((await removePhotos(ctx, tx, theirs)).length > 0)
+        await claimTrail(tx, trail.id, ctx.now());
+    });
+  route(sharingApi.leaveAlbum, allow.coEditAlbum, leave);
+  route(sharingApi.leaveTrail, allow.coEditTrail, leave);
 };

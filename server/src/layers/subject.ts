@@ -1,7 +1,10 @@
 // Lets one piece of code serve a trail, a sub-trail and an album alike.
 
 import { sql, type SqlBool } from 'kysely';
-import type { LayerRow, Row } from '../db';
+import type { Checked } from '../access';
+import type { Context } from '../context';
+import type { LayerRow, Row, Tx } from '../db';
+import { changeTrail, claimTrail } from '../summaries';
 
 /** What the access rules load: a trail, and the sub-trail or album if the route is about one. */
 export type Subject = { trail: Row<'trails'>; subTrail?: Row<'subTrails'>; album?: Row<'albums'> };
@@ -20,3 +23,22 @@ export function photosIn({ trail, subTrail, album }: Subject) {
   if (!subTrail) return sql<SqlBool>`"photos"."trailId" = ${trail.id}`;
   return sql<SqlBool>`"photos"."albumId" in (select "id" from "albums" where "subTrailId" = ${subTrail.id})`;
 }
+
+/**
+ * Runs `work` with the trail held and the access rule checked afresh. The trail moves up the feed
+ * only if `work` says that something changed. Answers with the rows as they then are.
+ */
+export const changeLayer = <Found extends Subject>(
+  ctx: Context,
+  { subject, recheck }: Checked<Found>,
+  work: (tx: Tx, subject: Found) => Promise<boolean>,
+): Promise<Found> =>
+  changeTrail(
+    ctx,
+    subject.trail.id,
+    async (tx, { id }) => {
+      if (await work(tx, await recheck(tx))) await claimTrail(tx, id, ctx.now());
+      return recheck(tx);
+    },
+    { quiet: true },
+  );

@@ -10,7 +10,7 @@ import { found } from '../errors';
  * version, which outdates its cached journey. With `at`, also moves it up the feed.
  */
 export async function claimTrail(tx: Tx, trailId: string, at?: number) {
-  return tx
+  const trail = await tx
     .updateTable('trails')
     .set((eb) => ({
       version: eb('version', '+', 1),
@@ -23,6 +23,9 @@ export async function claimTrail(tx: Tx, trailId: string, at?: number) {
     .where('id', '=', trailId)
     .returningAll()
     .executeTakeFirst();
+  // An outdated digest would keep a place or a photo that has just been removed.
+  await tx.deleteFrom('digests').where('trailId', '=', trailId).execute();
+  return trail;
 }
 
 /** Runs `work` in a transaction that holds the trail. A `quiet` change leaves `updatedAt` alone. */

@@ -1,4 +1,11 @@
-import { amongMembers, anyMember, only, ownerOnly, type RoleTable } from '../support/roles';
+import {
+  amongMembers,
+  amongViewers,
+  anyMember,
+  only,
+  ownerOnly,
+  type RoleTable,
+} from '../support/roles';
 
 const answer = {
   expect: amongMembers((role) => (role === 'invitee' ? 'ok' : role === 'owner' ? 403 : 404)),
@@ -29,5 +36,13 @@ export const table: RoleTable = {
   'DELETE /trails/:id/co-editors/:userId': {
     expect: ownerOnly,
     request: (w) => ({ id: w.trail.id, params: { userId: w.as.coEditor.id } }),
+  },
+  'POST /albums/:id/leave': {
+    expect: amongViewers('coEditor'),
+    request: (w) => ({ id: w.album.id, body: {} }),
+  },
+  'POST /trails/:id/leave': {
+    expect: amongViewers('coEditor'),
+    request: (w) => ({ id: w.trail.id, body: {} }),
   },
 };
