@@ -7,6 +7,7 @@ export * from './api/endpoint';
 export * from './api/feed';
 export * from './api/fields';
 export * from './api/reactions';
+export * from './api/filing';
 export * from './api/journeys';
 export * from './api/layers';
 export * from './api/maps';

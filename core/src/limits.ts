@@ -21,6 +21,8 @@ export const limits = {
   allowedUsers: 500,
   photosPerBatch: 50,
   photosPerSelection: 10_000,
+  photosPerPreview: 2500,
+
   fileBytes: 25 * 1024 * 1024,
   bodyBytes: 1024 * 1024,
   imageSide: 2048,

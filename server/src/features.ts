@@ -3,6 +3,7 @@
 import { accounts } from './accounts';
 import { basemap } from './basemap';
 import { feed } from './feed';
+import { filing } from './filing';
 import type { Feature } from './http';
 import { journeys } from './journeys';
 import { invites } from './invites';
@@ -17,6 +18,7 @@ import { system } from './system';
 export const features: Feature[] = [
   accounts,
   feed,
+  filing,
   reactions,
   basemap,
   journeys,

@@ -1,9 +1,9 @@
-// Turns a plan into what the user reads: titles, photos in order and a cover for each layer.
+// Turns a plan into what the user reads: a title and the photos in order for each layer.
 
 import { limits } from '../limits';
 import { bucketsOf } from './lists';
 import { namerFor, type Namer } from './names';
-import { byCaptureTime, isDated, shotsOf, type Shot } from './shots';
+import { byDateKnown, shotsOf, type Shot } from './shots';
 import { NEW_TRAIL } from './types';
 import type { FilingTarget, Grouping, Plan, ProposalPhoto } from './types';
 import type { Vocabulary } from './vocabulary';
@@ -56,8 +56,7 @@ export function describePlan(
   const namer = namerFor(all, grouping, words);
   const photoById = new Map(photos.map((photo) => [photo.id, photo]));
   const shotById = new Map(all.map((shot) => [shot.photo.id, shot]));
-  const inOrder = (some: ProposalPhoto[]) =>
-    some.sort((a, b) => Number(isDated(b)) - Number(isDated(a)) || byCaptureTime(a, b));
+
   const unnamed = (layer: ProposedLayer, parent: unknown) => ({
     layer,
     parent,
@@ -69,9 +68,9 @@ export function describePlan(
       key: album.key,
       saved: album.saved,
       title: album.title ?? '',
-      photos: inOrder(album.photoIds.flatMap((id) => photoById.get(id) ?? [])),
+      photos: album.photoIds.flatMap((id) => photoById.get(id) ?? []).sort(byDateKnown),
     }));
-    const inside = inOrder(albums.flatMap((album) => album.photos));
+    const inside = albums.flatMap((album) => album.photos).sort(byDateKnown);
     return { key, saved, title: title ?? '', photos: inside, albums };
   });
 

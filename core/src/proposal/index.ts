@@ -3,6 +3,8 @@
 export { arrangePhotos } from './arrange';
 export * from './describe';
 export * from './edits';
-export { isDated } from './shots';
+export * from './layout';
+export { weave } from './plan';
+export { byDateKnown, isDated } from './shots';
 export * from './types';
 export * from './vocabulary';

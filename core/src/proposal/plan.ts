@@ -32,7 +32,10 @@ export function withoutEmptyLayers(plan: Plan): Plan {
 }
 
 /** The saved layers as they are now, with each kept new one behind the layer that it followed. */
-function weave<Layer extends { key: string; saved: boolean }>(saved: Layer[], kept: Layer[]) {
+export function weave<Layer extends { key: string; saved: boolean }>(
+  saved: Layer[],
+  kept: Layer[],
+) {
   const woven = [...saved];
   let position = 0;
   for (const layer of kept) {

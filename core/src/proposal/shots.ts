@@ -31,6 +31,10 @@ export const hourOf = (photo: ProposalPhoto) => new Date(shownClock(photo)).getU
 export const byCaptureTime = (a: ProposalPhoto, b: ProposalPhoto) =>
   a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1);
 
+/** Capture order, with the undated last. */
+export const byDateKnown = (a: ProposalPhoto, b: ProposalPhoto) =>
+  Number(isDated(b)) - Number(isDated(a)) || byCaptureTime(a, b);
+
 export const timeBetween = (a: ProposalPhoto, b: ProposalPhoto) => Math.abs(a.takenAt - b.takenAt);
 
 /** Zero when either place is unknown. */

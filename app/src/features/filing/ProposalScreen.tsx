@@ -1,5 +1,120 @@
-// The Proposal screen.
+// Proposes sub-trails and albums for the picked photos, for a new trail or an existing one.
 
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button, IconButton } from '../../components/Button';
+import { confirm } from '../../components/notices';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useColors } from '../../theme';
+import { discardItems, DropZone, UploadRow, usePhotoPicker } from '../uploads';
+import { ProposalEditor } from './ProposalEditor';
+import { useProposalShown } from './shown';
+import { chosenTitle, useFinish } from './useFinish';
+import { useProposal } from './useProposal';
+import { Waiting } from './Waiting';
+import { countOf, joined, periodOf } from './words';
 
-export const ProposalScreen = () => <Screen title="Proposal" />;
+export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const pick = usePhotoPicker();
+  const { trailId, subTrailId } = route.params ?? {};
+  const state = useProposal(trailId, subTrailId);
+  const finish = useFinish(state, subTrailId);
+  useProposalShown();
+
+  const { draftId, items, usable, proposal, complete, trail, gone } = state;
+  const { draft } = state.choices;
+  const shown = !gone && draft && proposal;
+  const refused = items.filter((item) => item.state === 'failed');
+  const unconfirmed = !!draft?.attempt && !finish.isPending;
+  const locked = unconfirmed || finish.isPending;
+  const pickMore = () => pick({ draftId });
+
+  async function discard() {
+    const sure = await confirm({
+      title: t('filing.edit.discardTitle', { count: items.length }),
+      message: t('filing.edit.discardMessage'),
+      confirmLabel: t('filing.edit.discard'),
+      destructive: true,
+    });
+    if (!sure) return;
+    await Promise.all([discardItems(items.map(({ id }) => id)), state.choices.clear()]);
+    if (navigation.canGoBack()) navigation.goBack();
+  }
+
+  const addTitle = trail
+    ? t('filing.proposal.addTitle', { title: trail.title })
+    : t('filing.proposal.addTitleUnknown');
+  const action = trailId
+    ? t('filing.proposal.add', { count: usable.length })
+    : t('filing.proposal.create');
+  const footer = shown && (
+    <View style={styles.footer}>
+      {unconfirmed && (
+        <Text role="alert" variant="bodySmall" style={{ color: colors.error }}>
+          {t('filing.proposal.unconfirmed')}
+        </Text>
+      )}
+      <Button
+        mode="contained"
+        loading={finish.isPending}
+        disabled={
+          finish.isPending || !(unconfirmed || (complete && chosenTitle(draft, proposal).success))
+        }
+        onPress={() => finish.run()}>
+        {unconfirmed ? t('filing.proposal.finish') : action}
+      </Button>
+    </View>
+  );
+
+  return (
+    <Screen
+      title={trailId ? addTitle : t('filing.proposal.newTitle')}
+      subtitle={joined(
+        usable.length > 0 && countOf(usable),
+        !!shown && periodOf(proposal.photos, { year: true }),
+      )}
+      loading={state.busy}
+      actions={
+        items.length > 0 && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('filing.edit.discard')}
+            disabled={finish.isPending}
+            onPress={discard}
+          />
+        )
+      }
+      scroll
+      padded
+      footer={footer}>
+      <DropZone destination={locked || gone ? null : { draftId }} />
+      {shown ? (
+        <ProposalEditor
+          state={state}
+          proposal={proposal}
+          draft={draft}
+          locked={locked}
+          onPickMore={pickMore}
+        />
+      ) : (
+        <Waiting state={state} finishing={finish.isPending} onPickMore={pickMore} />
+      )}
+      {refused.length > 0 && (
+        <View role="list" aria-label={t('filing.proposal.leftOut')} style={styles.refused}>
+          {refused.map((item) => (
+            <UploadRow key={item.id} item={item} />
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: 16, paddingVertical: 10, gap: 8 },
+  refused: { gap: 4 },
+});

@@ -1,0 +1,31 @@
+// When the connection returns, offers the proposal for photos that were picked without one.
+
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { toast } from '../../components/notices';
+import { t } from '../../i18n';
+import { useGo } from '../../navigation/routes';
+import { useOnline } from '../../services/api';
+import { proposalParams, useHeldPhotos } from './held';
+import { isProposalShown } from './shown';
+
+export function FilingHost() {
+  const go = useGo();
+  const online = useOnline();
+  const wasOnline = useRef(online);
+  const newest = useHeldPhotos().at(-1);
+
+  const offer = useEffectEvent(() => {
+    if (!newest || isProposalShown()) return;
+    const [draftId, items] = newest;
+    toast(t('filing.held.online', { count: items.length }), {
+      label: t('filing.held.review'),
+      onPress: () => go.navigate('Proposal', proposalParams(draftId)),
+    });
+  });
+
+  useEffect(() => {
+    if (online && !wasOnline.current) offer();
+    wasOnline.current = online;
+  }, [online]);
+  return null;
+}

@@ -1,0 +1,26 @@
+// Photos that the upload queue holds until they are filed, by the draft that they belong to.
+
+import type { Routes } from '../../navigation/routes';
+import { NEW_TRAIL_DRAFT, useQueue, type QueueItem } from '../uploads';
+
+export function useHeldPhotos(): [draftId: string, items: QueueItem[]][] {
+  const drafts = new Map<string, QueueItem[]>();
+  for (const item of useQueue()) {
+    if (!('draftId' in item.destination)) continue;
+    const { draftId } = item.destination;
+    if (!drafts.get(draftId)?.push(item)) drafts.set(draftId, [item]);
+  }
+  return [...drafts];
+}
+
+export const proposalParams = (draftId: string): Routes['Proposal'] =>
+  draftId === NEW_TRAIL_DRAFT ? undefined : { trailId: draftId };
+
+/** The later copies of any original that was picked more than once. */
+export function repeatsIn(items: QueueItem[]): string[] {
+  const seen = new Set<string>();
+  return items.flatMap(({ id, meta: { sha256 } }) => {
+    if (!sha256) return [];
+    return seen.has(sha256) ? id : (seen.add(sha256), []);
+  });
+}

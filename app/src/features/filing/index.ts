@@ -1,0 +1,5 @@
+// From picked photos to a trail: the Create tab, the proposal, and "Add photos" on a trail.
+
+export { FilingHost } from './FilingHost';
+export { UnfiledNotice } from './UnfiledNotice';
+export { useAddPhotos } from './useAddPhotos';

@@ -1,0 +1,46 @@
+// Shows who will see the new trail, and opens the choice.
+
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { OutlinedButton } from '../../../components/FilterButton';
+import { Sheet } from '../../../components/Sheet';
+import { levelIcons, VisibilityPicker, type Audience } from '../../sharing';
+
+type Props = { value: Audience; onChange: (value: Audience) => void };
+
+export function AudienceButton({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const [title, level] = [t('sharing.whoCanSee'), t(`sharing.levels.${value.visibility}`)];
+  const close = () => setOpen(false);
+
+  function choose(next: Audience) {
+    onChange(next);
+    if (next.visibility !== 'custom') close();
+  }
+
+  return (
+    <>
+      <OutlinedButton
+        icon={levelIcons[value.visibility]}
+        label={`${title}: ${level}`}
+        onPress={() => setOpen(true)}>
+        {level}
+      </OutlinedButton>
+      <Sheet
+        visible={open}
+        title={title}
+        onDismiss={close}
+        footer={
+          value.visibility === 'custom' && (
+            <Button mode="contained" onPress={close}>
+              {t('common.done')}
+            </Button>
+          )
+        }>
+        <VisibilityPicker value={value} onChange={choose} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+// The part of a trail that someone may file photos into.
+
+import type { FilingTarget, JourneyPhoto, Outline } from '@travel-memory/core';
+
+/** A co-editor gets the albums that they edit and no new ones. Null when there is nowhere to file. */
+export function targetIn(
+  { trail, subTrails, albums }: Outline,
+  userId: string,
+  subTrailId?: string,
+  photos: JourneyPhoto[] = [],
+): FilingTarget | null {
+  const owns = trail.ownerId === userId;
+  const open = albums.filter((album) => owns || album.editorIds.includes(userId));
+  const whole = subTrails
+    .map(({ id, title }) => ({
+      id,
+      title,
+      albums: open.filter((album) => album.subTrailId === id),
+    }))
+    .filter((subTrail) => owns || subTrail.albums.length > 0);
+  if (!owns && whole.length === 0) return null;
+
+  const asked = whole.filter(({ id }) => id === subTrailId);
+  const mayAdd = asked.length > 0 ? 'albums' : 'subTrails';
+  return { subTrails: asked.length > 0 ? asked : whole, photos, mayAdd: owns ? mayAdd : 'nothing' };
+}

@@ -1,0 +1,78 @@
+// The last tap: makes the layers, hands the photos to the upload queue and opens the timeline.
+
+import { layoutOf, titleField, type FiledTrail } from '@travel-memory/core';
+import { randomUUID } from 'expo-crypto';
+import { useAction } from '../../data/action';
+import { refreshContent } from '../../data/cache';
+import { saveLayers, type LayersRequest } from '../../data/filing';
+import { useGo } from '../../navigation/routes';
+import { ApiError, hasStatus } from '../../services/api';
+import { settled } from '../sharing';
+import { fileItems } from '../uploads';
+import type { Attempt, Draft } from './draft';
+import type { ProposalState, ShownProposal } from './useProposal';
+
+export const chosenTitle = (draft: Draft, proposal: ShownProposal) =>
+  titleField.safeParse(draft.title?.trim() || proposal.title);
+
+function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Attempt {
+  const [clientId, subTrails] = [randomUUID(), layoutOf(proposal)];
+  const request: LayersRequest = trailId
+    ? { trailId, body: { clientId, subTrails } }
+    : {
+        body: {
+          clientId,
+          title: chosenTitle(draft, proposal).data ?? proposal.title,
+          ...settled(draft.audience),
+          subTrails: subTrails.filter((subTrail) => 'title' in subTrail),
+        },
+      };
+  const photoIds = proposal.subTrails.map(({ albums }) =>
+    albums.map(({ photos }) => photos.map(({ id }) => id)),
+  );
+  return { request, photoIds };
+}
+
+export function useFinish({ proposal, choices, items, trail }: ProposalState, subTrailId?: string) {
+  const go = useGo();
+
+  async function makeLayers(attempt: Attempt): Promise<FiledTrail> {
+    await choices.change({ attempt });
+    try {
+      return await saveLayers(attempt.request);
+    } catch (error) {
+      // After a refusal nothing was made, so the proposal can be changed again.
+      if (error instanceof ApiError && !error.temporary && !hasStatus(error, 401)) {
+        await choices.change({ attempt: null });
+        void refreshContent();
+      }
+      throw error;
+    }
+  }
+
+  async function finish() {
+    const draft = choices.current();
+    const attempt = draft.attempt ?? (proposal && attemptOf(proposal, draft, trail?.id));
+    if (!attempt) return;
+    const { trailId, albumIds } = await makeLayers(attempt);
+
+    const albums = albumIds.flat();
+    const photosByAlbum = attempt.photoIds.flat();
+    const filed = albums.flatMap(
+      (id, index) => photosByAlbum[index]?.map((photo) => [photo, id]) ?? [],
+    );
+    // Refused files go along, so that the trail's upload list still gives their reasons.
+    const refused = items
+      .filter(({ state }) => state === 'failed')
+      .map(({ id }) => [id, filed[0]?.[1]]);
+    await fileItems(Object.fromEntries([...refused, ...filed]));
+    await choices.clear();
+    void refreshContent();
+
+    if (!attempt.request.trailId) go.replace('Trail', { id: trailId });
+    else if (subTrailId) go.popTo('SubTrail', { id: subTrailId });
+    else go.popTo('Trail', { id: trailId });
+  }
+
+  return useAction({ mutationFn: finish });
+}

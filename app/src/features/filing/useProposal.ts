@@ -1,0 +1,83 @@
+// Everything that the proposal screen shows: the held photos, placed and arranged as last edited.
+
+import { useQuery } from '@tanstack/react-query';
+import { arrangePhotos, byDateKnown, describePlan, NEW_TRAIL } from '@travel-memory/core';
+import { useEffect, useMemo } from 'react';
+import { toast } from '../../components/notices';
+import { usePlacedPhotos } from '../../data/filing';
+import { journeyQuery } from '../../data/journey';
+import { outlineQuery } from '../../data/outline';
+import { t } from '../../i18n';
+import { hasStatus, useAccount } from '../../services/api';
+import { discardItems, NEW_TRAIL_DRAFT, useQueue, useQueueLoaded } from '../uploads';
+import { useFilingDraft } from './draft';
+import { repeatsIn } from './held';
+import { targetIn } from './target';
+import { vocabulary } from './words';
+
+function useTarget(trailId?: string, subTrailId?: string) {
+  const { id: userId } = useAccount();
+  const scope = { kind: 'trail', id: trailId ?? '' } as const;
+  const outline = useQuery({ ...outlineQuery(scope), enabled: !!trailId });
+  const journey = useQuery({ ...journeyQuery(scope), enabled: !!trailId });
+  const target = useMemo(() => {
+    if (!trailId) return NEW_TRAIL;
+    return outline.data && journey.data && targetIn(outline.data, userId, subTrailId, journey.data);
+  }, [trailId, subTrailId, userId, outline.data, journey.data]);
+  const gone = target === null || hasStatus(outline.error, 404);
+  return { target, gone, trail: outline.data?.trail, queries: trailId ? [outline, journey] : [] };
+}
+
+export function useProposal(trailId?: string, subTrailId?: string) {
+  const draftId = trailId ?? NEW_TRAIL_DRAFT;
+  const items = useQueue({ draftId });
+  const queueLoaded = useQueueLoaded();
+  const choices = useFilingDraft(draftId, items);
+  const { target, gone, trail, queries } = useTarget(trailId, subTrailId);
+
+  const usable = items.filter(({ state }) => state !== 'failed');
+  const read = usable.filter(({ state }) => state !== 'reading');
+  const allRead = read.length === usable.length;
+  const repeats = allRead ? repeatsIn(read).join() : '';
+  useEffect(() => {
+    if (!repeats) return;
+    const ids = repeats.split(',');
+    toast(t('filing.held.repeated', { count: ids.length }));
+    void discardItems(ids);
+  }, [repeats]);
+
+  const placed = usePlacedPhotos(read, trailId, allRead && !repeats && !gone);
+  // The items change as each is resized, which is no reason to arrange them again.
+  const heldIds = read.map(({ id }) => id).join();
+  const photos = useMemo(() => {
+    const held = new Set(heldIds.split(','));
+    return placed.data?.filter(({ id }) => held.has(id)).sort(byDateKnown) ?? [];
+  }, [placed.data, heldIds]);
+
+  const { grouping, plan: kept } = choices.draft ?? {};
+  const ready = !!choices.draft && photos.length > 0;
+  const result = useMemo(() => {
+    if (!ready || !target) return undefined;
+    const arranged = arrangePhotos(photos, { grouping, kept, target });
+    return { ...arranged, ...describePlan(photos, arranged, vocabulary, target), target, photos };
+  }, [ready, photos, grouping, kept, target]);
+
+  return {
+    draftId,
+    trail,
+    gone,
+    choices,
+    items,
+    usable,
+    readCount: read.length,
+    loaded: queueLoaded && !!choices.draft,
+    proposal: result,
+    /** The proposal holds every picked photo. */
+    complete: photos.length === usable.length && !repeats,
+    busy: !allRead || placed.isFetching,
+    failed: [placed, ...queries].find((query) => query.error && !query.isFetching),
+  };
+}
+
+export type ProposalState = ReturnType<typeof useProposal>;
+export type ShownProposal = NonNullable<ProposalState['proposal']>;

@@ -1,0 +1,78 @@
+// From picked photos to layers: what a batch would become, and making its layers in one step.
+
+import * as z from 'zod';
+import { placeNameSchema } from '../journey/digest';
+import { limits } from '../limits';
+import { endpoint } from './endpoint';
+import { clientIdField, idField, titleField } from './fields';
+import { newTrailSchema } from './layers';
+import { photoSchema } from './models';
+import { uploadMetaSchema } from './uploads';
+
+const newAlbum = z.strictObject({ title: titleField });
+const savedAlbum = z.strictObject({ id: idField });
+const newSubTrail = z.strictObject({ title: titleField, albums: z.array(newAlbum) });
+const savedSubTrail = z.strictObject({
+  id: idField,
+  albums: z.array(z.union([savedAlbum, newAlbum])),
+});
+
+const filedTrailSchema = z.object({
+  trailId: z.string(),
+  /** For each sub-trail of the request, the ids of its albums in the same order. */
+  albumIds: z.array(z.array(z.string())),
+});
+export type FiledTrail = z.infer<typeof filedTrailSchema>;
+
+/** A new layer goes right behind the one that it follows here. */
+const layoutSchema = z.array(z.union([savedSubTrail, newSubTrail])).refine((subTrails) => {
+  const ids = subTrails.flatMap((subTrail) => ('id' in subTrail ? subTrail.id : []));
+  return new Set(ids).size === ids.length;
+}, 'Name each sub-trail once');
+export type Layout = z.infer<typeof layoutSchema>;
+
+export const previewMetaSchema = uploadMetaSchema.pick({
+  localTime: true,
+  offsetMinutes: true,
+  fileDate: true,
+  deviceZone: true,
+  lat: true,
+  lng: true,
+  camera: true,
+});
+
+export const filingApi = {
+  previewPhotos: endpoint({
+    method: 'POST',
+    path: '/filing/preview',
+    summary: 'The time and place that each photo would get, in the same order. Stores nothing',
+    body: z.object({
+      trailId: idField.optional(),
+      photos: z.array(previewMetaSchema).max(limits.photosPerPreview),
+    }),
+    response: z.object({
+      photos: z.array(
+        photoSchema
+          .pick({ takenAt: true, utcOffsetMinutes: true, timeSource: true, lat: true, lng: true })
+          .extend({ place: placeNameSchema.nullable() }),
+      ),
+    }),
+  }),
+  createTrailWithLayers: endpoint({
+    method: 'POST',
+    path: '/filing/trails',
+    summary: 'Create a trail with its sub-trails and albums. Repeating it makes nothing twice',
+    body: newTrailSchema.extend({
+      clientId: clientIdField,
+      subTrails: z.array(newSubTrail),
+    }),
+    response: filedTrailSchema,
+  }),
+  addLayers: endpoint({
+    method: 'POST',
+    path: '/trails/:id/layers',
+    summary: 'Add sub-trails and albums among the saved ones. Repeating it makes nothing twice',
+    body: z.object({ clientId: clientIdField, subTrails: layoutSchema }),
+    response: filedTrailSchema,
+  }),
+};

@@ -1,0 +1,18 @@
+import { anyMember, editors, ownerOnly, type RoleTable } from '../support/roles';
+
+const subTrails = [{ title: 'New', albums: [{ title: 'New' }] }];
+
+export const table: RoleTable = {
+  'POST /filing/preview': {
+    expect: editors,
+    request: (w) => ({ body: { trailId: w.trail.id, photos: [{}] } }),
+  },
+  'POST /filing/trails': {
+    expect: anyMember,
+    request: () => ({ body: { clientId: 'one', title: 'New', subTrails } }),
+  },
+  'POST /trails/:id/layers': {
+    expect: ownerOnly,
+    request: (w) => ({ id: w.trail.id, body: { clientId: 'one', subTrails } }),
+  },
+};
