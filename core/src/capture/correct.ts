@@ -1,6 +1,7 @@
 // The reading that each kind of time correction puts in force.
 
-import { fixedZone, shownClock } from './clock';
+import { DateTime } from 'luxon';
+import { fixedZone, shownClock, validOffset } from './clock';
 import { readingOf, type Capture, type Reading } from './reading';
 import type { CaptureTime } from './resolve';
 
@@ -21,14 +22,24 @@ export function rezonedReading(photo: Timed, zone: string, keep: 'clock' | 'inst
     : { instant: photo.takenAt, chosenZone: zone };
 }
 
-/** A local time that a person typed. It is shown as typed, whatever the neighbours say. */
-export function typedReading(photo: Timed, clock: number): Reading {
+/** A zone that was chosen before, or an offset that only the photo's own tag knew. */
+function keptZone(photo: Timed): string | undefined {
   const { reading } = readingOf(photo);
   const tagged = 'clock' in reading && reading.offsetMinutes !== null;
-  const keepsOffset = tagged && !photo.positionZone?.onLand;
-  const chosenZone =
-    reading.chosenZone ?? (keepsOffset ? fixedZone(photo.utcOffsetMinutes) : undefined);
-  return { clock, offsetMinutes: null, ...(chosenZone && { chosenZone }) };
+  const onlyTagKnows = tagged && !photo.positionZone?.onLand;
+  return reading.chosenZone ?? (onlyTagKnows ? fixedZone(photo.utcOffsetMinutes) : undefined);
+}
+
+/** A local time that a person typed. It is shown as typed, whatever the neighbours say. */
+export function typedReading(photo: Timed, clock: number): Reading {
+  return { clock, offsetMinutes: null, chosenZone: keptZone(photo) };
+}
+
+/** An ISO 8601 instant. An offset written in it is the one to show; `Z` says nothing about that. */
+export function instantReading(photo: Timed, iso: string): Reading {
+  const offset = validOffset(DateTime.fromISO(iso, { setZone: true }).offset);
+  const chosenZone = offset === null || iso.endsWith('Z') ? keptZone(photo) : fixedZone(offset);
+  return { instant: Date.parse(iso), chosenZone };
 }
 
 /** How a camera's clock relates to true time, learnt from two photos taken together. */

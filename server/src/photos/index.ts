@@ -1,13 +1,28 @@
 // Photos: uploading, listing, correcting and deleting them.
 
 import type { Feature } from '../http';
+import { cameraRoutes } from './cameras';
+import { correctionRoutes } from './corrections';
+import { editingRoutes } from './editing';
+import { hintRoute } from './hints';
 import { handleNaming } from './naming';
+import { readingRoutes } from './reading';
 import { uploadRoute } from './upload';
 
+export { keepHomesHidden } from './homes';
 export { previewTimes } from './recorded';
 export { removePhotos } from './removal';
 
+const parts = [
+  uploadRoute,
+  readingRoutes,
+  editingRoutes,
+  correctionRoutes,
+  cameraRoutes,
+  hintRoute,
+];
+
 export const photos: Feature = (route, ctx) => {
   handleNaming(ctx);
-  uploadRoute(route, ctx);
+  for (const part of parts) part(route, ctx);
 };

@@ -1,6 +1,13 @@
 import { pictureSizes } from '@travel-memory/core';
 import { uploadForm } from '../support';
-import { editors, viewers, type RoleTable, type World } from '../support/roles';
+import {
+  anyMember,
+  editors,
+  ownerOnly,
+  viewers,
+  type RoleTable,
+  type World,
+} from '../support/roles';
 
 const onPhoto = async (w: World) => ({ id: (await w.photo()).id });
 
@@ -16,11 +23,43 @@ async function onPicture(w: World) {
   return { id };
 }
 
+const withPhotoIds =
+  (more = {}) =>
+  async (w: World) => ({
+    id: w.trail.id,
+    body: { photoIds: [(await w.photo()).id], ...more },
+  });
+
 export const table: RoleTable = {
   'POST /albums/:id/photos': {
     expect: editors,
     request: async (w) => ({ id: w.album.id, body: await uploadForm() }),
   },
+  'GET /trails/:id/photos': { expect: viewers, request: (w) => ({ id: w.trail.id }) },
+  'GET /sub-trails/:id/photos': { expect: viewers, request: (w) => ({ id: w.subTrail.id }) },
+  'GET /albums/:id/photos': { expect: viewers, request: (w) => ({ id: w.album.id }) },
+  'GET /photos/:id': { expect: viewers, request: onPhoto },
+  'PATCH /photos/:id': {
+    expect: editors,
+    request: async (w) => ({ id: (await w.photo('coEditor')).id, body: { caption: 'New' } }),
+  },
+  'DELETE /photos/:id': { expect: ownerOnly, request: onPhoto },
+  'POST /trails/:id/photo-deletions': { expect: ownerOnly, request: withPhotoIds() },
+  'POST /trails/:id/corrections': {
+    expect: ownerOnly,
+    request: withPhotoIds({ correction: { action: 'removePlace' } }),
+  },
+  'GET /trails/:id/photo-hints': { expect: viewers, request: (w) => ({ id: w.trail.id }) },
+  'GET /time-zones': { expect: anyMember, request: () => ({ query: 'q=Kyoto' }) },
+  'GET /photos/:id/camera': { expect: ownerOnly, request: onPhoto },
+  'PUT /photos/:id/camera/match': {
+    expect: ownerOnly,
+    request: async (w) => ({
+      ...(await onPhoto(w)),
+      body: { referenceId: (await w.photo('coEditor')).id },
+    }),
+  },
+  'DELETE /photos/:id/camera/match': { expect: ownerOnly, request: onPhoto },
   ...Object.fromEntries(
     pictureSizes.flatMap((size) => [
       [`GET /photos/:id/${size}`, { expect: viewers, request: onPhoto }],
