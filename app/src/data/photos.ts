@@ -1,0 +1,71 @@
+// Single photos, and changes to photos: edits, corrections and deletion.
+
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import {
+  correctionsApi,
+  limits,
+  photosApi,
+  type Correction,
+  type PhotoEdit,
+  type Scope,
+} from '@travel-memory/core';
+import { call } from '../services/api';
+import { useAction } from './action';
+import { refreshContent } from './cache';
+
+/** Waits for the screens to catch up, so that a closing sheet never uncovers the old state. */
+async function refreshed<Result>(write: Promise<Result>): Promise<Result> {
+  const result = await write;
+  await refreshContent();
+  return result;
+}
+
+export const editPhoto = (id: string, body: PhotoEdit) =>
+  refreshed(call(photosApi.editPhoto, { params: { id }, body }));
+
+export const correctPhotos = (trailId: string, photoIds: string[], correction: Correction) =>
+  refreshed(
+    call(correctionsApi.correctPhotos, { params: { id: trailId }, body: { photoIds, correction } }),
+  );
+
+export const matchCameraClock = (id: string, referenceId: string) =>
+  refreshed(call(correctionsApi.matchCameraClock, { params: { id }, body: { referenceId } }));
+
+export const unmatchCameraClock = (id: string) =>
+  refreshed(call(correctionsApi.unmatchCameraClock, { params: { id } }));
+
+export const useDeletePhotos = () =>
+  useAction({
+    mutationFn: ({ trailId, photoIds }: { trailId: string; photoIds: string[] }) =>
+      refreshed(call(photosApi.deletePhotos, { params: { id: trailId }, body: { photoIds } })),
+  });
+
+export const usePhoto = (id: string) =>
+  useQuery({
+    queryKey: ['content', 'photo', id],
+    queryFn: ({ signal }) => call(photosApi.getPhoto, { params: { id } }, { signal }),
+  });
+
+export const useCamera = (id: string) =>
+  useQuery({
+    queryKey: ['content', 'camera', id],
+    queryFn: ({ signal }) => call(correctionsApi.getCamera, { params: { id } }, { signal }),
+  });
+
+export function usePhotoHints(trailId: string, { kind, id }: Scope) {
+  const query = kind === 'trail' ? {} : { [`${kind}Id`]: id };
+  return useQuery({
+    queryKey: ['content', 'photoHints', kind, id],
+    queryFn: ({ signal }) =>
+      call(correctionsApi.getPhotoHints, { params: { id: trailId }, query }, { signal }),
+  });
+}
+
+export const useZoneSearch = (q: string) =>
+  useQuery({
+    queryKey: ['zones', q],
+    queryFn: ({ signal }) => call(correctionsApi.findZones, { query: { q } }, { signal }),
+    enabled: q.length >= limits.searchMin,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });

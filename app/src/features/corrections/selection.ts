@@ -1,0 +1,20 @@
+// The photos being corrected, as every step of a correction receives them.
+
+import type { JourneyPhoto, Outline } from '@travel-memory/core';
+
+export type Step =
+  'caption' | 'setTime' | 'shift' | 'zone' | 'matchClock' | 'setPlace' | 'suggestPlaces';
+
+export type StepProps = {
+  trailId: string;
+  /** In capture order. */
+  photos: [JourneyPhoto, ...JourneyPhoto[]];
+  /** The whole trail. */
+  journey: JourneyPhoto[];
+  onClose: () => void;
+};
+
+export const idsOf = (photos: readonly { id: string }[]) => photos.map(({ id }) => id);
+
+export const canEditPhoto = (outline: Outline, photo: { uploaderId: string }, userId: string) =>
+  outline.trail.ownerId === userId || photo.uploaderId === userId;

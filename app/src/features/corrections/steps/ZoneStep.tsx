@@ -1,0 +1,88 @@
+// Puts a selection in another time zone, chosen by a town or by its offset.
+
+import { fixedZone, limits, zoneRules } from '@travel-memory/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Searchbar, Text } from 'react-native-paper';
+import { formatDateTime } from '../../../components/format';
+import { QueryState } from '../../../components/QueryState';
+import { Sheet } from '../../../components/Sheet';
+import { useZoneSearch } from '../../../data/photos';
+import { ChoiceRow } from '../ChoiceRow';
+import { idsOf, type StepProps } from '../selection';
+import { useCorrect } from '../useCorrect';
+import { Toggle } from './Toggle';
+
+const PART_HOURS = [-9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 8.75, 9.5, 10.5, 12.75, 13.75];
+const OFFSETS = [...Array.from({ length: 27 }, (_, index) => index - 12), ...PART_HOURS]
+  .sort((a, b) => a - b)
+  .map((hours) => fixedZone(hours * 60));
+
+export function ZoneStep({ trailId, photos, onClose }: StepProps) {
+  const { t } = useTranslation();
+  const [keep, setKeep] = useState<'clock' | 'instant'>('clock');
+  const [text, setText] = useState('');
+  const towns = useZoneSearch(text.trim());
+  const zones = useMemo(() => zoneRules(), []);
+  const { correct } = useCorrect(trailId, onClose);
+  const [{ takenAt, utcOffsetMinutes }] = photos;
+
+  function row(zone: string, town?: string) {
+    const offset = zones.atInstant(zone, takenAt);
+    const shown = formatDateTime(takenAt, keep === 'clock' ? utcOffsetMinutes : offset);
+    return (
+      <ChoiceRow
+        key={`${town} ${zone}`}
+        label={town ?? zone}
+        hint={town ? `${shown} · ${fixedZone(offset)}` : shown}
+        onPress={() => correct(idsOf(photos), { action: 'setZone', zone, keep })}
+      />
+    );
+  }
+
+  return (
+    <Sheet visible tall title={t('corrections.menu.zone')} onDismiss={onClose}>
+      <View style={styles.controls}>
+        <Toggle
+          value={keep}
+          options={[
+            { value: 'clock', label: t('corrections.zone.keepClock') },
+            { value: 'instant', label: t('corrections.zone.keepInstant') },
+          ]}
+          onChange={setKeep}
+        />
+        <Text variant="bodyMedium">{t(`corrections.zone.${keep}Hint`)}</Text>
+        <Searchbar
+          aria-label={t('corrections.zone.search')}
+          placeholder={t('corrections.zone.search')}
+          maxLength={limits.searchMax}
+          value={text}
+          onChangeText={setText}
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
+        {text.trim().length < limits.searchMin ? (
+          OFFSETS.map((zone) => row(zone))
+        ) : (
+          <QueryState query={towns}>
+            {({ items }) =>
+              items.length === 0 ? (
+                <Text style={styles.list}>{t('corrections.zone.none')}</Text>
+              ) : (
+                items.map(({ name, region, country, zone }) =>
+                  row(zone, [name, region, country].filter(Boolean).join(', ')),
+                )
+              )
+            }
+          </QueryState>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: 16, gap: 12 },
+  list: { padding: 8 },
+});
