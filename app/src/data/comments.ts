@@ -11,10 +11,15 @@ export const useComments = (id: string) =>
     call(reactionsApi.listComments, { params: { id }, query: { cursor } }, { signal }),
   );
 
-export async function postComment(id: string, body: BodyOf<typeof reactionsApi.postComment>) {
-  await call(reactionsApi.postComment, { params: { id }, body });
-  void refreshContent();
-}
+export const usePostComment = (id: string, onPosted: (text: string) => void) =>
+  useAction({
+    mutationFn: (body: BodyOf<typeof reactionsApi.postComment>) =>
+      call(reactionsApi.postComment, { params: { id }, body }),
+    onSuccess({ text }) {
+      onPosted(text);
+      void refreshContent();
+    },
+  });
 
 export const useDeleteComment = () =>
   useAction({

@@ -1,59 +1,40 @@
 // Writes a comment. The text is kept until it has been posted, and a retry never posts it twice.
 
-import { limits, reactionsApi } from '@travel-memory/core';
+import { limits } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { TextField } from '../../components/TextField';
-import { useForm, type Form } from '../../components/useForm';
-import { postComment } from '../../data/comments';
+import { Composer } from '../../components/Composer';
+import { useDraft } from '../../components/useDraft';
+import { usePostComment } from '../../data/comments';
 
 type Props = { trailId: string; onPosted: () => void };
 
 export function CommentForm({ trailId, onPosted }: Props) {
   const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  useDraft(`comment:${trailId}`, typed || undefined, setTyped);
   const attempt = useRef<{ text: string; clientId: string }>(undefined);
-  const form: Form<{ text: string }> = useForm({
-    schema: reactionsApi.postComment.body,
-    initialValues: { text: '' },
-    draft: `comment:${trailId}`,
-    async onSubmit({ text }) {
-      if (attempt.current?.text !== text) attempt.current = { text, clientId: randomUUID() };
-      await postComment(trailId, attempt.current);
-      attempt.current = undefined;
-      form.resetForm();
-      onPosted();
-    },
+
+  const post = usePostComment(trailId, (posted) => {
+    attempt.current = undefined;
+    setTyped((now) => (now.trim() === posted ? '' : now));
+    onPosted();
   });
 
+  function send(text: string) {
+    if (attempt.current?.text !== text) attempt.current = { text, clientId: randomUUID() };
+    return post.run(attempt.current);
+  }
+
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
-        <TextField
-          form={form}
-          name="text"
-          label={t('comments.field')}
-          limit={limits.commentMax}
-          readOnly={form.isSubmitting}
-          returnKeyType="send"
-        />
-      </View>
-      <IconButton
-        icon="send"
-        mode="contained"
-        label={t('comments.send')}
-        disabled={form.isSubmitting}
-        onPress={form.submitForm}
-        style={styles.send}
-      />
-    </View>
+    <Composer
+      label={t('comments.field')}
+      value={typed}
+      limit={limits.commentMax}
+      busy={post.isPending}
+      onChange={setTyped}
+      onSend={send}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8, paddingHorizontal: 16, paddingTop: 12 },
-  field: { flex: 1 },
-  send: { marginTop: 9 },
-});

@@ -1,4 +1,4 @@
-// A trail's comment thread, newest first, under the field that adds to it.
+// A trail's comment thread, newest first.
 
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Comment } from '@travel-memory/core';
@@ -36,10 +36,14 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   }
 
   return (
-    <Screen title={t('comments.title')} subtitle={available ? trail?.title : undefined}>
-      {available && (
-        <CommentForm trailId={id} onPosted={() => list.current?.scrollToOffset({ offset: 0 })} />
-      )}
+    <Screen
+      title={t('comments.title')}
+      subtitle={available ? trail?.title : undefined}
+      footer={
+        available && (
+          <CommentForm trailId={id} onPosted={() => list.current?.scrollToOffset({ offset: 0 })} />
+        )
+      }>
       <PagedList
         ref={list}
         query={comments}

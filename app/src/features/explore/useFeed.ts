@@ -1,0 +1,74 @@
+// A feed as its screen needs it: the cards, the next page ahead of time, and news of newer trails.
+
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { FeedCard, FeedChoice } from '@travel-memory/core';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { coverPath, prefetchPictures } from '../../components/Picture';
+import { useAction } from '../../data/action';
+import { restartFeed, useFeedCheck, useFeedPages } from '../../data/feed';
+import { useAccount } from '../../services/api';
+
+/** How many cards below the last one in view have their covers fetched. */
+const COVERS_AHEAD = 6;
+
+export type Feed = ReturnType<typeof useFeed>;
+
+export function useFeed(choice: FeedChoice) {
+  const me = useAccount();
+  const list = useRef<FlashListRef<FeedCard>>(null);
+  const pages = useFeedPages(choice);
+  const check = useFeedCheck(choice, useIsFocused() && pages.data !== undefined);
+  const cards = pages.data?.cards ?? [];
+  const newest = check.data?.newest;
+  const hasNewer =
+    !!newest && newest.id !== cards[0]?.id && newest.updatedAt >= (cards[0]?.updatedAt ?? '');
+
+  const restart = useAction({
+    mutationFn: async () => {
+      await restartFeed(choice);
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+      await check.refetch();
+    },
+  });
+
+  // Nobody loses their place when the list is empty, or at its top and either just opened from
+  // the saved copy or missing the reader's own new trail.
+  const checkedBefore = useRef(false);
+  const afterCheck = useEffectEvent(() => {
+    const atTop = (list.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0;
+    const expected = !checkedBefore.current || newest?.ownerId === me.id;
+    checkedBefore.current = true;
+    const replaceable = cards.length === 0 || (hasNewer && atTop && expected);
+    if (replaceable && check.isFetchedAfterMount) restartFeed(choice).catch(() => undefined);
+  });
+  useEffect(() => {
+    if (check.dataUpdatedAt) afterCheck();
+  }, [check.dataUpdatedAt]);
+
+  const fetched = useRef(new Set<string>());
+  function lookAhead(lastInView: number) {
+    const covers = cards
+      .slice(lastInView + 1, lastInView + 1 + COVERS_AHEAD)
+      .flatMap(({ cover }) => (cover ? coverPath(cover, 'card') : []))
+      .filter((path) => !fetched.current.has(path));
+    for (const path of covers) fetched.current.add(path);
+    prefetchPictures(covers);
+  }
+
+  async function loadMore() {
+    if (!pages.hasNextPage || pages.isFetchingNextPage) return;
+    await pages.fetchNextPage();
+    await check.refetch();
+  }
+
+  return {
+    list,
+    pages,
+    hasNewer: hasNewer && cards.length > 0,
+    refresh: () => restart.run(),
+    refreshing: restart.isPending,
+    lookAhead,
+    loadMore,
+  };
+}
