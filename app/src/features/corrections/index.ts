@@ -3,4 +3,5 @@
 export { CorrectionHints } from './CorrectionHints';
 export { canEditPhoto } from './selection';
 export { useConfirmedDelete } from './useConfirmedDelete';
+export { useCorrect } from './useCorrect';
 export { useCorrections } from './useCorrections';

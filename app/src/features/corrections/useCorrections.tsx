@@ -13,5 +13,5 @@ export function useCorrections(trailId: string) {
   }, []);
   const close = useCallback(() => setRequest(undefined), []);
   const element = request && <CorrectionFlow trailId={trailId} {...request} onClose={close} />;
-  return { open, element, isOpen: !!request };
+  return { open, element };
 }

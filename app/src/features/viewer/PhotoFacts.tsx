@@ -1,0 +1,93 @@
+// A photo's caption, local time, place and uploader, in white on the viewer's dark ground.
+
+import { fixedZone, isLocated, type JourneyPhoto, type Person } from '@travel-memory/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { formatDateTime } from '../../components/format';
+import { useColors } from '../../theme';
+
+type Props = {
+  photo: JourneyPhoto;
+  uploader?: Person;
+  captionHeight: number;
+  onShowOnMap: () => void;
+  /** Only for those who may edit the photo. */
+  onCaption?: () => void;
+};
+
+function Fact({ icon, text, note }: { icon: ReactNode; text: string; note?: string }) {
+  const color = useColors().onOverlay;
+  return (
+    <View style={styles.fact}>
+      {typeof icon === 'string' ? <Icon source={icon} size={20} color={color} /> : icon}
+      <Text variant="bodyMedium" style={[styles.words, { color }]}>
+        {text}
+        {!!note && <Text variant="bodySmall" style={[styles.note, { color }]}>{`  ${note}`}</Text>}
+      </Text>
+    </View>
+  );
+}
+
+export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCaption }: Props) {
+  const { t } = useTranslation();
+  const color = useColors().onOverlay;
+  const { caption, place, placeHidden, timeSource, takenAt, utcOffsetMinutes } = photo;
+  const guessed =
+    timeSource === 'file' || timeSource === 'upload' ? t(`viewer.guessed.${timeSource}`) : '';
+  const located = isLocated(photo);
+  const town = place && [...new Set([place.name, place.country])].filter(Boolean).join(', ');
+  const pin = located ? 'map-marker-outline' : 'map-marker-off-outline';
+
+  return (
+    <View style={styles.facts}>
+      {!!caption && (
+        <ScrollView key={photo.id} style={[styles.caption, { maxHeight: captionHeight }]}>
+          <Text variant="bodyLarge" selectable style={{ color }}>
+            {caption}
+          </Text>
+        </ScrollView>
+      )}
+      <Fact
+        icon={guessed ? 'clock-alert-outline' : 'clock-outline'}
+        text={formatDateTime(takenAt, utcOffsetMinutes)}
+        note={guessed || fixedZone(utcOffsetMinutes)}
+      />
+      <Fact
+        icon={placeHidden ? 'lock-outline' : pin}
+        text={town ?? t(located || placeHidden ? 'viewer.unnamedPlace' : 'viewer.noPlace')}
+        note={placeHidden ? t('viewer.placeHidden') : undefined}
+      />
+      {uploader && (
+        <Fact
+          icon={<Avatar person={uploader} size={20} />}
+          text={t('viewer.addedBy', { name: uploader.displayName })}
+        />
+      )}
+      <View style={styles.actions}>
+        {located && (
+          <Button compact icon="map-outline" textColor={color} onPress={onShowOnMap}>
+            {t('viewer.showOnMap')}
+          </Button>
+        )}
+        {onCaption && (
+          <Button compact icon="text" textColor={color} onPress={onCaption}>
+            {t(caption ? 'corrections.menu.caption' : 'viewer.addCaption')}
+          </Button>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: 6 },
+  caption: { flexGrow: 0, marginBottom: 4 },
+  fact: { flexDirection: 'row', gap: 10 },
+  words: { flex: 1 },
+  note: { opacity: 0.85 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginLeft: -7 },
+});
