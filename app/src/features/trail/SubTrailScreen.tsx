@@ -1,5 +1,8 @@
-// The SubTrail screen.
+// One part of a trail.
 
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { JourneyScreen } from './JourneyScreen';
 
-export const SubTrailScreen = () => <Screen title="SubTrail" />;
+export const SubTrailScreen = ({ route: { params } }: ScreenProps<'SubTrail'>) => (
+  <JourneyScreen key={params.id} kind="subTrail" {...params} />
+);

@@ -1,5 +1,8 @@
-// The Trail screen.
+// A whole trail.
 
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { JourneyScreen } from './JourneyScreen';
 
-export const TrailScreen = () => <Screen title="Trail" />;
+export const TrailScreen = ({ route: { params } }: ScreenProps<'Trail'>) => (
+  <JourneyScreen key={params.id} kind="trail" {...params} />
+);

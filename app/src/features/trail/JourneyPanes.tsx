@@ -1,0 +1,128 @@
+// Timeline and map: one in front of the other on a phone, and side by side on a wide screen.
+
+import { isLocated, type JourneyPhoto, type Layer, type Outline, type Scope, type Trail } from '@travel-memory/core';
+import { useState, type ComponentProps } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useWide } from '../../components/layout';
+import { QueryState } from '../../components/QueryState';
+import { useColors } from '../../theme';
+import { CorrectionHints, useCorrections } from '../corrections';
+import { JourneyMap } from '../map';
+import { Timeline } from '../timeline';
+import { Header } from './header/Header';
+import { ViewToggle } from './header/ViewToggle';
+import { NoPhotos } from './NoPhotos';
+import { offstage } from './offstage';
+import { PartStrip } from './Parts';
+import { Skeleton } from './Skeleton';
+import { useLink, type JourneyView, type MapFocus } from './useLink';
+
+type Props = {
+  scope: Scope;
+  trail: Trail;
+  layer: Layer;
+  outline?: Outline;
+  photos?: JourneyPhoto[];
+  /** Whichever of the two has not come yet. */
+  awaited: ComponentProps<typeof QueryState<unknown>>['query'];
+  view: JourneyView;
+  photoId?: string;
+};
+
+const TIMELINE_WIDTH = 440;
+const COLUMN_WIDTH = 640;
+
+function FocusedMap({ focus, ...map }: ComponentProps<typeof JourneyMap> & { focus: MapFocus }) {
+  const { photoId, closeUp } = useStore(focus);
+  return <JourneyMap {...map} focusPhotoId={photoId} closeUp={closeUp} />;
+}
+
+export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
+  const { scope, trail, outline, photos } = shown;
+  const colors = useColors();
+  const corrections = useCorrections(trail.id);
+  const { width } = useWindowDimensions();
+  const onMap = view === 'map';
+  // While the photos load, a route is the better guess: the header then stays where it is.
+  const split = useWide() && (photos ? photos.some(isLocated) : shown.layer.photoCount > 0);
+  const ready = !!outline && !!photos;
+  const { timeline, ...link } = useLink({ view, photoId, ready, sideBySide: split && !onMap });
+
+  const mapInView = onMap || split;
+  const [mapSeen, setMapSeen] = useState(mapInView);
+  if (mapInView && !mapSeen) setMapSeen(true);
+
+  const toggle = <ViewToggle view={view} onChange={link.setView} />;
+  const header = (
+    <>
+      <Header {...shown} />
+      {toggle}
+      {outline && photos?.length !== 0 && <PartStrip scope={scope} outline={outline} />}
+      <CorrectionHints scope={scope} />
+    </>
+  );
+  const fallback = (
+    <QueryState query={awaited} skeleton={<Skeleton />}>
+      {() => (outline && photos?.length === 0 ? <NoPhotos scope={scope} outline={outline} /> : null)}
+    </QueryState>
+  );
+
+  return (
+    <View style={styles.fill}>
+      <View
+        aria-hidden={onMap}
+        style={[styles.pane, split ? styles.left : styles.centre, onMap && offstage]}>
+        <Timeline
+          ref={timeline}
+          scope={scope}
+          width={split ? TIMELINE_WIDTH : Math.min(width, COLUMN_WIDTH)}
+          outline={outline}
+          photos={photos}
+          header={header}
+          fallback={fallback}
+          onCorrect={corrections.open}
+          onShowOnMap={link.showOnMap}
+          onSwitchToMap={split ? undefined : () => link.setView('map')}
+          onRead={link.onRead}
+        />
+      </View>
+      {mapSeen && (
+        <View
+          aria-hidden={!mapInView}
+          style={[
+            styles.pane,
+            split && !onMap ? styles.right : styles.whole,
+            { borderColor: colors.outlineVariant },
+            !mapInView && offstage,
+          ]}>
+          {(onMap || !split) && toggle}
+          {ready ? (
+            <FocusedMap
+              focus={link.focus}
+              scope={scope}
+              photos={photos}
+              outline={outline}
+              onFocusChange={link.onMapMove}
+              onShowInTimeline={link.showInTimeline}
+              onSetPlace={(photoIds) => corrections.open(photoIds, 'setPlace')}
+              footer={(onMap || !split) && <PartStrip scope={scope} outline={outline} />}
+            />
+          ) : (
+            onMap && <QueryState query={awaited}>{() => null}</QueryState>
+          )}
+        </View>
+      )}
+      {corrections.element}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, alignItems: 'center' },
+  pane: { position: 'absolute', top: 0, bottom: 0 },
+  centre: { width: '100%', maxWidth: COLUMN_WIDTH },
+  left: { left: 0, width: TIMELINE_WIDTH },
+  right: { left: TIMELINE_WIDTH, right: 0, borderLeftWidth: StyleSheet.hairlineWidth },
+  whole: { left: 0, right: 0 },
+});
