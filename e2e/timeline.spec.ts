@@ -7,7 +7,7 @@ const PISA = { lat: 43.7228, lng: 10.4017 };
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const photos = (page: Page) => page.getByTestId('timeline').getByRole('button', { name: /^Photo at/ });
-const markers = (page: Page) => page.locator('MARKERS');
+const markers = (page: Page) => page.getByTestId('map-marker');
 const dayBar = (page: Page) => button(page, /Jump to a day$/);
 
 /** The list recycles its rows, so the page's order says nothing. */
@@ -59,7 +59,7 @@ test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) =>
 
   await button(page, 'Map').click();
   await expect(markers(page)).toHaveCount(3);
-  await expect(page.locator('LINE').first()).toBeVisible();
+  await expect(page.locator('.map-route').first()).toBeVisible();
 });
 
 test('acceptance 4: Photo without GPS', async ({ server, open, page }) => {
@@ -129,6 +129,6 @@ test('on a wide screen, timeline and map follow each other', async ({ server, op
   await button(page, 'Day 9 · Mon 18 May').click();
   await expect(page.getByText(/^Day 9 · 10:18/)).toBeVisible();
 
-  await button(page, 'PLAY').click();
+  await button(page, 'Replay the route').click();
   await expect(dayBar(page)).toContainText('Day 10');
 });
