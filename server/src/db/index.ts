@@ -1,3 +1,4 @@
+export { readBulk } from './bulk';
 export { chunksOf } from './chunks';
 export type { Db, Engine, Tx } from './engine';
 export { openDatabase } from './open';

@@ -38,7 +38,7 @@ export function journeyLoader(ctx: Context, trails: JourneyTrail[]) {
   return (trail: JourneyTrail): Promise<Journey> => {
     const cached = known.get(trail.id);
     if (cached) return cached;
-    reading ??= readRows(ctx.db, missingIds);
+    reading ??= readRows(ctx, missingIds);
     const journey = reading.then((rows) => toJourney(trail, rows.get(trail.id) ?? []));
     const size = Math.min(PHOTOS_KEPT, trail.photoCount + PHOTOS_PER_EMPTY_ENTRY);
     cache.set(trail.id, { stamp: stampOf(trail), journey }, { size });

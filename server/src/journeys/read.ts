@@ -3,13 +3,13 @@
 import {
   homesOf,
   noHomes,
-  placeKey,
   shownPosition,
   type Homes,
   type JourneyPhoto,
   type PlaceName,
 } from '@travel-memory/core';
-import type { Db, Row } from '../db';
+import type { Context } from '../context';
+import { readBulk, type Row } from '../db';
 
 export type JourneyTrail = Pick<
   Row<'trails'>,
@@ -43,8 +43,8 @@ const COLUMNS = [
 
 type PhotoRow = Pick<Row<'photos'>, (typeof COLUMNS)[number]>;
 
-export async function readRows(db: Db, trailIds: string[]): Promise<Map<string, PhotoRow[]>> {
-  const rows = await db
+export async function readRows(ctx: Context, trailIds: string[]): Promise<Map<string, PhotoRow[]>> {
+  const query = ctx.db
     .selectFrom('photos')
     .select(COLUMNS)
     .where('trailId', 'in', trailIds)
@@ -52,23 +52,22 @@ export async function readRows(db: Db, trailIds: string[]): Promise<Map<string, 
     .orderBy('hidden')
     .orderBy('takenAt')
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
   const byTrail = new Map(trailIds.map((id) => [id, [] as PhotoRow[]]));
-  for (const row of rows) byTrail.get(row.trailId)?.push(row);
+  for (const row of await readBulk(ctx, query, COLUMNS)) byTrail.get(row.trailId)?.push(row);
   return byTrail;
 }
 
 export function toJourney(trail: JourneyTrail, rows: PhotoRow[]): Journey {
   // Photos that are left out still count, or blocking a flatmate would reveal the flat.
   const homes = trail.visibility === 'public' ? homesOf(rows) : noHomes;
-  const places = new Map<string, PlaceName>();
+  // Neighbours in one place share one object, so that later steps can compare them by identity.
+  let place: PlaceName | undefined;
   const placeOf = ({ placeName: name, region, country }: PhotoRow) => {
     if (name === null) return null;
-    const place = { name, region, country };
-    const key = placeKey(place);
-    if (!places.has(key)) places.set(key, place);
-    return places.get(key) ?? place;
+    if (place?.name !== name || place.region !== region || place.country !== country)
+      place = { name, region, country };
+    return place;
   };
 
   const photos = rows
