@@ -16,6 +16,7 @@ import { TOUCH_SIZE, useColors } from '../../../theme';
 import { UnfiledNotice, useAddPhotos } from '../../filing';
 import { AudienceNotice, VisibilityBadge } from '../../sharing';
 import { mayAddPhotos } from '../mayAddPhotos';
+import { Breadcrumb } from './Breadcrumb';
 import { Description } from './Description';
 import { FigureBar } from './FigureBar';
 
@@ -40,7 +41,7 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
   return (
     <View style={styles.header}>
       {scope.kind === 'subTrail' && (
-        <Breadcrumb scope={scope} outline={outline} />
+        <Breadcrumb trail={trail} title={layer.title} />
       )}
       <View style={styles.card}>
         <View style={styles.hero}>

@@ -1,0 +1,130 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { layersApi, photosApi } from '@travel-memory/core';
+import { queryClient } from '../../data/client';
+import { addPhoto, failNext, makeTrail, renderScreen, signIn, signUp } from '../../testing';
+import { SubTrailScreen } from './SubTrailScreen';
+import { TrailScreen } from './TrailScreen';
+
+const GENOA = { lat: 44.4056, lng: 8.9463 };
+const PISA = { lat: 43.7228, lng: 10.4017 };
+const ATHENS = { lat: 37.9755, lng: 23.7348 };
+
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
+const shown = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const tiles = () => screen.getAllByRole('button', { name: /^Photo at/ });
+const openTrail = ({ id }, params = {}) => renderScreen(TrailScreen, 'Trail', { id, ...params });
+
+test('a trip reads as days, stops, legs, gaps and a change of the clocks', async () => {
+  const mara = await signIn('Mara');
+  const { trail, album } = await makeTrail(mara, { description: 'Down the coast.' });
+  await addPhoto(mara, album.id, { localTime: '2026-05-03T11:50:00', ...PISA });
+  await addPhoto(mara, album.id, { localTime: '2026-05-09T09:00:00', ...ATHENS });
+  const { id } = await addPhoto(mara, album.id, { localTime: '2026-05-03T10:00:00', ...GENOA });
+  await mara.call(photosApi.editPhoto, { params: { id }, body: { caption: 'Coffee first.' } });
+  const { navigations } = openTrail(trail);
+
+  for (const text of [
+    'Day 1 · Sun 3 May',
+    'Mara · 3–9 May 2026',
+    'Down the coast.',
+    '7 days',
+    '3 places',
+    'Coffee first.',
+    '139 km · 1 h 50 min',
+    /^6 days later · 1,\d+ km$/,
+    'Clocks go forward 1 h · UTC+3',
+    'Day 7 · Sat 9 May',
+  ])
+    await shown(text);
+
+  await press('Photo at 10:00, Genoa');
+  await press('Open album Beach', 'link');
+  expect(navigations).toEqual([
+    { name: 'Viewer', params: { kind: 'trail', id: trail.id, photoId: id } },
+    { name: 'Album', params: { id: album.id } },
+  ]);
+});
+
+test('a party without GPS is one stop that opens to every photo with its time', async () => {
+  const mara = await signIn();
+  const { trail, subTrail, album } = await makeTrail(mara);
+  for (let minute = 0; minute < 7; minute++)
+    await addPhoto(mara, album.id, { localTime: `2026-05-05T20:0${minute}:00` });
+  const { navigations } = renderScreen(SubTrailScreen, 'SubTrail', { id: subTrail.id });
+
+  await shown('Evening');
+  expect(tiles()).toHaveLength(4);
+  await press('Show all 7 photos');
+  expect(tiles()).toHaveLength(7);
+  expect(screen.getByRole('button', { name: 'Photo at 20:03' })).toHaveTextContent('20:03');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Show fewer' })[0]);
+  expect(tiles()).toHaveLength(4);
+
+  await press('Open trail Coast week', 'link');
+  expect(navigations).toEqual([{ name: 'Trail', params: { id: trail.id } }]);
+});
+
+test('the uploader hides a stop, and is asked before revealing it', async () => {
+  const mara = await signIn();
+  const { trail, album } = await makeTrail(mara);
+  await addPhoto(mara, album.id, { localTime: '2026-05-03T10:00:00', ...GENOA });
+  openTrail(trail);
+
+  await press('Change this stop: Genoa');
+  await press('Hide this place', 'menuitem');
+  await shown('1 photo · Exact place hidden');
+  await press('Change this stop: Genoa');
+  await press('Reveal this place', 'menuitem');
+  await shown(/gives away the address/);
+  await press('Reveal');
+  await shown('1 photo · Liguria, Italy');
+});
+
+test('a reader goes from a stop to the map and back, and can change nothing', async () => {
+  const mara = await signUp('Mara');
+  const { trail, album } = await makeTrail(mara, { visibility: 'public' });
+  await addPhoto(mara, album.id, { localTime: '2026-05-03T10:00:00', ...GENOA });
+  await signIn('Ken');
+  const { currentRoute } = openTrail(trail);
+
+  await shown('Day 1 · Sun 3 May');
+  expect(screen.queryByRole('button', { name: /Add photos|Change this stop/ })).toBeNull();
+  await press('Show on map: Genoa');
+  expect(currentRoute().params.view).toBe('map');
+  expect(screen.queryByText('Day 1 · Sun 3 May')).toBeNull();
+  await press('Show in timeline');
+  await shown('Day 1 · Sun 3 May');
+});
+
+test('an empty trail shows its layers and leads on to photos or a sub-trail', async () => {
+  const { trail } = await makeTrail(await signIn());
+  const { navigations } = openTrail(trail);
+  await shown('No photos yet');
+  expect(screen.getByRole('link', { name: /Day 1/ })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: /Beach/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
+  await press('New sub-trail');
+  expect(navigations).toEqual([
+    { name: 'LayerForm', params: { kind: 'subTrail', parentId: trail.id } },
+  ]);
+});
+
+test('the header comes at once from the tapped card, and a failed load can be retried', async () => {
+  const { trail } = await makeTrail(await signIn(), { description: 'Down the coast.' });
+  queryClient.setQueryData(['content', 'feed'], { items: [trail] });
+  failNext(layersApi.getOutline, 400);
+  openTrail(trail);
+  expect(screen.getByText('Down the coast.')).toBeOnTheScreen();
+  await press('Retry');
+  await shown('No photos yet');
+});
+
+test('a private trail is not available to others, whatever their device remembers', async () => {
+  const { trail } = await makeTrail(await signUp('Mara'));
+  await signIn('Ken');
+  queryClient.setQueryData(['content', 'feed'], { items: [trail] });
+  openTrail(trail);
+  await shown('Not available');
+  expect(screen.queryByText('Coast week')).toBeNull();
+});
