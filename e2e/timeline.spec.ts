@@ -5,8 +5,10 @@ const GENOA = { lat: 44.4056, lng: 8.9463 };
 const VERNAZZA = { lat: 44.135, lng: 9.684 };
 const PISA = { lat: 43.7228, lng: 10.4017 };
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const photos = (page: Page) => page.getByTestId('timeline').getByRole('button', { name: /^Photo at/ });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const photos = (page: Page) =>
+  page.getByTestId('timeline').getByRole('button', { name: /^Photo at/ });
 const markers = (page: Page) => page.getByTestId('map-marker');
 const dayBar = (page: Page) => button(page, /Jump to a day$/);
 

@@ -148,7 +148,8 @@ describe('a home', () => {
       (await journey(mara, path))[0].lat,
       (await digestOf(trail)).route[0].lat,
     ];
-    for (const layers of [opened, grown]) expect(await starts(layers)).toEqual([HOME.lat, HOME.lat]);
+    for (const layers of [opened, grown])
+      expect(await starts(layers)).toEqual([HOME.lat, HOME.lat]);
 
     await mara.patch(opened.path, { visibility: 'public' });
     await uploadPhoto(mara, grown.album.id, shot('04-20', HOME));

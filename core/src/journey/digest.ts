@@ -27,7 +27,7 @@ export const GPS_NOISE_METRES = 60;
 const HIGHLIGHTS = 5;
 
 /** Counts a move only once it is longer than the noise. */
-function metresAlong(points: readonly LatLng[]): number {
+export function metresAlong(points: readonly LatLng[]): number {
   let from = points[0];
   let metres = 0;
   for (const point of points) {
@@ -39,7 +39,12 @@ function metresAlong(points: readonly LatLng[]): number {
   return metres;
 }
 
-export function figuresOf(photos: readonly JourneyPhoto[]): Figures {
+type Counted = Pick<
+  JourneyPhoto,
+  'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng' | 'place'
+>;
+
+export function figuresOf(photos: readonly Counted[]): Figures {
   const places = photos.map((photo) => photo.place).filter((place) => place !== null);
   return {
     days: daySpanOf(photos).days,

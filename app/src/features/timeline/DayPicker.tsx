@@ -44,7 +44,10 @@ export function DayPicker({ visible, story, current, onPick, onDismiss }: Props)
             />
             <View style={styles.texts}>
               <Text variant="titleSmall">{dayLabel(day)}</Text>
-              <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+              <Text
+                variant="bodySmall"
+                numberOfLines={1}
+                style={{ color: colors.onSurfaceVariant }}>
                 {joined([t('common.photos', { count: day.photos.length }), placesOn(day)])}
               </Text>
             </View>

@@ -1,6 +1,12 @@
 // A button that dims when pressed. A fast list holds dozens, and Paper's cost too much to redraw.
 
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Icon } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '../../theme';
 

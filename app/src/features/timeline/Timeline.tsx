@@ -126,7 +126,8 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
       menuOf,
       creditOf: (photo) => guests?.find(({ id }) => id === photo.uploaderId),
       openPhoto: (photo) => go.navigate('Viewer', { ...scope, photoId: photo.id }),
-      showOnMap: (stop) => onShowOnMap((stop.photos.find(({ lat }) => lat !== null) ?? stop.first).id),
+      showOnMap: (stop) =>
+        onShowOnMap((stop.photos.find(({ lat }) => lat !== null) ?? stop.first).id),
     };
   }, [outline, photosWidth, columns, setOpen, menuOf, go, scope, onShowOnMap]);
 
@@ -155,7 +156,9 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
             onMap={on.onSwitchToMap}
           />
         )}
-        {story.length >= SCRUBBED_DAYS && <Scrubber story={story} position={position} onDay={toDay} />}
+        {story.length >= SCRUBBED_DAYS && (
+          <Scrubber story={story} position={position} onDay={toDay} />
+        )}
       </View>
     </ReadingContext>
   );

@@ -56,7 +56,10 @@ export function stopTitle({ place, first }: StoryStop): string {
 export function stopDetail({ place, placeHidden, first: { timeSource }, photos }: StoryStop) {
   const guess =
     (timeSource === 'file' || timeSource === 'upload') && t(`timeline.guessed.${timeSource}`);
-  const where = joined([place?.region, place?.country].filter((name) => name !== place?.name), ', ');
+  const where = joined(
+    [place?.region, place?.country].filter((name) => name !== place?.name),
+    ', ',
+  );
   return joined([
     t('common.photos', { count: photos.length }),
     placeHidden && t('timeline.placeHidden'),
@@ -65,7 +68,7 @@ export function stopDetail({ place, placeHidden, first: { timeSource }, photos }
 }
 
 /** Like "18 days", "5 months" or "2 years, 3 months". */
-export const daysInWords = (days: number) =>
+const daysInWords = (days: number) =>
   humanizeDuration(days * DAY, { units: days < 60 ? ['d'] : ['y', 'mo'], round: true });
 
 export function passageLabels({ stop: from, to, daysSkipped }: RowOf<'passage'>, units: Units) {

@@ -1,23 +1,27 @@
 // What the owner and the uploader can change about a stop.
 
 import type { Outline, StoryStop } from '@travel-memory/core';
-import useLatestCallback from 'use-latest-callback';
 import { useCallback } from 'react';
 import { confirm } from '../../components/notices';
 import type { MenuItem } from '../../components/PopupMenu';
+import { useAction } from '../../data/action';
+import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';
 import { useAccount } from '../../services/api';
-import { canEditPhoto, useCorrect } from '../corrections';
+import { canEditPhoto } from '../corrections';
 
 const idsOf = (photos: { id: string }[]) => photos.map(({ id }) => id);
 
 export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: string[]) => void) {
   const userId = useAccount().id;
-  const correct = useLatestCallback(useCorrect(outline?.trail.id ?? '').correct);
+  const { run: correct } = useAction({
+    mutationFn: (request: Parameters<typeof correctPhotos>) => correctPhotos(...request),
+  });
 
   return useCallback(
     ({ photos, placeHidden }: StoryStop): MenuItem[] => {
-      const editable = photos.filter((photo) => outline && canEditPhoto(outline, photo, userId));
+      if (!outline) return [];
+      const editable = photos.filter((photo) => canEditPhoto(outline, photo, userId));
       if (editable.length === 0) return [];
       // Only its uploader knows whether a photo's place is anyone's business.
       const placed = editable.filter(
@@ -26,7 +30,7 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
       const hide = {
         label: t('timeline.hidePlace'),
         icon: 'lock-outline',
-        onPress: () => correct(idsOf(placed), { action: 'hidePlace' }),
+        onPress: () => correct([outline.trail.id, idsOf(placed), { action: 'hidePlace' }]),
       };
       const reveal = {
         label: t('timeline.revealPlace'),
@@ -37,7 +41,7 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
             message: t('timeline.reveal.message'),
             confirmLabel: t('timeline.reveal.confirm'),
           });
-          if (sure) correct(idsOf(placed), { action: 'revealPlace' });
+          if (sure) await correct([outline.trail.id, idsOf(placed), { action: 'revealPlace' }]);
         },
       };
       return [

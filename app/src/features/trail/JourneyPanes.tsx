@@ -1,6 +1,13 @@
 // Timeline and map: one in front of the other on a phone, and side by side on a wide screen.
 
-import { isLocated, type JourneyPhoto, type Layer, type Outline, type Scope, type Trail } from '@travel-memory/core';
+import {
+  isLocated,
+  type JourneyPhoto,
+  type Layer,
+  type Outline,
+  type Scope,
+  type Trail,
+} from '@travel-memory/core';
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -64,7 +71,9 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   );
   const fallback = (
     <QueryState query={awaited} skeleton={<Skeleton />}>
-      {() => (outline && photos?.length === 0 ? <NoPhotos scope={scope} outline={outline} /> : null)}
+      {() =>
+        outline && photos?.length === 0 ? <NoPhotos scope={scope} outline={outline} /> : null
+      }
     </QueryState>
   );
 

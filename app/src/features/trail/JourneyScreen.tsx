@@ -57,7 +57,9 @@ export function JourneyScreen({ kind, id, view, photoId }: Props) {
           )}
         </>
       }
-      footer={outline && <UploadPanel albumIds={albumsIn(outline, scope).map((album) => album.id)} />}>
+      footer={
+        outline && <UploadPanel albumIds={albumsIn(outline, scope).map((album) => album.id)} />
+      }>
       <JourneyPanes
         scope={scope}
         trail={trail}

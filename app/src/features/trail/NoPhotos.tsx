@@ -30,7 +30,9 @@ export function NoPhotos({ scope, outline }: Props) {
     icon: 'plus',
     onPress: () => go.navigate('LayerForm', { kind, parentId: scope.id }),
   };
-  const hint = mayAdd ? t('trail.empty.editor') : t('trail.empty.viewer', { name: owner.displayName });
+  const hint = mayAdd
+    ? t('trail.empty.editor')
+    : t('trail.empty.viewer', { name: owner.displayName });
   return (
     <>
       <PartTree scope={scope} outline={outline} />

@@ -11,7 +11,8 @@ const ATHENS = { lat: 37.9755, lng: 23.7348 };
 
 const press = async (name: string | RegExp, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
-const shown = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const shown = async (text: string | RegExp) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 const tiles = () => screen.getAllByRole('button', { name: /^Photo at/ });
 const openTrail = ({ id }, params = {}) => renderScreen(TrailScreen, 'Trail', { id, ...params });
 

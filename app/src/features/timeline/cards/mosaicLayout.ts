@@ -19,7 +19,8 @@ const aspectOf = ({ width, height }: Size, least: number, most: number) =>
   Math.min(most, Math.max(least, width / height));
 
 function patternFor([first, second, ...others]: readonly Size[]): Pattern {
-  if (!first || !second) return { aspect: first ? aspectOf(first, 1, 3) : 1, tiles: [[0, 0, 1, 1]] };
+  if (!first || !second)
+    return { aspect: first ? aspectOf(first, 1, 3) : 1, tiles: [[0, 0, 1, 1]] };
   if (others.length === 0) {
     const [left, right] = [aspectOf(first, 0.7, 1.2), aspectOf(second, 0.7, 1.2)];
     const split = left / (left + right);
@@ -57,13 +58,11 @@ export function mosaicLayout(photos: readonly Size[], width: number) {
   const height = Math.round(width / aspect);
   const across = (share: number) => Math.round(share * (width + PHOTO_GAP));
   const down = (share: number) => Math.round(share * (height + PHOTO_GAP));
-  const frames = tiles.map(
-    ([left, top, right, bottom]): Frame => ({
-      left: across(left),
-      top: down(top),
-      width: across(right) - across(left) - PHOTO_GAP,
-      height: down(bottom) - down(top) - PHOTO_GAP,
-    }),
-  );
+  const frames = tiles.map(([left, top, right, bottom]): Frame => ({
+    left: across(left),
+    top: down(top),
+    width: across(right) - across(left) - PHOTO_GAP,
+    height: down(bottom) - down(top) - PHOTO_GAP,
+  }));
   return { height, frames };
 }

@@ -1,6 +1,13 @@
 // The top of a trail or a sub-trail: its cover, who made it and when, its figures and description.
 
-import { figuresOf, type JourneyPhoto, type Layer, type Outline, type Scope, type Trail } from '@travel-memory/core';
+import {
+  figuresOf,
+  type JourneyPhoto,
+  type Layer,
+  type Outline,
+  type Scope,
+  type Trail,
+} from '@travel-memory/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +27,13 @@ import { Breadcrumb } from './Breadcrumb';
 import { Description } from './Description';
 import { FigureBar } from './FigureBar';
 
-type Props = { scope: Scope; trail: Trail; layer: Layer; outline?: Outline; photos?: JourneyPhoto[] };
+type Props = {
+  scope: Scope;
+  trail: Trail;
+  layer: Layer;
+  outline?: Outline;
+  photos?: JourneyPhoto[];
+};
 
 /** The top bar of a small phone cuts a longer title short. */
 const BAR_TITLE_LENGTH = 16;
@@ -40,9 +53,7 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
 
   return (
     <View style={styles.header}>
-      {scope.kind === 'subTrail' && (
-        <Breadcrumb trail={trail} title={layer.title} />
-      )}
+      {scope.kind === 'subTrail' && <Breadcrumb trail={trail} title={layer.title} />}
       <View style={styles.card}>
         <View style={styles.hero}>
           <Cover layer={layer} size="card" style={StyleSheet.absoluteFill} />
@@ -90,7 +101,12 @@ const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 2 },
   card: { borderRadius: 18, overflow: 'hidden' },
   hero: { minHeight: 184, justifyContent: 'space-between' },
-  corners: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'flex-start', padding: 10 },
+  corners: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    padding: 10,
+  },
   scrim: { paddingTop: 36, paddingHorizontal: 12 },
   headline: { marginBottom: -6, fontSize: 22, lineHeight: 27, letterSpacing: 0 },
   byline: {

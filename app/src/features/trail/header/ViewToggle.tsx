@@ -16,7 +16,12 @@ export function ViewToggle({ view, onChange }: Props) {
         value={view}
         onValueChange={onChange}
         buttons={[
-          { value: 'timeline', label: t('trail.timeline'), icon: 'timeline-clock-outline', labelStyle },
+          {
+            value: 'timeline',
+            label: t('trail.timeline'),
+            icon: 'timeline-clock-outline',
+            labelStyle,
+          },
           { value: 'map', label: t('trail.map'), icon: 'map-outline', labelStyle },
         ]}
       />
@@ -25,7 +30,13 @@ export function ViewToggle({ view, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: 16, paddingVertical: 8 },
+  frame: {
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
   // Brings the buttons up to a thumb's size.
   label: { lineHeight: 26 },
 });
