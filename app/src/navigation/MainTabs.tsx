@@ -4,6 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 import { useWide } from '../components/layout';
+import { FilingHost } from '../features/filing';
 import { LiveHost } from '../features/notifications';
 import { UploadsHost } from '../features/uploads';
 import { Contained } from './Contained';
@@ -45,6 +46,7 @@ export function MainTabs() {
         ))}
       </Tabs.Navigator>
       <UploadsHost />
+      <FilingHost />
       <LiveHost />
     </>
   );
