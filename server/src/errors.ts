@@ -44,3 +44,9 @@ export const errorCode = (error: unknown): string =>
 
 export const errorText = (error: unknown): string =>
   (error instanceof Error && error.message) || errorCode(error) || String(error);
+
+export function exitOnOperatorError(error: unknown): never {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -9,6 +9,7 @@ import { OperatorError } from './errors';
 
 /** This file's source and its bundle both sit two folders below the package. */
 const DIST_DIR = fileURLToPath(new URL('../../dist', import.meta.url));
+const DEFAULT_DATA_DIR = envPaths('travel-memory', { suffix: '' }).data;
 
 const lowerCase = z.string().toLowerCase();
 const path = z.string().transform((value) => resolve(value));
@@ -18,7 +19,7 @@ const PORT_RULE = 'must be a whole number from 0 to 65535';
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_RULE).int().min(0).max(65535).default(3000),
   HOST: lowerCase.default('127.0.0.1'),
-  DATA_DIR: path.default(envPaths('travel-memory', { suffix: '' }).data),
+  DATA_DIR: path.default(DEFAULT_DATA_DIR),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
@@ -50,6 +51,22 @@ const environmentSchema = z.object({
   BASEMAP_FILE: path.optional(),
   SENTRY_DSN: webAddress.optional(),
 });
+
+export const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT, HOST             where to listen (3000, 127.0.0.1)
+  DATA_DIR               the database and photos (${DEFAULT_DATA_DIR})
+  TLS_CERT, TLS_KEY      PEM files, to serve https
+  TLS_PROXY              addresses of a proxy in front that serves https
+  DATABASE_URL           PostgreSQL in place of SQLite
+  S3_BUCKET, S3_ENDPOINT, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
+                         an S3-compatible store in place of the disk
+  ACCOUNT_QUOTA_GB       storage per account (50)
+  BASEMAP_FILE           a street-level .pmtiles map for browsers
+  SENTRY_DSN             where the browser app reports crashes
+  LOG_LEVEL              silent, error, warn or info (warn)
+  RATE_LIMITS            off, for load tests`;
+
 type Environment = z.infer<typeof environmentSchema>;
 
 /** Undefined when none of the settings is set; an error when only some are. */

@@ -8,7 +8,7 @@ import { found, HttpError } from '../errors';
 import type { Feature } from '../http';
 import {
   endSessions,
-  forgetIdleSessions,
+  handleSessionJobs,
   passwordMatches,
   readCookie,
   renewSession,
@@ -75,5 +75,5 @@ export const accounts: Feature = (route, ctx) => {
 
   route(accountsApi.me, allow.anyAccount, ({ userId }) => accountOf(userId));
 
-  ctx.jobs.daily('forget-idle-sessions', () => forgetIdleSessions(ctx));
+  handleSessionJobs(ctx);
 };

@@ -2,11 +2,16 @@
 
 import type { Dialect, Kysely, SelectQueryBuilder, Transaction } from 'kysely';
 import type { Pool } from 'pg';
-import type { Tables } from './tables';
+import type { Row, Tables } from './tables';
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
 export type Tx = Transaction<Tables>;
+
+type TableReader = (table: keyof Tables) => AsyncIterable<Row<keyof Tables>[]>;
+
+/** Small enough that a batch of the widest table fits in one insert. */
+export const SNAPSHOT_BATCH = 400;
 
 export type Engine = {
   name: 'sqlite' | 'postgres';
@@ -18,6 +23,8 @@ export type Engine = {
     query: SelectQueryBuilder<Tables, Table, Result>,
     options?: { skipLocked: boolean },
   ) => SelectQueryBuilder<Tables, Table, Result>;
+  /** Lets `work` read whole tables, a batch of rows at a time, all as of one moment. */
+  readSnapshot: (db: Db, work: (batchesOf: TableReader) => Promise<void>) => Promise<void>;
   /** Clears deleted rows out of the engine's own files. Runs outside a transaction. */
   eraseDeleted: (db: Db) => Promise<void>;
   /** Shared with the socket.io adapter. */

@@ -1,5 +1,6 @@
 export { readBulk } from './bulk';
 export { chunksOf } from './chunks';
+export { copyRows } from './copy';
 export type { Db, Engine, Tx } from './engine';
 export { openDatabase } from './open';
 export { readCursor, readPage, toPage, type SortKey } from './paging';

@@ -3,7 +3,8 @@
 import { SECOND } from '@travel-memory/core';
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import type { Engine } from './engine';
+import { SNAPSHOT_BATCH, type Engine } from './engine';
+import type { Row, Tables } from './tables';
 
 export function postgresEngine(connectionString: string): Engine {
   // Times, counts and sums all fit in a JavaScript number.
@@ -28,6 +29,21 @@ export function postgresEngine(connectionString: string): Engine {
     idType: 'text collate "C"',
     lockRows: (query, options) =>
       options?.skipLocked ? query.forNoKeyUpdate().skipLocked() : query.forNoKeyUpdate(),
+    readSnapshot: (db, work) =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((reader) =>
+          work(async function* (table) {
+            await sql`declare ${sql.id(table)} no scroll cursor for select * from ${sql.id(table)}`.execute(
+              reader,
+            );
+            const next = sql<
+              Row<keyof Tables>
+            >`fetch ${sql.lit(SNAPSHOT_BATCH)} from ${sql.id(table)}`;
+            for (let rows; (rows = (await next.execute(reader)).rows).length > 0;) yield rows;
+          }),
+        ),
     eraseDeleted: async (db) => void (await sql`vacuum`.execute(db)),
     pool,
   };

@@ -3,7 +3,7 @@
 import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Engine } from './engine';
+import { SNAPSHOT_BATCH, type Engine } from './engine';
 
 /** SQLite can roll a schema change back, but Kysely assumes otherwise and would leave half of one. */
 class AtomicMigrationsDialect extends SqliteDialect {
@@ -43,6 +43,20 @@ export function sqliteEngine(file: string): Engine {
     idType: 'text',
     // A transaction already has the whole database to itself.
     lockRows: (query) => query,
+    readSnapshot: (db, work) =>
+      db.connection().execute(async (reader) => {
+        // A deferred transaction that only reads holds up no writer.
+        await sql`begin deferred`.execute(reader);
+        await work(async function* (table) {
+          let batch = [];
+          for await (const row of reader.selectFrom(table).selectAll().stream()) {
+            if (batch.push(row) < SNAPSHOT_BATCH) continue;
+            yield batch;
+            batch = [];
+          }
+          if (batch.length > 0) yield batch;
+        }).finally(() => sql`rollback`.execute(reader));
+      }),
     eraseDeleted: async (db) => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
   };
 }

@@ -12,6 +12,14 @@ const POLL_INTERVAL = 5 * SECOND;
 type Needs = { db: Db; engine: Engine; log: FastifyBaseLogger; now: () => number };
 type Handler = { run: (payload: never) => Promise<void>; daily: boolean };
 
+/** For a process that runs no jobs itself. A server picks it up within seconds. */
+export async function insertJob(tx: Tx, kind: string, payload: unknown, runAt: number) {
+  await tx
+    .insertInto('jobs')
+    .values({ id: newId(), kind, payload: JSON.stringify(payload), runAt })
+    .execute();
+}
+
 export type Jobs = ReturnType<typeof createJobs>;
 
 export function createJobs({ db, engine, log, now }: Needs) {
@@ -81,8 +89,7 @@ export function createJobs({ db, engine, log, now }: Needs) {
       handlers.set(kind, { run: handler, daily: true });
     },
     async enqueue(tx: Tx, kind: string, payload: unknown, delay = 0) {
-      const job = { id: newId(), kind, payload: JSON.stringify(payload), runAt: now() + delay };
-      await tx.insertInto('jobs').values(job).execute();
+      await insertJob(tx, kind, payload, now() + delay);
       afterCommit(tx, () => void runDue());
     },
     async start() {

@@ -2,7 +2,8 @@ export { authenticate, type Caller } from './authenticate';
 export { readCookie, writeCookie } from './cookies';
 export {
   endSessions,
-  forgetIdleSessions,
+  CLOSE_SOCKETS,
+  handleSessionJobs,
   renewSession,
   startSession,
   type Grant,

@@ -52,7 +52,17 @@ export async function endSessions({ live }: Context, tx: Tx, which: Which) {
   afterCommit(tx, () => ended.forEach(({ id }) => live.closeSession(id)));
 }
 
-export async function forgetIdleSessions(ctx: Context): Promise<void> {
+/** A job for sessions that were ended outside the server, with their ids. */
+export const CLOSE_SOCKETS = 'close-sockets';
+
+export function handleSessionJobs(ctx: Context): void {
+  ctx.jobs.handle<string[]>(CLOSE_SOCKETS, async (ids) =>
+    ids.forEach((id) => ctx.live.closeSession(id)),
+  );
+  ctx.jobs.daily('forget-idle-sessions', () => forgetIdleSessions(ctx));
+}
+
+async function forgetIdleSessions(ctx: Context): Promise<void> {
   await ctx.db
     .deleteFrom('sessions')
     .where('usedAt', '<', ctx.now() - SESSION_LIFETIME)

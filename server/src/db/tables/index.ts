@@ -19,3 +19,28 @@ export type Tables = AccountTables &
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type LayerRow = Selectable<LayerColumns>;
+
+/** Every table, each after those that it refers to: the order in which a backup copies them. */
+export const tableNames = Object.keys({
+  secrets: true,
+  users: true,
+  sessions: true,
+  follows: true,
+  blocks: true,
+  trails: true,
+  trailViewers: true,
+  subTrails: true,
+  albums: true,
+  albumEditors: true,
+  albumPlaces: true,
+  invites: true,
+  invitedAlbums: true,
+  photos: true,
+  cameraClocks: true,
+  pictures: true,
+  likes: true,
+  comments: true,
+  notifications: true,
+  jobs: true,
+  digests: true,
+} satisfies Record<keyof Tables, true>) as (keyof Tables)[];
