@@ -2,10 +2,13 @@
 
 import type { Outline, Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
 import { albumsIn } from '../../data/journey';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
+import { useColors } from '../../theme';
 import { useAddPhotos } from '../filing';
 import { useQueue } from '../uploads';
 import { mayAddPhotos } from './mayAddPhotos';
@@ -15,6 +18,7 @@ type Props = { scope: Scope; outline: Outline };
 
 export function NoPhotos({ scope, outline }: Props) {
   const { t } = useTranslation();
+  const colors = useColors();
   const go = useGo();
   const userId = useAccount().id;
   const addPhotos = useAddPhotos(scope);
@@ -23,25 +27,47 @@ export function NoPhotos({ scope, outline }: Props) {
   const { owner } = outline.trail;
   const mayAdd = mayAddPhotos(outline, scope, userId);
   const kind = scope.kind === 'trail' ? 'subTrail' : 'album';
-
-  const photosAction = { label: t('trail.addPhotos'), icon: 'image-plus', onPress: addPhotos };
-  const partAction = {
-    label: t(`trail.add.${kind}`),
-    icon: 'plus',
-    onPress: () => go.navigate('LayerForm', { kind, parentId: scope.id }),
-  };
   const hint = mayAdd
     ? t('trail.empty.editor')
     : t('trail.empty.viewer', { name: owner.displayName });
+
   return (
     <>
+      <View style={[styles.card, { borderColor: colors.outline }]}>
+        <Text variant="titleMedium" style={styles.text}>
+          {t(uploading ? 'trail.empty.uploading' : 'trail.empty.title')}
+        </Text>
+        <Text variant="bodyMedium" style={[styles.text, { color: colors.onSurfaceVariant }]}>
+          {uploading ? t('trail.empty.uploadingHint') : hint}
+        </Text>
+        {mayAdd && (
+          <View style={styles.actions}>
+            <Button mode="contained" icon="image-plus" onPress={addPhotos}>
+              {t('trail.addPhotos')}
+            </Button>
+            {owner.id === userId && (
+              <Button onPress={() => go.navigate('LayerForm', { kind, parentId: scope.id })}>
+                {t(`trail.add.${kind}`)}
+              </Button>
+            )}
+          </View>
+        )}
+      </View>
       <PartTree scope={scope} outline={outline} />
-      <EmptyState
-        icon={uploading ? 'cloud-upload-outline' : 'image-multiple-outline'}
-        title={t(uploading ? 'trail.empty.uploading' : 'trail.empty.title')}
-        hint={uploading ? t('trail.empty.uploadingHint') : hint}
-        actions={[...(mayAdd ? [photosAction] : []), ...(owner.id === userId ? [partAction] : [])]}
-      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 4,
+    marginHorizontal: 16,
+    marginVertical: 6,
+    padding: 16,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: 16,
+  },
+  text: { textAlign: 'center', letterSpacing: 0.1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8, marginTop: 10 },
+});

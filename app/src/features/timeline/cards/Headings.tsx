@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1, letterSpacing: 0, marginRight: -4 },
   major: { fontSize: 21, lineHeight: 26 },
   minor: { fontSize: 15, lineHeight: 20 },
-  description: { marginTop: -4, marginBottom: 8, fontSize: 15, lineHeight: 22, letterSpacing: 0.1 },
+  description: { marginTop: -6, marginBottom: 4, fontSize: 15, lineHeight: 22, letterSpacing: 0.1 },
 });

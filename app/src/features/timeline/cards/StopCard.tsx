@@ -143,7 +143,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -6,
     marginBottom: 6,
   },
   titles: { flex: 1, marginLeft: 8 },

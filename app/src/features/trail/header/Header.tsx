@@ -2,6 +2,7 @@
 
 import {
   figuresOf,
+  HOUR,
   type JourneyPhoto,
   type Layer,
   type Outline,
@@ -9,7 +10,7 @@ import {
   type Trail,
 } from '@travel-memory/core';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
@@ -49,6 +50,8 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
   const [from, to] = [figures.startPlace?.name, figures.endPlace?.name];
   const route = from !== to && t('trail.fromTo', { from, to });
   const headline = layer.title.length > BAR_TITLE_LENGTH ? layer.title : route;
+  // Later on the badge is enough, and the photos get the room.
+  const [isNew] = useState(() => Date.now() - Date.parse(trail.createdAt) < HOUR);
   const onCover = { color: colors.onOverlay };
 
   return (
@@ -91,7 +94,7 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
         <FigureBar figures={figures} photoCount={layer.photoCount} />
       </View>
       {!!layer.description && <Description text={layer.description} />}
-      {scope.kind === 'trail' && <AudienceNotice trail={trail} />}
+      {scope.kind === 'trail' && (isNew || trail.visibility === 'private') && <AudienceNotice trail={trail} />}
       <UnfiledNotice scope={scope} />
     </View>
   );
@@ -100,14 +103,14 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 2 },
   card: { borderRadius: 18, overflow: 'hidden' },
-  hero: { minHeight: 184, justifyContent: 'space-between' },
+  hero: { minHeight: 164, justifyContent: 'space-between' },
   corners: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     alignItems: 'flex-start',
     padding: 10,
   },
-  scrim: { paddingTop: 36, paddingHorizontal: 12 },
+  scrim: { paddingTop: 30, paddingHorizontal: 12 },
   headline: { marginBottom: -6, fontSize: 22, lineHeight: 27, letterSpacing: 0 },
   byline: {
     minHeight: TOUCH_SIZE,
