@@ -1,6 +1,6 @@
 // A first look at the trail to be: three pictures from across it, and its figures.
 
-import { daySpanOf, isDated, isLocated, metresAlong, placeKey } from '@travel-memory/core';
+import { figuresOf, isDated } from '@travel-memory/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,20 +12,26 @@ import { CoverThumb } from '../thumbs';
 import type { ShownProposal } from '../useProposal';
 import { joined } from '../words';
 
+const NOT_UPLOADED = {
+  albumId: '',
+  uploaderId: '',
+  placeHidden: false,
+  width: 0,
+  height: 0,
+  color: '',
+  caption: '',
+};
+
 type Props = { proposal: ShownProposal };
 
 export function TripBanner({ proposal: { photos } }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const units = useUnits();
-  const { days, placeCount, distanceMetres } = useMemo(() => {
-    const dated = photos.filter(isDated);
-    return {
-      days: daySpanOf(dated).days,
-      placeCount: new Set(photos.flatMap(({ place }) => (place ? placeKey(place) : []))).size,
-      distanceMetres: metresAlong(dated.filter(isLocated)),
-    };
-  }, [photos]);
+  const { days, placeCount, distanceMetres } = useMemo(
+    () => figuresOf(photos.filter(isDated).map((photo) => ({ ...NOT_UPLOADED, ...photo }))),
+    [photos],
+  );
   const figures = joined(
     days > 0 && t('filing.proposal.days', { count: days }),
     placeCount > 0 && t('filing.proposal.places', { count: placeCount }),
