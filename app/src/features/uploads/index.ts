@@ -3,7 +3,7 @@
 export { DropZone } from './DropZone';
 export { PendingTile } from './PendingTile';
 export { pickPicture } from './pickPicture';
-export { discardItems, fileItems } from './queue/actions';
+export { discardItems, fileItems, holdItems } from './queue/actions';
 export { NEW_TRAIL_DRAFT, type Destination, type QueueItem } from './queue/item';
 export { QueuedThumb } from './QueuedThumb';
 export { UploadPanel } from './UploadPanel';
