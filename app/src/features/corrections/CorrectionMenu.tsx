@@ -53,7 +53,7 @@ export function CorrectionMenu({ wholeCamera, onWholeCamera, onStep, ...selectio
   };
   return (
     <Sheet visible title={t('corrections.title', { count: photos.length })} onDismiss={onClose}>
-      <Group choices={widen ? [widen, ...choices.caption] : choices.caption} />
+      <Group choices={widen ? [...choices.caption, widen] : choices.caption} />
       <Group title={t('corrections.time')} choices={choices.time} />
       <Group title={t('corrections.place')} choices={choices.place} />
     </Sheet>

@@ -22,7 +22,12 @@ export function Filmstrip({ position: { photos, index, goTo }, width, rows }: Pr
   if (photos.length < 2) return null;
 
   return (
-    <View style={[styles.strip, rows === 1 && styles.centred, { height: side * rows }]}>
+    <View
+      style={[
+        styles.strip,
+        rows === 1 && styles.centred,
+        { height: side * Math.min(rows, Math.ceil(photos.length / columns)) },
+      ]}>
       {photos.slice(first, first + count).map((photo, offset) => {
         const current = first + offset === index;
         return (

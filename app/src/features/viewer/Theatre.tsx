@@ -101,7 +101,7 @@ export function Theatre({ outline, position, onShowOnMap, onClose }: Props) {
                 <Filmstrip
                   position={position}
                   width={(beside ? PANEL_WIDTH : width) - 2 * PADDING}
-                  rows={beside ? Math.floor(height / 250) : 1}
+                  rows={beside ? Math.floor(height / 190) : 1}
                 />
               )}
             </View>

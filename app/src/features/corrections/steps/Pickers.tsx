@@ -50,7 +50,7 @@ export default function Pickers({ field, from, onPick, onDismiss }: Props) {
     <DatePickerModal
       {...shared}
       mode="single"
-      inputEnabled={false}
+      allowEditing={false}
       startWeekOnMonday
       saveLabel={t('common.done')}
       date={new Date(reading.year, reading.month - 1, reading.day, 12)}
