@@ -25,4 +25,5 @@ export {
 export { changeablePhotos, mayChangePhoto } from './photos';
 export { followsOwner, isInFeed, isListable } from './feed';
 export type { Checked } from './layers';
+export { conversationsOf, notificationsOf } from './people';
 export type { Rule } from './rule';

@@ -1,12 +1,12 @@
-// Rules for other people's profiles, and for conversations with them.
+// Rules for other people's profiles, for conversations with them, and for notifications about them.
 
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../db';
 import { found } from '../errors';
-import { canSeeUser } from './conditions';
+import { canSeeUser, notBlocked } from './conditions';
 import { memberRule } from './rule';
 
-const userWhere = async (db: Db, id: string, condition: ReturnType<typeof canSeeUser>) => ({
+const userWhere = async (db: Db, id: string, condition: Expression<SqlBool>) => ({
   user: found(
     await db
       .selectFrom('users')
@@ -17,6 +17,37 @@ const userWhere = async (db: Db, id: string, condition: ReturnType<typeof canSee
   ),
 });
 
+/**
+ * A user's side of each conversation that no block hides. `users` is the other member, and is null
+ * once that account is pending deletion or purged.
+ */
+export const conversationsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('conversations')
+    .leftJoin('users', (join) =>
+      join.onRef('users.id', '=', 'otherId').on('users.status', '=', 'active'),
+    )
+    .where('userId', '=', userId)
+    .where(notBlocked(userId, sql.ref<string>('conversations.otherId')));
+
+/**
+ * `users` is the actor. Of someone who is leaving only the warning that they are is left, and an
+ * invite is told of for as long as there is one.
+ */
+export const notificationsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'actorId')
+    .where('userId', '=', userId)
+    .where(notBlocked(userId, sql.ref<string>('notifications.actorId')))
+    .where(sql<SqlBool>`("users"."status" = 'active' or "type" = 'ownerLeaving')`)
+    .where(
+      sql<SqlBool>`case
+        when "type" = 'invite' then exists (select 1 from "invites" where "id" = "targetId")
+        when "type" in ('like', 'comment') then exists (select 1 from "trails" where "id" = "targetId")
+        else true end`,
+    );
+
 export const peopleRules = {
   viewUser: memberRule((db, userId, id) => userWhere(db, id, canSeeUser(userId))),
   /** Blocking someone again changes nothing, and is no error. */
@@ -26,6 +57,15 @@ export const peopleRules = {
       id,
       sql<SqlBool>`(${canSeeUser(userId)} or exists (
         select 1 from "blocks" where "blockerId" = ${userId} and "blockedId" = ${id}))`,
+    ),
+  ),
+  /** `otherId` is null for a deleted user, whose messages are hidden and who gets no more. */
+  inConversation: memberRule(async (db, userId, id) =>
+    found(
+      await conversationsOf(db, userId)
+        .select(['users.id as otherId', 'lastMessageAt'])
+        .where('conversations.id', '=', id)
+        .executeTakeFirst(),
     ),
   ),
 };

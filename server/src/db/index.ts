@@ -6,5 +6,5 @@ export { openDatabase } from './open';
 export { readCursor, readPage, toPage, type SortKey } from './paging';
 export { prepared } from './prepared';
 export type { LayerRow, Row, Tables } from './tables';
-export { afterCommit, transact } from './transaction';
-export { holdsText } from './text';
+export { afterCommit, isDuplicate, transact } from './transaction';
+export { holdsText, mayHoldWords } from './text';

@@ -32,3 +32,7 @@ export function afterCommit(tx: Tx, action: () => void): void {
   if (!actions) throw new Error('afterCommit needs a transaction made by transact');
   actions.push(action);
 }
+
+/** A unique index refused the row. */
+export const isDuplicate = (error: unknown) =>
+  ['23505', 'SQLITE_CONSTRAINT_UNIQUE'].includes(errorCode(error));

@@ -20,7 +20,7 @@ export function invalidInput(issues: { path: PropertyKey[]; message?: string }[]
   return new HttpError(400, 'invalid', summary.join('; '), Object.fromEntries(named.reverse()));
 }
 
-function toHttpError(error: FastifyError): HttpError {
+export function toHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) return error;
   if (error.validation)
     return invalidInput(

@@ -1,2 +1,2 @@
-export { invalidInput } from './errors';
+export { invalidInput, toHttpError } from './errors';
 export type { Call, Feature, Route } from './route';

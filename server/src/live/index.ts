@@ -1,1 +1,2 @@
 export { notify } from './notify';
+export type { LiveSocket } from './server';

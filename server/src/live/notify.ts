@@ -1,7 +1,8 @@
 // Tells people what someone did: a stored notification, sent live once the change has committed.
 
 import type { NotificationType } from '@travel-memory/core';
-import { canSeeUser } from '../access';
+import { sql } from 'kysely';
+import { canSeeTrail, canSeeUser } from '../access';
 import type { Context } from '../context';
 import { afterCommit, type Tx } from '../db';
 import { newId } from '../ids';
@@ -18,7 +19,10 @@ const repeats: Partial<Record<NotificationType, 'ignored' | 'replaced'>> = {
 
 type Notice = { type: NotificationType; actorId: string; targetId: string; title?: string };
 
-/** Leaves out the actor, anyone in a block with them, and accounts pending deletion. */
+/**
+ * Leaves out the actor, anyone in a block with them, and accounts pending deletion. Someone who may
+ * no longer see the target trail is not told its title.
+ */
 export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: Notice) {
   const { type, actorId, targetId, title = null } = notice;
   const others = userIds.filter((id) => id !== actorId);
@@ -34,6 +38,12 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
   const recipients = await tx
     .selectFrom('users')
     .select('id')
+    .select(
+      sql`exists (select 1 from "trails"
+        where "id" = ${targetId} and not ${canSeeTrail(sql.ref<string>('users.id'))})`.as(
+        'shutOut',
+      ),
+    )
     .where('id', 'in', others)
     .where(canSeeUser(actorId))
     .$if(repeats[type] === 'ignored', (query) =>
@@ -50,11 +60,11 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
   const actor = (await peopleById(tx, [actorId])).get(actorId);
   if (!actor || recipients.length === 0) return;
 
-  const rows = recipients.map(({ id }) => ({
+  const rows = recipients.map(({ id, shutOut }) => ({
     ...same,
     id: newId(),
     userId: id,
-    title,
+    title: shutOut ? null : title,
     read: 0,
     createdAt: ctx.now(),
   }));

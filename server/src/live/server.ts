@@ -1,9 +1,10 @@
 // Live events over socket.io. A socket is signed in by access token and hears only its user's events.
 
 import type { Server as HttpServer } from 'node:http';
+import { SECOND, type ClientEvents, type ServerEvents } from '@travel-memory/core';
 import type { FastifyBaseLogger } from 'fastify';
-import { Server, type DefaultEventsMap } from 'socket.io';
-import type { Db, Engine } from '../db';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { chunksOf, type Db, type Engine } from '../db';
 import { HttpError } from '../errors';
 import { authenticate, type Caller } from '../sessions/authenticate';
 import type { Tokens } from '../sessions/tokens';
@@ -11,9 +12,22 @@ import type { Tokens } from '../sessions/tokens';
 type Needs = { db: Db; engine: Engine; tokens: Tokens; log: FastifyBaseLogger };
 
 export type Live = Awaited<ReturnType<typeof createLive>>;
+export type LiveSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, Caller>;
+
+const SWEEP_INTERVAL = 30 * SECOND;
+
+/** Closes those whose session has ended. */
+async function dropEnded(db: Db, sockets: LiveSocket[]) {
+  for (const chunk of chunksOf(sockets)) {
+    const ids = chunk.map(({ data }) => data.sessionId);
+    const sessions = await db.selectFrom('sessions').select('id').where('id', 'in', ids).execute();
+    const alive = new Set(sessions.map(({ id }) => id));
+    for (const socket of chunk) if (!alive.has(socket.data.sessionId)) socket.disconnect(true);
+  }
+}
 
 export async function createLive(http: HttpServer, needs: Needs) {
-  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>(http, {
+  const io = new Server<ClientEvents, ServerEvents, DefaultEventsMap, Caller>(http, {
     serveClient: false,
     maxHttpBufferSize: 64 * 1024,
   });
@@ -34,19 +48,33 @@ export async function createLive(http: HttpServer, needs: Needs) {
       (error: unknown) => next(new Error(error instanceof HttpError ? error.code : 'unavailable')),
     );
   });
+  // A session can end unheard: while its socket connects, from the command line, or on another
+  // node while the link between them is down.
+  const sweep = (sockets: LiveSocket[]) =>
+    dropEnded(needs.db, sockets).catch((err: unknown) =>
+      needs.log.warn({ err }, 'The sessions of open sockets could not be checked'),
+    );
+  const sweeping = setInterval(() => sweep([...io.sockets.sockets.values()]), SWEEP_INTERVAL);
   io.on('connection', (socket) => {
     void socket.join([`user:${socket.data.userId}`, `session:${socket.data.sessionId}`]);
+    void sweep([socket]);
   });
 
   return {
     io,
-    emit: (userId: string, event: string, payload: unknown) =>
-      void io.to(`user:${userId}`).emit(event, payload),
+    emit<Event extends keyof ServerEvents>(
+      userId: string,
+      event: Event,
+      ...payload: Parameters<ServerEvents[Event]>
+    ) {
+      io.to(`user:${userId}`).emit<keyof ServerEvents>(event, ...payload);
+    },
     closeSession(sessionId: string) {
       io.local.in(`session:${sessionId}`).disconnectSockets(true);
       io.in(`session:${sessionId}`).disconnectSockets(true);
     },
     async close() {
+      clearInterval(sweeping);
       // Closing the transports, not the sockets, makes clients reconnect when the server is back.
       io.engine.close();
       await io.of('/').adapter.close();

@@ -5,6 +5,7 @@ import { allow } from '../access';
 import { transact, type Tx } from '../db';
 import { HttpError } from '../errors';
 import type { Feature } from '../http';
+import { ownAccount } from './account';
 import {
   pageOfBlocked,
   pageOfFollows,
@@ -14,6 +15,9 @@ import {
   trailsSharedWith,
 } from './profiles';
 import { block, follow, holdPair, unblock, unfollow } from './ties';
+
+export { holdUser } from './account';
+export { holdPair } from './ties';
 
 type Pair = { userId: string; params: { id: string }; recheck: (tx: Tx) => Promise<unknown> };
 
@@ -56,4 +60,6 @@ export const people: Feature = (route, ctx) => {
   route(peopleApi.unfollow, allow.viewUser, between(unfollow));
   route(peopleApi.block, allow.blockUser, between(block.bind(null, ctx)));
   route(peopleApi.unblock, allow.member, between(unblock));
+
+  ownAccount(route, ctx);
 };

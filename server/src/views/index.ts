@@ -1,5 +1,13 @@
 // Rows as the API shows them, for the resources that several features return.
 
 export { albumView, albumViews, subTrailView, trailView, trailViews } from './layers';
-export { accountView, notificationView, peopleById, personColumns, personView } from './people';
+export {
+  accountOf,
+  accountView,
+  notificationView,
+  peopleById,
+  personColumns,
+  personView,
+  searchTextOf,
+} from './people';
 export { isoTime, optionalTime } from './time';

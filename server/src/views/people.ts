@@ -1,7 +1,8 @@
 // Users as the API shows them.
 
-import type { Account, Notification, Person } from '@travel-memory/core';
+import { foldText, type Account, type Notification, type Person } from '@travel-memory/core';
 import type { Db, Row } from '../db';
+import { found } from '../errors';
 import { isoTime, optionalTime } from './time';
 
 export const personColumns = [
@@ -28,6 +29,14 @@ export const accountView = (user: Row<'users'>): Account => ({
   deletionRequestedAt: optionalTime(user.deletionRequestedAt),
   createdAt: isoTime(user.createdAt),
 });
+
+export const accountOf = async (db: Db, userId: string) =>
+  accountView(
+    found(await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst()),
+  );
+
+export const searchTextOf = ({ handle, displayName }: Pick<Person, 'handle' | 'displayName'>) =>
+  foldText(`${handle} ${displayName}`);
 
 /** Checks no access: the caller already knows that these people may be shown. */
 export async function peopleById(db: Db, ids: string[]): Promise<Map<string, Person>> {

@@ -19,6 +19,7 @@ export const accounts: Migration = async ({ type, table, index }) => {
   });
   await index('users', 'email', ['email'], { unique: true });
   await index('users', 'handle', ['handle'], { unique: true });
+  await index('users', 'leaving', ['deletionRequestedAt']);
 
   await table('sessions', {
     id: type.key,
@@ -39,6 +40,7 @@ export const accounts: Migration = async ({ type, table, index }) => {
     ['followerId', 'followeeId'],
   );
   await index('follows', 'followers', ['followeeId', 'createdAt', 'followerId']);
+  await index('follows', 'following', ['followerId', 'createdAt', 'followeeId']);
 
   await table(
     'blocks',

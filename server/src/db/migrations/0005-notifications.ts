@@ -12,6 +12,7 @@ export const notifications: Migration = async ({ type, table, index }) => {
     createdAt: type.integer,
   });
   await index('notifications', 'list', ['userId', 'createdAt', 'id']);
+  await index('notifications', 'unread', ['userId', 'read']);
   await index('notifications', 'target', ['targetId', 'actorId']);
   await index('notifications', 'actor', ['actorId']);
 };

@@ -6,6 +6,8 @@ import { photos } from './0003-photos';
 import { reactions } from './0004-reactions';
 import { notifications } from './0005-notifications';
 import { jobs } from './0006-jobs';
+import { chat } from './0007-chat';
+import { search } from './0008-search';
 import { digests } from './0009-digests';
 import { feed } from './0010-feed';
 import type { Migration } from './builder';
@@ -17,6 +19,8 @@ export const migrations: Record<string, Migration> = {
   '0004-reactions': reactions,
   '0005-notifications': notifications,
   '0006-jobs': jobs,
+  '0007-chat': chat,
+  '0008-search': search,
   '0009-digests': digests,
   '0010-feed': feed,
 };

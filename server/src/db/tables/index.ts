@@ -2,20 +2,24 @@
 
 import type { Selectable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { ChatTables } from './chat';
 import type { DigestTables } from './digests';
 import type { JobTables } from './jobs';
 import type { LayerColumns, LayerTables } from './layers';
 import type { NotificationTables } from './notifications';
 import type { PhotoTables } from './photos';
 import type { ReactionTables } from './reactions';
+import type { SearchTables } from './search';
 
 export type Tables = AccountTables &
+  ChatTables &
   DigestTables &
   JobTables &
   LayerTables &
   NotificationTables &
   PhotoTables &
-  ReactionTables;
+  ReactionTables &
+  SearchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 export type LayerRow = Selectable<LayerColumns>;

@@ -1,0 +1,4 @@
+export type SearchTables = {
+  /** `folded` is the query through `foldText`, so that other spellings of it share one entry. */
+  searchEntries: { userId: string; folded: string; query: string; at: number };
+};
