@@ -30,23 +30,14 @@ export const conversationsOf = (db: Db, userId: string) =>
     .where('userId', '=', userId)
     .where(notBlocked(userId, sql.ref<string>('conversations.otherId')));
 
-/**
- * `users` is the actor. Of someone who is leaving only the warning that they are is left, and an
- * invite is told of for as long as there is one.
- */
+/** `users` is the actor. Of someone who is leaving, only the warning that they are is shown. */
 export const notificationsOf = (db: Db, userId: string) =>
   db
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'actorId')
     .where('userId', '=', userId)
     .where(notBlocked(userId, sql.ref<string>('notifications.actorId')))
-    .where(sql<SqlBool>`("users"."status" = 'active' or "type" = 'ownerLeaving')`)
-    .where(
-      sql<SqlBool>`case
-        when "type" = 'invite' then exists (select 1 from "invites" where "id" = "targetId")
-        when "type" in ('like', 'comment') then exists (select 1 from "trails" where "id" = "targetId")
-        else true end`,
-    );
+    .where(sql<SqlBool>`("users"."status" = 'active' or "type" = 'ownerLeaving')`);
 
 export const peopleRules = {
   viewUser: memberRule((db, userId, id) => userWhere(db, id, canSeeUser(userId))),

@@ -2,6 +2,7 @@
 
 import type { Context } from '../context';
 import type { Tx } from '../db';
+import { endCoEditing } from '../invites';
 import { notify } from '../live';
 import { applyHiding } from '../summaries';
 
@@ -42,21 +43,9 @@ export async function unfollow(tx: Tx, followerId: string, followeeId: string) {
   await setMutual(tx, followeeId, followerId, 0);
 }
 
-/** One direction of a block: `guestId` loses every part in what `ownerId` has. */
-async function shutOut(tx: Tx, guestId: string, ownerId: string) {
-  await unfollow(tx, guestId, ownerId);
-  await tx
-    .updateTable('invites')
-    .set({ status: 'revoked' })
-    .where((eb) => eb.and({ fromId: ownerId, toId: guestId }))
-    .where('status', 'in', ['pending', 'accepted'])
-    .execute();
-  await applyHiding(tx, guestId, ownerId);
-  await tx
-    .deleteFrom('albumEditors')
-    .where('userId', '=', guestId)
-    .where('trailId', 'in', tx.selectFrom('trails').select('id').where('ownerId', '=', ownerId))
-    .execute();
+async function hideBothWays(tx: Tx, a: string, b: string) {
+  await applyHiding(tx, a, b);
+  await applyHiding(tx, b, a);
 }
 
 export async function block(ctx: Context, tx: Tx, blockerId: string, blockedId: string) {
@@ -65,8 +54,10 @@ export async function block(ctx: Context, tx: Tx, blockerId: string, blockedId: 
     .values({ blockerId, blockedId, createdAt: ctx.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await shutOut(tx, blockedId, blockerId);
-  await shutOut(tx, blockerId, blockedId);
+  await unfollow(tx, blockerId, blockedId);
+  await unfollow(tx, blockedId, blockerId);
+  await hideBothWays(tx, blockerId, blockedId);
+  await endCoEditing(tx, blockerId, blockedId);
 }
 
 export async function unblock(tx: Tx, blockerId: string, blockedId: string) {
@@ -75,7 +66,5 @@ export async function unblock(tx: Tx, blockerId: string, blockedId: string) {
     .where((eb) => eb.and({ blockerId, blockedId }))
     .returning('blockedId')
     .executeTakeFirst();
-  if (!undone) return;
-  await applyHiding(tx, blockedId, blockerId);
-  await applyHiding(tx, blockerId, blockedId);
+  if (undone) await hideBothWays(tx, blockerId, blockedId);
 }

@@ -8,6 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { formatAge } from '../../components/format';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
+import { InviteActions } from '../sharing';
 
 type Props = { notification: Notification };
 
@@ -30,6 +31,7 @@ export function NotificationRow({ notification }: Props) {
   const colors = useColors();
   const go = useGo();
   const { icon, opens } = kinds[type];
+  const trail = title === null ? t('notifications.aTrail') : `“${title}”`;
   const age = formatAge(createdAt);
 
   const content = (
@@ -37,7 +39,7 @@ export function NotificationRow({ notification }: Props) {
       <Avatar person={actor} />
       <View style={styles.fill}>
         <Text variant="bodyMedium" style={styles.text}>
-          {t(`notifications.says.${type}`, { name: actor.displayName, title })}
+          {t(`notifications.says.${type}`, { name: actor.displayName, trail })}
         </Text>
         <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
           {read ? age : `${t('notifications.new')} · ${age}`}
@@ -56,6 +58,11 @@ export function NotificationRow({ notification }: Props) {
         </TouchableRipple>
       ) : (
         content
+      )}
+      {type === 'invite' && (
+        <View style={styles.invite}>
+          <InviteActions key={targetId} inviteId={targetId} />
+        </View>
       )}
     </View>
   );

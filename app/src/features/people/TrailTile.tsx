@@ -8,6 +8,7 @@ import { Cover } from '../../components/Cover';
 import { formatDateRange } from '../../components/format';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
+import { VisibilityBadge } from '../sharing';
 
 type Props = { trail: Trail; withOwner: boolean };
 
@@ -34,6 +35,11 @@ export function TrailTile({ trail, withOwner }: Props) {
             {detail}
           </Text>
         </View>
+        {trail.visibility !== 'public' && (
+          <View style={styles.badge}>
+            <VisibilityBadge visibility={trail.visibility} />
+          </View>
+        )}
       </View>
     </TouchableRipple>
   );

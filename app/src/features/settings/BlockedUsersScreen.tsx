@@ -1,5 +1,46 @@
-// The BlockedUsers screen.
+// The people whom the user has blocked, each with a way to undo it.
 
+import type { Person } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { toast } from '../../components/notices';
+import { PagedList } from '../../components/PagedList';
+import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
+import { useBlocked, useSetBlocked } from '../../data/people';
 
-export const BlockedUsersScreen = () => <Screen title="BlockedUsers" />;
+export function BlockedUsersScreen() {
+  const { t } = useTranslation();
+  const blocking = useSetBlocked();
+  const unblock = async ({ id, displayName: name }: Person) => {
+    if (await blocking.run({ id, blocked: false })) toast(t('settings.unblocked', { name }));
+  };
+  return (
+    <Screen title={t('settings.blocked')}>
+      <PagedList
+        query={useBlocked()}
+        renderItem={({ item }) => (
+          <PersonRow
+            person={item}
+            right={
+              <Button
+                mode="outlined"
+                accessibilityLabel={t('settings.unblockName', { name: item.displayName })}
+                onPress={() => unblock(item)}>
+                {t('settings.unblock')}
+              </Button>
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="cancel"
+            title={t('settings.nobodyBlocked')}
+            hint={t('settings.nobodyBlockedHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
