@@ -11,7 +11,8 @@ const genoa = { lat: 44.41, lng: 8.93 };
 const vernazza = { lat: 44.135, lng: 9.684 };
 const pisa = { lat: 43.72, lng: 10.4 };
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 const mapOf = (page: Page) => page.getByRole('region', { name: 'Map of the route' });
 const markers = (page: Page) => page.getByTestId('map-marker');
 
@@ -21,22 +22,36 @@ async function trailWith(server: TestServer, shots: object[]) {
   const { trail, album } = await createLayers(owner);
   const photos = [];
   for (const [day, shot] of shots.entries())
-    photos.push(await uploadPhoto(owner, album.id, { localTime: `2026-05-0${day + 1}T10:00:00`, ...shot }));
+    photos.push(
+      await uploadPhoto(owner, album.id, { localTime: `2026-05-0${day + 1}T10:00:00`, ...shot }),
+    );
   await server.runJobs();
   return { owner, photos, path: `/trails/${trail.id}?view=map` };
 }
 
 /** The colour at the middle of each tile that has been drawn. */
 const tileColors = (page: Page) =>
-  page.locator('canvas.leaflet-tile-loaded').evaluateAll((tiles: HTMLCanvasElement[]) =>
-    tiles.map((tile) => tile.getContext('2d')!.getImageData(128, 128, 1, 1).data.join()),
-  );
+  page
+    .locator('canvas.leaflet-tile-loaded')
+    .evaluateAll((tiles: HTMLCanvasElement[]) =>
+      tiles.map((tile) => tile.getContext('2d')!.getImageData(128, 128, 1, 1).data.join()),
+    );
 
-test('pins and clusters lead to their photos, by keyboard too, over our own base map', async ({ server, open, page }) => {
+test('pins and clusters lead to their photos, by keyboard too, over our own base map', async ({
+  server,
+  open,
+  page,
+}) => {
   const hosts = new Set<string>();
   page.on('request', (request) => hosts.add(new URL(request.url()).origin));
   const nextDoor = { lat: 44.138, lng: 9.69 };
-  const { owner, photos, path } = await trailWith(server, [genoa, vernazza, vernazza, nextDoor, pisa]);
+  const { owner, photos, path } = await trailWith(server, [
+    genoa,
+    vernazza,
+    vernazza,
+    nextDoor,
+    pisa,
+  ]);
   await open(owner, path);
 
   await expect(markers(page)).toHaveCount(2);
@@ -61,8 +76,14 @@ test('pins and clusters lead to their photos, by keyboard too, over our own base
   await expect(page).toHaveURL(new RegExp(`/photos/${photos[4].id}`));
 });
 
-test('a flight over the Pacific is a dashed arc, with Tokyo on the left', async ({ server, open }) => {
-  const { owner, path } = await trailWith(server, [{ lat: 35.68, lng: 139.69 }, { lat: 37.77, lng: -122.42 }]);
+test('a flight over the Pacific is a dashed arc, with Tokyo on the left', async ({
+  server,
+  open,
+}) => {
+  const { owner, path } = await trailWith(server, [
+    { lat: 35.68, lng: 139.69 },
+    { lat: 37.77, lng: -122.42 },
+  ]);
   const page = await open(owner, path);
   const tokyo = (await button(page, /^Photo, Tokyo/).boundingBox())!;
   const california = (await button(page, /^Photo, San Francisco/).boundingBox())!;
@@ -72,7 +93,10 @@ test('a flight over the Pacific is a dashed arc, with Tokyo on the left', async 
   expect((await arc.boundingBox())!.width).toBeLessThan(california.x - tokyo.x + 30);
 });
 
-test('a day can be shown alone, in full screen, and the route replayed', async ({ server, open }) => {
+test('a day can be shown alone, in full screen, and the route replayed', async ({
+  server,
+  open,
+}) => {
   const { owner, path } = await trailWith(server, [genoa, vernazza, pisa]);
   const page = await open(owner, path);
 
@@ -96,7 +120,10 @@ test('a day can be shown alone, in full screen, and the route replayed', async (
   await expect(button(page, 'Open this photo')).toBeVisible();
 });
 
-test('a photo with no location is given one, and the route is exported', async ({ server, open }) => {
+test('a photo with no location is given one, and the route is exported', async ({
+  server,
+  open,
+}) => {
   const { owner, path } = await trailWith(server, [genoa, {}]);
   const page = await open(owner, path);
   await expect(markers(page)).toHaveCount(1);

@@ -54,13 +54,13 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
   }
   const onPressPin = useLatestCallback((members: MapPhoto[]) => {
     if (members.length === 1) return open(members[0]!);
-    replay.pause();
+    replay.stop();
     if (!camera.steer.zoomInto(members)) setSpot(members);
     onFocusChange?.(members[0]!.id);
   });
 
   const actions = [
-    { icon: 'image-filter-center-focus', label: t('map.fit'), onPress: camera.steer.showWhole },
+    { icon: 'map-marker-path', label: t('map.fit'), onPress: camera.steer.showWhole },
     {
       icon: fullScreen ? 'fullscreen-exit' : 'fullscreen',
       label: t(fullScreen ? 'map.exitFullScreen' : 'map.fullScreen'),
@@ -76,12 +76,21 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
         camera={camera}
         cursor={replay.cursor}
         actions={actions}
-        onPressPin={onPressPin}>
+        onPressPin={onPressPin}
+        onPressGround={replay.stop}
+        inset={
+          current &&
+          replay.touring && (
+            <CurrentPhoto
+              photo={current}
+              upcoming={replay.upcoming}
+              onRight={camera.steer.isOnLeft(current)}
+              onPress={() => open(current)}
+            />
+          )
+        }>
         {filters.length > 0 && (
           <FilterChoice filters={filters} value={filter} onChange={setFilter} />
-        )}
-        {current && replay.touring && (
-          <CurrentPhoto photo={current} upcoming={replay.upcoming} onPress={() => open(current)} />
         )}
       </MapFrame>
       {plot.photos.length > 0 && (

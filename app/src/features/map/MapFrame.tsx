@@ -1,6 +1,6 @@
 // A map with its buttons, filling the space that it is given.
 
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
@@ -14,17 +14,29 @@ import { useMapColors } from './useMapTheme';
 type Action = { icon: string; label: string; onPress: () => void };
 
 type Props = PropsWithChildren<
-  Omit<SurfaceProps, 'size' | 'target' | 'onMoved'> & { camera: MapCamera; actions?: Action[] }
+  Omit<SurfaceProps, 'size' | 'target' | 'onMoved'> & {
+    camera: MapCamera;
+    actions?: Action[]; /** Also where the map could be pinched. */
+    zoomButtons?: boolean; /** Lies over the map, beneath the top row. */
+    inset?: ReactNode;
+  }
 >;
 
-export function MapFrame({ camera, actions = [], children, ...surface }: Props) {
+export function MapFrame({
+  camera,
+  actions = [],
+  zoomButtons,
+  inset,
+  children,
+  ...surface
+}: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { land } = useMapColors();
   const { size, target, steer } = camera;
   // On a small map that can be pinched, zoom buttons would only be in the way.
   const zooming: Action[] =
-    useWide() || !canPinch() || surface.onPressGround
+    useWide() || !canPinch() || zoomButtons
       ? [
           { icon: 'plus', label: t('map.zoomIn'), onPress: () => steer.zoomBy(1) },
           { icon: 'minus', label: t('map.zoomOut'), onPress: () => steer.zoomBy(-1) },
@@ -53,6 +65,7 @@ export function MapFrame({ camera, actions = [], children, ...surface }: Props) 
         <View style={styles.lead}>{children}</View>
         {buttons(actions)}
       </View>
+      {inset}
       <View style={styles.zooming}>{buttons(zooming)}</View>
     </View>
   );

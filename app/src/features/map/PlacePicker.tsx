@@ -96,6 +96,7 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
           plot={NO_ROUTE}
           camera={camera}
           cursor={cursor}
+          zoomButtons
           onPressGround={choose}
         />
         {searching && (

@@ -51,13 +51,15 @@ export function frameCluster(photos: LatLng[], from: Camera, size: Size): Camera
 function offsetOf(at: LatLng, camera: Camera) {
   const pixel = pixelsFor(camera, { width: 0, height: 0 });
   const { x, y } = pixel({ lat: at.lat, lng: lngNear(at.lng, camera.centre.lng) });
-  return { across: Math.abs(x), down: Math.abs(y) };
+  return { across: Math.abs(x), down: Math.abs(y), left: x < 0 };
 }
 
 export function isWellInView(at: LatLng, camera: Camera, { width, height }: Size): boolean {
   const { across, down } = offsetOf(at, camera);
   return across < width / 2 - PADDING / 2 && down < height / 2 - PADDING / 2;
 }
+
+export const isOnLeft = (at: LatLng, camera: Camera) => offsetOf(at, camera).left;
 
 export function isSameView(a: Camera, b: Camera): boolean {
   const { across, down } = offsetOf(a.centre, b);

@@ -18,11 +18,18 @@ const pisa = { lat: 43.72, lng: 10.4 };
 const nowhere = { lat: null, lng: null };
 const scope = { kind: 'trail', id: 'trail' } as const;
 
-const withMapsKey = (hasMapsKey: boolean) => void (Constants.expoConfig = { extra: { hasMapsKey } });
+const withMapsKey = (hasMapsKey: boolean) =>
+  void (Constants.expoConfig = { extra: { hasMapsKey } });
 const layOut = () =>
-  fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 390, height: 440 } } });
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 440 } },
+  });
 const press = (label: string | RegExp) => fireEvent.press(screen.getByLabelText(label));
-const labelsOf = (testId: string) => screen.queryAllByTestId(testId).map((mark) => mark.props.accessibilityLabel).sort();
+const labelsOf = (testId: string) =>
+  screen
+    .queryAllByTestId(testId)
+    .map((mark) => mark.props.accessibilityLabel)
+    .sort();
 const region = () => screen.getByLabelText('Map of the route').props.region;
 
 beforeEach(() => withMapsKey(true));
@@ -49,7 +56,9 @@ async function showJourney(shots: Partial<JourneyPhoto>[], props = {}) {
 
 test('each located photo has a marker, joined in capture order, and a marker opens its photo', async () => {
   const { navigations } = await showJourney([genoa, pisa, nowhere, vernazza]);
-  expect(labelsOf('map-marker')).toEqual(['08:00', '09:00', '11:00'].map((time) => `Photo, Tue 5 May 2026, ${time}`));
+  expect(labelsOf('map-marker')).toEqual(
+    ['08:00', '09:00', '11:00'].map((time) => `Photo, Tue 5 May 2026, ${time}`),
+  );
   expect(screen.getByTestId('map-route').props.coordinates).toEqual(
     [genoa, pisa, vernazza].map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
   );
@@ -74,7 +83,10 @@ test('a cluster zooms in, and one that cannot split lists its photos', async () 
 });
 
 test('a flight over the Pacific is a dashed arc, cut at the date line and framed on it', async () => {
-  await showJourney([{ lat: 35.68, lng: 139.69 }, { lat: 37.77, lng: -122.42 }]);
+  await showJourney([
+    { lat: 35.68, lng: 139.69 },
+    { lat: 37.77, lng: -122.42 },
+  ]);
   const [west, east] = screen.getAllByTestId('map-hop').map((line) => line.props);
   expect(west.lineDashPattern).toBeDefined();
   expect([west.coordinates.at(-1).longitude, east.coordinates[0].longitude]).toEqual([180, -180]);
@@ -84,7 +96,9 @@ test('a flight over the Pacific is a dashed arc, cut at the date line and framed
 
 test('a hidden place shows a lock, and "Set place" offers only photos that the user may edit', async () => {
   const onSetPlace = jest.fn();
-  await showJourney([{ ...genoa, placeHidden: true }, nowhere, { ...nowhere, uploaderId: 'ken' }], { onSetPlace });
+  await showJourney([{ ...genoa, placeHidden: true }, nowhere, { ...nowhere, uploaderId: 'ken' }], {
+    onSetPlace,
+  });
   expect(within(screen.getByLabelText(/exact place hidden/)).getByTestId('map-lock')).toBeTruthy();
   fireEvent.press(screen.getByText('Set place'));
   expect(onSetPlace).toHaveBeenCalledWith(['photo1']);
@@ -133,7 +147,9 @@ test('a place is picked by name or by a tap', async () => {
   expect(onPick.mock.lastCall[0].lng).toBeCloseTo(-95.56, 1);
 
   const coordinate = { latitude: vernazza.lat, longitude: vernazza.lng };
-  fireEvent.press(screen.getByLabelText('Map for choosing a place'), { nativeEvent: { coordinate } });
+  fireEvent.press(screen.getByLabelText('Map for choosing a place'), {
+    nativeEvent: { coordinate },
+  });
   await screen.findByText('Vernazza');
   fireEvent.press(screen.getByText('Use this place'));
   expect(onPick).toHaveBeenLastCalledWith(vernazza, expect.objectContaining({ name: 'Vernazza' }));
@@ -145,6 +161,9 @@ test('GPX goes to the share sheet under a safe name', async () => {
   await addPhoto(me, album.id, genoa);
   await exportGpx(trail);
   const file = new File(Paths.cache, 'Côte d Azur.gpx');
-  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'application/gpx+xml' }));
+  expect(shareAsync).toHaveBeenCalledWith(
+    file.uri,
+    expect.objectContaining({ mimeType: 'application/gpx+xml' }),
+  );
   expect(await file.text()).toContain('<trkpt lat="44.410000" lon="8.930000">');
 });

@@ -3,7 +3,15 @@
 import type { Camera, LatLng, Size } from '@travel-memory/core';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { frameCluster, frameRoute, isSameView, isWellInView, withinZooms, WORLD } from './framing';
+import {
+  frameCluster,
+  frameRoute,
+  isOnLeft,
+  isSameView,
+  isWellInView,
+  withinZooms,
+  WORLD,
+} from './framing';
 import type { Plot } from './plot';
 
 /** `fallback` is for a map with no route. */
@@ -45,6 +53,7 @@ export function useCamera(plot: Plot, fallback = WORLD) {
           return;
         go({ centre: { lat, lng }, zoom: Math.max(minZoom, current?.zoom ?? 0) });
       },
+      isOnLeft: (at: LatLng) => !!view.current.current && isOnLeft(at, view.current.current),
       /** Says whether there was a closer view to go to. */
       zoomInto(photos: LatLng[]): boolean {
         const { current, size: known } = view.current;

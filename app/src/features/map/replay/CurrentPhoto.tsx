@@ -8,9 +8,14 @@ import { photoPath, Picture, prefetchPictures } from '../../../components/Pictur
 import { useWide } from '../../../components/layout';
 import type { MapPhoto } from '../plot';
 
-type Props = { photo: MapPhoto; upcoming?: MapPhoto; onPress: () => void };
+type Props = {
+  photo: MapPhoto;
+  upcoming?: MapPhoto; /** Whichever side the cursor is not on. */
+  onRight: boolean;
+  onPress: () => void;
+};
 
-export function CurrentPhoto({ photo, upcoming, onPress }: Props) {
+export function CurrentPhoto({ photo, upcoming, onRight, onPress }: Props) {
   const { t } = useTranslation();
   const wide = useWide();
   useEffect(() => {
@@ -18,7 +23,7 @@ export function CurrentPhoto({ photo, upcoming, onPress }: Props) {
   }, [upcoming]);
 
   return (
-    <Surface elevation={2} style={[styles.card, wide && styles.large]}>
+    <Surface elevation={2} style={[styles.card, wide && styles.large, onRight && styles.right]}>
       <TouchableRipple role="button" aria-label={t('map.replay.open')} onPress={onPress}>
         <View>
           <Picture path={photoPath(photo.id, 'thumb')} color={photo.color} style={styles.picture} />
@@ -34,7 +39,8 @@ export function CurrentPhoto({ photo, upcoming, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 128, padding: 3, borderRadius: 12 },
+  right: { alignSelf: 'flex-end' },
+  card: { marginHorizontal: 8, width: 128, padding: 3, borderRadius: 12 },
   large: { width: 200 },
   picture: { width: '100%', aspectRatio: 4 / 3, borderRadius: 9 },
   caption: { padding: 4 },

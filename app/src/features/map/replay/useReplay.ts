@@ -60,6 +60,11 @@ export function useReplay(photos: MapPhoto[], onArrive: (photo: MapPhoto) => voi
     show: (id?: string) => setCurrent((now) => (now.currentId === id ? now : { currentId: id })),
     seek,
     pause: () => setPlaying(false),
+    /** Pauses, and puts the photo in the corner away. */
+    stop() {
+      setPlaying(false);
+      setCurrent({ currentId });
+    },
     play() {
       seek(index < 0 || index === last ? 0 : index);
       setPlaying(last > 0);

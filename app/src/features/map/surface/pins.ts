@@ -1,7 +1,7 @@
 // Groups photos into pins, for the maps that do not come with clustering.
 
-import type { Bounds, LatLng } from '@travel-memory/core';
-import Supercluster from 'supercluster';
+import { metresBetween, type Bounds, type LatLng } from '@travel-memory/core';
+import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
 import { CLUSTER_PIXELS, MAX_ZOOM, type MapPhoto } from '../plot';
 
 export type Pin = {
@@ -14,6 +14,12 @@ export type Pin = {
 };
 
 type Member = { first: number };
+type Node = ClusterFeature<Member> | PointFeature<Member>;
+
+const positionOf = ({ geometry: { coordinates } }: Node): LatLng => ({
+  lng: coordinates[0]!,
+  lat: coordinates[1]!,
+});
 
 /** Gives the pins within some bounds, in capture order. */
 export function pinFinder(photos: readonly MapPhoto[]): (bounds: Bounds, zoom: number) => Pin[] {
@@ -39,17 +45,28 @@ export function pinFinder(photos: readonly MapPhoto[]): (bounds: Bounds, zoom: n
       .sort((a, b) => a - b)
       .map((position) => photos[position]!);
 
+  /** A cluster's average can be out at sea, so its pin stands on a photo near that. */
+  function footOf(node: Node, middle = positionOf(node)): LatLng {
+    if (!('cluster' in node.properties)) return photos[node.properties.first]!;
+    const away = (child: Node) => metresBetween(middle, positionOf(child));
+    const nearest = index
+      .getChildren(node.properties.cluster_id)
+      .reduce((best, child) => (away(child) < away(best) ? child : best));
+    return footOf(nearest, middle);
+  }
+
   return ({ west, south, east, north }, zoom) =>
     index
       .getClusters([west, south, east, north], Math.round(zoom))
       .sort((a, b) => a.properties.first - b.properties.first)
-      .map(({ properties, geometry }) => {
+      .map((node) => {
+        const { properties } = node;
         const first = photos[properties.first]!;
         const cluster = 'cluster' in properties ? properties : null;
         const count = cluster?.point_count ?? 1;
         return {
           key: `${first.id} ${count}`,
-          at: { lng: geometry.coordinates[0]!, lat: geometry.coordinates[1]! },
+          at: footOf(node),
           first,
           count,
           photos: () => (cluster ? membersOf(cluster.cluster_id) : [first]),

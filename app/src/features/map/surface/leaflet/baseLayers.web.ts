@@ -61,6 +61,7 @@ function labelRules({ label, land }: MapColors): LabelRule[] {
       fill: label,
       stroke: land,
       width: 1.5,
+      lineHeight: 1.2,
       offsetX: 5,
       offsetY: 4,
     }),

@@ -59,7 +59,7 @@
   outline-offset: 1px;
 }
 
-.map-pin img {
+.map .leaflet-container .map-pin img {
   position: relative;
   display: block;
   width: 100%;
