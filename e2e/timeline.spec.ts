@@ -10,6 +10,7 @@ const button = (page: Page, name: string | RegExp) =>
 const photos = (page: Page) =>
   page.getByTestId('timeline').getByRole('button', { name: /^Photo at/ });
 const markers = (page: Page) => page.getByTestId('map-marker');
+const route = (page: Page) => page.locator('.map-route').first();
 const dayBar = (page: Page) => button(page, /Jump to a day$/);
 
 /** The list recycles its rows, so the page's order says nothing. */
@@ -61,7 +62,7 @@ test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) =>
 
   await button(page, 'Map').click();
   await expect(markers(page)).toHaveCount(3);
-  await expect(page.locator('.map-route').first()).toBeVisible();
+  await expect(route(page)).toBeVisible();
 });
 
 test('acceptance 4: Photo without GPS', async ({ server, open, page }) => {
@@ -110,7 +111,7 @@ test('days stick, the scrubber jumps, and map and viewer keep the place', async 
   await expect(eighth).toBeInViewport({ ratio: 1 });
   const before = await eighth.boundingBox();
   await button(page, 'Switch to the map').click();
-  await expect(markers(page).first()).toBeVisible();
+  await expect(route(page)).toBeVisible();
   await expect(eighth).toBeHidden();
   await button(page, 'Timeline').click();
   await eighth.click();
@@ -124,7 +125,7 @@ test('on a wide screen, timeline and map follow each other', async ({ server, op
   const { trail } = await coastTrip(mara);
   await page.setViewportSize(WIDE);
   await open(mara, `/trails/${trail.id}`);
-  await expect(markers(page).first()).toBeVisible();
+  await expect(route(page)).toBeVisible();
   await photos(page).first().hover();
   await page.mouse.wheel(0, 600);
   await dayBar(page).click();

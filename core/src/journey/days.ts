@@ -15,7 +15,7 @@ export type Day<P> = Run<P> & {
 };
 
 /** Nobody thinks of a picture of the garden as "Day 1,412". */
-const LONGEST_NUMBERED_DAYS = 120;
+export const LONGEST_TRIP_DAYS = 120;
 
 /** The local date, as days since 1970. */
 export const localDayOf = (photo: Timed): number =>
@@ -43,7 +43,7 @@ export function daysOf<P extends Timed>(photos: readonly P[]): Day<P>[] {
     return {
       ...run,
       date: new Date(day * DAY).toISOString().slice(0, 10),
-      number: days <= LONGEST_NUMBERED_DAYS && number >= 1 && number <= days ? number : null,
+      number: days <= LONGEST_TRIP_DAYS && number >= 1 && number <= days ? number : null,
     };
   });
 }

@@ -9,7 +9,7 @@ import { useStore } from 'zustand';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { dayLabel } from './labels';
 import { DAY_BAR_HEIGHT } from './reading';
-import { stepping } from './stepping';
+import { handleStyle, stepping } from './handle';
 import type { Position } from './usePosition';
 
 type Props = { story: StoryDay[]; position: Position; onDay: (dayIndex: number) => void };
@@ -72,7 +72,7 @@ export function Scrubber({ story, position, onDay }: Props) {
             onResponderMove={move}
             onResponderRelease={() => setDrag(null)}
             onResponderTerminate={() => setDrag(null)}
-            style={styles.target}>
+            style={[styles.target, handleStyle]}>
             <View style={[styles.handle, { backgroundColor: colors.inverseSurface }]}>
               <Icon source="unfold-more-horizontal" size={18} color={colors.inverseOnSurface} />
             </View>

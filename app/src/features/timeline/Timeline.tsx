@@ -93,7 +93,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
   // Opening or closing a stop changes the rows, and only then is there somewhere to go.
   const destination = useRef<string>(undefined);
   useEffect(() => {
-    if (destination.current) void toPhoto(destination.current);
+    if (destination.current) toPhoto(destination.current);
     destination.current = undefined;
   }, [toPhoto]);
 

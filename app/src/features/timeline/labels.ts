@@ -29,6 +29,8 @@ const PARTS_OF_DAY = [
   [5, 'morning'],
 ] as const;
 
+const SEASONAL_GAP_DAYS = 14;
+
 export const joined = (parts: (string | false | null | undefined)[], separator = ' · ') =>
   parts.filter(Boolean).join(separator);
 
@@ -78,6 +80,8 @@ export function passageLabels({ stop: from, to, daysSkipped }: RowOf<'passage'>,
   const rough = from.placeHidden || to.placeHidden;
   const distance = exact && rough ? t('timeline.roughDistance', { distance: exact }) : exact || '';
   const isGap = leg !== null && daysSkipped > 0;
+  // Weeks later, an hour's difference is summer time and no news.
+  const isSeasonal = daysSkipped > SEASONAL_GAP_DAYS && Math.abs(change) <= 60 && isGap;
   const duration = leg && leg.milliseconds >= MINUTE && formatDuration(leg.milliseconds);
   return {
     isGap,
@@ -86,6 +90,7 @@ export function passageLabels({ stop: from, to, daysSkipped }: RowOf<'passage'>,
       : joined([distance, duration]),
     clocks:
       change !== 0 &&
+      !isSeasonal &&
       t(change > 0 ? 'timeline.clocksForward' : 'timeline.clocksBack', {
         duration: formatDuration(Math.abs(change) * MINUTE),
         zone: localTime(first.takenAt, first.utcOffsetMinutes).zoneName,

@@ -3,7 +3,7 @@
 
 import type { FlashListRef } from '@shopify/flash-list';
 import { isLocated } from '@travel-memory/core';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { DAY_BAR_HEIGHT } from './reading';
 import { rowIndexOfPhoto, type Row } from './rows';
@@ -14,7 +14,11 @@ export type Position = StoreApi<{ row: Row | null }>;
 /** The stop that is being read is the one this far down the window. */
 const READING_LINE = 0.4;
 
-type Jump = { index: number; viewOffset: number };
+const STILL_FRAMES = 8;
+const MOST_FRAMES = 90;
+
+/** A row, and how far below the top it should come to rest. */
+type Jump = { index: number; margin: number };
 
 function rowIndexAt(list: FlashListRef<Row>, depth: number): number {
   const y = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() + depth;
@@ -23,25 +27,37 @@ function rowIndexAt(list: FlashListRef<Row>, depth: number): number {
   return index;
 }
 
+/**
+ * Rows that were never drawn have guessed heights, so the place of a far row moves as its
+ * neighbours are measured. This goes there on every frame until it stands still. The list's own
+ * `scrollToIndex` stops short of that, and is too slow to follow a finger.
+ */
+function chase(list: FlashListRef<Row>, { index, margin }: Jump, onArrival: () => void) {
+  let [frames, stillFrames, last] = [0, 0, NaN];
+  let frame = 0;
+  (function step() {
+    const offset = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0) - margin;
+    stillFrames = offset === last ? stillFrames + 1 : 0;
+    last = offset;
+    list.scrollToOffset({ offset, animated: false });
+    if (stillFrames < STILL_FRAMES && ++frames < MOST_FRAMES) frame = requestAnimationFrame(step);
+    else onArrival();
+  })();
+  return () => cancelAnimationFrame(frame);
+}
+
 export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) => void) {
   const list = useRef<FlashListRef<Row>>(null);
   const [position] = useState<Position>(() => createStore(() => ({ row: null })));
-  const jumps = useRef({ running: false, next: null as Jump | null, quiet: false });
+  const jumping = useRef<{ cancel: () => void; quiet: boolean }>(undefined);
+  useEffect(() => () => jumping.current?.cancel(), []);
 
   const moves = useMemo(() => {
-    /** Two jumps at once would fight, so of those asked for meanwhile only the last is made. */
-    async function jump(target: Jump, quiet = false) {
-      const state = jumps.current;
-      if (target.index < 0) return;
-      Object.assign(state, { next: target, quiet });
-      if (state.running) return;
-      state.running = true;
-      while (state.next) {
-        const { next } = state;
-        state.next = null;
-        await list.current?.scrollToIndex(next);
-      }
-      Object.assign(state, { running: false, quiet: false });
+    function jump(target: Jump, quiet = false) {
+      if (!list.current || target.index < 0) return;
+      jumping.current?.cancel();
+      const cancel = chase(list.current, target, () => (jumping.current = undefined));
+      jumping.current = { cancel, quiet };
     }
 
     return {
@@ -51,7 +67,7 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
         const inHeader = view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
         const row = (!inHeader && rows[rowIndexAt(view, DAY_BAR_HEIGHT / 2)]) || null;
         if (row !== position.getState().row) position.setState({ row });
-        if (!onRead || jumps.current.quiet) return;
+        if (!onRead || jumping.current?.quiet) return;
         const read = rows[rowIndexAt(view, view.getWindowSize().height * READING_LINE)];
         const photo = row && read?.stop.photos.find(isLocated);
         if (!row || photo) onRead(photo?.id);
@@ -59,11 +75,11 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
       toDay: (dayIndex: number) =>
         jump({
           index: rows.findIndex((row) => row.kind === 'day' && row.dayIndex === dayIndex),
-          viewOffset: 0,
+          margin: 0,
         }),
       /** Whoever asks already knows which photo is being read, and is not told again. */
       toPhoto: (photoId: string) =>
-        jump({ index: rowIndexOfPhoto(rows, photoId), viewOffset: -DAY_BAR_HEIGHT - 8 }, true),
+        jump({ index: rowIndexOfPhoto(rows, photoId), margin: DAY_BAR_HEIGHT + 8 }, true),
       toTop: () => list.current?.scrollToTop({ animated: false }),
     };
   }, [rows, onRead, position]);

@@ -25,8 +25,8 @@ function PartCard({ part, style }: { part: Part; style?: StyleProp<ViewStyle> })
   const colors = useColors();
   const go = useGo();
   const details = [
-    formatDateRange(part, { year: false }),
     t('common.photos', { count: part.photoCount }),
+    formatDateRange(part, { year: false }),
   ];
   return (
     <TouchableRipple

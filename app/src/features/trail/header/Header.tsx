@@ -3,6 +3,7 @@
 import {
   figuresOf,
   HOUR,
+  LONGEST_TRIP_DAYS,
   type JourneyPhoto,
   type Layer,
   type Outline,
@@ -48,7 +49,7 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
   const figures = useMemo(() => figuresOf(photos ?? []), [photos]);
   const { owner } = trail;
   const [from, to] = [figures.startPlace?.name, figures.endPlace?.name];
-  const route = from !== to && t('trail.fromTo', { from, to });
+  const route = from !== to && figures.days <= LONGEST_TRIP_DAYS && t('trail.fromTo', { from, to });
   const headline = layer.title.length > BAR_TITLE_LENGTH ? layer.title : route;
   // Later on the badge is enough, and the photos get the room.
   const [isNew] = useState(() => Date.now() - Date.parse(trail.createdAt) < HOUR);

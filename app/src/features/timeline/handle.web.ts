@@ -1,4 +1,4 @@
-// Lets the keyboard move an upright slider a step at a time.
+// What the scrubber's handle needs in a browser: keys, and a drag that selects and scrolls nothing.
 
 import type { KeyboardEvent } from 'react';
 
@@ -23,3 +23,5 @@ export const stepping = (step: (by: number) => void) => ({
     step(by);
   },
 });
+
+export const handleStyle = { cursor: 'grab', touchAction: 'none', userSelect: 'none' };
