@@ -18,7 +18,7 @@ const isLong = (word: string) => [...word].length >= limits.searchMin;
 
 /** None when folding leaves too little to look for. Single letters count together, as a phrase. */
 function wordsOf(folded: string): string[] {
-  const words = [...new Set(folded.split(' '))];
+  const words = [...new Set(folded.split(/[ ,]/))].filter(Boolean);
   return words.some(isLong) ? words : [folded].filter(isLong);
 }
 

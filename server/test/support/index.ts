@@ -2,3 +2,4 @@ export * from './client';
 export * from './factories';
 export * from './server';
 export * from './process';
+export * from './sockets';

@@ -1,0 +1,80 @@
+// Notifications: what makes one, who hears of it, and what it may reveal.
+
+import { expect, onTestFinished, test } from 'vitest';
+import { addCoEditor, connectSocket, createLayers, uploadPhoto } from './support';
+import { serverForFile } from './support/suite';
+
+const server = await serverForFile();
+const signUp = () => Promise.all([server.signUp('Mara'), server.signUp('Ken')]);
+const unread = async (user) => (await user.get('/me/unread')).notifications;
+
+test('each kind arrives live, as the list then shows it, and repeats make no more', async () => {
+  const [mara, ken] = await signUp();
+  const live = await connectSocket(server.url, mara.accessToken);
+  onTestFinished(() => void live.socket.close());
+  const { trail } = await createLayers(mara, { visibility: 'public' });
+  for (const path of [`/users/${mara.id}/follow`, `/trails/${trail.id}/like`])
+    for (const method of ['PUT', 'DELETE', 'PUT', 'PUT']) await ken.send(method, path);
+  await mara.put(`/trails/${trail.id}/like`);
+  await ken.post(`/trails/${trail.id}/comments`, { text: 'Nice' });
+  const conversation = await ken.post('/conversations', { userId: mara.id });
+  await ken.post(`/conversations/${conversation.id}/messages`, { text: 'hi' });
+  const kens = await createLayers(ken, { title: 'Honshu' });
+  const invite = await ken.post(`/albums/${kens.album.id}/invites`, { toId: mara.id });
+
+  await live.settle();
+  expect(live.notifications).toMatchObject([
+    { type: 'follow', targetId: ken.id, actor: { displayName: 'Ken' }, read: false },
+    { type: 'like', targetId: trail.id, title: 'Coast week' },
+    { type: 'comment', targetId: trail.id },
+    { type: 'message', targetId: conversation.id },
+    { type: 'invite', targetId: invite.id, title: 'Honshu' },
+  ]);
+  expect(await mara.all('/notifications')).toEqual(expect.arrayContaining(live.notifications));
+  await ken.post(`/conversations/${conversation.id}/messages`, { text: 'again' });
+  expect([await unread(mara), await unread(ken)]).toEqual([5, 0]);
+});
+
+test('come in pages, and are read only up to the one that was seen', async () => {
+  const [mara, ken] = await signUp();
+  const { trail } = await createLayers(mara, { visibility: 'public' });
+  const comment = () => ken.post(`/trails/${trail.id}/comments`, { text: 'Nice' });
+  for (let made = 0; made < 21; made++) await comment();
+  const { items } = await mara.get('/notifications');
+  server.advanceClock(5);
+  await comment();
+  await ken.post('/notifications/read', { until: '2999-01-01T00:00:00Z' });
+  await mara.post('/notifications/read', { until: items[0].createdAt });
+  expect(items).toHaveLength(20);
+  expect((await mara.all('/notifications')).map(({ read }) => read)).toEqual([false, ...Array(21).fill(true)]);
+  expect(await unread(mara)).toBe(1);
+});
+
+test('those of someone blocked or leaving are hidden, and come back with them', async () => {
+  const [mara, ken] = await signUp();
+  const shown = async () => [(await mara.all('/notifications')).length, await unread(mara)];
+  await ken.put(`/users/${mara.id}/follow`);
+  await ken.put(`/users/${mara.id}/block`);
+  expect(await shown()).toEqual([0, 0]);
+  await ken.delete(`/users/${mara.id}/block`);
+  expect(await shown()).toEqual([1, 1]);
+  await ken.delete('/me', { handle: ken.handle });
+  expect(await shown()).toEqual([0, 0]);
+  await ken.renew();
+  await ken.post('/me/cancel-deletion');
+  expect(await shown()).toEqual([1, 1]);
+});
+
+test('someone who lost sight of a trail hears that their photos went, but not its new title', async () => {
+  const [mara, ken] = await signUp();
+  const { trail, album } = await createLayers(mara);
+  await addCoEditor(mara, ken, album.id);
+  const photo = await uploadPhoto(ken, album.id);
+  await uploadPhoto(ken, album.id);
+  await mara.delete(`/albums/${album.id}/co-editors/${ken.id}`);
+  await mara.patch(`/trails/${trail.id}`, { title: 'Secret' });
+  await mara.delete(`/photos/${photo.id}`);
+  await mara.delete(`/trails/${trail.id}`);
+  const told = (await ken.all('/notifications')).filter(({ type }) => type.endsWith('Deleted'));
+  expect(told.map(({ title }) => title)).toEqual([null, null]);
+});
