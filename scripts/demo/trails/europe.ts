@@ -26,19 +26,20 @@ export const coastWeek: SampleTrail = {
     Last swim | 7 18.3 | 43.535 10.3 | beach coast beach | Not ready to go home.`,
 };
 
-export const europe: SampleTrail[] = [
-  {
-    owner: 'noah',
-    title: 'Chasing the lights',
-    description: 'Five nights above the Arctic Circle. Three of them were clear.',
-    from: '2026-02-11',
-    table: `Tromsø
+export const northernLights: SampleTrail = {
+  owner: 'noah',
+  title: 'Chasing the lights',
+  description: 'Five nights above the Arctic Circle. Three of them were clear.',
+  from: '2026-02-11',
+  table: `Tromsø
       First night | 1 22 | 69.6496 18.956 | aurora aurora snow | Ten minutes after we had given up.
       Senja | 2 11 | 69.2296 17.9811 | snow coast
       Lofoten
       Svolvær | 4 12 | 68.2343 14.5683 | snow lake | Cod drying on every rack.
       Reine | 5 22.5 | 67.9324 13.0887 | aurora aurora`,
-  },
+};
+
+export const europe: SampleTrail[] = [
   {
     owner: 'tomas',
     title: 'Across the Alps on foot',

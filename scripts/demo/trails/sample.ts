@@ -24,7 +24,7 @@ export type SampleTrail = {
 export type SamplePhoto = {
   subTrail: string;
   album: string;
-  uploader: string;
+  uploader: Handle;
   caption: string;
   painting: Painting;
   meta: { localTime: string; lat: number | null; lng: number | null };
@@ -61,7 +61,14 @@ export function photosOf({ owner, title, from, table }: SampleTrail): SamplePhot
         upright: index > 1 && random.chance(0.25),
       };
       const meta = { localTime: formatClock(clock), lat: stroll(lat), lng: stroll(lng) };
-      return { subTrail, album, uploader, caption: index === 0 ? caption : '', painting, meta };
+      return {
+        subTrail,
+        album,
+        uploader: uploader as Handle,
+        caption: index === 0 ? caption : '',
+        painting,
+        meta,
+      };
     });
   });
 }

@@ -1,0 +1,58 @@
+// Creates one sample trail, and paints and uploads its photos.
+
+import { randomUUID } from 'node:crypto';
+import { filingApi, sharingApi, photosApi, runsOf, uploadsApi } from '@travel-memory/core';
+import { paint } from './paint';
+import type { Cast, Member } from './social';
+import { photosOf, type SamplePhoto, type SampleTrail } from './trails/sample';
+
+async function upload({ call }: Member, albumId: string, { painting, meta, caption }: SamplePhoto) {
+  const body = new FormData();
+  body.append('meta', JSON.stringify({ clientId: randomUUID(), camera: 'Sample camera', ...meta }));
+  for (const [part, bytes] of Object.entries(await paint(painting))) {
+    body.append(part, new Blob([bytes], { type: 'image/jpeg' }), `${part}.jpg`);
+  }
+  const { id } = await call(uploadsApi.uploadPhoto, { params: { id: albumId }, body });
+  if (caption) await call(photosApi.editPhoto, { params: { id }, body: { caption } });
+}
+
+async function fillAlbum(cast: Cast, owner: Member, albumId: string, photos: SamplePhoto[]) {
+  for (const guest of new Set(photos.map(({ uploader }) => cast[uploader]))) {
+    if (guest === owner) continue;
+    const request = { params: { id: albumId }, body: { toId: guest.id } };
+    const { id } = await owner.call(sharingApi.inviteToAlbum, request);
+    await guest.call(sharingApi.acceptInvite, { params: { id } });
+  }
+  await Promise.all(photos.map((photo) => upload(cast[photo.uploader], albumId, photo)));
+}
+
+/** Answers with the trail's id. */
+export async function postTrail(cast: Cast, sample: SampleTrail): Promise<string> {
+  const { title, description, visibility = 'public' } = sample;
+  const owner = cast[sample.owner];
+  const runsBy = (photos: SamplePhoto[], layer: 'subTrail' | 'album') =>
+    runsOf(photos, (photo, run) => photo[layer] !== run.first[layer]);
+  const subTrails = runsBy(photosOf(sample), 'subTrail').map(({ first, photos }) => ({
+    title: first.subTrail,
+    albums: runsBy(photos, 'album'),
+  }));
+
+  const { trailId, albumIds } = await owner.call(filingApi.createTrailWithLayers, {
+    body: {
+      clientId: randomUUID(),
+      title,
+      description: `${description} (Sample)`,
+      visibility,
+      allowedUserIds: visibility === 'custom' ? [cast.ken.id, cast.ines.id] : [],
+      subTrails: subTrails.map((subTrail) => ({
+        title: subTrail.title,
+        albums: subTrail.albums.map(({ first }) => ({ title: first.album })),
+      })),
+    },
+  });
+  const albums = subTrails.flatMap((subTrail) => subTrail.albums);
+  for (const [index, albumId] of albumIds.flat().entries()) {
+    await fillAlbum(cast, owner, albumId, albums[index]?.photos ?? []);
+  }
+  return trailId;
+}
