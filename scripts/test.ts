@@ -7,7 +7,7 @@ const checks: Record<string, string> = {
   format: 'prettier --check --log-level warn .',
   lint: 'eslint --max-warnings 0 .',
   types: 'tsc && tsc -p app',
-  server: 'vitest run',
+  server: 'vitest run --project core --project server --project scripts',
   app: 'cd app && jest',
   browser: 'playwright test -c e2e',
 };
