@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { IconTap, Tap } from '../../components/Tap';
 import { useColors } from '../../theme';
 import { DayPicker } from './DayPicker';
 import { dayLabel } from './labels';
 import { CARD_MARGIN, DAY_BAR_HEIGHT } from './reading';
 import { layersByAlbum } from './rows';
-import { IconTap, Tap } from './Tap';
 import type { Position } from './usePosition';
 
 type Props = {

@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { photoPath, Picture } from '../../components/Picture';
 import { Sheet } from '../../components/Sheet';
+import { Tap } from '../../components/Tap';
 import { useColors } from '../../theme';
 import { dayLabel, joined, placesOn } from './labels';
-import { Tap } from './Tap';
 
 type Props = {
   visible: boolean;

@@ -13,6 +13,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
 import { useGo } from '../../navigation/routes';
 import { Chapter, DayHeading } from './cards/Headings';
 import { Passage } from './cards/Passage';
@@ -89,6 +90,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
     [story, scope, outline, opened, columns],
   );
   const { list, position, onScroll, toDay, toPhoto, toTop } = usePosition(rows, on.onRead);
+  const inHeader = useStore(position, ({ row }) => row === null);
 
   // Opening or closing a stop changes the rows, and only then is there somewhere to go.
   const destination = useRef<string>(undefined);
@@ -141,6 +143,8 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
           keyExtractor={keyOf}
           getItemType={typeOf}
           onScroll={onScroll}
+          // An earlier photo that arrives must not push the header out of view.
+          maintainVisibleContentPosition={{ disabled: inHeader }}
           onContentSizeChange={(inner) => inner > 0 && setGutter(width - inner)}
           ListHeaderComponent={header}
           ListEmptyComponent={fallback}

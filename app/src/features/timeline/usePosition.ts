@@ -64,12 +64,13 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
       onScroll() {
         const view = list.current;
         if (!view) return;
-        const inHeader = view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
+        const inHeader =
+ rows.length === 0 || view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
         const row = (!inHeader && rows[rowIndexAt(view, DAY_BAR_HEIGHT / 2)]) || null;
         if (row !== position.getState().row) position.setState({ row });
         if (!onRead || jumping.current?.quiet) return;
-        const read = rows[rowIndexAt(view, view.getWindowSize().height * READING_LINE)];
-        const photo = row && read?.stop.photos.find(isLocated);
+        const read = row && rows[rowIndexAt(view, view.getWindowSize().height * READING_LINE)];
+        const photo = read?.stop.photos.find(isLocated);
         if (!row || photo) onRead(photo?.id);
       },
       toDay: (dayIndex: number) =>
@@ -83,6 +84,11 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
       toTop: () => list.current?.scrollToTop({ animated: false }),
     };
   }, [rows, onRead, position]);
+
+  // New rows can put another day under the reader.
+  useEffect(() => {
+    if (position.getState().row) moves.onScroll();
+  }, [moves, position]);
 
   return { list, position, ...moves };
 }

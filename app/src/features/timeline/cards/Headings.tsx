@@ -3,13 +3,13 @@
 import type { StoryDay } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
 import { useGo } from '../../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { dayLabel, placesOn } from '../labels';
 import { CARD_MARGIN, DAY_BAR_HEIGHT } from '../reading';
 import type { RowOf } from '../rows';
-import { Tap } from '../Tap';
 
 type Props = { row: RowOf<'subTrail' | 'album'> };
 

@@ -5,11 +5,11 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { photoPath, Picture } from '../../../components/Picture';
+import { Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { useReading } from '../reading';
 import { MOSAIC_TILES } from '../rows';
-import { Tap } from '../Tap';
 import { mosaicLayout } from './mosaicLayout';
 import { PhotoTile } from './PhotoTile';
 

@@ -5,11 +5,11 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Avatar } from '../../../components/Avatar';
 import { photoPath, Picture } from '../../../components/Picture';
+import { Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
 import { useColors } from '../../../theme';
 import { joined, timeLabel } from '../labels';
 import { useReading } from '../reading';
-import { Tap } from '../Tap';
 import type { Frame } from './mosaicLayout';
 
 type Props = {

@@ -18,6 +18,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Cover } from '../../../components/Cover';
+import { Description } from '../../../components/Description';
 import { formatDateRange } from '../../../components/format';
 import { useGo } from '../../../navigation/routes';
 import { useAccount } from '../../../services/api';
@@ -26,7 +27,6 @@ import { UnfiledNotice, useAddPhotos } from '../../filing';
 import { AudienceNotice, VisibilityBadge } from '../../sharing';
 import { mayAddPhotos } from '../mayAddPhotos';
 import { Breadcrumb } from './Breadcrumb';
-import { Description } from './Description';
 import { FigureBar } from './FigureBar';
 
 type Props = {

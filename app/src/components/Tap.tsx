@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { TOUCH_SIZE, useColors } from '../../theme';
+import { TOUCH_SIZE, useColors } from '../theme';
 
 type Props = Omit<PressableProps, 'style'> & { label: string; style?: StyleProp<ViewStyle> };
 
