@@ -22,14 +22,15 @@ test('each kind arrives live, as the list then shows it, and repeats make no mor
   const kens = await createLayers(ken, { title: 'Honshu' });
   const invite = await ken.post(`/albums/${kens.album.id}/invites`, { toId: mara.id });
 
-  await live.settle();
-  expect(live.notifications).toMatchObject([
-    { type: 'follow', targetId: ken.id, actor: { displayName: 'Ken' }, read: false },
-    { type: 'like', targetId: trail.id, title: 'Coast week' },
-    { type: 'comment', targetId: trail.id },
-    { type: 'message', targetId: conversation.id },
-    { type: 'invite', targetId: invite.id, title: 'Honshu' },
-  ]);
+  await expect
+    .poll(() => live.notifications)
+    .toMatchObject([
+      { type: 'follow', targetId: ken.id, actor: { displayName: 'Ken' }, read: false },
+      { type: 'like', targetId: trail.id, title: 'Coast week' },
+      { type: 'comment', targetId: trail.id },
+      { type: 'message', targetId: conversation.id },
+      { type: 'invite', targetId: invite.id, title: 'Honshu' },
+    ]);
   expect(await mara.all('/notifications')).toEqual(expect.arrayContaining(live.notifications));
   await ken.post(`/conversations/${conversation.id}/messages`, { text: 'again' });
   expect([await unread(mara), await unread(ken)]).toEqual([5, 0]);
@@ -46,7 +47,10 @@ test('come in pages, and are read only up to the one that was seen', async () =>
   await ken.post('/notifications/read', { until: '2999-01-01T00:00:00Z' });
   await mara.post('/notifications/read', { until: items[0].createdAt });
   expect(items).toHaveLength(20);
-  expect((await mara.all('/notifications')).map(({ read }) => read)).toEqual([false, ...Array(21).fill(true)]);
+  expect((await mara.all('/notifications')).map(({ read }) => read)).toEqual([
+    false,
+    ...Array(21).fill(true),
+  ]);
   expect(await unread(mara)).toBe(1);
 });
 

@@ -39,11 +39,17 @@ describe('profiles', () => {
 
   test('"Shared with me" has custom and co-edited trails, for as long as they are shared', async () => {
     const [mara, ken] = await signUp('Mara', 'Ken');
-    const listed = await mara.post('/trails', { title: 'Listed', visibility: 'custom', allowedUserIds: [ken.id] });
+    const listed = await mara.post('/trails', {
+      title: 'Listed',
+      visibility: 'custom',
+      allowedUserIds: [ken.id],
+    });
     const edited = await createLayers(mara);
     await addCoEditor(mara, ken, edited.album.id);
     await mara.post('/trails', { title: 'For all', visibility: 'public' });
-    expect(idsOf(await ken.all('/me/shared-trails')).sort()).toEqual([listed.id, edited.trail.id].sort());
+    expect(idsOf(await ken.all('/me/shared-trails')).sort()).toEqual(
+      [listed.id, edited.trail.id].sort(),
+    );
 
     await mara.patch(`/trails/${listed.id}`, { visibility: 'public' });
     expect(idsOf(await ken.all('/me/shared-trails'))).toEqual([edited.trail.id]);
@@ -55,9 +61,14 @@ describe('profiles', () => {
     for (const fan of fans) await fan.put(`/users/${mara.id}/follow`);
     const trails = await Promise.all(fans.map(() => mara.post('/trails', { title: 'One' })));
 
-    for (const [path, items] of [['followers', fans], ['trails', trails]] as const) {
+    for (const [path, items] of [
+      ['followers', fans],
+      ['trails', trails],
+    ] as const) {
       expect((await mara.get(`/users/${mara.id}/${path}`)).items).toHaveLength(20);
-      expect(idsOf(await mara.all(`/users/${mara.id}/${path}`)).sort()).toEqual(idsOf(items).sort());
+      expect(idsOf(await mara.all(`/users/${mara.id}/${path}`)).sort()).toEqual(
+        idsOf(items).sort(),
+      );
     }
     expect(idsOf(await mara.all(`/users/${mara.id}/followers?q=ZOE`))).toEqual([fans[0].id]);
     expect(idsOf(await mara.all(`/users/${fans[0].id}/following`))).toEqual([mara.id]);
@@ -68,13 +79,26 @@ describe('following', () => {
   test('two people are friends exactly while each follows the other, however they race', async () => {
     const [mara, ken] = await signUp('Mara', 'Ken');
     const mutuals = async () =>
-      (await server.ctx.db.selectFrom('follows').select('mutual').where('followerId', 'in', [mara.id, ken.id]).execute()).map(({ mutual }) => mutual);
+      (
+        await server.ctx.db
+          .selectFrom('follows')
+          .select('mutual')
+          .where('followerId', 'in', [mara.id, ken.id])
+          .execute()
+      ).map(({ mutual }) => mutual);
 
     for (let round = 0; round < 10; round++) {
-      await Promise.all([mara.put(`/users/${ken.id}/follow`), ken.put(`/users/${mara.id}/follow`), ken.put(`/users/${mara.id}/follow`)]);
+      await Promise.all([
+        mara.put(`/users/${ken.id}/follow`),
+        ken.put(`/users/${mara.id}/follow`),
+        ken.put(`/users/${mara.id}/follow`),
+      ]);
       expect(await mutuals()).toEqual([1, 1]);
       await mara.delete(`/users/${ken.id}/follow`);
-      await Promise.all([mara.put(`/users/${ken.id}/follow`), ken.delete(`/users/${mara.id}/follow`)]);
+      await Promise.all([
+        mara.put(`/users/${ken.id}/follow`),
+        ken.delete(`/users/${mara.id}/follow`),
+      ]);
       expect(await mutuals()).toEqual([0]);
       await mara.delete(`/users/${ken.id}/follow`);
     }
@@ -83,7 +107,10 @@ describe('following', () => {
   test('a follow that races a block never outlasts it', async () => {
     const [mara, ken] = await signUp('Mara', 'Ken');
     for (let round = 0; round < 10; round++) {
-      await Promise.all([ken.send('PUT', `/users/${mara.id}/follow`), mara.put(`/users/${ken.id}/block`)]);
+      await Promise.all([
+        ken.send('PUT', `/users/${mara.id}/follow`),
+        mara.put(`/users/${ken.id}/block`),
+      ]);
       await mara.delete(`/users/${ken.id}/block`);
       expect((await mara.get(`/users/${mara.id}`)).followerCount).toBe(0);
     }
@@ -91,43 +118,58 @@ describe('following', () => {
 });
 
 describe('blocking', () => {
-  test.for(['owner', 'guest'])('by the %s ends their ties and hides what the guest added', async (by) => {
-    const [owner, guest, third] = await signUp('Owner', 'Guest', 'Third');
-    const [blocker, blocked] = by === 'owner' ? [owner, guest] : [guest, owner];
-    const { trail, subTrail, album } = await createLayers(owner, { visibility: 'public' });
-    await befriend(owner, guest);
-    await addCoEditor(owner, guest, album.id);
-    const second = await owner.post(`/sub-trails/${subTrail.id}/albums`, { title: 'Second' });
-    const invite = await owner.post(`/albums/${second.id}/invites`, { toId: guest.id });
-    const photo = await uploadPhoto(guest, album.id);
-    await guest.put(`/trails/${trail.id}/like`);
-    await guest.post(`/trails/${trail.id}/comments`, { text: 'Nice' });
-    const counts = (count: number) => ({ photoCount: count, likeCount: count, commentCount: count });
+  test.for(['owner', 'guest'])(
+    'by the %s ends their ties and hides what the guest added',
+    async (by) => {
+      const [owner, guest, third] = await signUp('Owner', 'Guest', 'Third');
+      const [blocker, blocked] = by === 'owner' ? [owner, guest] : [guest, owner];
+      const { trail, subTrail, album } = await createLayers(owner, { visibility: 'public' });
+      await befriend(owner, guest);
+      await addCoEditor(owner, guest, album.id);
+      const second = await owner.post(`/sub-trails/${subTrail.id}/albums`, { title: 'Second' });
+      const invite = await owner.post(`/albums/${second.id}/invites`, { toId: guest.id });
+      const photo = await uploadPhoto(guest, album.id);
+      await guest.put(`/trails/${trail.id}/like`);
+      await guest.post(`/trails/${trail.id}/comments`, { text: 'Nice' });
+      const counts = (count: number) => ({
+        photoCount: count,
+        likeCount: count,
+        commentCount: count,
+      });
 
-    await blocker.put(`/users/${blocked.id}/block`);
-    expect(await statusOf(guest, `/trails/${trail.id}`)).toBe(404);
-    expect(await statusOf(guest, `/users/${owner.id}`)).toBe(404);
-    expect(await statusOf(owner, `/users/${guest.id}`)).toBe(404);
-    expect(await statusOf(third, `/photos/${photo.id}/thumb`)).toBe(404);
-    expect(await third.get(`/trails/${trail.id}`)).toMatchObject(counts(0));
-    expect(idsOf(await blocker.all('/me/blocked'))).toEqual([blocked.id]);
-    expect(await blocked.all('/me/blocked')).toEqual([]);
+      await blocker.put(`/users/${blocked.id}/block`);
+      expect(await statusOf(guest, `/trails/${trail.id}`)).toBe(404);
+      expect(await statusOf(guest, `/users/${owner.id}`)).toBe(404);
+      expect(await statusOf(owner, `/users/${guest.id}`)).toBe(404);
+      expect(await statusOf(third, `/photos/${photo.id}/thumb`)).toBe(404);
+      expect(await third.get(`/trails/${trail.id}`)).toMatchObject(counts(0));
+      expect(idsOf(await blocker.all('/me/blocked'))).toEqual([blocked.id]);
+      expect(await blocked.all('/me/blocked')).toEqual([]);
 
-    await blocked.delete(`/users/${blocker.id}/block`);
-    expect(await statusOf(blocked, `/users/${blocker.id}`)).toBe(404);
+      await blocked.delete(`/users/${blocker.id}/block`);
+      expect(await statusOf(blocked, `/users/${blocker.id}`)).toBe(404);
 
-    await blocker.delete(`/users/${blocked.id}/block`);
-    expect(await third.get(`/trails/${trail.id}`)).toMatchObject(counts(1));
-    expect(await guest.get(`/users/${owner.id}`)).toMatchObject({ followedByMe: false, followsMe: false });
-    expect((await owner.get(`/albums/${album.id}`)).editorIds).toEqual([]);
-    expect((await guest.send('POST', `/invites/${invite.id}/accept`)).status).toBeGreaterThan(400);
-  });
+      await blocker.delete(`/users/${blocked.id}/block`);
+      expect(await third.get(`/trails/${trail.id}`)).toMatchObject(counts(1));
+      expect(await guest.get(`/users/${owner.id}`)).toMatchObject({
+        followedByMe: false,
+        followsMe: false,
+      });
+      expect((await owner.get(`/albums/${album.id}`)).editorIds).toEqual([]);
+      expect((await guest.send('POST', `/invites/${invite.id}/accept`)).status).toBeGreaterThan(
+        400,
+      );
+    },
+  );
 
   test('leaves each of the two out of a third person’s follow lists and counts', async () => {
     const [mara, ken, third] = await signUp('Mara', 'Ken', 'Third');
     await befriend(ken, third);
     await mara.put(`/users/${ken.id}/block`);
-    expect(await mara.get(`/users/${third.id}`)).toMatchObject({ followerCount: 0, followingCount: 0 });
+    expect(await mara.get(`/users/${third.id}`)).toMatchObject({
+      followerCount: 0,
+      followingCount: 0,
+    });
     expect(await mara.all(`/users/${third.id}/followers`)).toEqual([]);
     expect(idsOf(await third.all(`/users/${third.id}/followers`))).toEqual([ken.id]);
   });
@@ -136,7 +178,10 @@ describe('blocking', () => {
 describe('one’s own account', () => {
   test('an edit changes only what it names, and a taken handle changes nothing', async () => {
     const [mara, ken] = await signUp('Mara', 'Ken');
-    expect(await mara.patch('/me', { bio: ' Trains. ' })).toMatchObject({ bio: 'Trains.', displayName: 'Mara' });
+    expect(await mara.patch('/me', { bio: ' Trains. ' })).toMatchObject({
+      bio: 'Trains.',
+      displayName: 'Mara',
+    });
     expect(await mara.patch('/me', {})).toMatchObject({ bio: 'Trains.' });
     expect(await mara.send('PATCH', '/me', { handle: ken.handle, bio: 'Boats' })).toMatchObject({
       status: 409,
@@ -161,14 +206,20 @@ describe('one’s own account', () => {
 
   test('changing the password needs the old one, and ends only the other sessions', async () => {
     const mara = await server.signUp('Mara');
-    const signIn = (password: string) => server.anonymous.send('POST', '/auth/signin', { email: mara.email, password });
+    const signIn = (password: string) =>
+      server.anonymous.send('POST', '/auth/signin', { email: mara.email, password });
     const { refreshToken } = (await signIn(PASSWORD)).body;
-    const change = (currentPassword: string) => mara.send('POST', '/me/password', { currentPassword, newPassword: 'a new password' });
+    const change = (currentPassword: string) =>
+      mara.send('POST', '/me/password', { currentPassword, newPassword: 'a new password' });
 
     expect((await change('wrong')).body.error.fields).toHaveProperty('currentPassword');
     expect((await change(PASSWORD)).status).toBe(204);
     expect(await statusOf(mara, '/me')).toBe(200);
-    expect((await server.anonymous.send('POST', '/auth/refresh', { refreshToken })).status).toBe(401);
-    expect([(await signIn(PASSWORD)).status, (await signIn('a new password')).status]).toEqual([401, 200]);
+    expect((await server.anonymous.send('POST', '/auth/refresh', { refreshToken })).status).toBe(
+      401,
+    );
+    expect([(await signIn(PASSWORD)).status, (await signIn('a new password')).status]).toEqual([
+      401, 200,
+    ]);
   });
 });

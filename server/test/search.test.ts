@@ -30,12 +30,26 @@ async function insertTrails(ownerId: string, all: string[]) {
     createdAt: now,
     updatedAt: now - age,
   }));
-  for (const chunk of chunksOf(rows)) await server.ctx.db.insertInto('trails').values(chunk).execute();
+  for (const chunk of chunksOf(rows))
+    await server.ctx.db.insertInto('trails').values(chunk).execute();
 }
 
 describe('what matches', async () => {
   const author = await server.signUp('Åsa Müller');
-  await insertTrails(author.id, ['Café crème', '秋の京都旅行', 'Ёлки в Москве', 'ΟΔΟΣ', '100% fun', '1000 fun', 'snake_case', 'snakeXcase', 'Say "hi"', 'Ken’s back\\slash', '🌊🌋 islands', 'Plan a b']);
+  await insertTrails(author.id, [
+    'Café crème',
+    '秋の京都旅行',
+    'Ёлки в Москве',
+    'ΟΔΟΣ',
+    '100% fun',
+    '1000 fun',
+    'snake_case',
+    'snakeXcase',
+    'Say "hi"',
+    'Ken’s back\\slash',
+    '🌊🌋 islands',
+    'Plan a b',
+  ]);
 
   test.for([
     ['CAFE', 'Café crème'],
@@ -55,8 +69,9 @@ describe('what matches', async () => {
     ['a b', 'Plan a b'],
   ])('%s finds %s', async ([q, title]) => expect(await titles(q)).toEqual([title]));
 
-  test.for(['%%', '__', "' or 1=1 --", 'caf* OR fun', '\u0301\u0301', '@@'])('%s finds nothing', async (q) =>
-    expect(await reader.get(`/search?${query(q)}`)).toEqual({ users: [], trails: [] }),
+  test.for(['%%', '__', "' or 1=1 --", 'caf* OR fun', '\u0301\u0301', '@@'])(
+    '%s finds nothing',
+    async (q) => expect(await reader.get(`/search?${query(q)}`)).toEqual({ users: [], trails: [] }),
   );
 
   test('a query needs two characters', async () => {
@@ -68,7 +83,11 @@ describe('what matches', async () => {
     expect(await names('asa MULLER')).toEqual(['Åsa Müller']);
     expect(await names(`@${author.handle}`)).toEqual(['Åsa Müller']);
     await author.patch('/me', { displayName: '山田花子', handle: 'hanako' });
-    expect([await names('muller'), await names('花子'), await names('anak')]).toEqual([[], ['山田花子'], ['山田花子']]);
+    expect([await names('muller'), await names('花子'), await names('anak')]).toEqual([
+      [],
+      ['山田花子'],
+      ['山田花子'],
+    ]);
   });
 
   test('a trail is found by its current title and by the town or country of its photos', async () => {
@@ -76,7 +95,8 @@ describe('what matches', async () => {
     const photo = await uploadPhoto(author, album.id, { lat: 45.4384, lng: 10.9916 });
     await author.patch(`/trails/${trail.id}`, { title: 'Opera' });
     await server.runJobs();
-    for (const q of ['opera', 'verona', 'Verona, Italy']) expect(await titles(q)).toEqual(['Opera']);
+    for (const q of ['opera', 'verona', 'Verona, Italy'])
+      expect(await titles(q)).toEqual(['Opera']);
     await author.delete(`/photos/${photo.id}`);
     for (const q of ['draft', 'verona']) expect(await titles(q)).toEqual([]);
   });
@@ -101,27 +121,48 @@ test('pages give exactly what a plain scan gives, for common, rare and absent wo
   const { id } = await server.signUp('Author');
   const letter = fc.constantFrom('ж', 'ф', '界', '界', '界', '😀', '~');
   const word = (minLength: number) => fc.string({ unit: letter, minLength, maxLength: 5 });
-  const all = fc.sample(fc.tuple(word(1), word(1)), { seed: 7, numRuns: 1800 }).map((words) => words.join(' '));
+  const all = fc
+    .sample(fc.tuple(word(1), word(1)), { seed: 7, numRuns: 1800 })
+    .map((words) => words.join(' '));
   await insertTrails(id, all);
   for (const q of ['😀😀', '~ж ф', 'жжжжжж', ...fc.sample(word(3), { seed: 8, numRuns: 8 })])
-    expect(await titles(q), q).toEqual(all.filter((title) => q.split(' ').every((part) => title.includes(part))));
+    expect(await titles(q), q).toEqual(
+      all.filter((title) => q.split(' ').every((part) => title.includes(part))),
+    );
 });
 
 test('an exact handle comes first, then handles that begin with the query, then the rest', async () => {
   const range = (name: string) => Array.from({ length: 25 }, (_, at) => `${name}${at + 10}`);
   const handles = ['ann', ...range('anna'), ...range('a_joann')];
-  const rows = handles.map((handle) => ({ id: newId(), handle, email: handle, displayName: handle, searchText: handle, passwordHash: '', bio: '', status: 'active' as const, createdAt: 0 }));
+  const rows = handles.map((handle) => ({
+    id: newId(),
+    handle,
+    email: handle,
+    displayName: handle,
+    searchText: handle,
+    passwordHash: '',
+    bio: '',
+    status: 'active' as const,
+    createdAt: 0,
+  }));
   await server.ctx.db.insertInto('users').values(rows).execute();
   expect(await names('ann')).toEqual(handles);
 });
 
 test('each user keeps their last ten queries, one per spelling, until they clear them', async () => {
   const mara = await server.signUp('Mara');
-  const recent = async (user = mara) => (await user.all('/search/recent')).map(({ query }) => query);
+  const recent = async (user = mara) =>
+    (await user.all('/search/recent')).map(({ query }) => query);
   const queries = Array.from({ length: 11 }, (_, at) => `cafe ${at}`);
   for (const query of [...queries, 'Café 5']) await mara.post('/search/recent', { query });
   await reader.post('/search/recent', { query: 'mine' });
-  expect(await recent()).toEqual(['Café 5', ...queries.slice(1).reverse().filter((each) => each !== 'cafe 5')]);
+  expect(await recent()).toEqual([
+    'Café 5',
+    ...queries
+      .slice(1)
+      .reverse()
+      .filter((each) => each !== 'cafe 5'),
+  ]);
   await mara.delete('/search/recent');
   expect([await recent(), await recent(reader)]).toEqual([[], ['mine']]);
 });

@@ -4,7 +4,7 @@ import { accountsApi, COOKIE_SESSION_HEADER, type Session } from '@travel-memory
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { allow } from '../access';
 import { transact } from '../db';
-import { found, HttpError } from '../errors';
+import { HttpError } from '../errors';
 import type { Feature } from '../http';
 import {
   endSessions,
@@ -16,7 +16,7 @@ import {
   writeCookie,
   type Grant,
 } from '../sessions';
-import { accountView } from '../views';
+import { accountOf } from '../views';
 import { createAccount } from './signUp';
 
 /** Another site's page cannot send this header, so it can neither use nor set the cookies. */
@@ -25,16 +25,11 @@ const usesCookies = (request: FastifyRequest) => COOKIE_SESSION_HEADER in reques
 export const accounts: Feature = (route, ctx) => {
   const { db, tokens } = ctx;
 
-  const accountOf = async (userId: string) =>
-    accountView(
-      found(await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst()),
-    );
-
   async function handOut(
     reply: FastifyReply,
     { userId, sessionId, generation }: Grant,
   ): Promise<Session> {
-    const user = await accountOf(userId);
+    const user = await accountOf(db, userId);
     const accessToken = await tokens.sign('access', sessionId, generation);
     const refreshToken = await tokens.sign('refresh', sessionId, generation);
     if (!usesCookies(reply.request)) return { user, accessToken, refreshToken };
@@ -73,7 +68,7 @@ export const accounts: Feature = (route, ctx) => {
     reply.header('clear-site-data', '"cache"');
   });
 
-  route(accountsApi.me, allow.anyAccount, ({ userId }) => accountOf(userId));
+  route(accountsApi.me, allow.anyAccount, ({ userId }) => accountOf(db, userId));
 
   handleSessionJobs(ctx);
 };

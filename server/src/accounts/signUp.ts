@@ -1,10 +1,11 @@
 // Creating an account.
 
-import { foldText, type accountsApi, type BodyOf } from '@travel-memory/core';
+import type { accountsApi, BodyOf } from '@travel-memory/core';
 import type { Context } from '../context';
 import { HttpError } from '../errors';
 import { newId } from '../ids';
 import { hashPassword } from '../sessions';
+import { searchTextOf } from '../views';
 
 export async function createAccount(
   ctx: Context,
@@ -20,7 +21,7 @@ export async function createAccount(
       displayName,
       passwordHash: await hashPassword(password),
       bio: '',
-      searchText: foldText(`${handle} ${displayName}`),
+      searchText: searchTextOf(body),
       status: 'active',
       createdAt: ctx.now(),
     })

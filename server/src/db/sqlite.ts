@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SNAPSHOT_BATCH, type Engine } from './engine';
+import { REINDEX_SQLITE_TEXT } from './text';
 
 /** SQLite can roll a schema change back, but Kysely assumes otherwise and would leave half of one. */
 class AtomicMigrationsDialect extends SqliteDialect {
@@ -57,6 +58,13 @@ export function sqliteEngine(file: string): Engine {
           if (batch.length > 0) yield batch;
         }).finally(() => sql`rollback`.execute(reader));
       }),
-    eraseDeleted: async (db) => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
+    eraseDeleted: (db) =>
+      db.connection().execute(async () => {
+        // Even with secure_delete, a page that was split keeps copies of the rows that it gave up.
+        database.exec('vacuum');
+        database.transaction(() => database.exec(REINDEX_SQLITE_TEXT))();
+        if (database.pragma('wal_checkpoint(truncate)', { simple: true }))
+          throw new Error('A reader kept the write-ahead log from being emptied');
+      }),
   };
 }

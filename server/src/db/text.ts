@@ -3,6 +3,14 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Engine } from './engine';
 
+const SEARCHED = ['users', 'trails', 'albumPlaces'] as const;
+
+/** These indexes name rows by rowid, which a vacuum is allowed to change. */
+export const REINDEX_SQLITE_TEXT = SEARCHED.map(
+  (table) => `insert into "${table}_text" ("${table}_text") values ('delete-all');
+    insert into "${table}_text" (rowid, text) select rowid, "searchText" || ' ' from "${table}";`,
+).join('');
+
 /** `%`, `_` and the backslash count as themselves. */
 export const holdsText = (column: string, text: string) =>
   sql<SqlBool>`${sql.ref(column)} like ${`%${text.replace(/[%_\\]/g, '\\$&')}%`} escape '\\'`;
@@ -35,8 +43,5 @@ const onPostgres = (table: string, words: string[]) =>
  * True for every row whose `searchText` holds all the words, and for a few others. At least one
  * word must have two characters.
  */
-export const mayHoldWords = (
-  engine: Engine,
-  table: 'users' | 'trails' | 'albumPlaces',
-  words: string[],
-) => (engine.name === 'sqlite' ? onSqlite : onPostgres)(table, words);
+export const mayHoldWords = (engine: Engine, table: (typeof SEARCHED)[number], words: string[]) =>
+  (engine.name === 'sqlite' ? onSqlite : onPostgres)(table, words);

@@ -2,18 +2,35 @@
 // finds the account again and carries on.
 
 import { DAY, limits } from '@travel-memory/core';
+import { sql } from 'kysely';
 import type { Context } from '../context';
-import { transact } from '../db';
+import { transact, type Tx } from '../db';
 import { removeTrail } from '../layers';
 import { removePhotos } from '../photos';
 import { removePictures } from '../pictures';
-import { applyHiding } from '../summaries';
+import { applyHiding, claimTrail } from '../summaries';
 
 const ERASE_DELETED = 'erase-deleted';
 
 const lastDueRequest = (ctx: Context) => ctx.now() - limits.deletionGraceDays * DAY;
 
 export const isDue = (ctx: Context, requestedAt: number) => requestedAt <= lastDueRequest(ctx);
+
+async function withdrawPhotos(ctx: Context, tx: Tx, trailId: string, uploaderId: string) {
+  const theirs = tx
+    .selectFrom('photos')
+    .select('id')
+    .where((eb) => eb.and({ trailId, uploaderId }));
+  await claimTrail(tx, trailId);
+  for (const table of ['trails', 'subTrails', 'albums'] as const)
+    await tx
+      .updateTable(table)
+      .set({ pickedPhotoId: null })
+      .where(sql.ref(table === 'trails' ? 'id' : 'trailId'), '=', trailId)
+      .where('pickedPhotoId', 'in', theirs)
+      .execute();
+  await removePhotos(ctx, tx, { trailId, uploaderId });
+}
 
 async function purge(ctx: Context, userId: string) {
   const { db } = ctx;
@@ -30,7 +47,7 @@ async function purge(ctx: Context, userId: string) {
     .where('uploaderId', '=', userId)
     .execute();
   for (const { trailId } of addedTo)
-    await transact(db, (tx) => removePhotos(ctx, tx, { trailId, uploaderId: userId }));
+    await transact(db, (tx) => withdrawPhotos(ctx, tx, trailId, userId));
 
   await ctx.files.removeUser(userId);
   await transact(db, async (tx) => {

@@ -19,7 +19,5 @@ export async function connectSocket(url: string, token: unknown) {
     messages,
     notifications,
     send: (message: unknown) => socket.emitWithAck('message:send', message),
-    /** A round trip: whatever the server had sent before has arrived after it. */
-    settle: () => socket.emitWithAck('message:send', null),
   };
 }

@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import type { Migration } from './builder';
 
-export const chat: Migration = async ({ type, table, index }) => {
+export const chat: Migration = async ({ db, engine, type, table, index }) => {
   await table(
     'conversations',
     {
@@ -26,4 +27,9 @@ export const chat: Migration = async ({ type, table, index }) => {
   });
   await index('messages', 'history', ['conversationId', 'sentAt', 'id']);
   await index('messages', 'client', ['senderId', 'conversationId', 'clientId'], { unique: true });
+
+  // Events too long for NOTIFY pass between nodes through this table, which the adapter empties.
+  if (engine === 'postgres')
+    await sql`create unlogged table socket_io_attachments (
+      id bigserial primary key, created_at timestamptz default now(), payload bytea)`.execute(db);
 };

@@ -45,6 +45,9 @@ export const tableNames = Object.keys({
   likes: true,
   comments: true,
   notifications: true,
+  conversations: true,
+  messages: true,
+  searchEntries: true,
   jobs: true,
   digests: true,
 } satisfies Record<keyof Tables, true>) as (keyof Tables)[];

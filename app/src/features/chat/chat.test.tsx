@@ -1,0 +1,94 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { chatApi, notificationsApi, settingsApi } from '@travel-memory/core';
+import { renderScreen, setOffline, signIn, signUp } from '../../testing';
+import { LiveHost } from '../notifications';
+import { ConversationScreen } from './ConversationScreen';
+import { MessagesScreen } from './MessagesScreen';
+
+const press = async (name: string | RegExp) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+const shows = async (text: string | RegExp) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function write(text: string) {
+  await userEvent.paste(await screen.findByPlaceholderText('Message'), text);
+  await press('Send');
+}
+
+const live = (Screen) =>
+  function Live(props) {
+    return (
+      <>
+        <LiveHost />
+        <Screen {...props} />
+      </>
+    );
+  };
+
+async function pair() {
+  const [mara, ken] = [await signIn(), await signUp('Ken')];
+  const { id } = await ken.call(chatApi.openConversation, { body: { userId: mara.id } });
+  return {
+    mara,
+    ken,
+    id,
+    say: (user, text: string) => user.call(chatApi.sendMessage, { params: { id }, body: { text } }),
+    stored: async () =>
+      (await ken.call(chatApi.listMessages, { params: { id } })).items.map(({ text }) => text),
+  };
+}
+
+test('a new message appears in the list with an unread dot', async () => {
+  const { ken, id, say } = await pair();
+  const { navigations } = renderScreen(live(MessagesScreen), 'Messages');
+  await shows('No messages yet');
+  await say(ken, 'hi');
+  await shows('hi');
+  expect(screen.getByRole('img', { name: 'Unread' })).toBeOnTheScreen();
+  await press(/Ken/);
+  expect(navigations).toEqual([{ name: 'Conversation', params: { id } }]);
+});
+
+test('a conversation sends, receives and marks as read, and refuses text that is too long', async () => {
+  const { mara, ken, id, say, stored } = await pair();
+  renderScreen(live(ConversationScreen), 'Conversation', { id });
+  await write('x'.repeat(2002));
+  await shows('2 characters too long');
+  await write('Where next?');
+  await waitFor(async () => expect(await stored()).toEqual(['Where next?']));
+  await say(ken, 'Kyoto');
+  await shows('Kyoto');
+  await waitFor(async () =>
+    expect((await mara.call(notificationsApi.getUnread)).conversations).toBe(0),
+  );
+});
+
+test('what is written with the socket down stays pending through a restart, and then arrives once', async () => {
+  const { id, stored } = await pair();
+  const { unmount } = renderScreen(live(ConversationScreen), 'Conversation', { id });
+  await shows('Say hello to Ken.');
+  setOffline(true);
+  await write('In a tunnel');
+  await shows('Pending');
+  await press('Retry');
+  await shows(/You are offline. Try this again/);
+  unmount();
+
+  setOffline(false);
+  renderScreen(live(ConversationScreen), 'Conversation', { id });
+  expect(await screen.findByLabelText(/^You: In a tunnel, \d\d:\d\d$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Pending')).toBeNull();
+  expect(await stored()).toEqual(['In a tunnel']);
+});
+
+test('with a deleted user only one’s own messages are left, and there is nowhere to write', async () => {
+  const { mara, ken, id, say } = await pair();
+  await say(mara, 'Mine');
+  await say(ken, 'Theirs');
+  await ken.call(settingsApi.requestDeletion, { body: { handle: ken.handle } });
+  renderScreen(ConversationScreen, 'Conversation', { id });
+  await shows('Deleted user');
+  await shows('Mine');
+  expect(screen.queryByText('Theirs')).toBeNull();
+  expect(screen.queryByPlaceholderText('Message')).toBeNull();
+});
