@@ -6,6 +6,7 @@ import {
   limits,
   previewMetaSchema,
   type BodyOf,
+  type FiledTrail,
   type ProposalPhoto,
   type UploadMeta,
 } from '@travel-memory/core';
@@ -46,7 +47,15 @@ export const usePlacedPhotos = (picked: Picked[], trailId: string | undefined, e
     gcTime: 0,
   });
 
-export const saveLayers = (request: LayersRequest) =>
-  request.trailId === undefined
-    ? call(filingApi.createTrailWithLayers, { body: request.body })
-    : call(filingApi.addLayers, { params: { id: request.trailId }, body: request.body });
+export async function saveLayers({ trailId, body }: LayersRequest): Promise<FiledTrail> {
+  if (trailId === undefined) return call(filingApi.createTrailWithLayers, { body });
+  const albums = body.subTrails.map((subTrail) => subTrail.albums);
+  if (albums.flat().some((album) => 'title' in album)) {
+    return call(filingApi.addLayers, { params: { id: trailId }, body });
+  }
+  // With nothing to make there is nothing to ask, which is always so for a co-editor.
+  return {
+    trailId,
+    albumIds: albums.map((list) => list.flatMap((album) => ('id' in album ? album.id : []))),
+  };
+}

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/QueryState';
+import { useGo } from '../../navigation/routes';
 import { messageOf, useOnline } from '../../services/api';
-import { QueuedThumb } from '../uploads';
+import { holdItems, NEW_TRAIL_DRAFT, QueuedThumb } from '../uploads';
 import type { ProposalState } from './useProposal';
 
 type Props = { state: ProposalState; finishing: boolean; onPickMore: () => unknown };
@@ -15,9 +16,18 @@ const THUMBS = 8;
 
 export function Waiting({ state, finishing, onPickMore }: Props) {
   const { t } = useTranslation();
+  const go = useGo();
   const online = useOnline();
-  const { usable, readCount, failed } = state;
+  const { items, usable, readCount, failed } = state;
   const count = usable.length;
+
+  async function makeNewTrail() {
+    await holdItems(
+      items.map(({ id }) => id),
+      NEW_TRAIL_DRAFT,
+    );
+    go.replace('Proposal');
+  }
 
   function describe() {
     if (state.gone) {
@@ -26,6 +36,7 @@ export function Waiting({ state, finishing, onPickMore }: Props) {
         title: t('filing.states.gone'),
         ...(count > 0 && {
           hint: t('filing.states.goneHint'),
+          actions: [{ label: t('filing.states.makeNew'), onPress: makeNewTrail }],
         }),
       };
     }

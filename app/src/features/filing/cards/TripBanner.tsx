@@ -12,16 +12,6 @@ import { CoverThumb } from '../thumbs';
 import type { ShownProposal } from '../useProposal';
 import { joined } from '../words';
 
-const NOT_UPLOADED = {
-  albumId: '',
-  uploaderId: '',
-  placeHidden: false,
-  width: 0,
-  height: 0,
-  color: '',
-  caption: '',
-};
-
 type Props = { proposal: ShownProposal };
 
 export function TripBanner({ proposal: { photos } }: Props) {
@@ -29,7 +19,7 @@ export function TripBanner({ proposal: { photos } }: Props) {
   const colors = useColors();
   const units = useUnits();
   const { days, placeCount, distanceMetres } = useMemo(
-    () => figuresOf(photos.filter(isDated).map((photo) => ({ ...NOT_UPLOADED, ...photo }))),
+    () => figuresOf(photos.filter(isDated)),
     [photos],
   );
   const figures = joined(

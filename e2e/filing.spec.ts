@@ -1,0 +1,153 @@
+import type { Page } from '@playwright/test';
+import {
+  addCoEditor,
+  cameraJpeg,
+  createLayers,
+  expect,
+  pickFiles,
+  test,
+  uploadPhoto,
+  type TestUser,
+} from './support';
+
+const GENOA = { lat: 44.4095, lng: 8.9265 };
+const VERNAZZA = { lat: 44.1351, lng: 9.684 };
+const ROME = { lat: 41.8933, lng: 12.4829 };
+
+const shots = (at: object, day: string, count: number) =>
+  Promise.all(
+    Array.from({ length: count }, (_, index) =>
+      cameraJpeg(`${day}-${index}.jpg`, { ...at, time: `2026-${day}T1${index}:00:00` }),
+    ),
+  );
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const album = (page: Page, title: string, count: number) =>
+  button(page, new RegExp(`^${title}, .* ${count} photos?$`));
+
+async function layersOf(user: TestUser, trailId: string) {
+  const { subTrails, albums } = await user.get(`/trails/${trailId}/outline`);
+  return albums.map(({ subTrailId, title, photoCount }) => {
+    return `${subTrails.find(({ id }) => id === subTrailId).title} › ${title}: ${photoCount}`;
+  });
+}
+
+async function openedTrailId(page: Page) {
+  await page.waitForURL(/\/trails\/[\w-]{12}/);
+  return new URL(page.url()).pathname.split('/').at(-1)!;
+}
+
+test('two taps and the picking make a named, private trail', async ({ server, open }) => {
+  const mara = await server.signUp('Mara');
+  const page = await open(mara, '/create');
+  const notAPhoto = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('notes') };
+  const photos = [...(await shots(VERNAZZA, '05-05', 2)), ...(await shots(GENOA, '05-03', 3))];
+
+  await pickFiles(button(page, 'From photos'), [...photos, notAPhoto]);
+  await expect(page.getByLabel('Title', { exact: true })).toHaveValue(
+    'Genoa and Vernazza, May 2026',
+  );
+  await expect(page.getByText('notes.jpg')).toBeVisible();
+  await button(page, 'Create trail and upload').click();
+
+  const trailId = await openedTrailId(page);
+  await expect(page.getByText('Only you can see this')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Photo at/ })).toHaveCount(5);
+  expect(await layersOf(mara, trailId)).toEqual([
+    'Genoa and Vernazza › Genoa: 3',
+    'Genoa and Vernazza › Vernazza: 2',
+  ]);
+});
+
+test('edits outlast another batch and a reload, and a lost answer makes no second trail', async ({
+  server,
+  open,
+}) => {
+  const mara = await server.signUp('Mara');
+  const page = await open(mara, '/create');
+  const genoa = await shots(GENOA, '05-03', 3);
+  await pickFiles(button(page, 'From photos'), [...genoa, ...(await shots(VERNAZZA, '05-05', 2))]);
+
+  await button(page, 'Change album Vernazza').click();
+  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await page.getByRole('dialog').getByLabel('Title', { exact: true }).fill('Cliff path');
+  await button(page, 'Save').click();
+  await page.getByLabel('Title', { exact: true }).fill('Coast week');
+  await button(page, /^Who can see .*: Private$/).click();
+  await page.getByRole('radio', { name: /^Friends/ }).click();
+
+  await pickFiles(button(page, 'Pick more photos'), [
+    genoa[0],
+    ...(await shots(VERNAZZA, '05-06', 1)),
+  ]);
+  await expect(page.getByText('6 photos so far, the last taken Wed 6 May, 10:00')).toBeVisible();
+  await page.reload();
+  await expect(album(page, 'Cliff path', 3)).toBeVisible();
+
+  await page.route('**/api/filing/trails', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, 'Create trail and upload').click();
+  await expect(page.getByText('The server did not confirm this')).toBeVisible();
+  await page.reload();
+  await button(page, 'Try again').click();
+
+  const trailId = await openedTrailId(page);
+  await expect
+    .poll(() => layersOf(mara, trailId))
+    .toEqual(['Genoa and Vernazza › Genoa: 3', 'Genoa and Vernazza › Cliff path: 3']);
+  expect(await mara.all(`/users/${mara.id}/trails`)).toMatchObject([
+    { title: 'Coast week', visibility: 'friends' },
+  ]);
+});
+
+test('photos added to a trail offline are kept, and filed on reconnect', async ({
+  server,
+  open,
+}) => {
+  const mara = await server.signUp('Mara');
+  const { trail, album: beach } = await createLayers(mara);
+  await uploadPhoto(mara, beach.id, { localTime: '2026-05-03T09:00:00', ...GENOA });
+  const page = await open(mara, `/trails/${trail.id}`);
+  await expect(page.getByRole('button', { name: /^Photo at/ })).toBeVisible();
+
+  await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
+  await pickFiles(button(page, 'Add photos'), [
+    ...(await shots(GENOA, '05-03', 2)),
+    ...(await shots(ROME, '06-20', 3)),
+  ]);
+  await expect(page.getByText('5 photos are kept on this device')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('5 photos are waiting for albums')).toBeVisible();
+
+  await page.unroute('**/api/**');
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByText('5 photos are ready to be filed')).toBeVisible({ timeout: 20_000 });
+  await button(page, 'Review').click();
+  await expect(album(page, 'Beach', 2)).toBeVisible();
+  await button(page, 'Upload 5 photos').click();
+  await expect(page.getByRole('button', { name: /^Photo at/ })).toHaveCount(6);
+  expect(await layersOf(mara, trail.id)).toEqual(['Day 1 › Beach: 3', 'Rome › Rome: 3']);
+});
+
+test('a co-editor’s photos go only to the albums that they edit', async ({ server, open }) => {
+  const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
+  const { trail, subTrail, album: beach } = await createLayers(mara);
+  const add = (title: string) => mara.post(`/sub-trails/${subTrail.id}/albums`, { title });
+  const [path, own] = [await add('Cliff path'), await add('Mine')];
+  await uploadPhoto(mara, beach.id, { localTime: '2026-05-03T09:00:00', ...GENOA });
+  await uploadPhoto(mara, path.id, { localTime: '2026-05-05T09:00:00', ...VERNAZZA });
+  await uploadPhoto(mara, own.id, { localTime: '2026-05-09T09:00:00', ...ROME });
+  for (const { id } of [beach, path]) await addCoEditor(mara, ken, id);
+
+  const page = await open(ken, `/trails/${trail.id}`);
+  await pickFiles(button(page, 'Add photos'), [
+    ...(await shots(GENOA, '05-03', 1)),
+    ...(await shots(ROME, '05-09', 2)),
+  ]);
+  await button(page, 'Upload 3 photos').click();
+  await expect
+    .poll(() => layersOf(mara, trail.id))
+    .toEqual(['Day 1 › Beach: 2', 'Day 1 › Cliff path: 3', 'Day 1 › Mine: 1']);
+});
