@@ -36,10 +36,14 @@ async function preview(picked: Picked[], trailId: string | undefined, signal: Ab
   return placed;
 }
 
+/** Stands for thousands of ids in a query key. Each begins with 32 random bits. */
+const fingerprintOf = (picked: Picked[]) =>
+  picked.reduce((sum, { id }) => sum + parseInt(id.slice(0, 8), 16), 0);
+
 /** The last answer stays while the next batch is asked about. */
 export const usePlacedPhotos = (picked: Picked[], trailId: string | undefined, enabled: boolean) =>
   useQuery({
-    queryKey: ['filingPreview', trailId, picked.map(({ id }) => id).join()],
+    queryKey: ['filingPreview', trailId, fingerprintOf(picked)],
     queryFn: ({ signal }) => preview(picked, trailId, signal),
     enabled: enabled && picked.length > 0,
     placeholderData: keepPreviousData,

@@ -101,10 +101,11 @@ export function arrangePhotos(
   photos: readonly ProposalPhoto[],
   { grouping, kept, target = NEW_TRAIL }: Options = {},
 ): { plan: Plan; grouping: Grouping } {
-  const all = [...target.photos, ...photos];
-  const chosen = grouping ?? chooseGrouping(all);
   const plan = refreshedPlan(kept ?? [], target, new Set(photos.map((photo) => photo.id)));
   const shelves = shelvesOf(plan, target, photos);
+  // The trail's photos outside the target's albums have no say.
+  const all = [...target.photos.filter(shelves.albumOf), ...photos];
+  const chosen = grouping ?? chooseGrouping(all);
   fileDated(shelves, shotsOf(all), chosen, target);
   fileUndated(shelves, photos, target);
   return { plan, grouping: chosen };

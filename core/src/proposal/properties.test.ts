@@ -40,7 +40,8 @@ const targets = fc
     return {
       mayAdd,
       subTrails: [{ id: 'saved', title: 'Saved', albums }],
-      photos: photos.map((photo, index) => ({ ...photo, albumId: `album${index % 3}` })),
+      // Every fourth is in an album outside the target.
+      photos: photos.map((photo, index) => ({ ...photo, albumId: `album${index % 4}` })),
     };
   });
 

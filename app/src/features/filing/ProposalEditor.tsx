@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FilterButton, OutlinedButton } from '../../components/FilterButton';
-import { confirm, toast } from '../../components/notices';
+import { confirm } from '../../components/notices';
 import { useColors } from '../../theme';
 import { SubTrailCard } from './cards/SubTrailCard';
 import { TripBanner } from './cards/TripBanner';
@@ -32,20 +32,15 @@ export function ProposalEditor({ state, proposal, draft, locked, onPickMore }: P
   const { t } = useTranslation();
   const colors = useColors();
   const [editing, setEditing] = useState<Editing>();
-  const { change, current } = state.choices;
+  const { change } = state.choices;
   const isNew = !state.trail;
   const latest = proposal.photos.findLast(isDated);
 
+  const undo = { plan: draft.plan, grouping: draft.grouping };
+
   function edit(planEdit: PlanEdit) {
-    const before = { plan: draft.plan, grouping: draft.grouping };
-    const plan = editPlan(proposal.plan, planEdit);
-    void change({ plan, grouping: proposal.grouping });
+    void change({ plan: editPlan(proposal.plan, planEdit), grouping: proposal.grouping, undo });
     setEditing(undefined);
-    if (planEdit.type === 'rename') return;
-    toast(t('filing.edit.changed'), {
-      label: t('filing.edit.undo'),
-      onPress: () => current().plan === plan && !current().attempt && change(before),
-    });
   }
 
   async function regroup(grouping: Grouping) {
@@ -54,7 +49,8 @@ export function ProposalEditor({ state, proposal, draft, locked, onPickMore }: P
       message: t('filing.edit.regroupMessage'),
       confirmLabel: t('filing.edit.regroup'),
     };
-    if (!draft.plan || (await confirm(question))) await change({ grouping, plan: null });
+    if (!draft.plan || (await confirm(question)))
+      await change({ grouping, plan: null, undo: draft.plan && undo });
   }
 
   const onEdit = locked ? undefined : setEditing;

@@ -79,14 +79,23 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
       )}
       loading={state.busy}
       actions={
-        items.length > 0 && (
-          <IconButton
-            icon="trash-can-outline"
-            label={t('filing.edit.discard')}
-            disabled={finish.isPending}
-            onPress={discard}
-          />
-        )
+        <>
+          {shown && draft.undo && !locked && (
+            <IconButton
+              icon="undo"
+              label={t('filing.edit.undo')}
+              onPress={() => state.choices.change({ ...draft.undo, undo: null })}
+            />
+          )}
+          {items.length > 0 && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('filing.edit.discard')}
+              disabled={finish.isPending}
+              onPress={discard}
+            />
+          )}
+        </>
       }
       scroll
       padded

@@ -17,6 +17,8 @@ export type Draft = {
   title: string | null;
   grouping: Grouping | null;
   plan: Plan | null;
+  /** What the last edit replaced. */
+  undo: Pick<Draft, 'grouping' | 'plan'> | null;
   audience: Audience;
   attempt: Attempt | null;
   /** The queue's order of the newest photo at the last change. */
@@ -27,6 +29,7 @@ const UNTOUCHED: Draft = {
   title: null,
   grouping: null,
   plan: null,
+  undo: null,
   audience: { visibility: 'private', allowedUserIds: [] },
   attempt: null,
   lastOrder: 0,

@@ -1,11 +1,20 @@
 // "Add photos" on a trail or a sub-trail.
 
-import type { Scope } from '@travel-memory/core';
+import type { Outline, Scope } from '@travel-memory/core';
 import { useOutline } from '../../data/outline';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 import { usePhotoPicker, type Destination } from '../uploads';
 import { targetIn } from './target';
+
+/** A co-editor of one album has nothing to choose, and uploads at once. */
+function destinationIn(outline: Outline, userId: string, subTrailId?: string): Destination | null {
+  const target = targetIn(outline, userId, subTrailId);
+  if (!target) return null;
+  const [only, another] = target.subTrails.flatMap(({ albums }) => albums);
+  const direct = target.mayAdd === 'nothing' && only && !another;
+  return direct ? { albumId: only.id } : { draftId: outline.trail.id };
+}
 
 /** Where photos picked or dropped on this scope go, and what to do once some are taken. */
 export function useFilingRoute(scope: Scope) {
@@ -13,18 +22,15 @@ export function useFilingRoute(scope: Scope) {
   const { id: userId } = useAccount();
   const outline = useOutline(scope).data;
   const subTrailId = scope.kind === 'subTrail' ? scope.id : undefined;
-  const trailId = outline?.trail.id;
-  const target = outline && targetIn(outline, userId, subTrailId);
+  const trailId = subTrailId ? outline?.trail.id : scope.id;
+  // A trail that is known only from its card, as can happen offline, still takes photos.
+  const unopened = trailId ? { draftId: trailId } : null;
+  const destination = outline ? destinationIn(outline, userId, subTrailId) : unopened;
   const review = () => go.navigate('Proposal', { trailId, subTrailId });
-
-  const [only, another] = target?.subTrails.flatMap(({ albums }) => albums) ?? [];
-  const direct = target?.mayAdd === 'nothing' && only && !another;
-  const destination: Destination | null =
-    target && trailId ? (direct ? { albumId: only.id } : { draftId: trailId }) : null;
-  return { trailId, destination, review, onTaken: () => !direct && review() };
+  const onTaken = () => destination && 'draftId' in destination && review();
+  return { trailId, destination, review, onTaken };
 }
 
-/** Gives the press handler. A co-editor of one album has nothing to choose, and uploads at once. */
 export function useAddPhotos(scope: Scope): () => Promise<void> {
   const pick = usePhotoPicker();
   const { destination, onTaken } = useFilingRoute(scope);

@@ -14,8 +14,9 @@ type Props = {
   onPress: () => void;
 };
 
-export function HeldCard({ items: [first], title, detail, action, onPress }: Props) {
+export function HeldCard({ items, title, detail, action, onPress }: Props) {
   const colors = useColors();
+  const first = items.find(({ state }) => state !== 'failed') ?? items[0];
   return (
     <View style={[styles.card, { backgroundColor: colors.draft }]}>
       {first && <QueuedThumb item={first} size={48} />}

@@ -9,7 +9,8 @@ const PRINTS = [
   { x: 288, y: 84, turn: 7, pin: 156, colors: landscapes[2] },
   { x: 180, y: 68, turn: -1, pin: 140, colors: landscapes[1] },
 ];
-const ROUTE = 'M-10 150C20 150 40 168 72 166S140 138 180 140S250 160 288 156S345 132 370 136';
+const ROUTE =
+  'M-130 168C-70 180-50 146-10 150S40 168 72 166S140 138 180 140S250 160 288 156S345 132 370 136S440 166 490 150';
 const RIDGES = [
   'M-44 8l16-14 12 8 20-20 16 16 10-6 14 14v30h-88z',
   'M-44 20c16-12 30-8 44-2s30-2 44-6v24h-88z',
@@ -20,7 +21,7 @@ export function TrailArt() {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.primaryContainer }]}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 190" preserveAspectRatio="xMidYMid slice">
+      <Svg width="100%" height="100%" viewBox="0 0 360 190" preserveAspectRatio="xMidYMid meet">
         <Path
           d={ROUTE}
           fill="none"
@@ -43,7 +44,7 @@ export function TrailArt() {
             <G transform={`translate(${x} ${y}) rotate(${turn})`}>
               <Rect x={-49} y={-41} width={98} height={88} rx={7} fill={colors.onBrand} />
               <Rect x={-44} y={-36} width={88} height={72} fill={sky} />
-              <Circle cx={turn * 3 - 14} cy={-20} r={7} fill={sun} />
+              <Circle cx={turn > 0 ? 26 : -22} cy={-21} r={7} fill={sun} />
               {RIDGES.map((ridge, index) => (
                 <Path key={ridge} d={ridge} fill={hills[index]} />
               ))}
@@ -56,5 +57,5 @@ export function TrailArt() {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 360 / 190 },
+  frame: { width: '100%', aspectRatio: 360 / 190, maxHeight: 260 },
 });

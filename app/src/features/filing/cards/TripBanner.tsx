@@ -55,7 +55,15 @@ export function TripBanner({ proposal: { photos } }: Props) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: 3, aspectRatio: 2.7, borderRadius: 16, overflow: 'hidden' },
+  banner: {
+    flexDirection: 'row',
+    gap: 3,
+    width: '100%',
+    aspectRatio: 2.7,
+    maxHeight: 180,
+    borderRadius: 16,
+    overflow: 'hidden',
+  },
   main: { flex: 2 },
   side: { flex: 1, gap: 3 },
   fill: { flex: 1 },

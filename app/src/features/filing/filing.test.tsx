@@ -1,0 +1,193 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { filingApi, layersApi, peopleApi } from '@travel-memory/core';
+import { File, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+import { Button } from 'react-native';
+import { addPhoto, failNext, makeTrail, renderScreen, setOffline, signIn } from '../../testing';
+import { UploadsHost } from '../uploads';
+import { pickFiles } from '../uploads/pick/picker';
+import { FilingHost, UnfiledNotice, useAddPhotos } from '.';
+import { CreateScreen } from './CreateScreen';
+import { ProposalScreen } from './ProposalScreen';
+
+jest.mock('../uploads/pick/picker', () => ({ pickFiles: jest.fn() }));
+
+// A picked file holds what would be read from its tags, as JSON.
+jest.mock('../uploads/images/process', () => {
+  const { File, Paths } = require('expo-file-system');
+  const size = { width: 4, height: 3 };
+  const copy = () => {
+    const file = new File(Paths.cache, require('node:crypto').randomUUID());
+    file.write('resized');
+    return file.uri;
+  };
+  return {
+    imageSlots: 4,
+    async inspect(uri) {
+      const text = new File(uri).textSync();
+      const sha256 = require('node:crypto').createHash('sha256').update(text).digest('hex');
+      return { capture: JSON.parse(text), sha256, ...size, format: 'jpeg', orientation: 1 };
+    },
+    resize: async () => ({ ...size, image: copy(), thumb: copy() }),
+    appendImage: (form, name) => form.append(name, { uri: process.env.TEST_JPEG_URI, name }),
+  };
+});
+
+const GENOA = { lat: 44.4095, lng: 8.9265 };
+const VERNAZZA = { lat: 44.1351, lng: 9.684 };
+const taken = (at: object, day: string, hour: number) => ({
+  ...at,
+  localTime: `2026-${day}T${hour}:00:00`,
+});
+const TRIP = [taken(GENOA, '05-03', 10), taken(GENOA, '05-03', 11), taken(VERNAZZA, '05-05', 10)];
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+async function pick(button: string, captures: object[]) {
+  const files = captures.map((capture, index) => {
+    const file = new File(Paths.cache, randomUUID());
+    file.write(JSON.stringify(capture));
+    return { name: `IMG_${index}.jpg`, bytes: 100, mimeType: 'image/jpeg', content: file.uri };
+  });
+  jest.mocked(pickFiles).mockResolvedValue({ files });
+  await press(button);
+}
+
+function open(Screen, name, params?) {
+  const WithQueue = (props) => (
+    <>
+      <UploadsHost />
+      <FilingHost />
+      <Screen {...props} />
+    </>
+  );
+  return renderScreen(WithQueue, name, params);
+}
+
+async function propose(captures: object[], params?: object) {
+  const view = open(ProposalScreen, 'Proposal', params);
+  await pick('Pick photos', captures);
+  return view;
+}
+
+const albumRow = (title: string, count: number) =>
+  screen.findByRole('button', { name: new RegExp(`^${title}, .* ${count} photos?$`) });
+
+async function expectAlbums(me, id: string, expected: Record<string, number>) {
+  await waitFor(async () => {
+    const { albums } = await me.call(layersApi.getOutline, { params: { id } });
+    expect(albums.map(({ title, photoCount }) => [title, photoCount])).toEqual(
+      Object.entries(expected),
+    );
+  });
+}
+
+test('Create leads to a proposal, and keeps the way back to it', async () => {
+  await signIn();
+  const { navigations } = open(CreateScreen, 'Create');
+  await pick('From photos', []);
+  await press('Empty trail');
+  await pick('From photos', TRIP);
+  await screen.findByText('3 photos are waiting for albums');
+  await press('Continue: Unfinished trail');
+  expect(navigations.map(({ name }) => name)).toEqual(['LayerForm', 'Proposal', 'Proposal']);
+});
+
+test('a proposal is reshaped, named and created', async () => {
+  const me = await signIn();
+  const { navigations } = await propose([...TRIP, { camera: 'A chat app' }]);
+  await screen.findByDisplayValue('Genoa and Vernazza, May 2026');
+
+  await press('Choose album');
+  fireEvent.press((await screen.findAllByRole('button', { name: /^Vernazza, / })).at(-1));
+  await albumRow('Vernazza', 2);
+
+  await press('Change album Vernazza');
+  await press('Merge into…', 'menuitem');
+  fireEvent.press((await screen.findAllByRole('button', { name: /^Genoa, / })).at(-1));
+  await albumRow('Genoa and Vernazza', 4);
+  await press('Undo');
+
+  fireEvent.press(await albumRow('Genoa', 2));
+  await press(/^IMG_0/, 'checkbox');
+  await press('Leave out');
+  await press('Close');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'x'.repeat(81));
+  await screen.findByText('Use at most 80 characters');
+  expect(screen.getByRole('button', { name: 'Create trail and upload' })).toBeDisabled();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Coast week');
+  await press('Create trail and upload');
+
+  await waitFor(() => expect(navigations).toMatchObject([{ name: 'Trail' }]));
+  await expectAlbums(me, navigations[0].params.id, { Genoa: 1, Vernazza: 2 });
+  const { items } = await me.call(peopleApi.listTrails, { params: { id: me.id } });
+  expect(items).toMatchObject([{ title: 'Coast week', visibility: 'private' }]);
+});
+
+test('photos picked offline are proposed on reconnect, and a refusal loses nothing', async () => {
+  await signIn();
+  open(ProposalScreen, 'Proposal');
+  await screen.findByText('No photos picked');
+  setOffline(true);
+  await pick('Pick photos', [...TRIP, TRIP[0]]);
+  await screen.findByText('3 photos are kept on this device');
+  setOffline(false);
+
+  await press('Grouping: By place');
+  await press('By month', 'menuitem');
+  failNext(filingApi.createTrailWithLayers, 409);
+  await press('Create trail and upload');
+  await screen.findByText('Failed with 409');
+  await albumRow('May', 3);
+  await screen.findByRole('button', { name: 'Grouping: By month' });
+});
+
+test('photos added to a sub-trail stay within it', async () => {
+  const me = await signIn();
+  const { trail, subTrail, album } = await makeTrail(me);
+  const other = await me.call(layersApi.createSubTrail, {
+    params: { id: trail.id },
+    body: { title: 'Later' },
+  });
+  const far = await me.call(layersApi.createAlbum, {
+    params: { id: other.id },
+    body: { title: 'Far' },
+  });
+  await addPhoto(me, album.id, taken(GENOA, '05-03', 12));
+  await addPhoto(me, far.id, taken({ lat: 41.9, lng: 12.48 }, '05-20', 12));
+
+  const { navigations } = await propose(TRIP, { trailId: trail.id, subTrailId: subTrail.id });
+  await press('Upload 3 photos');
+  await expectAlbums(me, trail.id, { Beach: 3, Vernazza: 1, Far: 1 });
+  expect(navigations).toEqual([{ name: 'SubTrail', params: { id: subTrail.id } }]);
+});
+
+test('"Add photos" on an empty trail opens its proposal, and the trail shows what waits', async () => {
+  const me = await signIn();
+  const { id } = await me.call(layersApi.createTrail, { body: { title: 'Empty' } });
+  const scope = { kind: 'trail', id } as const;
+  const Trail = () => (
+    <>
+      <Button title="Add photos" onPress={useAddPhotos(scope)} />
+      <UnfiledNotice scope={scope} />
+    </>
+  );
+  const { navigations } = open(Trail, 'Trail', { id });
+  await pick('Add photos', TRIP);
+  await screen.findByText('3 photos are waiting for albums');
+  expect(navigations).toEqual([{ name: 'Proposal', params: { trailId: id } }]);
+});
+
+test('photos for a trail that is deleted meanwhile can become a new one', async () => {
+  const me = await signIn();
+  const { trail } = await makeTrail(me);
+  await propose(TRIP, { trailId: trail.id });
+  await albumRow('Vernazza', 1);
+  await me.call(layersApi.deleteTrail, { params: { id: trail.id } });
+  await press('Upload 3 photos');
+  await press('Make a new trail from them');
+  await screen.findByDisplayValue('Genoa and Vernazza, May 2026');
+});
