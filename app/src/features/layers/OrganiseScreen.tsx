@@ -1,5 +1,73 @@
-// The Organise screen.
+// Where an owner arranges a whole trail: the order of its layers, and which album is where.
 
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { OutlinedButton } from '../../components/FilterButton';
+import { confirm } from '../../components/notices';
 import { Screen } from '../../components/Screen';
+import { useAction } from '../../data/action';
+import { sortTrail } from '../../data/layers';
+import { useGo, type ScreenProps } from '../../navigation/routes';
+import { useColors } from '../../theme';
+import { OwnerGate } from '../sharing';
+import { OrganiseList } from './organise/OrganiseList';
 
-export const OrganiseScreen = () => <Screen title="Organise" />;
+export function OrganiseScreen({ route }: ScreenProps<'Organise'>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const go = useGo();
+  const { id } = route.params;
+  const title = t('layers.organise.title');
+  const add = {
+    label: t('layers.add.subTrail'),
+    icon: 'plus',
+    onPress: () => go.push('LayerForm', { kind: 'subTrail', parentId: id }),
+  };
+  const sort = useAction({
+    async mutationFn() {
+      const wanted = await confirm({
+        title: t('layers.organise.sortTitle'),
+        message: t('layers.organise.sortMessage'),
+        confirmLabel: t('layers.organise.sortConfirm'),
+      });
+      if (wanted) await sortTrail(id);
+    },
+  });
+
+  return (
+    <OwnerGate title={title} scope={{ kind: 'trail', id }}>
+      {(outline) =>
+        outline.subTrails.length === 0 ? (
+          <Screen title={title} subtitle={outline.trail.title}>
+            <EmptyState
+              icon="file-tree-outline"
+              title={t('layers.organise.empty')}
+              hint={t('layers.organise.emptyHint')}
+              actions={[add]}
+            />
+          </Screen>
+        ) : (
+          <Screen title={title} subtitle={outline.trail.title} actions={<IconButton {...add} />}>
+            <View style={styles.tools}>
+              <Text variant="bodySmall" style={[styles.hint, { color: colors.onSurfaceVariant }]}>
+                {t('layers.organise.hint')}
+              </Text>
+              <OutlinedButton icon="sort-calendar-ascending" onPress={() => sort.run()}>
+                {t('layers.organise.sort')}
+              </OutlinedButton>
+            </View>
+            <OrganiseList outline={outline} />
+          </Screen>
+        )
+      }
+    </OwnerGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingTop: 10 },
+  hint: { flex: 1 },
+});

@@ -4,7 +4,7 @@ import { limits, type Person } from '@travel-memory/core';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Searchbar, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Searchbar, TouchableRipple } from 'react-native-paper';
 import { EmptyState } from '../../components/EmptyState';
 import { toast } from '../../components/notices';
 import { PagedList } from '../../components/PagedList';
@@ -22,13 +22,12 @@ type Props = {
   most: number;
   /** Why this person cannot be chosen, if they cannot. */
   obstacleOf?: (person: Person) => string | undefined;
-  hint?: string;
   footer: ReactNode;
   onChange: (userIds: string[]) => void;
   onDismiss: () => void;
 };
 
-export function PeopleSheet({ among, chosen, most, obstacleOf, hint, onChange, ...sheet }: Props) {
+export function PeopleSheet({ among, chosen, most, obstacleOf, onChange, ...sheet }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const me = useAccount();
@@ -76,7 +75,6 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, hint, onChange, .
   return (
     <Sheet visible tall {...sheet}>
       <View style={styles.head}>
-        {!!hint && <Text variant="bodyMedium">{hint}</Text>}
         <Searchbar
           value={text}
           onChangeText={setText}
@@ -105,6 +103,6 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, hint, onChange, .
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: 16, paddingBottom: 8, gap: 12 },
+  head: { paddingHorizontal: 16, paddingBottom: 8 },
   mark: { paddingHorizontal: 8 },
 });

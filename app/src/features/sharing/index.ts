@@ -1,8 +1,10 @@
 // Who sees a trail, and who adds to it.
 
 export { AudienceNotice } from './AudienceNotice';
+export { FooterButton } from './FooterButton';
 export { InviteActions } from './InviteActions';
 export { LeaveSheet } from './LeaveSheet';
-export { levelIcons, settled, type Audience } from './levels';
+export { OwnerGate } from './OwnerGate';
+export { audienceOf, levelIcons, settled, type Audience } from './levels';
 export { VisibilityBadge } from './VisibilityBadge';
 export { VisibilityPicker } from './VisibilityPicker';

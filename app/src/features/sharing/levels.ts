@@ -1,6 +1,6 @@
 // The four levels of visibility, and the audience that a level and a custom list make together.
 
-import type { Visibility } from '@travel-memory/core';
+import type { Trail, Visibility } from '@travel-memory/core';
 
 export type Audience = { visibility: Visibility; allowedUserIds: string[] };
 
@@ -15,4 +15,10 @@ export const levelIcons: Record<Visibility, string> = {
 export const settled = ({ visibility, allowedUserIds }: Audience): Audience => ({
   visibility,
   allowedUserIds: visibility === 'custom' ? allowedUserIds : [],
+});
+
+/** A trail that does not exist yet is private. */
+export const audienceOf = (trail?: Trail): Audience => ({
+  visibility: trail?.visibility ?? 'private',
+  allowedUserIds: trail?.allowedUserIds ?? [],
 });

@@ -1,0 +1,47 @@
+// Picks one of a layer's photos as its cover.
+
+import { FlashList } from '@shopify/flash-list';
+import type { Scope } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDateTime } from '../../components/format';
+import { photoPath, Picture } from '../../components/Picture';
+import { QueryState } from '../../components/QueryState';
+import { Sheet } from '../../components/Sheet';
+import { Tap } from '../../components/Tap';
+import { useJourney } from '../../data/journey';
+
+type Props = { scope: Scope; onPick: (photoId: string) => void; onDismiss: () => void };
+
+export function CoverPhotoSheet({ scope, onPick, onDismiss }: Props) {
+  const { t } = useTranslation();
+  const journey = useJourney(scope);
+  return (
+    <Sheet visible tall title={t('layers.cover.choose')} onDismiss={onDismiss}>
+      <QueryState query={journey}>
+        {(photos) => (
+          <FlashList
+            data={photos}
+            numColumns={3}
+            renderItem={({ item: { id, color, takenAt, utcOffsetMinutes } }) => (
+              <Tap
+                label={t('layers.cover.photo', { time: formatDateTime(takenAt, utcOffsetMinutes) })}
+                style={styles.tile}
+                onPress={() => {
+                  onDismiss();
+                  onPick(id);
+                }}>
+                <Picture path={photoPath(id, 'thumb')} color={color} style={styles.picture} />
+              </Tap>
+            )}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { aspectRatio: 1, padding: 1 },
+  picture: { flex: 1 },
+});

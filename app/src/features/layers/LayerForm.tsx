@@ -1,0 +1,83 @@
+// The form for a layer: cover, title, description, and for a trail who can see it.
+
+import { limits } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
+import { confirm } from '../../components/notices';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { audienceOf, FooterButton, VisibilityPicker } from '../sharing';
+import { CoverField } from './CoverField';
+import { useLayerForm, type Subject } from './useLayerForm';
+
+type Props = Subject & { title: string };
+
+export function LayerForm({ title, ...subject }: Props) {
+  const { t } = useTranslation();
+  const { kind, layer, parent } = subject;
+  const { form, picture, changed, chooseCover, discard } = useLayerForm(subject);
+  const trail = layer && 'visibility' in layer ? layer : undefined;
+
+  async function askToDiscard() {
+    const confirmLabel = t('layers.form.discard');
+    if (await confirm({ title: t('layers.form.discardTitle'), confirmLabel, destructive: true }))
+      discard();
+  }
+
+  return (
+    <Screen
+      title={title}
+      subtitle={parent && t('layers.form.inside', { title: parent.title })}
+      scroll
+      padded
+      actions={changed && <Button onPress={askToDiscard}>{t('layers.form.discard')}</Button>}
+      footer={
+        <FooterButton busy={form.isSubmitting} onPress={form.submitForm}>
+          {layer ? t('common.save') : t(`layers.create.${kind}`)}
+        </FooterButton>
+      }>
+      <View>
+        <TextField
+          form={form}
+          name="title"
+          label={t('layers.form.title')}
+          hint={t(`layers.form.hints.${kind}`)}
+          limit={limits.titleMax}
+          returnKeyType="done"
+        />
+        <TextField
+          form={form}
+          name="description"
+          label={t('layers.form.description')}
+          hint={t('layers.form.optional')}
+          limit={limits.descriptionMax}
+          multiline
+        />
+      </View>
+      <CoverField
+        kind={kind}
+        layer={layer}
+        picture={picture}
+        photoId={form.values.coverPhotoId}
+        onChoose={chooseCover}
+      />
+      {kind === 'trail' && (
+        <>
+          <Text role="heading" variant="titleMedium" style={styles.heading}>
+            {t('sharing.whoCanSee')}
+          </Text>
+          <VisibilityPicker
+            value={form.values.audience ?? audienceOf(trail)}
+            onChange={(audience) => form.setFieldValue('audience', audience)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: 8, marginBottom: -4 },
+});
