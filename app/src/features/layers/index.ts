@@ -1,6 +1,6 @@
 // Creating, editing, arranging and deleting the three layers.
 
+export { Breadcrumb } from './Breadcrumb';
 export { DestinationSheet } from './DestinationSheet';
 export { LayerMenu } from './LayerMenu';
-export { whosePhotos } from './questions';
-export { summaryOf } from './words';
+export { listOf, summaryOf } from './words';

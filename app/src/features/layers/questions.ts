@@ -5,10 +5,10 @@ import type { Question } from '../../components/notices';
 import { t } from '../../i18n';
 import { listOf } from './words';
 
-export type Share = { name: string | null; count: number };
+type Share = { name: string | null; count: number };
 
 /** Like "Photos: 12 yours and 3 by Ken.", where a null name is the user. Empty if all are theirs. */
-export function whosePhotos(shares: Share[]) {
+function whosePhotos(shares: Share[]) {
   if (shares.every(({ name }) => name === null)) return '';
   const parts = shares.map(({ name, count }) =>
     name === null

@@ -1,0 +1,78 @@
+// The top of an album: where it sits, its cover with dates, count and people, and its description.
+
+import type { Album, JourneyPhoto, Outline } from '@travel-memory/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Avatar } from '../../components/Avatar';
+import { Cover } from '../../components/Cover';
+import { Description } from '../../components/Description';
+import { useColors } from '../../theme';
+import { CorrectionHints } from '../corrections';
+import { Breadcrumb, listOf, summaryOf } from '../layers';
+
+type Props = { album: Album; outline: Outline; photos: JourneyPhoto[] };
+
+const NAMED = 3;
+
+export function AlbumHeader({ album, outline, photos }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const scope = { kind: 'album', id: album.id } as const;
+  const people = useMemo(() => {
+    const ids = new Set([...album.editorIds, ...photos.map(({ uploaderId }) => uploaderId)]);
+    ids.delete(album.ownerId);
+    return [outline.trail.owner, ...outline.people.filter(({ id }) => ids.has(id))];
+  }, [album, outline, photos]);
+  const named = people.slice(0, NAMED);
+  const count = people.length - named.length;
+  const names = named.map(({ displayName }) => displayName);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Breadcrumb scope={scope} outline={outline} />
+        <View style={[styles.card, { backgroundColor: colors.stop }]}>
+          <View style={styles.cover}>
+            <Cover layer={album} style={StyleSheet.absoluteFill} />
+          </View>
+          <View style={styles.words}>
+            <Text variant="titleLarge" style={styles.title}>
+              {album.title}
+            </Text>
+            <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+              {summaryOf(album)}
+            </Text>
+            <View style={styles.people}>
+              {named.map((person) => (
+                <Avatar key={person.id} person={person} size={26} ring style={styles.face} />
+              ))}
+              <Text variant="bodySmall" numberOfLines={2} style={styles.names}>
+                {listOf(count > 0 ? [...names, t('album.others', { count })] : names)}
+              </Text>
+            </View>
+          </View>
+        </View>
+        {!!album.description && (
+          <View style={styles.description}>
+            <Description text={album.description} />
+          </View>
+        )}
+      </View>
+      <CorrectionHints scope={scope} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 16, paddingBottom: 4 },
+  card: { flexDirection: 'row', borderRadius: 15, overflow: 'hidden' },
+  cover: { width: '34%', maxWidth: 200, minHeight: 112 },
+  words: { flex: 1, justifyContent: 'center', gap: 2, padding: 14 },
+  title: { fontSize: 20, lineHeight: 25 },
+  people: { flexDirection: 'row', alignItems: 'center', marginTop: 6 },
+  face: { marginRight: -6 },
+  names: { flex: 1, marginLeft: 14 },
+  description: { maxWidth: 720, paddingTop: 12 },
+});

@@ -1,0 +1,91 @@
+// An album's photos by day. Only the rows in view are drawn, so its size makes no difference.
+
+import { FlashList } from '@shopify/flash-list';
+import type { JourneyPhoto, Person } from '@travel-memory/core';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { contentWidths } from '../../components/layout';
+import { useGo } from '../../navigation/routes';
+import { PendingTile, usePendingPhotos } from '../uploads';
+import { DayHeading } from './DayHeading';
+import { PhotoTile } from './PhotoTile';
+import { dayRowsOf, gridRowsOf, isStored, type GridRow, type Tile } from './rows';
+import type { Selection } from './useSelection';
+
+type Props = {
+  albumId: string;
+  photos: JourneyPhoto[];
+  people: Person[];
+  selection: Selection;
+  header: ReactElement;
+  empty: ReactElement;
+};
+
+/** About half of a thumbnail's pixels, so that tiles stay sharp on a dense screen. */
+const TILE_SIDE = 190;
+const GAP = 2;
+
+const keyOf = (row: GridRow) => row.key;
+const kindOf = (row: GridRow) => row.kind;
+
+export function PhotoGrid({ albumId, photos, people, selection, header, empty }: Props) {
+  const go = useGo();
+  const width = Math.min(useWindowDimensions().width, contentWidths.wide);
+  const columns = Math.max(3, Math.floor(width / TILE_SIDE));
+  const pending = usePendingPhotos(albumId, photos);
+  const days = useMemo(() => dayRowsOf(photos), [photos]);
+  const rows = useMemo(() => gridRowsOf(days, pending, columns), [days, pending, columns]);
+  const uploaders = useMemo(() => new Map(people.map((person) => [person.id, person])), [people]);
+  const withYear = days[0]?.date?.slice(0, 4) !== days[days.length - 1]?.date?.slice(0, 4);
+  const open = useCallback(
+    (photo: JourneyPhoto) => go.navigate('Viewer', { photoId: photo.id, kind: 'album', id: albumId }),
+    [go, albumId],
+  );
+
+  function tileOf(tile: Tile) {
+    if (!isStored(tile)) return <PendingTile item={tile} />;
+    const mine = selection.mayChange(tile);
+    const ticked = selection.ids.has(tile.id) ? 'selected' : 'unselected';
+    return (
+      <PhotoTile
+        photo={tile}
+        uploader={uploaders.get(tile.uploaderId)}
+        state={selection.active ? (mine ? ticked : 'locked') : undefined}
+        onOpen={open}
+        onToggle={mine ? selection.toggle : undefined}
+      />
+    );
+  }
+
+  function rowOf(row: GridRow) {
+    if (row.kind === 'day') return <DayHeading day={row} withYear={withYear} selection={selection} />;
+    return (
+      <View style={styles.tiles}>
+        {/* Keyed by column, so that a recycled row keeps its views. */}
+        {Array.from({ length: columns }, (_, column) => (
+          <View key={column} style={styles.cell}>
+            {row.tiles[column] && tileOf(row.tiles[column])}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => rowOf(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 12 },
+  tiles: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
+  cell: { flex: 1, aspectRatio: 1 },
+});

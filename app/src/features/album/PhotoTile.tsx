@@ -1,0 +1,86 @@
+// One photo in the grid, with its uploader's badge and, while selecting, its tick.
+
+import type { JourneyPhoto, Person } from '@travel-memory/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from 'react-native-paper';
+import { Avatar } from '../../components/Avatar';
+import { formatTime } from '../../components/format';
+import { photoPath, Picture } from '../../components/Picture';
+import { Tap } from '../../components/Tap';
+import { t } from '../../i18n';
+import { useColors } from '../../theme';
+
+type Props = {
+  photo: JourneyPhoto;
+  uploader?: Person;
+  /** Undefined outside selection. `locked` is someone else's photo, which the user may not change. */
+  state?: 'selected' | 'unselected' | 'locked';
+  onOpen: (photo: JourneyPhoto) => void;
+  /** Left out for a photo that cannot be selected. */
+  onToggle?: (photo: JourneyPhoto, extend?: boolean) => void;
+};
+
+export const PhotoTile = memo(function PhotoTile({ photo, uploader, state, onOpen, onToggle }: Props) {
+  const colors = useColors();
+  const selected = state === 'selected';
+  const label = t('album.photo', {
+    name: uploader?.displayName ?? t('album.someone'),
+    time: formatTime(photo.takenAt, photo.utcOffsetMinutes),
+  });
+  return (
+    <Tap
+      label={photo.caption ? `${label}: ${photo.caption}` : label}
+      {...(state && { role: 'checkbox', 'aria-checked': selected })}
+      disabled={state === 'locked'}
+      onPress={({ nativeEvent }) => {
+        const extend = 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
+        if (onToggle && (state || extend)) onToggle(photo, extend);
+        else onOpen(photo);
+      }}
+      onLongPress={onToggle && (() => onToggle(photo))}
+      style={[
+        styles.tile,
+        state === 'locked' && styles.locked,
+        selected && [styles.selected, { backgroundColor: colors.primaryContainer }],
+      ]}>
+      <Picture
+        path={photoPath(photo.id, 'thumb')}
+        color={photo.color}
+        style={[styles.tile, selected && styles.inset]}
+      />
+      {uploader && <Avatar person={uploader} size={24} ring style={styles.badge} />}
+      {state && state !== 'locked' && (
+        <View
+          style={[
+            styles.tick,
+            {
+              borderColor: colors.onOverlay,
+              backgroundColor: selected ? colors.primary : colors.overlay,
+            },
+          ]}>
+          {selected && <Icon source="check" size={16} color={colors.onPrimary} />}
+        </View>
+      )}
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+  locked: { opacity: 0.35 },
+  selected: { padding: 10 },
+  inset: { borderRadius: 10 },
+  badge: { position: 'absolute', right: 5, bottom: 5 },
+  tick: {
+    position: 'absolute',
+    left: 5,
+    top: 5,
+    width: 24,
+    height: 24,
+    borderRadius: 12,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
