@@ -103,7 +103,7 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
     expect([...(await filesOf(server, owner)), ...(await filesOf(server, editor))]).toEqual([]);
     expect(
       await notificationsOf(editor, kind === 'trail' ? 'trailDeleted' : 'photosDeleted'),
-    ).toMatchObject([{ actorId: owner.id, title: 'Coast week' }]);
+    ).toMatchObject([{ actorId: owner.id, targetId: trail.id }]);
     if (kind !== 'trail')
       expect(await owner.get(`/trails/${trail.id}`)).toMatchObject({ photoCount: 0, startAt: null, cover: null });
   });
