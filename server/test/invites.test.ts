@@ -24,14 +24,20 @@ async function setUp() {
   return { trail, beach, cliffs, ken, invite, sees };
 }
 
-const upload = async (user, album) => statusOf(user, 'POST', `/albums/${album.id}/photos`, await uploadForm());
+const upload = async (user, album) =>
+  statusOf(user, 'POST', `/albums/${album.id}/photos`, await uploadForm());
 
 describe('an invite', () => {
   test('shows the trail only once it is accepted, and opens one album', async () => {
     const { trail, beach, cliffs, ken, invite, sees } = await setUp();
     const { updatedAt } = await mara.get(`/trails/${trail.id}`);
     const sent = await invite();
-    expect(sent).toMatchObject({ albumId: beach.id, fromId: mara.id, toId: ken.id, status: 'pending' });
+    expect(sent).toMatchObject({
+      albumId: beach.id,
+      fromId: mara.id,
+      toId: ken.id,
+      status: 'pending',
+    });
     expect(await invite()).toEqual(sent);
     expect(await notificationsOf(ken, 'invite')).toMatchObject([{ targetId: sent.id }]);
     expect((await ken.get(`/invites/${sent.id}`)).albumTitle).toBe('Beach');
@@ -48,30 +54,39 @@ describe('an invite', () => {
     const { beach } = await setUp();
     const fan = await server.signUp();
     await fan.put(`/users/${mara.id}/follow`);
-    const invite = (toId: string) => statusOf(mara, 'POST', `/albums/${beach.id}/invites`, { toId });
-    expect([await invite(fan.id), await invite(mara.id), await invite('AAAAAAAAAAAA')]).toEqual([403, 403, 404]);
+    const invite = (toId: string) =>
+      statusOf(mara, 'POST', `/albums/${beach.id}/invites`, { toId });
+    expect([await invite(fan.id), await invite(mara.id), await invite('AAAAAAAAAAAA')]).toEqual([
+      403, 403, 404,
+    ]);
   });
 
   test('once declined is closed, and can be sent afresh', async () => {
     const { ken, invite, sees } = await setUp();
     const { id } = await invite();
-    expect(await ken.post(`/invites/${id}/decline`)).toMatchObject({ status: 'declined', albumTitle: null });
+    expect(await ken.post(`/invites/${id}/decline`)).toMatchObject({
+      status: 'declined',
+      albumTitle: null,
+    });
     expect(await statusOf(ken, 'POST', `/invites/${id}/accept`)).toBe(409);
     expect(await sees()).toBe(false);
     await ken.post(`/invites/${(await invite()).id}/accept`);
     expect(await sees()).toBe(true);
   });
 
-  test.for(['withdrawn', 'album deleted', 'blocked and unblocked'])('is over once %s', async (event) => {
-    const { beach, ken, invite, sees } = await setUp();
-    const { id } = await invite();
-    if (event === 'withdrawn') await mara.delete(`/albums/${beach.id}/co-editors/${ken.id}`);
-    else if (event === 'album deleted') await mara.delete(`/albums/${beach.id}`);
-    else for (const method of ['put', 'delete']) await ken[method](`/users/${mara.id}/block`);
-    expect(await statusOf(ken, 'POST', `/invites/${id}/accept`)).toBe(409);
-    expect(await notificationsOf(ken, 'invite')).toEqual([]);
-    expect(await sees()).toBe(false);
-  });
+  test.for(['withdrawn', 'album deleted', 'blocked and unblocked'])(
+    'is over once %s',
+    async (event) => {
+      const { beach, ken, invite, sees } = await setUp();
+      const { id } = await invite();
+      if (event === 'withdrawn') await mara.delete(`/albums/${beach.id}/co-editors/${ken.id}`);
+      else if (event === 'album deleted') await mara.delete(`/albums/${beach.id}`);
+      else for (const method of ['put', 'delete']) await ken[method](`/users/${mara.id}/block`);
+      expect(await statusOf(ken, 'POST', `/invites/${id}/accept`)).toBe(409);
+      expect(await notificationsOf(ken, 'invite')).toEqual([]);
+      expect(await sees()).toBe(false);
+    },
+  );
 });
 
 describe('an invite to a whole trail', () => {
@@ -81,7 +96,9 @@ describe('an invite to a whole trail', () => {
     await invite();
     const { invites } = await mara.post(`/trails/${trail.id}/invites`, { toIds: [ken.id, jo.id] });
     for (const [index, user] of [ken, jo].entries()) {
-      expect(await notificationsOf(user, 'invite')).toMatchObject([{ targetId: invites[index].id }]);
+      expect(await notificationsOf(user, 'invite')).toMatchObject([
+        { targetId: invites[index].id },
+      ]);
       await user.post(`/invites/${invites[index].id}/accept`);
       expect([await upload(user, beach), await upload(user, cliffs)]).toEqual([200, 200]);
     }
@@ -102,14 +119,18 @@ describe('an invite to a whole trail', () => {
     expect(await statusOf(mara, 'POST', `/trails/${trail.id}/invites`, { toIds })).toBe(403);
     expect(await notificationsOf(ken, 'invite')).toEqual([]);
     const empty = await mara.post('/trails', { title: 'Empty' });
-    expect(await statusOf(mara, 'POST', `/trails/${empty.id}/invites`, { toIds: [ken.id] })).toBe(409);
+    expect(await statusOf(mara, 'POST', `/trails/${empty.id}/invites`, { toIds: [ken.id] })).toBe(
+      409,
+    );
   });
 });
 
 test('co-editors and open invites never pass the limit, also when sent at once', async () => {
   const { trail, beach, ken } = await setUp();
   await addCoEditor(mara, ken, beach.id);
-  const crowd = await Promise.all(Array.from({ length: limits.editorsPerAlbum + 2 }, () => followed()));
+  const crowd = await Promise.all(
+    Array.from({ length: limits.editorsPerAlbum + 2 }, () => followed()),
+  );
   const invite = ({ id }, index = 0) =>
     index % 2
       ? statusOf(mara, 'POST', `/trails/${trail.id}/invites`, { toIds: [id] })
@@ -131,10 +152,14 @@ test('revoking keeps the photos and the credit, and the old invite is no way bac
   expect([await upload(ken, beach), await sees()]).toEqual([403, true]);
 
   await mara.delete(`/trails/${trail.id}/co-editors/${ken.id}`);
-  for (const { id } of invites) expect(await statusOf(ken, 'POST', `/invites/${id}/accept`)).toBe(409);
+  for (const { id } of invites)
+    expect(await statusOf(ken, 'POST', `/invites/${id}/accept`)).toBe(409);
   expect(await sees()).toBe(false);
   expect(await mara.all(`/albums/${beach.id}/photos`)).toMatchObject([{ uploaderId: ken.id }]);
-  expect((await mara.get(`/trails/${trail.id}/outline`)).people).toMatchObject([{ id: ken.id }, { id: mara.id }]);
+  expect((await mara.get(`/trails/${trail.id}/outline`)).people).toMatchObject([
+    { id: ken.id },
+    { id: mara.id },
+  ]);
 });
 
 test.for([

@@ -5,7 +5,14 @@ import { describe, expect, test } from 'vitest';
 import { insertAlbums, insertSubTrails } from '../src/layers';
 import { changeTrail } from '../src/summaries';
 import { addCoEditor, befriend, createLayers, uploadPhoto } from './support';
-import { addAlbum, filesOf, notificationsOf, pictureForm, shapeOf, statusOf } from './support/reshaping';
+import {
+  addAlbum,
+  filesOf,
+  notificationsOf,
+  pictureForm,
+  shapeOf,
+  statusOf,
+} from './support/reshaping';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
@@ -33,7 +40,11 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
   test('refuses bad words by field, and keeps what it had', async () => {
     const { path } = await setUp();
     const before = await mara.get(path);
-    for (const edit of [{ title: ' ' }, { title: 'x'.repeat(81) }, { description: 'x'.repeat(2001) }]) {
+    for (const edit of [
+      { title: ' ' },
+      { title: 'x'.repeat(81) },
+      { description: 'x'.repeat(2001) },
+    ]) {
       const { status, body } = await mara.send('PATCH', path, edit);
       expect([status, Object.keys(body.error.fields)]).toEqual([400, Object.keys(edit)]);
     }
@@ -60,7 +71,10 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
   test('takes no cover from elsewhere, and then changes nothing', async () => {
     const { path } = await setUp();
     const own = await uploadPhoto(mara, (await createLayers(mara)).album.id);
-    const kens = await uploadPhoto(ken, (await createLayers(ken, { visibility: 'public' })).album.id);
+    const kens = await uploadPhoto(
+      ken,
+      (await createLayers(ken, { visibility: 'public' })).album.id,
+    );
     for (const coverPhotoId of [own.id, kens.id, MISSING])
       expect(await statusOf(mara, 'PATCH', path, { title: 'Changed', coverPhotoId })).toBe(404);
     expect((await mara.get(path)).title).not.toBe('Changed');
@@ -84,7 +98,9 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
     const [owner, editor] = await Promise.all([server.signUp('Owner'), server.signUp('Editor')]);
     const { path, trail, album } = await setUp(owner);
     await addCoEditor(owner, editor, album.id);
-    const [photo] = await Promise.all([editor, editor, owner].map((by) => uploadPhoto(by, album.id)));
+    const [photo] = await Promise.all(
+      [editor, editor, owner].map((by) => uploadPhoto(by, album.id)),
+    );
     await owner.put(`${path}/cover`, await pictureForm());
     await owner.put(`/albums/${album.id}/cover`, await pictureForm());
     expect(await owner.get(`${path}/contents`)).toMatchObject({
@@ -105,14 +121,20 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
       await notificationsOf(editor, kind === 'trail' ? 'trailDeleted' : 'photosDeleted'),
     ).toMatchObject([{ actorId: owner.id, targetId: trail.id }]);
     if (kind !== 'trail')
-      expect(await owner.get(`/trails/${trail.id}`)).toMatchObject({ photoCount: 0, startAt: null, cover: null });
+      expect(await owner.get(`/trails/${trail.id}`)).toMatchObject({
+        photoCount: 0,
+        startAt: null,
+        cover: null,
+      });
   });
 });
 
 test("an album's cover cannot come from its neighbour", async () => {
   const { subTrail, album } = await createLayers(mara);
   const photo = await uploadPhoto(mara, (await addAlbum(mara, subTrail.id, 'Cliffs')).id);
-  expect(await statusOf(mara, 'PATCH', `/albums/${album.id}`, { coverPhotoId: photo.id })).toBe(404);
+  expect(await statusOf(mara, 'PATCH', `/albums/${album.id}`, { coverPhotoId: photo.id })).toBe(
+    404,
+  );
 });
 
 test('a renamed trail is found by its new title only', async () => {
@@ -130,8 +152,15 @@ test('a full trail says so', async () => {
     await insertSubTrails(server.ctx, tx, trail.id, more(limits.subTrailsPerTrail));
     await insertAlbums(server.ctx, tx, trail.id, more(limits.albumsPerTrail));
   });
-  for (const path of [`/trails/${trail.id}/sub-trails`, `/sub-trails/${subTrail.id}/albums`, `/albums/${album.id}/split`]) {
-    const { status, body } = await mara.send('POST', path, { title: 'One more', photoIds: [photo.id] });
+  for (const path of [
+    `/trails/${trail.id}/sub-trails`,
+    `/sub-trails/${subTrail.id}/albums`,
+    `/albums/${album.id}/split`,
+  ]) {
+    const { status, body } = await mara.send('POST', path, {
+      title: 'One more',
+      photoIds: [photo.id],
+    });
     expect([status, body.error.code]).toEqual([409, 'trail_full']);
   }
   await mara.delete(`/sub-trails/${subTrail.id}`);
@@ -153,7 +182,11 @@ describe('the audience', () => {
   });
 
   test('does not get an old list back', async () => {
-    const { id } = await mara.post('/trails', { title: 'Ours', visibility: 'custom', allowedUserIds: [ken.id] });
+    const { id } = await mara.post('/trails', {
+      title: 'Ours',
+      visibility: 'custom',
+      allowedUserIds: [ken.id],
+    });
     await mara.patch(`/trails/${id}`, { visibility: 'private' });
     await mara.patch(`/trails/${id}`, { visibility: 'custom' });
     expect(await statusOf(ken, 'GET', `/trails/${id}`)).toBe(404);
@@ -170,15 +203,22 @@ describe('the audience', () => {
     }
     expect((await mara.get(`/trails/${id}`)).visibility).toBe('private');
     const { people } = await mara.post('/user-lookups', { userIds: [ken.id, blocker.id, MISSING] });
-    expect(people).toEqual([{ id: ken.id, handle: ken.handle, displayName: 'Ken', avatarUrl: null }]);
+    expect(people).toEqual([
+      { id: ken.id, handle: ken.handle, displayName: 'Ken', avatarUrl: null },
+    ]);
   });
 
   test('moves the trail up the feed and tells co-editors only when it widens', async () => {
-    const [owner, editor, friend] = await Promise.all(['Owner', 'Editor', 'Friend'].map(server.signUp));
+    const [owner, editor, friend] = await Promise.all(
+      ['Owner', 'Editor', 'Friend'].map(server.signUp),
+    );
     const { trail, album } = await createLayers(owner);
     await befriend(owner, friend);
     await addCoEditor(owner, editor, album.id);
-    const custom = (...people) => ({ visibility: 'custom', allowedUserIds: people.map(({ id }) => id) });
+    const custom = (...people) => ({
+      visibility: 'custom',
+      allowedUserIds: people.map(({ id }) => id),
+    });
     const steps = [
       [custom(), false],
       [custom(editor), false],
@@ -199,10 +239,15 @@ describe('the audience', () => {
       server.advanceClock(1000);
       const { updatedAt } = await owner.patch(`/trails/${trail.id}`, edit);
       const after = [updatedAt, (await notificationsOf(editor, 'audienceWidened'))[0]?.id];
-      expect(after.map((value, index) => value !== before[index]), JSON.stringify(edit)).toEqual([widens, widens]);
+      expect(
+        after.map((value, index) => value !== before[index]),
+        JSON.stringify(edit),
+      ).toEqual([widens, widens]);
       before = after;
     }
     server.advanceClock(1000);
-    expect((await owner.patch(`/trails/${trail.id}`, { title: 'New' })).updatedAt > before[0]).toBe(true);
+    expect((await owner.patch(`/trails/${trail.id}`, { title: 'New' })).updatedAt > before[0]).toBe(
+      true,
+    );
   });
 });

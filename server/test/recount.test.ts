@@ -11,7 +11,7 @@ const server = await serverForFile();
 const { db } = server.ctx;
 
 const pick = (list, n: number) => list[n % list.length] ?? { id: 'AAAAAAAAAAAA' };
-const some = (list, n: number) => [pick(list, n), ...list.filter((_, at) => (n >> at % 16) & 1)];
+const some = (list, n: number) => [pick(list, n), ...list.filter((_, at) => (n >> (at % 16)) & 1)];
 const ids = (list) => list.map(({ id }) => id);
 const PLACES = [{}, { lat: 44.135, lng: 9.684 }, { lat: 35.68, lng: 139.69 }];
 
@@ -28,23 +28,39 @@ const operations = {
   },
   deletePhoto: (w, a) => w.owner.send('DELETE', `/photos/${pick(w.photos, a).id}`),
   retime: (w, a, b) =>
-    w.owner.send('PATCH', `/photos/${pick(w.photos, a).id}`, { takenAt: `2026-05-0${1 + (b % 9)}T12:00:00Z` }),
+    w.owner.send('PATCH', `/photos/${pick(w.photos, a).id}`, {
+      takenAt: `2026-05-0${1 + (b % 9)}T12:00:00Z`,
+    }),
   addSubTrail: (w) => w.owner.send('POST', `${w.path}/sub-trails`, { title: 'Day' }),
-  addAlbum: (w, a) => w.owner.send('POST', `/sub-trails/${pick(w.subTrails, a).id}/albums`, { title: 'Album' }),
+  addAlbum: (w, a) =>
+    w.owner.send('POST', `/sub-trails/${pick(w.subTrails, a).id}/albums`, { title: 'Album' }),
   deleteAlbum: (w, a) => w.owner.send('DELETE', `/albums/${pick(w.albums, a).id}`),
-  deleteSubTrail: (w, a) => w.owner.send('DELETE', `/sub-trails/${pick(w.subTrails.slice(1), a).id}`),
-  placeSubTrail: (w, a, b) => w.owner.send('PATCH', `/sub-trails/${pick(w.subTrails, a).id}`, { order: b % 4 }),
+  deleteSubTrail: (w, a) =>
+    w.owner.send('DELETE', `/sub-trails/${pick(w.subTrails.slice(1), a).id}`),
+  placeSubTrail: (w, a, b) =>
+    w.owner.send('PATCH', `/sub-trails/${pick(w.subTrails, a).id}`, { order: b % 4 }),
   placeAlbum: (w, a, b, c) =>
-    w.owner.send('PATCH', `/albums/${pick(w.albums, a).id}`, { subTrailId: pick(w.subTrails, c).id, order: b % 4 }),
+    w.owner.send('PATCH', `/albums/${pick(w.albums, a).id}`, {
+      subTrailId: pick(w.subTrails, c).id,
+      order: b % 4,
+    }),
   sort: (w) => w.owner.send('POST', `${w.path}/sort`),
   move: (w, a, b) =>
-    w.owner.send('POST', `/albums/${pick(w.albums, a).id}/photo-moves`, { photoIds: ids(some(w.photos, b)) }),
+    w.owner.send('POST', `/albums/${pick(w.albums, a).id}/photo-moves`, {
+      photoIds: ids(some(w.photos, b)),
+    }),
   split(w, a, b) {
     const { albumId } = pick(w.photos, a);
-    const photoIds = ids(some(w.photos.filter((photo) => photo.albumId === albumId), b));
+    const photoIds = ids(
+      some(
+        w.photos.filter((photo) => photo.albumId === albumId),
+        b,
+      ),
+    );
     return w.owner.send('POST', `/albums/${albumId}/split`, { title: 'Half', photoIds });
   },
-  merge: (w, a, b) => w.owner.send('POST', `/albums/${pick(w.albums, a).id}/merge`, { intoId: pick(w.albums, b).id }),
+  merge: (w, a, b) =>
+    w.owner.send('POST', `/albums/${pick(w.albums, a).id}/merge`, { intoId: pick(w.albums, b).id }),
   async cover(w, a, b, c) {
     const photo = pick(w.photos, a);
     const album = w.albums.find(({ id }) => id === photo.albumId);
@@ -56,11 +72,16 @@ const operations = {
     const guest = pick(w.guests, a);
     await w.owner.send('PUT', `/users/${guest.id}/follow`);
     const sent = await w.owner.send('POST', `${w.path}/invites`, { toIds: [guest.id] });
-    return sent.status > 200 ? sent : guest.send('POST', `/invites/${sent.body.invites[0].id}/accept`);
+    return sent.status > 200
+      ? sent
+      : guest.send('POST', `/invites/${sent.body.invites[0].id}/accept`);
   },
-  revoke: (w, a, b) => w.owner.send('DELETE', `/albums/${pick(w.albums, a).id}/co-editors/${pick(w.guests, b).id}`),
+  revoke: (w, a, b) =>
+    w.owner.send('DELETE', `/albums/${pick(w.albums, a).id}/co-editors/${pick(w.guests, b).id}`),
   leave: (w, a, b, c) =>
-    pick(w.guests, b).send('POST', `/albums/${pick(w.albums, a).id}/leave`, { removePhotos: c % 2 === 0 }),
+    pick(w.guests, b).send('POST', `/albums/${pick(w.albums, a).id}/leave`, {
+      removePhotos: c % 2 === 0,
+    }),
   toggleBlock(w, a) {
     const { id } = pick(w.guests, a);
     return w.owner.send(w.blocked.includes(id) ? 'DELETE' : 'PUT', `/users/${id}/block`);
@@ -77,9 +98,15 @@ const DESTRUCTIVE = ['deletePhoto', 'deleteAlbum', 'deleteSubTrail', 'leave'];
 async function look(owner, guests, trailId: string) {
   const path = `/trails/${trailId}`;
   const of = (table) => db.selectFrom(table).selectAll().where('trailId', '=', trailId).execute();
-  const blocks = await db.selectFrom('blocks').selectAll().where('blockerId', '=', owner.id).execute();
+  const blocks = await db
+    .selectFrom('blocks')
+    .selectAll()
+    .where('blockerId', '=', owner.id)
+    .execute();
   const blocked = blocks.map(({ blockedId }) => blockedId);
-  const leaving = ids(await db.selectFrom('users').select('id').where('status', '!=', 'active').execute());
+  const leaving = ids(
+    await db.selectFrom('users').select('id').where('status', '!=', 'active').execute(),
+  );
   // Ids are random, so anything that is picked from is put in an order that is not.
   const stored = (await of('photos')).sort((a, b) => a.createdAt - b.createdAt);
   const rows = [
@@ -106,7 +133,9 @@ function checkLayer(w, layer, albums) {
   const times = photos.map(({ takenAt }) => takenAt).sort((a, b) => a - b);
   const iso = (time?: number) => (time === undefined ? null : new Date(time).toISOString());
   const { pickedPhotoId, pictureId } = w.choices.get(layer.id);
-  const [best] = photos.sort((a, b) => b.coverScore - a.coverScore || a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1));
+  const [best] = photos.sort(
+    (a, b) => b.coverScore - a.coverScore || a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1),
+  );
   const cover = photos.find(({ id }) => id === pickedPhotoId) ?? best;
   expect([layer.photoCount, layer.startAt, layer.endAt, layer.cover?.id]).toEqual([
     photos.length,
@@ -115,7 +144,8 @@ function checkLayer(w, layer, albums) {
     pictureId ?? cover?.id,
   ]);
   if (photos.length === 0) return;
-  const offsetsAt = (time) => photos.filter(({ takenAt }) => takenAt === time).map((photo) => photo.utcOffsetMinutes);
+  const offsetsAt = (time) =>
+    photos.filter(({ takenAt }) => takenAt === time).map((photo) => photo.utcOffsetMinutes);
   expect(offsetsAt(times[0])).toContain(layer.startOffsetMinutes);
   expect(offsetsAt(times.at(-1))).toContain(layer.endOffsetMinutes);
 }
@@ -127,13 +157,15 @@ function checkSummaries(w) {
   checkLayer(w, w.trail, w.albums);
   for (const subTrail of w.subTrails) checkLayer(w, subTrail, albumsOf(w, subTrail));
   for (const album of w.albums) checkLayer(w, album, [album]);
-  for (const siblings of siblingLists(w)) expect(siblings.map(({ order }) => order)).toEqual([...siblings.keys()]);
+  for (const siblings of siblingLists(w))
+    expect(siblings.map(({ order }) => order)).toEqual([...siblings.keys()]);
 }
 
 /** What must hold between the world before a step and after it. */
 function checkStep(before, after, names: string[]) {
   const did = (...wanted: string[]) => names.some((name) => wanted.includes(name));
-  if (!did(...DESTRUCTIVE)) expect(ids(after.stored)).toEqual(expect.arrayContaining(ids(before.stored)));
+  if (!did(...DESTRUCTIVE))
+    expect(ids(after.stored)).toEqual(expect.arrayContaining(ids(before.stored)));
   if (!did('invite', 'toggleAccount'))
     for (const album of before.albums)
       expect(album.editorIds).toEqual(
@@ -144,14 +176,24 @@ function checkStep(before, after, names: string[]) {
     expect(lasting(after, before)).toEqual(lasting(before, after));
   }
   if (names.join() === 'sort')
-    for (const starts of siblingLists(after).map((list) => list.map(({ startAt }) => startAt ?? 'last')))
+    for (const starts of siblingLists(after).map((list) =>
+      list.map(({ startAt }) => startAt ?? 'last'),
+    ))
       expect(starts).toEqual([...starts].sort());
 }
 
 const choice = fc.nat(2 ** 16);
 const COMMON = ['upload', 'upload', 'upload', 'upload', 'upload', 'addAlbum', 'invite', 'cover'];
-const operation = fc.tuple(fc.constantFrom(...Object.keys(operations), ...COMMON), choice, choice, choice);
-const steps = fc.array(fc.array(operation, { minLength: 1, maxLength: 3 }), { minLength: 40, maxLength: 40 });
+const operation = fc.tuple(
+  fc.constantFrom(...Object.keys(operations), ...COMMON),
+  choice,
+  choice,
+  choice,
+);
+const steps = fc.array(fc.array(operation, { minLength: 1, maxLength: 3 }), {
+  minLength: 40,
+  maxLength: 40,
+});
 
 test('every count, date, cover and order equals a recount', { timeout: 120_000 }, async () => {
   const succeeded = new Set<string>();
@@ -173,7 +215,11 @@ test('every count, date, cover and order equals a recount', { timeout: 120_000 }
       );
       world = await look(owner, guests, trail.id);
       checkSummaries(world);
-      checkStep(before, world, step.map(([name]) => name));
+      checkStep(
+        before,
+        world,
+        step.map(([name]) => name),
+      );
     }
 
     const pictures = [...world.choices.values()].filter(({ pictureId }) => pictureId);

@@ -25,11 +25,17 @@ describe('order', () => {
     await uploadPhoto(mara, beach.id, on(3));
     expect((await mara.patch(`/albums/${beach.id}`, { order: 99 })).order).toBe(1);
     await mara.patch(`/sub-trails/${day2.id}`, { order: 0 });
-    expect(await shapeOf(mara, trail.id)).toEqual([['Day 2', 'Harbour'], ['Day 1', 'Cliffs', 'Beach']]);
+    expect(await shapeOf(mara, trail.id)).toEqual([
+      ['Day 2', 'Harbour'],
+      ['Day 1', 'Cliffs', 'Beach'],
+    ]);
 
     await mara.patch(`/albums/${cliffs.id}`, { subTrailId: day2.id });
     await mara.patch(`/albums/${beach.id}`, { subTrailId: day2.id, order: 0 });
-    expect(await shapeOf(mara, trail.id)).toEqual([['Day 2', 'Beach', 'Harbour', 'Cliffs'], ['Day 1']]);
+    expect(await shapeOf(mara, trail.id)).toEqual([
+      ['Day 2', 'Beach', 'Harbour', 'Cliffs'],
+      ['Day 1'],
+    ]);
     expect((await mara.get(`/trails/${trail.id}/outline`)).subTrails).toMatchObject([
       { photoCount: 1, startAt: '2026-05-03T10:00:00.000Z' },
       { photoCount: 0, startAt: null, cover: null },
@@ -42,7 +48,10 @@ describe('order', () => {
     await uploadPhoto(mara, cliffs.id, on(5));
     await uploadPhoto(mara, harbour.id, on(3));
     await mara.post(`/trails/${trail.id}/sort`);
-    expect(await shapeOf(mara, trail.id)).toEqual([['Day 2', 'Harbour'], ['Day 1', 'Dunes', 'Cliffs', 'Beach']]);
+    expect(await shapeOf(mara, trail.id)).toEqual([
+      ['Day 2', 'Harbour'],
+      ['Day 1', 'Dunes', 'Cliffs', 'Beach'],
+    ]);
   });
 });
 
@@ -57,8 +66,12 @@ test('nothing crosses into another trail, not even of the same owner', async () 
     ['POST', `/albums/${here.cliffs.id}/split`, { title: 'Half', photoIds: [own.id, foreign.id] }],
     ['POST', `/albums/${here.beach.id}/split`, { title: 'Half', photoIds: [own.id] }],
   ] as const;
-  for (const [method, path, body] of attempts) expect(await statusOf(mara, method, path, body), path).toBe(404);
-  expect(await shapeOf(mara, here.trail.id)).toEqual([['Day 1', 'Beach', 'Cliffs'], ['Day 2', 'Harbour']]);
+  for (const [method, path, body] of attempts)
+    expect(await statusOf(mara, method, path, body), path).toBe(404);
+  expect(await shapeOf(mara, here.trail.id)).toEqual([
+    ['Day 1', 'Beach', 'Cliffs'],
+    ['Day 2', 'Harbour'],
+  ]);
   expect(await idsIn(here.cliffs)).toEqual([own.id]);
 });
 
@@ -68,7 +81,9 @@ describe('moving photos', () => {
     const stays = await uploadPhoto(mara, beach.id, on(3));
     const goes = await uploadPhoto(mara, beach.id, on(4));
     await mara.patch(`/sub-trails/${day1.id}`, { coverPhotoId: goes.id });
-    expect(await mara.post(`/albums/${harbour.id}/photo-moves`, { photoIds: [goes.id, goes.id] })).toMatchObject({
+    expect(
+      await mara.post(`/albums/${harbour.id}/photo-moves`, { photoIds: [goes.id, goes.id] }),
+    ).toMatchObject({
       photoCount: 1,
       coverPhotoId: goes.id,
     });
@@ -85,7 +100,9 @@ describe('moving photos', () => {
     await addCoEditor(mara, ken, cliffs.id);
     const [kens, maras] = await Promise.all([ken, mara].map((by) => uploadPhoto(by, beach.id)));
     const move = (to, ...photos) =>
-      statusOf(ken, 'POST', `/albums/${to.id}/photo-moves`, { photoIds: photos.map(({ id }) => id) });
+      statusOf(ken, 'POST', `/albums/${to.id}/photo-moves`, {
+        photoIds: photos.map(({ id }) => id),
+      });
     expect([await move(cliffs, kens, maras), await move(harbour, kens)]).toEqual([403, 403]);
     expect(await idsIn(cliffs)).toEqual([]);
     expect(await move(cliffs, kens)).toBe(200);
@@ -99,7 +116,10 @@ test('a split comes next in order, and keeps co-editors and open invites', async
   await mara.put(`/users/${jo.id}/follow`);
   const invite = await mara.post(`/albums/${beach.id}/invites`, { toId: jo.id });
   const photo = await uploadPhoto(ken, beach.id);
-  const half = await mara.post(`/albums/${beach.id}/split`, { title: 'Pier', photoIds: [photo.id] });
+  const half = await mara.post(`/albums/${beach.id}/split`, {
+    title: 'Pier',
+    photoIds: [photo.id],
+  });
   expect(half).toMatchObject({ photoCount: 1, editorIds: [ken.id] });
   expect((await shapeOf(mara, trail.id))[0]).toEqual(['Day 1', 'Beach', 'Pier', 'Cliffs']);
   await jo.post(`/invites/${invite.id}/accept`);
@@ -117,8 +137,14 @@ describe('a merge', () => {
       photoCount: 1,
       editorIds: [],
     });
-    expect(await shapeOf(mara, trail.id)).toEqual([['Day 1', 'Cliffs'], ['Day 2', 'Harbour']]);
-    expect(await mara.get(`/photos/${photo.id}`)).toMatchObject({ albumId: harbour.id, uploaderId: ken.id });
+    expect(await shapeOf(mara, trail.id)).toEqual([
+      ['Day 1', 'Cliffs'],
+      ['Day 2', 'Harbour'],
+    ]);
+    expect(await mara.get(`/photos/${photo.id}`)).toMatchObject({
+      albumId: harbour.id,
+      uploaderId: ken.id,
+    });
     expect(await statusOf(jo, 'POST', `/invites/${invite.id}/accept`)).toBe(409);
   });
 
@@ -141,8 +167,12 @@ describe('a merge', () => {
     await owner.patch(`/albums/${harbour.id}`, { description: 'Boats' });
     const { cover } = await owner.put(`/albums/${beach.id}/cover`, await pictureForm());
     await owner.put(`/albums/${cliffs.id}/cover`, await pictureForm());
-    for (const { id } of [beach, cliffs]) await owner.post(`/albums/${id}/merge`, { intoId: harbour.id });
-    expect(await owner.get(`/albums/${harbour.id}`)).toMatchObject({ description: 'Boats\n\nSand', cover });
+    for (const { id } of [beach, cliffs])
+      await owner.post(`/albums/${id}/merge`, { intoId: harbour.id });
+    expect(await owner.get(`/albums/${harbour.id}`)).toMatchObject({
+      description: 'Boats\n\nSand',
+      cover,
+    });
     expect(await filesOf(server, owner)).toHaveLength(2);
   });
 
@@ -150,7 +180,8 @@ describe('a merge', () => {
     const { beach, cliffs } = await coastWeek();
     await mara.patch(`/albums/${beach.id}`, { description: 'a'.repeat(1500) });
     await mara.patch(`/albums/${cliffs.id}`, { description: 'b'.repeat(1500) });
-    const merge = (into) => statusOf(mara, 'POST', `/albums/${beach.id}/merge`, { intoId: into.id });
+    const merge = (into) =>
+      statusOf(mara, 'POST', `/albums/${beach.id}/merge`, { intoId: into.id });
     expect([await merge(beach), await merge(cliffs)]).toEqual([400, 409]);
   });
 

@@ -73,7 +73,10 @@ function AlbumView({ album, outline, journey }: Props) {
       </>
     ),
     footer: (
-      <UploadPanel albumIds={[album.id]} onAddPhotos={destination ? () => pick(destination) : undefined} />
+      <UploadPanel
+        albumIds={[album.id]}
+        onAddPhotos={destination ? () => pick(destination) : undefined}
+      />
     ),
   };
   const empty = () => (
@@ -93,7 +96,9 @@ function AlbumView({ album, outline, journey }: Props) {
           people={outline.people}
           selection={selection}
           header={<AlbumHeader album={album} outline={outline} photos={photos} />}
-          empty={album.photoCount === 0 ? empty() : <QueryState query={journey}>{empty}</QueryState>}
+          empty={
+            album.photoCount === 0 ? empty() : <QueryState query={journey}>{empty}</QueryState>
+          }
         />
       </Screen>
     </DropZone>

@@ -38,7 +38,8 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   const uploaders = useMemo(() => new Map(people.map((person) => [person.id, person])), [people]);
   const withYear = days[0]?.date?.slice(0, 4) !== days[days.length - 1]?.date?.slice(0, 4);
   const open = useCallback(
-    (photo: JourneyPhoto) => go.navigate('Viewer', { photoId: photo.id, kind: 'album', id: albumId }),
+    (photo: JourneyPhoto) =>
+      go.navigate('Viewer', { photoId: photo.id, kind: 'album', id: albumId }),
     [go, albumId],
   );
 
@@ -58,7 +59,8 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   }
 
   function rowOf(row: GridRow) {
-    if (row.kind === 'day') return <DayHeading day={row} withYear={withYear} selection={selection} />;
+    if (row.kind === 'day')
+      return <DayHeading day={row} withYear={withYear} selection={selection} />;
     return (
       <View style={styles.tiles}>
         {/* Keyed by column, so that a recycled row keeps its views. */}

@@ -21,7 +21,13 @@ type Props = {
   onToggle?: (photo: JourneyPhoto, extend?: boolean) => void;
 };
 
-export const PhotoTile = memo(function PhotoTile({ photo, uploader, state, onOpen, onToggle }: Props) {
+export const PhotoTile = memo(function PhotoTile({
+  photo,
+  uploader,
+  state,
+  onOpen,
+  onToggle,
+}: Props) {
   const colors = useColors();
   const selected = state === 'selected';
   const label = t('album.photo', {

@@ -27,7 +27,9 @@ export function SelectionBar({ album, outline, selection: { chosen, end } }: Pro
   const corrections = useCorrections(album.trailId);
   const confirmedDelete = useConfirmedDelete(outline);
   const owns = album.ownerId === me.id;
-  const destinations = outline.albums.filter((each) => each.id !== album.id && mayAddTo(each, me.id));
+  const destinations = outline.albums.filter(
+    (each) => each.id !== album.id && mayAddTo(each, me.id),
+  );
   const photoIds = chosen.map(({ id }) => id);
   const count = chosen.length;
   const close = () => setSheet(undefined);
@@ -38,7 +40,10 @@ export function SelectionBar({ album, outline, selection: { chosen, end } }: Pro
     onSuccess({ title }, { ids }) {
       end();
       const back = { label: t('album.move.undo'), onPress: () => undo.run(ids) };
-      toast(t('album.move.done', { count: ids.length, title }), mayAddTo(album, me.id) ? back : undefined);
+      toast(
+        t('album.move.done', { count: ids.length, title }),
+        mayAddTo(album, me.id) ? back : undefined,
+      );
     },
   });
   const setCover = useAction({
@@ -99,7 +104,9 @@ export function SelectionBar({ album, outline, selection: { chosen, end } }: Pro
         {...onAll(() => corrections.open(photoIds))}>
         {t('album.actions.correct')}
       </BarAction>
-      <BarAction icon="delete-outline" {...onAll(async () => (await confirmedDelete(chosen)) && end())}>
+      <BarAction
+        icon="delete-outline"
+        {...onAll(async () => (await confirmedDelete(chosen)) && end())}>
         {t('common.delete')}
       </BarAction>
 
@@ -112,7 +119,9 @@ export function SelectionBar({ album, outline, selection: { chosen, end } }: Pro
           onDismiss={close}
         />
       )}
-      {sheet === 'split' && <SplitSheet album={album} photos={chosen} onDone={end} onDismiss={close} />}
+      {sheet === 'split' && (
+        <SplitSheet album={album} photos={chosen} onDone={end} onDismiss={close} />
+      )}
       {corrections.element}
     </View>
   );

@@ -29,7 +29,10 @@ export function SplitSheet({ album, photos, onDone, onDismiss }: Props) {
     schema: newLayerSchema,
     initialValues: { title: suggestedTitle(album, photos) },
     async onSubmit({ title }) {
-      const { id } = await splitAlbum(album.id, { title, photoIds: photos.map((photo) => photo.id) });
+      const { id } = await splitAlbum(album.id, {
+        title,
+        photoIds: photos.map((photo) => photo.id),
+      });
       onDone();
       toast(t('album.move.done', { count, title }), {
         label: t('album.split.open'),

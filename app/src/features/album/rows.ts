@@ -12,7 +12,12 @@ export type GridRow = DayRow | { kind: 'tiles'; key: string; tiles: Tile[] };
 export const isStored = (tile: Tile): tile is JourneyPhoto => 'uploaderId' in tile;
 
 export const dayRowsOf = (photos: JourneyPhoto[]): DayRow[] =>
-  daysOf(photos).map((day) => ({ kind: 'day', key: day.first.id, date: day.date, photos: day.photos }));
+  daysOf(photos).map((day) => ({
+    kind: 'day',
+    key: day.first.id,
+    date: day.date,
+    photos: day.photos,
+  }));
 
 /** Queued photos come last in their day, which they open if it has no photo yet. */
 export function gridRowsOf(days: DayRow[], pending: QueueItem[], columns: number): GridRow[] {

@@ -33,7 +33,9 @@ export function useSelection(photos: JourneyPhoto[], mayChange: (photo: JourneyP
       const here = eligible.indexOf(photo);
       const there = extend ? eligible.findIndex(({ id }) => id === lastToggled.current) : -1;
       lastToggled.current = photo.id;
-      toggleAll(there < 0 ? [photo] : eligible.slice(Math.min(here, there), Math.max(here, there) + 1));
+      toggleAll(
+        there < 0 ? [photo] : eligible.slice(Math.min(here, there), Math.max(here, there) + 1),
+      );
     },
     [eligible, toggleAll],
   );
@@ -45,7 +47,17 @@ export function useSelection(photos: JourneyPhoto[], mayChange: (photo: JourneyP
   }, []);
 
   return useMemo(
-    () => ({ active: !!ids, ids: ids ?? NONE, eligible, chosen, mayChange, toggle, toggleAll, start, end }),
+    () => ({
+      active: !!ids,
+      ids: ids ?? NONE,
+      eligible,
+      chosen,
+      mayChange,
+      toggle,
+      toggleAll,
+      start,
+      end,
+    }),
     [ids, eligible, chosen, mayChange, toggle, toggleAll, start, end],
   );
 }

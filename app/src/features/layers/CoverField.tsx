@@ -84,6 +84,12 @@ export function CoverField({ kind, layer, picture, photoId, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', borderRadius: 15, overflow: 'hidden' },
-  preview: { width: '40%', maxWidth: 200, minHeight: 104, alignItems: 'center', justifyContent: 'center' },
+  preview: {
+    width: '40%',
+    maxWidth: 200,
+    minHeight: 104,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   side: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', gap: 8, padding: 14 },
 });

@@ -68,6 +68,12 @@ export function OrganiseScreen({ route }: ScreenProps<'Organise'>) {
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingTop: 10 },
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingTop: 10,
+  },
   hint: { flex: 1 },
 });

@@ -11,7 +11,15 @@ import { editLayer } from '../../../data/layers';
 import { outlineQuery } from '../../../data/outline';
 import { useColors } from '../../../theme';
 import { useOwnerActions } from '../useOwnerActions';
-import { CARD_GAP, ROW_HEIGHT, rowsOf, stepsOf, withMove, type Move, type Row } from './arrangement';
+import {
+  CARD_GAP,
+  ROW_HEIGHT,
+  rowsOf,
+  stepsOf,
+  withMove,
+  type Move,
+  type Row,
+} from './arrangement';
 import { OrganiseRow } from './OrganiseRow';
 import { useDrag } from './useDrag';
 

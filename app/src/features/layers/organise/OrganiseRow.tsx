@@ -20,7 +20,11 @@ export function OrganiseRow({ row, handleProps, menu, faded, style }: Props) {
   return (
     <View style={style}>
       <View style={[styles.row, faded && styles.faded]}>
-        <View aria-hidden testID={`handle ${row.layer.title}`} style={styles.handle} {...handleProps}>
+        <View
+          aria-hidden
+          testID={`handle ${row.layer.title}`}
+          style={styles.handle}
+          {...handleProps}>
           <Icon source="drag-vertical" size={24} color={colors.onSurfaceVariant} />
         </View>
         <LayerLine layer={row.layer} heading={row.kind === 'subTrail'} />
