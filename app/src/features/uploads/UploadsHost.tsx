@@ -36,7 +36,7 @@ export function UploadsHost() {
   const accountId = useAccount().id;
   const online = useOnline();
   const go = useGo();
-  const { underWay, ready, duplicates, failed, progress } = useStore(
+  const { underWay, ready, duplicates, failed, needAlbum, progress } = useStore(
     shown,
     useShallow(({ items }) => tally(items)),
   );
@@ -60,12 +60,14 @@ export function UploadsHost() {
   }, [idle, ready]);
 
   useEffect(() => {
-    if (!idle || failed + duplicates === 0 || isQueueInView()) return;
-    const message = failed
-      ? t('uploads.failedToast', { count: failed })
-      : t('uploads.duplicatesToast', { count: duplicates });
-    toast(message, { label: t('uploads.review'), onPress: () => go.navigate('Uploads') });
-  }, [idle, failed, duplicates, go]);
+    if (!idle) return;
+    const review = { label: t('uploads.review'), onPress: () => go.navigate('Uploads') };
+    // An album that is gone takes its panel with it, so this one is always said.
+    if (needAlbum) toast(t('uploads.needAlbumToast', { count: needAlbum }), review);
+    else if (isQueueInView()) return;
+    else if (failed) toast(t('uploads.failedToast', { count: failed }), review);
+    else if (duplicates) toast(t('uploads.duplicatesToast', { count: duplicates }), review);
+  }, [idle, needAlbum, failed, duplicates, go]);
 
   return <AccessExplainer />;
 }

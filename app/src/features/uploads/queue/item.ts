@@ -72,6 +72,7 @@ export function tally(items: QueueItem[]) {
     ready: ready.length,
     duplicates: ready.filter(({ duplicate }) => duplicate).length,
     failed: items.filter(({ state }) => state === 'failed').length,
+    needAlbum: items.filter(needsAlbum).length,
     total,
     progress: underWay.length > 0 ? sent / total : undefined,
   };
