@@ -44,3 +44,16 @@ body {
   font-weight: 400;
   content: '';
 }
+
+[data-initial]::before {
+  font-weight: 500;
+  content: attr(data-initial);
+}
+
+@media (prefers-reduced-motion: reduce) {
+  /* Not zero: some libraries wait for a transition to end. */
+  [role],
+  img {
+    transition-duration: 0.01ms !important;
+  }
+}

@@ -2,8 +2,8 @@
 
 import type { Person } from '@travel-memory/core';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from 'react-native-paper';
 import { avatarColors, pickFor, useColors } from '../theme';
+import { Initial } from './Initial';
 import { Picture } from './Picture';
 
 type Props = {
@@ -35,16 +35,7 @@ export function Avatar({ person, size = 40, ring, label, style }: Props) {
         ring && [styles.ring, { borderColor: colors.onOverlay }],
         style,
       ]}>
-      <Text
-        variant="labelLarge"
-        allowFontScaling={false}
-        selectable={false}
-        style={[
-          styles.initial,
-          { color: colors.onOverlay, fontSize: size * 0.45, lineHeight: size * 0.6 },
-        ]}>
-        {initial.toUpperCase()}
-      </Text>
+      <Initial letter={initial.toUpperCase()} size={size * 0.45} color={colors.onOverlay} />
       {!!person.avatarUrl && <Picture path={person.avatarUrl} style={StyleSheet.absoluteFill} />}
     </View>
   );
@@ -53,5 +44,4 @@ export function Avatar({ person, size = 40, ring, label, style }: Props) {
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   ring: { borderWidth: 1.5 },
-  initial: { letterSpacing: 0 },
 });

@@ -18,10 +18,18 @@ export function IconButton({
   style,
   ...props
 }: Omit<IconButtonProps, 'ref'> & { label: string }) {
-  return <PaperIconButton accessibilityLabel={label} {...props} style={[styles.icon, style]} />;
+  return (
+    <PaperIconButton
+      accessibilityLabel={label}
+      {...props}
+      style={[styles.icon, props.mode === 'outlined' && styles.outlined, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   content: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE },
   icon: { width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2, margin: 0 },
+  // The outline is outside what can be pressed.
+  outlined: { width: TOUCH_SIZE + 2, height: TOUCH_SIZE + 2, borderRadius: TOUCH_SIZE },
 });

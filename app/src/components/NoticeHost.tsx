@@ -13,7 +13,7 @@ import { Overlay } from './Overlay';
 
 function Toast() {
   const toast = useNotices((state) => state.toast);
-  const wide = useWide();
+  const bottom = useNotices((state) => state.footerHeight) + (useWide() ? 0 : TAB_BAR_HEIGHT);
   if (!toast) return null;
   const dismiss = () => {
     // The action may have put up the next message already.
@@ -27,7 +27,7 @@ function Toast() {
       duration={(toast.action ? 10 : 5) * SECOND}
       action={toast.action && { ...toast.action, contentStyle: styles.toastAction }}
       onDismiss={dismiss}
-      wrapperStyle={[styles.toastArea, !wide && styles.aboveTabs]}
+      wrapperStyle={[styles.toastArea, { bottom }]}
       style={styles.toast}>
       {toast.message}
     </Snackbar>
@@ -87,7 +87,6 @@ export function NoticeHost() {
 
 const styles = StyleSheet.create({
   toastArea: { alignItems: 'center', paddingHorizontal: 8 },
-  aboveTabs: { bottom: TAB_BAR_HEIGHT },
   toast: { width: '100%', maxWidth: 560, borderRadius: 10 },
   toastAction: { minHeight: TOUCH_SIZE },
   dialog: { margin: 'auto', width: '88%', maxWidth: 440, maxHeight: '85%', borderRadius: 24 },

@@ -4,6 +4,7 @@ import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
+import { Footer } from './Footer';
 import { contentWidths, useWide } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { TopBar } from './TopBar';
@@ -55,7 +56,7 @@ export function Screen({
         ) : (
           <View style={[column, styles.fill, padded && styles.padded]}>{children}</View>
         )}
-        {!!footer && <View style={column}>{footer}</View>}
+        {!!footer && <Footer style={column}>{footer}</Footer>}
       </View>
     </KeyboardAvoidingView>
   );

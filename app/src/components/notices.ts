@@ -17,9 +17,10 @@ type State = {
   question?: Question & { answer: (confirmed: boolean) => void };
   /** Only the last host draws, since a sheet covers whatever is beneath it. */
   hosts: string[];
+  footerHeight: number;
 };
 
-export const useNotices = create<State>(() => ({ hosts: [] }));
+export const useNotices = create<State>(() => ({ hosts: [], footerHeight: 0 }));
 
 let toasts = 0;
 

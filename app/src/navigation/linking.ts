@@ -50,17 +50,17 @@ export const linking: LinkingOptions<ParamListBase> = {
   },
 };
 
-/** Carries out what the current stack cannot: going to another tab, or on from the photo viewer. */
+/** Carries out what the sender's own navigator cannot: going to another tab, or into the open one. */
 export function redirect(action: NavigationAction) {
   const { name } = (action.payload ?? {}) as { name?: string };
   const [tabs, viewer] = navigator.getRootState()?.routes ?? [];
-  if (!name || tabs?.name !== 'Tabs') return;
+  if (!name || tabs?.name !== 'Tabs' || action.target) return;
   if (isTabRoot(name)) {
     const params = { screen: tabOf(name), params: { screen: name, pop: true } };
     navigator.dispatch(CommonActions.navigate('Tabs', params, { pop: true }));
-  } else if (viewer) {
-    const target = tabs.state?.routes[tabs.state.index ?? 0]?.state?.key;
-    navigator.goBack();
-    navigator.dispatch({ ...action, target });
+    return;
   }
+  const target = tabs.state?.routes[tabs.state.index ?? 0]?.state?.key;
+  if (viewer) navigator.goBack();
+  if (target) navigator.dispatch({ ...action, target });
 }

@@ -1,7 +1,7 @@
 // Removes a trail from the device once its reader may no longer see it, opened again or not.
 
 import type { QueryKey } from '@tanstack/react-query';
-import { offlineApi, TRAILS_PER_CHECK, type Outline } from '@travel-memory/core';
+import { idField, offlineApi, TRAILS_PER_CHECK, type Outline } from '@travel-memory/core';
 import { call } from '../../services/api';
 import { forgetPictures } from '../../services/offline/pictures';
 import { queryClient } from '../client';
@@ -27,21 +27,25 @@ const withoutTrails = (data: unknown, ids: string[]): unknown =>
 
 async function forget(outlines: Outline[]) {
   const ids = [...new Set(outlines.flatMap(layerIdsOf))];
-  const answers = await findAnswers(ids);
-  await Promise.all(answers.map(({ key }) => removeAnswer(key)));
-
-  const lists = (await findAnswers(['content'])).filter(({ data }) => {
-    const text = JSON.stringify(data);
+  const mentions = (value: unknown) => {
+    const text = JSON.stringify(value);
     return ids.some((id) => text.includes(id));
-  });
-  await saveAnswers(lists.map((list) => ({ ...list, data: withoutTrails(list.data, ids) })));
+  };
+  const gone = JSON.stringify(await findAnswers(ids));
+  const wasInside = (part: unknown) =>
+    idField.safeParse(part).success && gone.includes(part as string);
 
-  const gone = JSON.stringify(answers);
-  await forgetPictures((id) => gone.includes(id));
+  // A list carries on without the trail. Any other answer about it, or about a photo in it, goes.
+  for (const answer of await findAnswers(['content'])) {
+    const data = mentions(answer.data) ? withoutTrails(answer.data, ids) : answer.data;
+    if (answer.key.slice(2).some(wasInside) || mentions(data)) await removeAnswer(answer.key);
+    else if (data !== answer.data) await saveAnswers([{ ...answer, data }]);
+  }
+  await forgetPictures(wasInside);
 
   // Screens that show it ask again, and are told that it is not available.
   await queryClient.resetQueries({
-    predicate: ({ queryHash, state }) => !state.error && ids.some((id) => queryHash.includes(id)),
+    predicate: ({ queryHash, state }) => !state.error && mentions(queryHash),
   });
   await queryClient.invalidateQueries({
     predicate: ({ queryKey }) => queryKey[0] === 'content',

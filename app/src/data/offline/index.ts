@@ -9,6 +9,8 @@ import { forgetHiddenTrails } from './hiddenTrails';
 
 const SAVE_DELAY_MS = 300;
 const PAGES_SAVED = 5;
+/** By the first word of a query's key. Look-ups made while typing are not worth the room. */
+const KINDS_SAVED: unknown[] = ['content', 'people', 'basemap', 'chat', 'notifications'];
 
 const unsaved = new Set<Query>();
 const currentUserId = () => signedInUserId(useSession.getState());
@@ -35,6 +37,7 @@ function saveNow() {
 }
 
 function saveSoon(query: Query) {
+  if (!KINDS_SAVED.includes(query.queryKey[0])) return;
   if (unsaved.size === 0) setTimeout(saveNow, SAVE_DELAY_MS);
   unsaved.add(query);
 }
