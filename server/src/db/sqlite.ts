@@ -32,14 +32,21 @@ export function sqliteEngine(file: string): Engine {
     // Statements with thousands of parameters are large and rarely repeat.
     maxEntrySize: 10_000,
     sizeCalculation: (_, text) => text.length,
-    // Taking the write lock first makes a transaction wait for another process, not fail midway.
-    memoMethod: (text) => database.prepare(text === 'begin' ? 'begin immediate' : text),
+    memoMethod: (text) => database.prepare(text),
   });
+
+  function prepare(text: string) {
+    // Taking the write lock first makes a transaction wait for another process, not fail midway.
+    if (text === 'begin') return statements.memo('begin immediate');
+    // On a full disk SQLite has rolled back already, and failing to again would hide the cause.
+    if (text === 'rollback' && !database.inTransaction) return statements.memo('select 1');
+    return statements.memo(text);
+  }
 
   return {
     name: 'sqlite',
     dialect: new AtomicMigrationsDialect({
-      database: { prepare: (text) => statements.memo(text), close: () => database.close() },
+      database: { prepare, close: () => database.close() },
     }),
     idType: 'text',
     // A transaction already has the whole database to itself.
