@@ -36,7 +36,7 @@ test('acceptance 1: Empty start', async ({ page }) => {
   await button(page, 'Create a trail').click();
   await expect(page).toHaveURL(/\/create$/);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await expect(page.getByLabel('0 trails')).toBeVisible();
+  await expect(page.getByText('0 trails')).toBeVisible();
 });
 
 test('acceptance 9: Likes', async ({ server, open }) => {

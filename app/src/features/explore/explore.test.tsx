@@ -14,8 +14,8 @@ import { CommentsScreen } from '../comments/CommentsScreen';
 import { ExploreScreen } from './ExploreScreen';
 import { PlaceFeedScreen } from './PlaceFeedScreen';
 
-const press = async (name: string | RegExp, role = 'button', scope = screen) =>
-  userEvent.press(await scope.findByRole(role, { name }));
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }));
 
 /** Other tests share the server, so this one reads only the trails of someone it follows. */
 async function followedTrail(title: string) {
@@ -36,7 +36,7 @@ test('a card shows the trip, and pulling down brings newer ones', async () => {
   const { mara, album } = await followedTrail('Coast week');
   await addPhoto(mara, album.id, { localTime: '2026-05-03T09:00:00', lat: 44.407, lng: 8.934 });
   await addPhoto(mara, album.id, { localTime: '2026-05-09T18:00:00', lat: 43.548, lng: 10.31 });
-  const { currentRoute } = await showFollowing();
+  const { navigations } = await showFollowing();
   const card = within(await screen.findByLabelText('Coast week'));
   expect(card.getByText(/^7 days · .* · 2 photos$/)).toBeOnTheScreen();
 
@@ -45,7 +45,7 @@ test('a card shows the trip, and pulling down brings newer ones', async () => {
   expect(await screen.findByText('Newer')).toBeOnTheScreen();
 
   await press(/^Ends in Livorno/, 'link');
-  expect(currentRoute()).toMatchObject({
+  expect(navigations[0]).toMatchObject({
     name: 'PlaceFeed',
     params: { placeKey: 'Livorno|Tuscany|Italy' },
   });

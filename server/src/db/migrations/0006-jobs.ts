@@ -1,6 +1,6 @@
 import type { Migration } from './builder';
 
-export const jobs: Migration = async ({ engine, type, table, index }) => {
+export const jobs: Migration = async ({ type, table, index }) => {
   await table('jobs', {
     id: type.key,
     kind: type.text,
@@ -10,12 +10,4 @@ export const jobs: Migration = async ({ engine, type, table, index }) => {
     attempts: type.counter,
   });
   await index('jobs', 'due', ['runAt']);
-
-  // The socket.io adapter passes events that are too large for a notification through this table.
-  if (engine === 'postgres')
-    await table('socket_io_attachments', {
-      id: 'bigserial unique',
-      created_at: 'timestamptz default now()',
-      payload: 'bytea',
-    });
 };
