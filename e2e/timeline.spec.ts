@@ -39,18 +39,16 @@ async function coastTrip(owner) {
 
 test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) => {
   const mara = await server.signUp('Mara');
-  const { trail, album } = await createLayers(mara);
+  const { album } = await createLayers(mara);
   await open(mara, `/albums/${album.id}`);
   await pickFiles(button(page, 'Add photos'), [
     await cameraJpeg('a.jpg', { time: '2026-05-05T10:00:00', ...PISA }),
     await cameraJpeg('b.jpg', { time: '2026-05-05T08:00:00', ...GENOA }),
     await cameraJpeg('c.jpg', { time: '2026-05-05T09:00:00', ...VERNAZZA }),
   ]);
-  await expect.poll(async () => (await mara.get(`/trails/${trail.id}`)).photoCount).toBe(3);
-  await server.runJobs();
 
   await page.setViewportSize({ width: 390, height: 1600 });
-  await page.goto(`/trails/${trail.id}`);
+  await page.getByRole('link', { name: 'Coast week' }).click();
   await expect
     .poll(() => asSeen(page))
     .toEqual([
@@ -58,7 +56,7 @@ test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) =>
       expect.stringContaining('Photo at 09:00'),
       'Photo at 10:00, Pisa',
     ]);
-  await expect(page.getByText('Mara · 5 May 2026')).toBeVisible();
+  await expect(page.getByTestId('timeline').getByText('Mara · 5 May 2026')).toBeVisible();
 
   await button(page, 'Map').click();
   await expect(markers(page)).toHaveCount(3);
@@ -67,15 +65,14 @@ test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) =>
 
 test('acceptance 4: Photo without GPS', async ({ server, open, page }) => {
   const mara = await server.signUp('Mara');
-  const { trail, album } = await createLayers(mara);
+  const { album } = await createLayers(mara);
   await uploadPhoto(mara, album.id, { localTime: '2026-05-05T15:00:00', ...GENOA });
   await open(mara, `/albums/${album.id}`);
   await pickFiles(button(page, 'Add photos'), [
     await cameraJpeg('indoors.jpg', { time: '2026-05-05T08:30:00' }),
   ]);
-  await expect.poll(async () => (await mara.get(`/trails/${trail.id}`)).photoCount).toBe(2);
 
-  await page.goto(`/trails/${trail.id}`);
+  await page.getByRole('link', { name: 'Coast week' }).click();
   await expect(button(page, 'Photo at 08:30')).toBeVisible();
   await button(page, 'Map').click();
   await expect(page.getByText(/^No location/)).toBeVisible();

@@ -65,7 +65,7 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
         const view = list.current;
         if (!view) return;
         const inHeader =
- rows.length === 0 || view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
+          rows.length === 0 || view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
         const row = (!inHeader && rows[rowIndexAt(view, DAY_BAR_HEIGHT / 2)]) || null;
         if (row !== position.getState().row) position.setState({ row });
         if (!onRead || jumping.current?.quiet) return;

@@ -69,5 +69,11 @@ const styles = StyleSheet.create({
     borderRadius: 16,
   },
   text: { textAlign: 'center', letterSpacing: 0.1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8, marginTop: 10 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 8,
+    marginTop: 10,
+  },
 });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { layersApi, photosApi } from '@travel-memory/core';
+import { ScrollView } from 'react-native';
 import { queryClient } from '../../data/client';
 import { addPhoto, failNext, makeTrail, renderScreen, signIn, signUp } from '../../testing';
 import { SubTrailScreen } from './SubTrailScreen';
@@ -62,8 +63,32 @@ test('a party without GPS is one stop that opens to every photo with its time', 
   await userEvent.press(screen.getAllByRole('button', { name: 'Show fewer' })[0]);
   expect(tiles()).toHaveLength(4);
 
-  await press('Open trail Coast week', 'link');
+  await press(/Coast week/, 'link');
   expect(navigations).toEqual([{ name: 'Trail', params: { id: trail.id } }]);
+});
+
+test('past the header, the day sticks, and the scrubber and the list of days move on', async () => {
+  const mara = await signIn();
+  const { trail, album } = await makeTrail(mara);
+  for (const day of [3, 4, 5, 6, 7, 8])
+    await addPhoto(mara, album.id, { localTime: `2026-05-0${day}T10:00:00` });
+  openTrail(trail);
+  await shown('Day 1 · Sun 3 May');
+
+  const [list] = within(screen.getByTestId('timeline')).UNSAFE_getAllByType(ScrollView);
+  const size = { width: 390, height: 844 };
+  const scrollTo = ({ y }) =>
+    fireEvent.scroll(list, {
+      nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
+    });
+  jest.spyOn(list.instance, 'scrollTo').mockImplementation(scrollTo);
+  scrollTo({ y: 150 });
+
+  const scrubber = await screen.findByRole('slider', { name: 'Scroll through the days' });
+  fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await press('Day 2 · Mon 4 May. Jump to a day');
+  await press('Day 3 · Tue 5 May');
+  await waitFor(() => expect(scrubber).toHaveAccessibilityValue({ text: 'Day 3 · Tue 5 May' }));
 });
 
 test('the uploader hides a stop, and is asked before revealing it', async () => {

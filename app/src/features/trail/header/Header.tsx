@@ -24,9 +24,9 @@ import { useGo } from '../../../navigation/routes';
 import { useAccount } from '../../../services/api';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { UnfiledNotice, useAddPhotos } from '../../filing';
+import { Breadcrumb } from '../../layers';
 import { AudienceNotice, VisibilityBadge } from '../../sharing';
 import { mayAddPhotos } from '../mayAddPhotos';
-import { Breadcrumb } from './Breadcrumb';
 import { FigureBar } from './FigureBar';
 
 type Props = {
@@ -57,7 +57,9 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
 
   return (
     <View style={styles.header}>
-      {scope.kind === 'subTrail' && <Breadcrumb trail={trail} title={layer.title} />}
+      {scope.kind === 'subTrail' && outline && (
+        <Breadcrumb scope={scope} outline={outline} style={styles.breadcrumb} />
+      )}
       <View style={styles.card}>
         <View style={styles.hero}>
           <Cover layer={layer} size="card" style={StyleSheet.absoluteFill} />
@@ -95,7 +97,9 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
         <FigureBar figures={figures} photoCount={layer.photoCount} />
       </View>
       {!!layer.description && <Description text={layer.description} />}
-      {scope.kind === 'trail' && (isNew || trail.visibility === 'private') && <AudienceNotice trail={trail} />}
+      {scope.kind === 'trail' && (isNew || trail.visibility === 'private') && (
+        <AudienceNotice trail={trail} />
+      )}
       <UnfiledNotice scope={scope} />
     </View>
   );
@@ -103,6 +107,7 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 2 },
+  breadcrumb: { marginVertical: -10 },
   card: { borderRadius: 18, overflow: 'hidden' },
   hero: { minHeight: 164, justifyContent: 'space-between' },
   corners: {
