@@ -53,8 +53,8 @@ export function useLink({ view, photoId, ready, sideBySide }: Options) {
 
   useEffect(() => {
     if (!photoId || !ready) return;
-    if (view === 'map') focus.setState({ photoId, closeUp: true });
-    else timeline.current?.showPhoto(photoId);
+    focus.setState({ photoId, closeUp: view === 'map' });
+    if (view === 'timeline') timeline.current?.showPhoto(photoId);
     navigation.setParams({ photoId: undefined });
   }, [photoId, ready, view, focus, navigation]);
 
