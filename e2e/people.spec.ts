@@ -1,6 +1,6 @@
 // Profiles, search, messages, notifications, blocking, settings and account deletion.
 
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { DAY } from '@travel-memory/core';
 import { createLayers, expect, pickFiles, plainJpeg, signIn, test, uploadPhoto } from './support';
 
@@ -50,9 +50,7 @@ test('with the socket down, messages wait or are retried, and missed ones are fe
   const messages = `/conversations/${id}/messages`;
   for (let at = 1; at <= 45; at++) await ken.post(messages, { text: `old ${at}` });
   let down = true;
-  await page.routeWebSocket(/socket\.io/, (socket: WebSocketRoute) =>
-    down ? socket.close() : socket.connectToServer(),
-  );
+  server.ctx.live.io.engine.use((_request, _response, next) => next(down && new Error('Down')));
   await open(mara, `/messages/${id}`);
 
   await write(page, 'by hand');

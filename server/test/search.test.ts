@@ -95,7 +95,7 @@ describe('what matches', async () => {
     const photo = await uploadPhoto(author, album.id, { lat: 45.4384, lng: 10.9916 });
     await author.patch(`/trails/${trail.id}`, { title: 'Opera' });
     await server.runJobs();
-    for (const q of ['opera', 'verona', 'Verona, Italy'])
+    for (const q of ['opera', 'verona', 'Verona, Italy', 'opera veneto'])
       expect(await titles(q)).toEqual(['Opera']);
     await author.delete(`/photos/${photo.id}`);
     for (const q of ['draft', 'verona']) expect(await titles(q)).toEqual([]);
@@ -122,10 +122,10 @@ test('pages give exactly what a plain scan gives, for common, rare and absent wo
   const letter = fc.constantFrom('ж', 'ф', '界', '界', '界', '😀', '~');
   const word = (minLength: number) => fc.string({ unit: letter, minLength, maxLength: 5 });
   const all = fc
-    .sample(fc.tuple(word(1), word(1)), { seed: 7, numRuns: 1800 })
+    .sample(fc.tuple(word(1), word(1)), { seed: 7, numRuns: 4000 })
     .map((words) => words.join(' '));
   await insertTrails(id, all);
-  for (const q of ['😀😀', '~ж ф', 'жжжжжж', ...fc.sample(word(3), { seed: 8, numRuns: 8 })])
+  for (const q of ['😀😀', '~ж ф', 'жжжжжж', ...fc.sample(word(4), { seed: 8, numRuns: 6 })])
     expect(await titles(q), q).toEqual(
       all.filter((title) => q.split(' ').every((part) => title.includes(part))),
     );

@@ -14,6 +14,7 @@ export function openSocket(): { socket: LiveSocket; close: () => void } {
     // Without polling, several server nodes need no sticky sessions.
     transports: ['websocket'],
     forceNew: true,
+    timeout: 10 * SECOND,
     reconnectionDelayMax: 10 * SECOND,
     auth: (answer) =>
       freshAccessToken().then(

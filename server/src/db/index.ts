@@ -7,4 +7,4 @@ export { readCursor, readPage, toPage, type SortKey } from './paging';
 export { prepared } from './prepared';
 export type { LayerRow, Row, Tables } from './tables';
 export { afterCommit, isDuplicate, transact } from './transaction';
-export { holdsText, mayHoldWords } from './text';
+export { holdsWords, mayHoldWords, type Searched } from './text';

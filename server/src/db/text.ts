@@ -3,17 +3,24 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Engine } from './engine';
 
-const SEARCHED = ['users', 'trails', 'albumPlaces'] as const;
+/** The text that each table is searched by, exactly as it is indexed. */
+const TEXTS = { users: '"searchText"', trails: `"searchText" || ' ' || "placeWords"` };
+export type Searched = keyof typeof TEXTS;
 
 /** These indexes name rows by rowid, which a vacuum is allowed to change. */
-export const REINDEX_SQLITE_TEXT = SEARCHED.map(
-  (table) => `insert into "${table}_text" ("${table}_text") values ('delete-all');
-    insert into "${table}_text" (rowid, text) select rowid, "searchText" || ' ' from "${table}";`,
-).join('');
+export const REINDEX_SQLITE_TEXT = Object.entries(TEXTS)
+  .map(
+    ([table, text]) => `insert into "${table}_text" ("${table}_text") values ('delete-all');
+      insert into "${table}_text" (rowid, text) select rowid, ${text} || ' ' from "${table}";`,
+  )
+  .join('');
 
 /** `%`, `_` and the backslash count as themselves. */
-export const holdsText = (column: string, text: string) =>
-  sql<SqlBool>`${sql.ref(column)} like ${`%${text.replace(/[%_\\]/g, '\\$&')}%`} escape '\\'`;
+export function holdsWords(table: Searched, words: string[]) {
+  const patterns = words.map((word) => `%${word.replace(/[%_\\]/g, '\\$&')}%`);
+  const tests = patterns.map((each) => sql`(${sql.raw(TEXTS[table])}) like ${each} escape '\\'`);
+  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
 
 function runsOf(words: string[], length: number): string[] {
   const runs = words.flatMap((word) =>
@@ -22,7 +29,7 @@ function runsOf(words: string[], length: number): string[] {
   return [...new Set(runs)];
 }
 
-function onSqlite(table: string, words: string[]) {
+function onSqlite(table: Searched, words: string[]) {
   const index = sql.id(`${table}_text`);
   const trigrams = runsOf(words, 3).map((run) => `"${run.replaceAll('"', '""')}"`);
   const [pair = ''] = runsOf(words, 2);
@@ -36,12 +43,9 @@ function onSqlite(table: string, words: string[]) {
     select rowid from ${index} where ${index} match ${query})`;
 }
 
-const onPostgres = (table: string, words: string[]) =>
-  sql<SqlBool>`("pairsOf"(${sql.id(table, 'searchText')}) collate "C") @> ${runsOf(words, 2)}::text[]`;
+const onPostgres = (table: Searched, words: string[]) =>
+  sql<SqlBool>`("pairsOf"(${sql.raw(TEXTS[table])}) collate "C") @> ${runsOf(words, 2)}::text[]`;
 
-/**
- * True for every row whose `searchText` holds all the words, and for a few others. At least one
- * word must have two characters.
- */
-export const mayHoldWords = (engine: Engine, table: (typeof SEARCHED)[number], words: string[]) =>
+/** True for every row that holds all the words, and for a few others. One must have two characters. */
+export const mayHoldWords = (engine: Engine, table: Searched, words: string[]) =>
   (engine.name === 'sqlite' ? onSqlite : onPostgres)(table, words);

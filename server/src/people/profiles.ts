@@ -3,7 +3,7 @@
 import { foldText, type FollowList, type Page, type Profile } from '@travel-memory/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { canSeeTrail, canSeeUser } from '../access';
-import { holdsText, readPage, type Db, type Row, type Tables } from '../db';
+import { holdsWords, readPage, type Db, type Row, type Tables } from '../db';
 import { personColumns, personView, trailViews } from '../views';
 
 /** In each list: the column that holds the profile's owner, and the one that holds the people listed. */
@@ -95,9 +95,7 @@ export function pageOfFollows(
 ) {
   const query = follows(db, viewerId, userId, list)
     .select([...personColumns, 'follows.createdAt'])
-    .$if(!!q, (all) =>
-      all.where(holdsText('users.searchText', foldText(q ?? '').replace(/^@/, ''))),
-    );
+    .$if(!!q, (all) => all.where(holdsWords('users', [foldText(q ?? '').replace(/^@/, '')])));
   return readPage(query, {
     by: ['follows.createdAt', `follows.${sides[list][1]}`],
     keyOf: (row) => [row.createdAt, row.id],

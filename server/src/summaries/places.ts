@@ -2,6 +2,7 @@
 
 import { foldText, placeKey } from '@travel-memory/core';
 import { chunksOf, type Tx } from '../db';
+import { summarisePlaceWords } from './placeWords';
 
 export async function summarisePlaces(tx: Tx, trailId: string, albumIds: string[]) {
   const towns = await tx
@@ -35,4 +36,5 @@ export async function summarisePlaces(tx: Tx, trailId: string, albumIds: string[
       .where((eb) => eb.and(row))
       .execute();
   for (const rows of chunksOf(added)) await tx.insertInto('albumPlaces').values(rows).execute();
+  if (added.length + outdated.size > 0) await summarisePlaceWords(tx, trailId);
 }

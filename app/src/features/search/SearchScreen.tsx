@@ -31,6 +31,7 @@ export function SearchScreen() {
   return (
     <Screen title={t('search.title')}>
       <Searchbar
+        role="searchbox"
         aria-label={t('search.placeholder')}
         placeholder={t('search.placeholder')}
         searchAccessibilityLabel={t('search.submit')}

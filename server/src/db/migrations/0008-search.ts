@@ -1,26 +1,29 @@
-// Each `searchText` gets an index of its short runs of characters, which finds text in any script,
-// with or without spaces. The database keeps these indexes by itself; `db/text.ts` asks them.
+// Users and trails each get an index of the short runs of characters in their text, which finds
+// words in any script, with or without spaces. The database keeps it by itself; `db/text.ts` asks it.
 
 import { sql } from 'kysely';
 import type { Migration } from './builder';
 
-const SEARCHED = ['users', 'trails', 'albumPlaces'];
+const SEARCHED = Object.entries({ users: ['searchText'], trails: ['searchText', 'placeWords'] });
+
+const textOf = (columns: string[], row = '') =>
+  columns.map((column) => `${row}"${column}"`).join(` || ' ' || `);
 
 /** The added space makes every pair of characters the start of a trigram. */
-function onSqlite(table: string) {
+function onSqlite([table, columns]: [string, string[]]) {
   const index = `"${table}_text"`;
-  const add = `insert into ${index} (rowid, text) values (new.rowid, new."searchText" || ' ');`;
+  const [before, after] = [textOf(columns, 'old.'), textOf(columns, 'new.')];
+  const add = `insert into ${index} (rowid, text) values (new.rowid, ${after} || ' ');`;
   const remove = `insert into ${index} (${index}, rowid, text)
-    values ('delete', old.rowid, old."searchText" || ' ');`;
+    values ('delete', old.rowid, ${before} || ' ');`;
   return [
     `create virtual table ${index} using fts5
       (text, content = '', detail = none, columnsize = 0, tokenize = 'trigram case_sensitive 1')`,
-    `insert into ${index} (${index}, rank) values ('secure-delete', 1)`,
     `create virtual table "${table}_text_terms" using fts5vocab (${index}, row)`,
     `create trigger "${table}_text_add" after insert on "${table}" begin ${add} end`,
     `create trigger "${table}_text_remove" after delete on "${table}" begin ${remove} end`,
-    `create trigger "${table}_text_change" after update of "searchText" on "${table}"
-      when old."searchText" != new."searchText" begin ${remove} ${add} end`,
+    `create trigger "${table}_text_change" after update of ${columns.join()} on "${table}"
+      when ${before} != ${after} begin ${remove} ${add} end`,
   ];
 }
 
@@ -29,8 +32,8 @@ const PAIRS_FUNCTION = `create function "pairsOf" (text) returns text[]
   language sql immutable strict parallel safe cost 1000
   as 'select array(select substr($1, at, 2) from generate_series(1, length($1) - 1) as at)'`;
 
-const onPostgres = (table: string) =>
-  `create index "${table}_text" on "${table}" using gin (("pairsOf"("searchText") collate "C"))
+const onPostgres = ([table, columns]: [string, string[]]) =>
+  `create index "${table}_text" on "${table}" using gin (("pairsOf"(${textOf(columns)}) collate "C"))
     with (gin_pending_list_limit = 256)`;
 
 export const search: Migration = async ({ db, engine, type, table, index }) => {
@@ -40,11 +43,12 @@ export const search: Migration = async ({ db, engine, type, table, index }) => {
     ['userId', 'folded'],
   );
   await index('trails', 'recent', ['updatedAt', 'id']);
-  await index('albumPlaces', 'search', ['trailId', 'searchText']);
 
-  const statements =
-    engine === 'sqlite'
+  for (const statement of [
+    `alter table "trails" add column "placeWords" ${type.text} default ''`,
+    ...(engine === 'sqlite'
       ? SEARCHED.flatMap(onSqlite)
-      : [PAIRS_FUNCTION, ...SEARCHED.map(onPostgres)];
-  for (const statement of statements) await sql.raw(statement).execute(db);
+      : [PAIRS_FUNCTION, ...SEARCHED.map(onPostgres)]),
+  ])
+    await sql.raw(statement).execute(db);
 };
