@@ -1,7 +1,14 @@
 // Creates one sample trail, and paints and uploads its photos.
 
 import { randomUUID } from 'node:crypto';
-import { filingApi, sharingApi, photosApi, runsOf, uploadsApi } from '@travel-memory/core';
+import {
+  filingApi,
+  layersApi,
+  sharingApi,
+  photosApi,
+  runsOf,
+  uploadsApi,
+} from '@travel-memory/core';
 import { paint } from './paint';
 import type { Cast, Member } from './social';
 import { photosOf, type SamplePhoto, type SampleTrail } from './trails/sample';
@@ -14,8 +21,10 @@ async function upload({ call }: Member, albumId: string, { painting, meta, capti
   }
   const { id } = await call(uploadsApi.uploadPhoto, { params: { id: albumId }, body });
   if (caption) await call(photosApi.editPhoto, { params: { id }, body: { caption } });
+  return id;
 }
 
+/** Answers with the ids of the photos. */
 async function fillAlbum(cast: Cast, owner: Member, albumId: string, photos: SamplePhoto[]) {
   for (const guest of new Set(photos.map(({ uploader }) => cast[uploader]))) {
     if (guest === owner) continue;
@@ -23,7 +32,7 @@ async function fillAlbum(cast: Cast, owner: Member, albumId: string, photos: Sam
     const { id } = await owner.call(sharingApi.inviteToAlbum, request);
     await guest.call(sharingApi.acceptInvite, { params: { id } });
   }
-  await Promise.all(photos.map((photo) => upload(cast[photo.uploader], albumId, photo)));
+  return Promise.all(photos.map((photo) => upload(cast[photo.uploader], albumId, photo)));
 }
 
 /** Answers with the trail's id. */
@@ -52,7 +61,15 @@ export async function postTrail(cast: Cast, sample: SampleTrail): Promise<string
   });
   const albums = subTrails.flatMap((subTrail) => subTrail.albums);
   for (const [index, albumId] of albumIds.flat().entries()) {
-    await fillAlbum(cast, owner, albumId, albums[index]?.photos ?? []);
+    const photos = albums[index]?.photos ?? [];
+    const photoIds = await fillAlbum(cast, owner, albumId, photos);
+    await owner.call(layersApi.editAlbum, {
+      params: { id: albumId },
+      body: { coverPhotoId: photoIds[0] },
+    });
+    const coverPhotoId = photoIds[photos.findIndex(({ isCover }) => isCover)];
+    if (coverPhotoId)
+      await owner.call(layersApi.editTrail, { params: { id: trailId }, body: { coverPhotoId } });
   }
   return trailId;
 }

@@ -53,7 +53,7 @@ function enclosingAlbum(shelves: Shelves, group: Filled<Shot>, filed: Shot[]) {
 
 /** An album that was made by hand ahead of its photos, and named after their town. */
 function waitingAlbum(shelves: Shelves, group: Filled<Shot>) {
-  const town = group.find((shot) => shot.photo.place)?.photo.place?.name;
+  const town = group.find((shot) => shot.spot)?.spot?.place?.name;
   if (!town) return undefined;
   return albumsInPlan(shelves.plan).find(
     (album) =>

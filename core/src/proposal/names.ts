@@ -27,7 +27,7 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
   const dated = (name: string | null, date: string) =>
     name ? words.say('dated', { name, date }) : date;
   const severalTowns = townsOf(all).length > 1;
-  const located = all.filter((shot) => shot.photo.place);
+  const located = all.filter((shot) => shot.spot);
   const overAYear = isFilled(all) && monthsSpanned(all) > 12;
 
   function days(shots: Filled<Shot>, style: 'longDay' | 'shortDay' | 'date') {
@@ -107,7 +107,7 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
     /** Tells apart layers that would share a name. `returning`: the journey has been away. */
     again(name: string, shots: Shot[], returning: boolean): string {
       if (!isFilled(shots)) return name;
-      const inTown = shots.some(({ photo }) => photo.place?.name === name && isTown(photo.place));
+      const inTown = shots.some(({ spot }) => spot?.place?.name === name && isTown(spot.place));
       if (returning && inTown) return words.say('backIn', { place: name });
       return dated(name, days(shots, overAYear ? 'date' : 'shortDay'));
     },

@@ -17,7 +17,7 @@ function mentioned(places: PlaceName[], keyOf: (place: PlaceName) => unknown): F
   return all.filter((photos) => photos.length > most * MENTION_SHARE);
 }
 
-const placesOf = (shots: Shot[]) => shots.flatMap(({ photo }) => photo.place ?? []);
+const placesOf = (shots: Shot[]) => shots.flatMap(({ spot }) => spot?.place ?? []);
 
 /** One, two or the ends of many. */
 function listed(names: string[], words: Vocabulary): string | null {

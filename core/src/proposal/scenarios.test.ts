@@ -195,3 +195,11 @@ test('a walk that ends at five is an afternoon', () => {
     'Rome: Wednesday afternoon (5)',
   ]);
 });
+
+test('one spot on the border of two towns has one name', () => {
+  const [first, ...rest] = taken('Vernazza', may(5), 3);
+  const across = { ...first, lng: first.lng + 0.001, place: { ...first.place, name: 'Corniglia' } };
+  expect(propose([...rest, { ...across, takenAt: rest[1].takenAt + 1 }]).title).toBe(
+    'Vernazza, 5 May 2026',
+  );
+});

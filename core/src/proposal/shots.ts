@@ -16,7 +16,7 @@ export type Shot = {
   /** Its own, or that of a photo taken around the same time. */
   spot: Spot | null;
 };
-type Spot = LatLng & { town: string };
+type Spot = LatLng & { town: string; place: PlaceName | null };
 
 /** A garden on the border between two towns is still one garden. */
 const SAME_SPOT_METRES = 800;
@@ -60,7 +60,7 @@ function spotOf(photo: ProposalPhoto & LatLng, anchor: Spot | null): Spot {
   if (anchor && metresBetween(photo, anchor) < SAME_SPOT_METRES) return anchor;
   const { lat, lng, place } = photo;
   const cell = [lat, lng].map((degrees) => Math.round(degrees * CELLS_PER_DEGREE)).join();
-  return { lat, lng, town: place ? placeKey(place) : cell };
+  return { lat, lng, place, town: place ? placeKey(place) : cell };
 }
 
 function borrowedSpot(shot: Shot, before?: Shot, after?: Shot): Spot | null {

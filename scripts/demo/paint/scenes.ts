@@ -67,7 +67,7 @@ function lake(b: Brush, above = '') {
   return (
     sky(b, 540) +
     above +
-    water(b, 540, '#1c9bb0', shore) +
+    water(b, 540, b.pick(['#1c9bb0', '#1fb5a8', '#2a6fb0']), shore) +
     shore +
     hill(b, near, '#24523f') +
     trees(b, near, { tree: pine, colours: FIRS, count: 5, size: 300, ...corner })
@@ -109,7 +109,7 @@ export const scenes = {
   mountains: (b) =>
     sky(b, 560) +
     range(b, 600, 330, '#7d90b8', 0.55, 3) +
-    range(b, 680, 500, '#66779f', 0.1, 3) +
+    range(b, 680, 500, b.pick(['#66779f', '#a08377', '#5d7f86']), 0.1, b.pick([2, 3])) +
     hill(b, rolling(b, 640, 16), '#3f7a63', 0.35) +
     woods(b, pine, FIRS, '#5d9a55', 2),
   lake: (b) => lake(b),
@@ -155,7 +155,16 @@ export const scenes = {
       hill(b, cliff(860, 370, 482), '#4f7f86', 0.45, 482) +
       boats(b, 490) +
       hill(b, head, '#4d8a55', 0.05, 640) +
-      standing(b, head, 1, lighthouse(b), at(390)) +
+      (b.chance(0.5)
+        ? standing(b, head, 1, lighthouse(b), at(390))
+        : trees(b, head, {
+            tree: cypress,
+            colours: FIRS,
+            count: 5,
+            size: 110,
+            from: at(120),
+            to: at(420),
+          })) +
       standing(b, head, 0.9, house(b, '#ffffff', 1), at(320)) +
       hill(b, cliff(380, 600, 800), '#2c5a45')
     );

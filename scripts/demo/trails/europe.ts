@@ -13,7 +13,7 @@ export const coastWeek: SampleTrail = {
     Portofino | 2 9 | 44.3489 9.1553 | village town coast
     Portofino | 2 13 | 44.3034 9.2095 | coast village forest coast | Two hours over the headland for this view.
     Cinque Terre
-    Cliff path | 3 8 | 44.1351 9.684 | village coast fields village town coast | Coffee at the harbour before the climb.
+    Cliff path | 3 8 | 44.1351 9.684 | *village coast fields village town coast | Coffee at the harbour before the climb.
     Cliff path | 3 11.5 | 44.1198 9.7088 | town fields coast | 382 steps. We counted. | ken
     Cliff path | 3 18 | 44.1069 9.7277 | village coast village | Stayed until the lamps came on.
     Cliff path | 3 20.2 | 44.1066 9.7281 | village coast | | ken
@@ -32,7 +32,7 @@ export const northernLights: SampleTrail = {
   description: 'Five nights above the Arctic Circle. Three of them were clear.',
   from: '2026-02-11',
   table: `Tromsø
-      First night | 1 22 | 69.6496 18.956 | aurora aurora snow | Ten minutes after we had given up.
+      First night | 1 22 | 69.6496 18.956 | *aurora aurora snow | Ten minutes after we had given up.
       Senja | 2 11 | 69.2296 17.9811 | snow coast
       Lofoten
       Svolvær | 4 12 | 68.2343 14.5683 | snow lake | Cod drying on every rack.
@@ -51,7 +51,7 @@ export const europe: SampleTrail[] = [
       Valais
       Verbier | 5 6 | 46.0961 7.2286 | mountains mountains | Up before the cows.
       Zinal | 8 13 | 46.1353 7.6262 | lake snow
-      Zermatt | 11 18.6 | 46.0207 7.7491 | mountains lake | There it is.`,
+      Zermatt | 11 18.6 | 46.0207 7.7491 | *mountains lake | There it is.`,
   },
   {
     owner: 'ines',
@@ -59,7 +59,7 @@ export const europe: SampleTrail[] = [
     description: 'A small car, a paper map and no plan.',
     from: '2026-07-04',
     table: `Luberon
-      Avignon | 1 15 | 43.9493 4.8055 | fields town fields
+      Avignon | 1 15 | 43.9493 4.8055 | *fields town fields
       Gordes | 2 8 | 43.9112 5.2002 | town fields garden | You can smell it before you see it.
       To the sea
       Valensole | 3 18.4 | 43.8375 5.9835 | fields fields
@@ -72,7 +72,7 @@ export const europe: SampleTrail[] = [
     from: '2026-09-08',
     table: `South
       Reykjavík | 1 10 | 64.1466 -21.9426 | coast village
-      Black sand | 2 19 | 63.4186 -19.006 | coast mountains | The wind took the van door. Nearly.
+      Black sand | 2 19 | 63.4186 -19.006 | *coast mountains | The wind took the van door. Nearly.
       Höfn | 4 12 | 64.2539 -15.2082 | lake snow
       North
       East fjords | 5 14 | 65.2669 -14.3948 | lake
@@ -89,7 +89,7 @@ export const europe: SampleTrail[] = [
       Paros | 2 12 | 37.0853 25.1489 | village beach coast | Octopus on the washing line.
       Southward
       Naxos | 4 16 | 37.1036 25.3766 | beach town
-      Oia | 7 18.7 | 36.4618 25.3753 | village village coast | Everyone clapped for the sun.`,
+      Oia | 7 18.7 | 36.4618 25.3753 | *village village coast | Everyone clapped for the sun.`,
   },
   {
     owner: 'mara',
@@ -97,7 +97,7 @@ export const europe: SampleTrail[] = [
     description: 'Glasgow to Skye, with my nose against the window.',
     from: '2025-10-12',
     table: `By rail
-      Loch Lomond | 1 10 | 56.0036 -4.5834 | autumn lake autumn
+      Loch Lomond | 1 10 | 56.0036 -4.5834 | *autumn lake autumn
       Fort William | 2 14 | 56.8198 -5.1052 | mountains forest | Four seasons before lunch.
       By boat
       Mallaig | 3 9 | 57.0058 -5.8283 | coast village
@@ -114,7 +114,7 @@ export const europe: SampleTrail[] = [
       Vienna | 4 20.3 | 48.2082 16.3738 | town party
       Slovakia and Hungary
       Bratislava | 5 15 | 48.1486 17.1077 | town
-      Budapest | 7 19 | 47.4979 19.0402 | city town | 640 km and one puncture.`,
+      Budapest | 7 19 | 47.4979 19.0402 | *city town | 640 km and one puncture.`,
   },
   {
     owner: 'ines',
@@ -122,7 +122,7 @@ export const europe: SampleTrail[] = [
     description: 'Home, seen properly for once.',
     from: '2026-03-14',
     table: `North
-      Porto | 1 17.8 | 41.1408 -8.6131 | village town village | The river from the top of the bridge.
+      Porto | 1 17.8 | 41.1408 -8.6131 | village *town village | The river from the top of the bridge.
       Nazaré | 3 11 | 39.6012 -9.0701 | coast beach
       South
       Lisbon | 4 9 | 38.7118 -9.13 | town village
@@ -135,7 +135,7 @@ export const europe: SampleTrail[] = [
     visibility: 'friends',
     from: '2026-01-18',
     table: `Sella
-      Ortisei | 1 8.5 | 46.5747 11.6717 | snow snow
+      Ortisei | 1 8.5 | 46.5747 11.6717 | *snow snow
       Corvara | 3 12 | 46.5505 11.8737 | snow mountains | Dumplings at 2,500 metres.
       Cortina | 5 16 | 46.5405 12.1357 | snow snow`,
   },
@@ -146,7 +146,7 @@ export const europe: SampleTrail[] = [
     from: '2025-06-21',
     table: `Hardanger
       Bergen | 1 11 | 60.3971 5.3245 | village coast
-      Odda | 2 7 | 60.0691 6.5457 | lake mountains | Not a ripple.
+      Odda | 2 7 | 60.0691 6.5457 | *lake mountains | Not a ripple.
       Sogn
       Aurland | 4 15 | 60.9056 7.1873 | lake forest
       Ålesund | 6 19 | 62.4722 6.1549 | village`,
@@ -157,7 +157,7 @@ export const europe: SampleTrail[] = [
     description: 'Worth the four o’clock alarm.',
     from: '2026-10-03',
     table: `Anatolia
-      Take-off | 1 6 | 38.6431 34.8289 | balloons balloons canyon balloons | A hundred burners, and otherwise silence.
+      Take-off | 1 6 | 38.6431 34.8289 | *balloons balloons canyon balloons | A hundred burners, and otherwise silence.
       Konya | 3 12 | 37.8714 32.4846 | fields town
       Antalya | 5 17 | 36.8841 30.7056 | village beach`,
   },
@@ -169,7 +169,7 @@ export const europe: SampleTrail[] = [
     from: '2025-08-09',
     table: `Islands
       Split | 1 10 | 43.5081 16.4402 | village town
-      Hvar | 3 14 | 43.1725 16.4428 | beach village | Ken fell in.
+      Hvar | 3 14 | 43.1725 16.4428 | *beach village | Ken fell in.
       Dubrovnik | 6 18.5 | 42.6407 18.1083 | town coast`,
   },
 ];

@@ -17,6 +17,7 @@ export type SampleTrail = {
   /**
    * A line is a sub-trail's title, or a stop in it:
    * `album | day hour | latitude longitude | a scene for each photo | caption | uploader`.
+   * A star marks the scene that is the trail's cover.
    */
   table: string;
 };
@@ -26,6 +27,7 @@ export type SamplePhoto = {
   album: string;
   uploader: Handle;
   caption: string;
+  isCover: boolean;
   painting: Painting;
   meta: { localTime: string; lat: number | null; lng: number | null };
 };
@@ -55,7 +57,7 @@ export function photosOf({ owner, title, from, table }: SampleTrail): SamplePhot
     return (views?.split(' ') ?? []).map((view, index) => {
       clock += Math.round(random.between(4, 26) * MINUTE);
       const painting = {
-        scene: sceneNamed(view),
+        scene: sceneNamed(view.replace('*', '')),
         hour: (clock % DAY) / HOUR,
         seed: `${title} ${clock}`,
         upright: index > 1 && random.chance(0.25),
@@ -65,6 +67,7 @@ export function photosOf({ owner, title, from, table }: SampleTrail): SamplePhot
         subTrail,
         album,
         uploader: uploader as Handle,
+        isCover: view.startsWith('*'),
         caption: index === 0 ? caption : '',
         painting,
         meta,

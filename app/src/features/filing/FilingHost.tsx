@@ -5,8 +5,8 @@ import { toast } from '../../components/notices';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { useOnline } from '../../services/api';
+import { isQueueInView } from '../uploads';
 import { proposalParams, useHeldPhotos } from './held';
-import { isProposalShown } from './shown';
 
 export function FilingHost() {
   const go = useGo();
@@ -15,7 +15,7 @@ export function FilingHost() {
   const newest = useHeldPhotos().at(-1);
 
   const offer = useEffectEvent(() => {
-    if (!newest || isProposalShown()) return;
+    if (!newest || isQueueInView()) return;
     const [draftId, items] = newest;
     toast(t('filing.held.online', { count: items.length }), {
       label: t('filing.held.review'),

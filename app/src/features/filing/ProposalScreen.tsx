@@ -8,9 +8,9 @@ import { confirm } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useColors } from '../../theme';
-import { discardItems, DropZone, UploadRow, usePhotoPicker } from '../uploads';
+import { discardItems, DropZone, UploadRow, usePhotoPicker, useShowsQueue } from '../uploads';
 import { ProposalEditor } from './ProposalEditor';
-import { useProposalShown } from './shown';
+
 import { chosenTitle, useFinish } from './useFinish';
 import { useProposal } from './useProposal';
 import { Waiting } from './Waiting';
@@ -23,7 +23,7 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const { trailId, subTrailId } = route.params ?? {};
   const state = useProposal(trailId, subTrailId);
   const finish = useFinish(state, subTrailId);
-  useProposalShown();
+  useShowsQueue(true);
 
   const { draftId, items, usable, proposal, complete, trail, gone } = state;
   const { draft } = state.choices;
