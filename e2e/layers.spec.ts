@@ -4,8 +4,10 @@ import type { Page } from '@playwright/test';
 import { addAlbum, shapeOf } from '../server/test/support/reshaping';
 import { cameraJpeg, createLayers, expect, pickFiles, test, uploadPhoto } from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
 const tiles = (page: Page) => page.getByRole('button', { name: /^Photo by/ });
 
 async function choose(page: Page, item: string, menu = 'More') {
@@ -32,14 +34,20 @@ test('acceptance 2: Full hierarchy', async ({ server, open }) => {
   await expect(breadcrumb).toHaveText(/Coast week.*Day 1.*Beach/);
   await breadcrumb.getByRole('link', { name: 'Coast week' }).click();
   await expect(page).toHaveURL(/\/trails\//);
-  await expect(page.getByRole('link', { name: /^(Day 1|Beach) 0 photos/ })).toHaveText([/Day 1/, /Beach/]);
+  await expect(page.getByRole('link', { name: /^(Day 1|Beach) 0 photos/ })).toHaveText([
+    /Day 1/,
+    /Beach/,
+  ]);
   await expect(shown(page, /^0 photos$/)).toBeVisible();
 });
 
 test('acceptance 5: Friends visibility', async ({ server, open, openElsewhere }) => {
   const [a, b] = await Promise.all(['Mara', 'Ken'].map(server.signUp));
   const { trail } = await createLayers(a);
-  const [page, other] = await Promise.all([open(a, `/trails/${trail.id}`), openElsewhere(b, `/users/${a.id}`)]);
+  const [page, other] = await Promise.all([
+    open(a, `/trails/${trail.id}`),
+    openElsewhere(b, `/users/${a.id}`),
+  ]);
   await choose(page, 'Visibility');
   await page.getByRole('radio', { name: /^Friends/ }).click();
   await button(page, 'Save').click();
@@ -91,7 +99,10 @@ test('acceptance 7: Co-editing', async ({ server, open, openElsewhere }) => {
   const { album } = await createLayers(a);
   await uploadPhoto(a, album.id, { localTime: '2026-05-05T08:00:00' });
   await a.put(`/users/${b.id}/follow`);
-  const [page, ken] = await Promise.all([open(a, `/albums/${album.id}`), openElsewhere(b, '/notifications')]);
+  const [page, ken] = await Promise.all([
+    open(a, `/albums/${album.id}`),
+    openElsewhere(b, '/notifications'),
+  ]);
   await button(page, 'Invite co-editors').click();
   await expect(shown(page, 'No co-editors yet')).toBeVisible();
   await button(page, 'Invite co-editors').click();
@@ -101,7 +112,10 @@ test('acceptance 7: Co-editing', async ({ server, open, openElsewhere }) => {
   await expect(shown(ken, 'You will see the whole trail')).toBeVisible();
   await button(ken, 'Accept').click();
   await button(ken, 'Open album').click();
-  await pickFiles(button(ken, 'Add photos'), await cameraJpeg('ken.jpg', { time: '2026-05-05T09:00:00' }));
+  await pickFiles(
+    button(ken, 'Add photos'),
+    await cameraJpeg('ken.jpg', { time: '2026-05-05T09:00:00' }),
+  );
   await expect(button(ken, 'Photo by Ken, 09:00')).toHaveText('K');
   await button(ken, 'Select photos').click();
   await expect(ken.getByRole('checkbox', { name: /^Photo by Mara/ })).toBeDisabled();
@@ -116,12 +130,16 @@ test('acceptance 7: Co-editing', async ({ server, open, openElsewhere }) => {
   await expect(tiles(page)).toHaveText(['M']);
 });
 
-test('a day is split off, dragged to another sub-trail and merged back', async ({ server, open }) => {
+test('a day is split off, dragged to another sub-trail and merged back', async ({
+  server,
+  open,
+}) => {
   const mara = await server.signUp('Mara');
   const { trail, album } = await createLayers(mara);
   const day2 = await mara.post(`/trails/${trail.id}/sub-trails`, { title: 'Day 2' });
   await addAlbum(mara, day2.id, 'Harbour');
-  for (const time of ['05T08', '06T09', '06T10']) await uploadPhoto(mara, album.id, { localTime: `2026-05-${time}:00:00` });
+  for (const time of ['05T08', '06T09', '06T10'])
+    await uploadPhoto(mara, album.id, { localTime: `2026-05-${time}:00:00` });
   const page = await open(mara, `/albums/${album.id}`);
 
   await page.getByRole('checkbox', { name: 'Select Wed 6 May' }).click();
@@ -131,14 +149,27 @@ test('a day is split off, dragged to another sub-trail and merged back', async (
   await expect(tiles(page)).toHaveCount(1);
 
   await page.goto(`/trails/${trail.id}/organise`);
-  await page.getByTestId('handle Pier').dragTo(page.getByTestId('handle Harbour'), { targetPosition: { x: 20, y: 55 } });
-  await expect.poll(() => shapeOf(mara, trail.id)).toEqual([['Day 1', 'Beach'], ['Day 2', 'Harbour', 'Pier']]);
+  await page
+    .getByTestId('handle Pier')
+    .dragTo(page.getByTestId('handle Harbour'), { targetPosition: { x: 20, y: 55 } });
+  await expect
+    .poll(() => shapeOf(mara, trail.id))
+    .toEqual([
+      ['Day 1', 'Beach'],
+      ['Day 2', 'Harbour', 'Pier'],
+    ]);
   await choose(page, 'Move up', 'Options for Day 2');
   await choose(page, 'Merge into album', 'Options for Pier');
-  await page.getByRole('dialog').getByRole('button', { name: /^Beach/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Beach/ })
+    .click();
   await button(page, 'Merge').click();
   await expect(shown(page, 'Merged into “Beach”')).toBeVisible();
-  expect(await shapeOf(mara, trail.id)).toEqual([['Day 2', 'Harbour'], ['Day 1', 'Beach']]);
+  expect(await shapeOf(mara, trail.id)).toEqual([
+    ['Day 2', 'Harbour'],
+    ['Day 1', 'Beach'],
+  ]);
 
   await choose(page, 'Delete sub-trail', 'Options for Day 1');
   await expect(shown(page, 'This also deletes 1 album and 3 photos')).toBeVisible();
@@ -146,7 +177,10 @@ test('a day is split off, dragged to another sub-trail and merged back', async (
   await expect(button(page, /^Options for/)).toHaveCount(2);
 });
 
-test('a form keeps its draft through a reload and an ended session, and takes a cover', async ({ server, open }) => {
+test('a form keeps its draft through a reload and an ended session, and takes a cover', async ({
+  server,
+  open,
+}) => {
   const mara = await server.signUp('Mara');
   const page = await open(mara, '/edit/trail');
   const title = page.getByRole('textbox', { name: 'Title' });
@@ -156,14 +190,17 @@ test('a form keeps its draft through a reload and an ended session, and takes a 
   await expect(title).toHaveValue('Coast week');
 
   await server.ctx.db.deleteFrom('sessions').execute();
-  await button(page, 'Create trail').click();
+  await page.reload();
   await page.getByLabel('Email', { exact: true }).fill(mara.email);
   await page.getByLabel('Password', { exact: true }).fill(mara.password);
   await button(page, 'Sign in').click();
   await expect(title).toHaveValue('Coast week');
 
   await button(page, 'Change cover').click();
-  await pickFiles(page.getByRole('menuitem', { name: 'From this device' }), await cameraJpeg('cover.jpg'));
+  await pickFiles(
+    page.getByRole('menuitem', { name: 'From this device' }),
+    await cameraJpeg('cover.jpg'),
+  );
   await expect(shown(page, 'Chosen cover')).toBeVisible();
   await button(page, 'Create trail').click();
   await expect(page.getByRole('heading', { name: 'Coast week' })).toBeVisible();

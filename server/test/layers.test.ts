@@ -119,7 +119,7 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
     expect([...(await filesOf(server, owner)), ...(await filesOf(server, editor))]).toEqual([]);
     expect(
       await notificationsOf(editor, kind === 'trail' ? 'trailDeleted' : 'photosDeleted'),
-    ).toMatchObject([{ actorId: owner.id, targetId: trail.id }]);
+    ).toMatchObject([{ actorId: owner.id, title: 'Coast week' }]);
     if (kind !== 'trail')
       expect(await owner.get(`/trails/${trail.id}`)).toMatchObject({
         photoCount: 0,
@@ -251,3 +251,24 @@ describe('the audience', () => {
     );
   });
 });
+
+test.for(['leaving public', 'deleting an album'])(
+  "%s does not uncover a co-editor's home",
+  async (change) => {
+    const { trail, subTrail, album } = await createLayers(mara, { visibility: 'public' });
+    const other = await addAlbum(mara, subTrail.id, 'Garden');
+    for (const { id } of [album, other]) await addCoEditor(mara, ken, id);
+    const home = { lat: 44.1371, lng: 9.6812 };
+    const atHome = (albumId: string, month: number) =>
+      uploadPhoto(ken, albumId, { localTime: `2026-0${month}-01T10:00:00`, ...home });
+    const { id } = await atHome(album.id, 1);
+    for (const month of [2, 3, 4, 5]) await atHome(other.id, month);
+
+    if (change === 'leaving public')
+      await mara.patch(`/trails/${trail.id}`, { visibility: 'friends' });
+    else await mara.delete(`/albums/${other.id}`);
+    const seen = await mara.get(`/photos/${id}`);
+    expect(seen.placeHidden).toBe(true);
+    expect(seen.lat).not.toBe(home.lat);
+  },
+);

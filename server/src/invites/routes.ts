@@ -5,7 +5,7 @@ import { allow, type Checked } from '../access';
 import { chunksOf, type Row, type Tx } from '../db';
 import { HttpError } from '../errors';
 import type { Feature } from '../http';
-import { removePhotos } from '../photos';
+import { keepHomesHidden, removePhotos } from '../photos';
 import { changeTrail, claimTrail } from '../summaries';
 import { unseat } from './editors';
 import { sendInvite } from './send';
@@ -85,6 +85,7 @@ export const invites: Feature = (route, ctx) => {
       const { trail, album } = await call.recheck(tx);
       await unseat(tx, trail.id, call.userId, album?.id);
       if (!call.body.removePhotos) return;
+      await keepHomesHidden(tx, trail, call.userId);
       const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };
       if ((await removePhotos(ctx, tx, theirs)).length > 0)
         await claimTrail(tx, trail.id, ctx.now());

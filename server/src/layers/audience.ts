@@ -7,6 +7,7 @@ import type { Row, Tx } from '../db';
 import { notFound } from '../errors';
 import { coEditorIds } from '../invites';
 import { notify } from '../live';
+import { keepHomesHidden } from '../photos';
 
 export async function setCustomList(tx: Tx, trail: Row<'trails'>, userIds: string[]) {
   const wanted = [...new Set(userIds)].filter((id) => id !== trail.ownerId);
@@ -46,6 +47,8 @@ export async function changeAudience(ctx: Context, tx: Tx, trail: Row<'trails'>,
   const moved = visibility !== trail.visibility;
   if (!moved && !edit.allowedUserIds) return false;
 
+  // Homes are concealed only on a public trail, and that is for their uploaders to undo.
+  if (moved) await keepHomesHidden(tx, trail, trail.ownerId);
   const editors = await coEditorIds(tx, trail.id);
   const before = new Set([...editors, ...(await admitted(tx, trail, trail.visibility))]);
   // A list must not come back to life when the trail is made custom again, long after.

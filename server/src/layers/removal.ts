@@ -7,14 +7,14 @@ import { chunksOf, type Row, type Tx } from '../db';
 import type { Feature } from '../http';
 import { coEditorIds, revokeEmptyInvites } from '../invites';
 import { notify } from '../live';
-import { removePhotos } from '../photos';
+import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { changeTrail } from '../summaries';
 import { closeGaps } from './order';
 
-/** Notifies nobody. Answers with the people who lost photos. */
+/** Notifies nobody. */
 export async function removeTrail(ctx: Context, tx: Tx, trailId: string) {
-  const uploaderIds = await removePhotos(ctx, tx, { trailId });
+  await removePhotos(ctx, tx, { trailId });
   const idsOf = (table: 'pictures' | 'invites') =>
     tx.selectFrom(table).select('id').where('trailId', '=', trailId);
   const pictures = await idsOf('pictures').execute();
@@ -28,10 +28,9 @@ export async function removeTrail(ctx: Context, tx: Tx, trailId: string) {
   await tx
     .deleteFrom('notifications')
     .where('targetId', '=', trailId)
-    .where('type', '!=', 'photosDeleted')
+    .where('type', 'not in', ['photosDeleted', 'trailDeleted'])
     .execute();
   await tx.deleteFrom('trails').where('id', '=', trailId).execute();
-  return uploaderIds;
 }
 
 /** The caller closes the gaps that they leave in the order. */
@@ -42,7 +41,10 @@ export async function removeAlbums(
   albums: Pick<Row<'albums'>, 'id' | 'pictureId'>[],
 ) {
   const albumIds = albums.map(({ id }) => id);
+  await keepHomesHidden(tx, trail, trail.ownerId);
   const uploaderIds = await removePhotos(ctx, tx, { trailId: trail.id, albumIds });
+  // While they are still co-editors, and so may be told the trail's title.
+  await notify(ctx, tx, uploaderIds, { type: 'photosDeleted', ...about(trail) });
   for (const ids of chunksOf(albumIds))
     await tx.deleteFrom('albums').where('id', 'in', ids).execute();
   await removePictures(
@@ -51,7 +53,6 @@ export async function removeAlbums(
     albums.map(({ pictureId }) => pictureId),
   );
   await revokeEmptyInvites(tx, trail.id);
-  await notify(ctx, tx, uploaderIds, { type: 'photosDeleted', ...about(trail) });
 }
 
 const about = ({ id, ownerId, title }: Row<'trails'>) => ({
@@ -64,11 +65,12 @@ export const removalRoutes: Feature = (route, ctx) => {
   route(layersApi.deleteTrail, allow.ownTrail, ({ subject }) =>
     changeTrail(ctx, subject.trail.id, async (tx, trail) => {
       const editorIds = await coEditorIds(tx, trail.id);
-      const uploaderIds = await removeTrail(ctx, tx, trail.id);
+      const uploaderIds = await removePhotos(ctx, tx, { trailId: trail.id });
       await notify(ctx, tx, [...editorIds, ...uploaderIds], {
         type: 'trailDeleted',
         ...about(trail),
       });
+      await removeTrail(ctx, tx, trail.id);
     }),
   );
 

@@ -8,6 +8,7 @@ import { Text } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar';
 import { Cover } from '../../components/Cover';
 import { Description } from '../../components/Description';
+import { formatDateRange } from '../../components/format';
 import { useColors } from '../../theme';
 import { CorrectionHints } from '../corrections';
 import { Breadcrumb, listOf, summaryOf } from '../layers';
@@ -15,6 +16,8 @@ import { Breadcrumb, listOf, summaryOf } from '../layers';
 type Props = { album: Album; outline: Outline; photos: JourneyPhoto[] };
 
 const NAMED = 3;
+/** The top bar of a small phone shows this much of a title, so the card need not repeat it. */
+const SHORT_TITLE = 14;
 
 export function AlbumHeader({ album, outline, photos }: Props) {
   const { t } = useTranslation();
@@ -25,6 +28,8 @@ export function AlbumHeader({ album, outline, photos }: Props) {
     ids.delete(album.ownerId);
     return [outline.trail.owner, ...outline.people.filter(({ id }) => ids.has(id))];
   }, [album, outline, photos]);
+  const dates = formatDateRange(album);
+  const headline = dates && album.title.length <= SHORT_TITLE ? dates : album.title;
   const named = people.slice(0, NAMED);
   const count = people.length - named.length;
   const names = named.map(({ displayName }) => displayName);
@@ -39,10 +44,12 @@ export function AlbumHeader({ album, outline, photos }: Props) {
           </View>
           <View style={styles.words}>
             <Text variant="titleLarge" style={styles.title}>
-              {album.title}
+              {headline}
             </Text>
             <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-              {summaryOf(album)}
+              {headline === dates
+                ? t('common.photos', { count: album.photoCount })
+                : summaryOf(album)}
             </Text>
             <View style={styles.people}>
               {named.map((person) => (

@@ -7,7 +7,7 @@ import { listOf } from './words';
 
 type Share = { name: string | null; count: number };
 
-/** Like "Photos: 12 yours and 3 by Ken.", where a null name is the user. Empty if all are theirs. */
+/** Like "12 are yours and 3 are by Ken". A null name is the user; empty if that is everyone. */
 function whosePhotos(shares: Share[]) {
   if (shares.every(({ name }) => name === null)) return '';
   const parts = shares.map(({ name, count }) =>

@@ -79,6 +79,7 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, onChange, ...shee
           value={text}
           onChangeText={setText}
           placeholder={prompt}
+          role="searchbox"
           aria-label={prompt}
           clearAccessibilityLabel={t('sharing.picker.clear')}
           autoCapitalize="none"
