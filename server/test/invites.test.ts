@@ -2,6 +2,7 @@
 
 import { limits } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
+import { allow } from '../src/access';
 import { addCoEditor, createLayers, uploadForm, uploadPhoto } from './support';
 import { addAlbum, filesOf, notificationsOf, statusOf } from './support/reshaping';
 import { serverForFile } from './support/suite';
@@ -180,4 +181,13 @@ test.for([
   expect(albums[0].editorIds).toEqual([]);
   expect(await sees()).toBe(kind === 'album');
   expect(await filesOf(server, ken)).toHaveLength(2 * (counts[0] + counts[1] - 1));
+});
+
+test('an upload under way is refused when its account has since asked for deletion', async () => {
+  const { beach, ken } = await setUp();
+  await addCoEditor(mara, ken, beach.id);
+  const lastCheck = () => allow.editAlbum.check(server.ctx.db, ken.id, beach.id);
+  await expect(lastCheck()).resolves.toMatchObject({ album: { id: beach.id } });
+  await ken.delete('/me', { handle: ken.handle });
+  await expect(lastCheck()).rejects.toMatchObject({ status: 403 });
 });

@@ -51,8 +51,11 @@ async function edits(
 ) {
   const editor = db
     .selectFrom('albumEditors')
+    .innerJoin('users', 'users.id', 'albumEditors.userId')
     .select('userId')
-    .where((eb) => eb.and(where));
+    .where((eb) => eb.and(where))
+    // An upload that began before its account asked for deletion must not land, unhidden, after.
+    .where('users.status', '=', 'active');
   return (await editor.limit(1).executeTakeFirst()) !== undefined;
 }
 

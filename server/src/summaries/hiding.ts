@@ -8,9 +8,9 @@ import { claimTrail } from './change';
 import { summarise } from './layers';
 import { recountReactions } from './reactions';
 
-/** Co-edited trails count too: holding them keeps an upload from slipping in meanwhile. */
+/** Co-edited and offered trails count too: holding them keeps an upload from slipping in meanwhile. */
 function trailsAddedTo(tx: Tx, userId: string, ownerId?: string) {
-  const added = Object.entries({ ...contributors, albumEditors: 'userId' }).map(
+  const added = Object.entries({ ...contributors, albumEditors: 'userId', invites: 'toId' }).map(
     ([table, column]) =>
       sql`select "trailId" from ${sql.id(table)} where ${sql.id(column)} = ${userId}`,
   );

@@ -18,7 +18,7 @@ import { OrganiseScreen } from './OrganiseScreen';
 
 const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
 const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await find(role, name));
+  fireEvent.press(await find(role, name), { nativeEvent: {} });
 const shown = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 const outlineOf = (user, { id }) => user.call(layersApi.getOutline, { params: { id } });
@@ -202,7 +202,7 @@ describe('sharing', () => {
     await press('Remove Ken');
     await shown(/Their photos stay/);
     fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
-    await waitFor(() => expect(screen.queryByText('Ken')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Ken')).not.toBeOnTheScreen());
     await expect(outlineOf(ken, trail)).rejects.toMatchObject({ status: 404 });
   });
 
