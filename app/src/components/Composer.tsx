@@ -51,7 +51,11 @@ export function Composer({ label, value, limit, busy, onChange, onSend }: Props)
               StyleSheet.absoluteFill,
               styles.text,
               styles.input,
-              { color: colors.onSurface, backgroundColor: colors.elevation.level2 },
+              {
+                color: colors.onSurface,
+                backgroundColor: colors.elevation.level2,
+                outlineColor: colors.primary,
+              },
             ]}
           />
         </View>
@@ -75,7 +79,13 @@ const styles = StyleSheet.create({
   note: { paddingHorizontal: 16, paddingBottom: 6 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   fill: { flex: 1 },
-  text: { fontSize: 16, lineHeight: 22, letterSpacing: 0, paddingHorizontal: 16, paddingVertical: 11 },
+  text: {
+    fontSize: 16,
+    lineHeight: 22,
+    letterSpacing: 0,
+    paddingHorizontal: 16,
+    paddingVertical: 11,
+  },
   copy: { opacity: 0, minHeight: TOUCH_SIZE, maxHeight: 3 * TOUCH_SIZE, overflow: 'hidden' },
   input: { borderRadius: TOUCH_SIZE / 2, textAlignVertical: 'top' },
 });

@@ -7,17 +7,15 @@ import { useAction } from './action';
 import { queryClient } from './client';
 import { refreshUnread } from './notifications';
 import { usePaged } from './paging';
+import { refreshAfterEvent } from './refresh';
 
 const conversationKey = (id: string) => ['chat', 'conversations', id];
 const messagesKey = (id: string) => ['chat', 'messages', id];
 
-export const refreshChat = () => queryClient.invalidateQueries({ queryKey: ['chat'] });
+export const refreshChat = () => refreshAfterEvent({ queryKey: ['chat'] });
 
 export const refreshConversations = () =>
-  Promise.all([
-    queryClient.invalidateQueries({ queryKey: ['chat', 'conversations'] }),
-    refreshUnread(),
-  ]);
+  Promise.all([refreshAfterEvent({ queryKey: ['chat', 'conversations'] }), refreshUnread()]);
 
 export const useConversations = () =>
   usePaged(['chat', 'conversations'], (cursor, signal) =>
@@ -58,11 +56,7 @@ export function addMessage(message: Message) {
     query.setState({ data: { ...data, pages: [{ ...first, items }, ...older] } });
   }
   // An answer that is under way was perhaps read before this message was sent.
-  if (queryClient.isFetching({ queryKey })) {
-    void queryClient
-      .cancelQueries({ queryKey }, { revert: false })
-      .then(() => queryClient.invalidateQueries({ queryKey }));
-  }
+  if (queryClient.isFetching({ queryKey })) void refreshAfterEvent({ queryKey });
   void refreshConversations();
 }
 

@@ -1,18 +1,31 @@
 // The Notifications list and the unread badges.
 
 import { useQuery } from '@tanstack/react-query';
-import { notificationsApi } from '@travel-memory/core';
+import { notificationsApi, type Notification } from '@travel-memory/core';
 import { call } from '../services/api';
+import { refreshContent } from './cache';
 import { queryClient } from './client';
 import { usePaged } from './paging';
+import { refreshAfterEvent } from './refresh';
 
 const LIST = { queryKey: ['notifications'] };
 const UNREAD = { queryKey: ['unread'] };
 
-export const refreshUnread = () => queryClient.invalidateQueries(UNREAD);
+export const refreshUnread = () => refreshAfterEvent(UNREAD);
 
-export const refreshNotifications = () =>
-  Promise.all([queryClient.invalidateQueries(LIST), refreshUnread()]);
+export const refreshNotifications = () => Promise.all([refreshAfterEvent(LIST), refreshUnread()]);
+
+/** Also reloads what the notification says has changed. */
+export function receiveNotification({ type, actorId, userId, targetId }: Notification) {
+  const refreshAbout = (...ids: string[]) =>
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => ids.some((id) => queryKey.includes(id)),
+    });
+  void refreshNotifications();
+  if (type === 'follow') void refreshAbout(actorId, userId);
+  else if (type === 'like' || type === 'comment') void refreshAbout(targetId);
+  else if (type !== 'message') void refreshContent();
+}
 
 export const useNotifications = () =>
   usePaged(

@@ -13,7 +13,7 @@ export { usePeopleSearch } from './search';
 // Under 'content', since a profile counts trails.
 const profileKey = (id: string) => ['content', 'profile', id];
 
-export const refreshPeople = () =>
+const refreshPeople = () =>
   Promise.all([refreshContent(), queryClient.invalidateQueries({ queryKey: ['people'] })]);
 
 export const useProfile = (id: string) =>

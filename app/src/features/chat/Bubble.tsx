@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   },
   mine: { alignSelf: 'flex-end', borderBottomRightRadius: 5 },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: 5 },
-  text: { flexShrink: 1, lineHeight: 22, letterSpacing: 0 },
+  text: { maxWidth: '100%', lineHeight: 22, letterSpacing: 0 },
   note: { marginLeft: 'auto', fontWeight: '400' },
   newTurn: { paddingTop: 7 },
   day: { textAlign: 'center', paddingVertical: 10 },

@@ -49,7 +49,7 @@ export function NotificationRow({ notification }: Props) {
     </View>
   );
   return (
-    <View style={!read && { backgroundColor: colors.surfaceVariant }}>
+    <View style={[styles.frame, !read && { backgroundColor: colors.surfaceVariant }]}>
       {opens ? (
         <TouchableRipple
           role="button"
@@ -69,6 +69,7 @@ export function NotificationRow({ notification }: Props) {
 }
 
 const styles = StyleSheet.create({
+  frame: { marginBottom: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16, paddingVertical: 12 },
   fill: { flex: 1, gap: 2 },
   text: { fontSize: 15, letterSpacing: 0.1 },

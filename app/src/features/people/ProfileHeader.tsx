@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
+import { Button, IconButton } from '../../components/Button';
 import { formatCount } from '../../components/format';
 import { useOpenConversation } from '../../data/chat';
 import { useSetFollowing } from '../../data/people';
@@ -20,7 +20,8 @@ function Counts({ profile }: Pick<Props, 'profile'>) {
   const go = useGo();
   const figure = (noun: 'trails' | FollowList, count: number) => (
     <Text variant="bodyMedium" style={styles.figure}>
-      <Text variant="titleMedium">{formatCount(count)}</Text> {t(`people.counts.${noun}`, { count })}
+      <Text variant="titleMedium">{formatCount(count)}</Text>{' '}
+      {t(`people.counts.${noun}`, { count })}
     </Text>
   );
   const link = (list: FollowList, count: number) => (
@@ -44,9 +45,7 @@ function Approaches({ profile: { id, followedByMe } }: Pick<Props, 'profile'>) {
   const { t } = useTranslation();
   const go = useGo();
   const following = useSetFollowing(id);
-  const conversation = useOpenConversation((opened) =>
-    go.navigate('Conversation', { id: opened }),
-  );
+  const conversation = useOpenConversation((opened) => go.navigate('Conversation', { id: opened }));
   return (
     <View style={styles.actions}>
       <Button
@@ -76,13 +75,20 @@ export function ProfileHeader({ profile, own }: Props) {
       <View style={styles.identity}>
         <Avatar person={profile} size={80} />
         <View style={styles.fill}>
-          <Text variant="headlineSmall" numberOfLines={2}>
-            {profile.displayName}
-          </Text>
+          <Text variant="titleLarge">{profile.displayName}</Text>
           <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
             {[`@${profile.handle}`, tie].filter(Boolean).join(' · ')}
           </Text>
         </View>
+        {own && (
+          <IconButton
+            icon="pencil-outline"
+            mode="outlined"
+            size={20}
+            label={t('settings.editProfile')}
+            onPress={() => go.navigate('EditProfile')}
+          />
+        )}
       </View>
       {!!profile.bio && (
         <Text selectable variant="bodyMedium">
@@ -90,13 +96,7 @@ export function ProfileHeader({ profile, own }: Props) {
         </Text>
       )}
       <Counts profile={profile} />
-      {own ? (
-        <Button mode="outlined" onPress={() => go.navigate('EditProfile')}>
-          {t('settings.editProfile')}
-        </Button>
-      ) : (
-        <Approaches profile={profile} />
-      )}
+      {!own && <Approaches profile={profile} />}
     </View>
   );
 }

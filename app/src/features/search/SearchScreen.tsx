@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { Screen } from '../../components/Screen';
 import { isSearchable, rememberSearch } from '../../data/search';
+import { useColors } from '../../theme';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
 
@@ -14,6 +15,7 @@ const TYPING_PAUSE = 200;
 
 export function SearchScreen() {
   const { t } = useTranslation();
+  const colors = useColors();
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
 
@@ -43,6 +45,8 @@ export function SearchScreen() {
         onChangeText={setText}
         onIconPress={() => submit(text)}
         onSubmitEditing={() => submit(text)}
+        placeholderTextColor={colors.onSurfaceVariant}
+        inputStyle={{ color: colors.onSurface }}
         style={styles.bar}
       />
       {isSearchable(text) && isSearchable(query) ? (

@@ -15,6 +15,7 @@ const sources = [
   },
   { key: 'streets', icon: 'map-outline', url: 'https://www.openstreetmap.org/copyright' },
   { key: 'icons', icon: 'shape-outline', url: 'https://pictogrammers.com/library/mdi/' },
+  { key: 'font', icon: 'format-font', url: 'https://fonts.google.com/specimen/Roboto' },
 ] as const;
 
 export function CreditsScreen() {
