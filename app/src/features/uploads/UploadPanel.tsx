@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { OutlinedButton } from '../../components/FilterButton';
-import { contentWidths } from '../../components/layout';
+import { useWide } from '../../components/layout';
 import { useGo } from '../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { useShowsQueue } from './inView';
@@ -20,6 +20,7 @@ type Props = {
   onAddPhotos?: () => unknown;
 };
 
+const MOST_ROWS = 3;
 const SHORT_SCREEN = 600;
 
 /** What is moving, then what went wrong. Failures come last, where they stay put under a thumb. */
@@ -38,7 +39,9 @@ export function UploadPanel({ albumIds, onAddPhotos }: Props) {
   const items = useQueue({ albumIds });
   const headline = useHeadline(items);
   useShowsQueue(items.length > 0);
-  const rows = rowsOf(items, useWindowDimensions().height < SHORT_SCREEN ? 1 : 3);
+  const wide = useWide();
+  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const rows = rowsOf(items, short && !wide ? 1 : MOST_ROWS);
 
   if (items.length === 0) {
     if (!onAddPhotos) return null;
@@ -48,6 +51,12 @@ export function UploadPanel({ albumIds, onAddPhotos }: Props) {
       </Button>
     );
   }
+  const seeAll = (items.length > rows.length || items.some(needsAlbum)) && (
+    <Button compact onPress={() => go.navigate('Uploads')}>
+      {t('uploads.seeAll', { count: items.length })}
+    </Button>
+  );
+  const inHead = wide || !onAddPhotos;
   return (
     <View
       role="region"
@@ -60,33 +69,28 @@ export function UploadPanel({ albumIds, onAddPhotos }: Props) {
         <Text variant="titleMedium" style={styles.headline}>
           {headline}
         </Text>
+        {inHead && seeAll}
         {onAddPhotos && (
           <OutlinedButton icon="plus" onPress={() => onAddPhotos()}>
             {t('uploads.add')}
           </OutlinedButton>
         )}
       </View>
-      <View role="list" style={styles.rows}>
+      <View role="list" style={wide ? styles.across : styles.down}>
         {rows.map((item) => (
-          <UploadRow key={item.id} item={item} />
+          <View key={item.id} style={wide && styles.cell}>
+            <UploadRow item={item} />
+          </View>
         ))}
       </View>
-      {(items.length > rows.length || items.some(needsAlbum)) && (
-        <Button compact onPress={() => go.navigate('Uploads')}>
-          {t('uploads.seeAll', { count: items.length })}
-        </Button>
-      )}
+      {!inHead && seeAll}
     </View>
   );
 }
 
-const column = { maxWidth: contentWidths.narrow, alignSelf: 'center' } as const;
-
 const styles = StyleSheet.create({
-  add: { ...column, width: '90%', maxWidth: 360, marginVertical: 10 },
+  add: { alignSelf: 'center', width: '90%', maxWidth: 360, marginVertical: 10 },
   panel: {
-    ...column,
-    width: '100%',
     paddingHorizontal: 8,
     paddingBottom: 4,
     borderWidth: StyleSheet.hairlineWidth,
@@ -96,5 +100,7 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 8, minHeight: TOUCH_SIZE },
   headline: { flex: 1 },
-  rows: { gap: 2 },
+  down: { gap: 2 },
+  across: { flexDirection: 'row', gap: 8 },
+  cell: { flex: 1, maxWidth: 420 },
 });

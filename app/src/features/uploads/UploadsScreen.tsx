@@ -20,13 +20,17 @@ const isSection = (row: Section | QueueItem): row is Section => 'items' in row;
 function SectionHead({ section }: { section: Section }) {
   const colors = useColors();
   return (
-    <View style={styles.head}>
+    <View role="listitem" style={styles.head}>
       <Text role="heading" variant="titleSmall" style={styles.title}>
         {section.title}
         <Text style={{ color: colors.onSurfaceVariant }}> · {section.items.length}</Text>
       </Text>
       {section.actions.map(({ label, run }) => (
-        <Button key={label} compact onPress={() => run(section.items)}>
+        <Button
+          key={label}
+          compact
+          accessibilityLabel={`${label}: ${section.title}`}
+          onPress={() => run(section.items)}>
           {label}
         </Button>
       ))}

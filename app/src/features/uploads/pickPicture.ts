@@ -4,7 +4,7 @@ import { toast } from '../../components/notices';
 import { t } from '../../i18n';
 import { appendImage, inspect, resize } from './images/process';
 import { Refusal } from './images/types';
-import { refusalOf } from './queue/actions';
+import { refusalOf } from './queue/add';
 import { addressOf } from './queue/store';
 import { chooseFiles } from './usePhotoPicker';
 

@@ -227,7 +227,7 @@ test('photos whose album is gone are kept, and can start a new trail', async () 
     </>
   );
   const { navigations } = renderScreen(Uploads, 'Uploads');
-  await press('Put in a new trail');
+  await press('Put in a new trail: Need another album');
   await screen.findByText('Waiting for an album');
   await waitFor(() => expect(navigations).toMatchObject([{ name: 'Proposal' }]));
 });

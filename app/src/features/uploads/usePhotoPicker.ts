@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { explainDenial } from './AccessExplainer';
 import { pickFiles } from './pick/picker';
 import type { PickedFile, PickOptions } from './pick/types';
-import { addFiles } from './queue/actions';
+import { addFiles } from './queue/add';
 import type { Destination } from './queue/item';
 
 /** Empty when the user cancelled, or was told why there is nothing. */

@@ -48,6 +48,8 @@ export type QueueItem = {
 export type Change = Partial<Omit<QueueItem, 'id' | 'accountId' | 'storedFormat'>>;
 export type Part = 'original' | 'image' | 'thumb';
 
+export const NOT_KEPT: Change = { state: 'failed', reason: 'notKept' };
+
 export const albumOf = ({ destination }: QueueItem): string | null =>
   'albumId' in destination ? destination.albumId : null;
 

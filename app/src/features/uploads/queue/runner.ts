@@ -2,7 +2,7 @@
 
 import { imageSlots } from '../images/process';
 import { Refusal } from '../images/types';
-import { STORED_FORMAT, type QueueItem } from './item';
+import { NOT_KEPT, STORED_FORMAT, type QueueItem } from './item';
 import { backoffMs, stepOf, toPrepare, toSend, type Step } from './plan';
 import { readItem, resizeItem } from './prepare';
 import { refreshForArrivals } from './refresh';
@@ -57,7 +57,7 @@ async function attempt(known: QueueItem, step: Step, signal: AbortSignal): Promi
   // Storage has the last word: another tab may have got here first.
   const item = await loadItem(known);
   if (signal.aborted) return;
-  if (!item) return applyUpdate({ removed: [known.id] });
+  if (!item) return applyUpdate({ changed: [[known.id, { ...NOT_KEPT, copy: 'none' }]] });
   if (stepOf(item) !== step) return applyUpdate({ added: [item] });
   try {
     await STEPS[step](item, signal);
@@ -127,8 +127,11 @@ export function runQueue(accountId: string): () => void {
   void loadItems(accountId)
     .then((stored) => {
       const known = new Set(queue.getState().items.map(({ id }) => id));
-      const usable = stored.filter((item) => item.storedFormat === STORED_FORMAT);
-      if (running) applyUpdate({ added: usable.filter(({ id }) => !known.has(id)) });
+      const added = stored
+        .filter(({ id, storedFormat }) => storedFormat === STORED_FORMAT && !known.has(id))
+        // Its copy was cut off.
+        .map((item) => (item.copy === 'none' && !item.reason ? { ...item, ...NOT_KEPT } : item));
+      if (running) applyUpdate({ added });
     })
     .finally(() => {
       showNow();

@@ -55,9 +55,11 @@ export async function loadFile(item: Key, part: Part): Promise<Content | undefin
 }
 
 /** Takes the files over: they are the pickers' and the manipulator's copies in the cache. */
-export async function saveItem(item: QueueItem, files: Files): Promise<void> {
-  folderOf(item).create({ intermediates: true, idempotent: true });
-  write(item, files);
+export async function saveItems(entries: [QueueItem, Files][]): Promise<void> {
+  for (const [item, files] of entries) {
+    folderOf(item).create({ intermediates: true, idempotent: true });
+    write(item, files);
+  }
 }
 
 /** Does nothing to an item that is gone. A file given as null is deleted. */

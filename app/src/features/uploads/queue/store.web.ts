@@ -28,10 +28,12 @@ export const loadItem = (item: Key): Promise<QueueItem | undefined> => get(itemK
 export const loadFile = (item: Key, part: Part): Promise<Content | undefined> =>
   get(fileKey(item, part), database);
 
-export const saveItem = (item: QueueItem, files: Files): Promise<void> =>
+export const saveItems = (entries: [QueueItem, Files][]): Promise<void> =>
   database('readwrite', (store) => {
-    store.put(item, itemKey(item));
-    writeFiles(store, item, files);
+    for (const [item, files] of entries) {
+      store.put(item, itemKey(item));
+      writeFiles(store, item, files);
+    }
     // From here the browser finishes the copy by itself, even if the page goes away.
     store.transaction.commit();
     return promisifyRequest(store.transaction);
