@@ -59,6 +59,7 @@ test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) =>
   await expect(page.getByTestId('timeline').getByText('Mara · 5 May 2026')).toBeVisible();
 
   await button(page, 'Map').click();
+  await expect(button(page, 'Map')).toHaveAttribute('aria-pressed', 'true');
   await expect(markers(page)).toHaveCount(3);
   await expect(route(page)).toBeVisible();
 });

@@ -1,42 +1,73 @@
-// The choice between timeline and map.
+// The choice between timeline and map. Paper's own does not tell a browser which side is chosen.
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { TOUCH_SIZE, useColors } from '../../../theme';
 import type { JourneyView } from '../useLink';
 
 type Props = { view: JourneyView; onChange: (view: JourneyView) => void };
 
+const SIDES = [
+  { value: 'timeline', icon: 'timeline-clock-outline' },
+  { value: 'map', icon: 'map-outline' },
+] as const;
+
 export function ViewToggle({ view, onChange }: Props) {
   const { t } = useTranslation();
-  const labelStyle = styles.label;
+  const colors = useColors();
   return (
     <View style={styles.frame}>
-      <SegmentedButtons
-        value={view}
-        onValueChange={onChange}
-        buttons={[
-          {
-            value: 'timeline',
-            label: t('trail.timeline'),
-            icon: 'timeline-clock-outline',
-            labelStyle,
-          },
-          { value: 'map', label: t('trail.map'), icon: 'map-outline', labelStyle },
-        ]}
-      />
+      {SIDES.map(({ value, icon }) => {
+        const selected = value === view;
+        const color = selected ? colors.onSecondaryContainer : colors.onSurface;
+        return (
+          <TouchableRipple
+            key={value}
+            borderless
+            role="button"
+            aria-pressed={selected}
+            accessibilityState={{ selected }}
+            onPress={() => onChange(value)}
+            style={[
+              styles.side,
+              styles[value],
+              { borderColor: colors.outline },
+              selected && { backgroundColor: colors.secondaryContainer },
+            ]}>
+            <>
+              <Icon source={icon} size={18} color={color} />
+              <Text variant="labelLarge" style={{ color }}>
+                {t(`trail.${value}`)}
+              </Text>
+            </>
+          </TouchableRipple>
+        );
+      })}
     </View>
   );
 }
+
+const RADIUS = TOUCH_SIZE / 2;
 
 const styles = StyleSheet.create({
   frame: {
     width: '100%',
     maxWidth: 640,
     alignSelf: 'center',
+    flexDirection: 'row',
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  // Brings the buttons up to a thumb's size.
-  label: { lineHeight: 26 },
+  side: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderWidth: 1,
+  },
+  timeline: { borderTopLeftRadius: RADIUS, borderBottomLeftRadius: RADIUS, borderRightWidth: 0 },
+  map: { borderTopRightRadius: RADIUS, borderBottomRightRadius: RADIUS },
 });
