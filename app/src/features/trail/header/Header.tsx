@@ -74,7 +74,7 @@ export function Header({ scope, trail, layer, outline, photos }: Props) {
           </View>
           <LinearGradient
             colors={['transparent', colors.overlay, colors.overlay]}
-            locations={[0, 0.55, 1]}
+            locations={[0, 0.4, 1]}
             style={styles.scrim}>
             {!!headline && (
               <Text variant="titleMedium" style={[styles.headline, onCover]}>
