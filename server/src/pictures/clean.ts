@@ -1,5 +1,7 @@
 // Turns whatever was sent into an upright JPEG of bounded size with no metadata, or refuses it.
 
+import { limits } from '@travel-memory/core';
+import pLimit from 'p-limit';
 import { bareJpeg } from './jpeg';
 import { lookOf, SAMPLE_SIDE } from './look';
 import { refusal } from './refusals';
@@ -8,6 +10,9 @@ import { refusal } from './refusals';
 const MOST_PIXELS = { inStrips: 120_000_000, whole: 17_000_000 };
 const LONGEST_SIDE = 32_000;
 const JPEG_QUALITY = 85;
+
+/** Images larger than the app ever sends take turns. */
+const oneAtATime = pLimit(1);
 
 export type CleanImage = { bytes: Buffer; width: number; height: number };
 
@@ -42,7 +47,8 @@ export async function shrink(bytes: Buffer, side: number): Promise<CleanImage> {
     .autoOrient()
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    // Optimised coding saves a few percent, but holds the whole result in memory.
+    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: side < limits.imageSide })
     .toBuffer({ resolveWithObject: true })
     .catch(damaged);
   return { bytes: data, width: info.width, height: info.height };
@@ -69,6 +75,8 @@ export async function cleanImage(bytes: Buffer, side: number) {
   const longSide = Math.max(width, height);
   if (longSide > LONGEST_SIDE || width * height > MOST_PIXELS[inStrips ? 'inStrips' : 'whole'])
     throw refusal('too_many_pixels');
+
+  if (longSide > limits.imageSide) return judge(await oneAtATime(shrink, bytes, side));
 
   const plain = format === 'jpeg' && longSide <= side && orientation === 1 && header.channels <= 3;
   const bare = plain ? bareJpeg(bytes) : null;

@@ -16,9 +16,8 @@ type Table = 'photos' | 'pictures';
 
 /** Bounds the memory for decoding, and leaves threads free for reading files. */
 export const imageWork = pLimit(2);
-/** Files larger than the app ever sends take turns. */
-const largeImageWork = pLimit(1);
-const LARGE_BYTES = 3 * 2 ** 20;
+/** A thumbnail larger than this is cheaper to make again than to shrink. */
+const THUMB_BYTES = 256 * 1024;
 
 /** A card is made from the image when first asked for, so this file may not exist. */
 export const cardKeyOf = ({ storageKey }: FileKeys) => `${storageKey}.card`;
@@ -27,14 +26,13 @@ const allKeysOf = (row: FileKeys) => [row.storageKey, row.thumbKey, cardKeyOf(ro
 
 async function cleanParts({ image, thumb }: Parts) {
   const full = await cleanImage(await image.read(), limits.imageSide);
-  const small = await cleanImage(thumb ? await thumb.read() : full.bytes, limits.thumbSide);
+  const source = thumb && thumb.size <= THUMB_BYTES ? await thumb.read() : full.bytes;
+  const small = await cleanImage(source, limits.thumbSide);
   return { full, small };
 }
 
 async function writeImage(ctx: Context, ownerId: string, parts: Parts) {
-  const clean = () => imageWork(cleanParts, parts);
-  const large = parts.image.size + (parts.thumb?.size ?? 0) > LARGE_BYTES;
-  const { full, small } = await (large ? largeImageWork(clean) : clean());
+  const { full, small } = await imageWork(cleanParts, parts);
 
   const id = newId();
   const keys = { storageKey: `${ownerId}/${id}.jpg`, thumbKey: `${ownerId}/${id}.thumb.jpg` };
