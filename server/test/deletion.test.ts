@@ -195,7 +195,7 @@ test('the purge waits 30 days, then leaves no trace in any table, stored file or
   await server.ctx.db.insertInto('comments').values(comments).execute();
   await server.ctx.files.put(`${leaver.id}/interrupted-upload`, Buffer.from('half'));
   await leave();
-  const { '/notifications': _warning, ...hidden } = await view();
+  const hidden = await view();
   await passDays(29);
   expect(await leftovers()).toEqual(
     expect.arrayContaining(['users: zanzibar', 'messages: zanzibar']),
