@@ -28,6 +28,7 @@ export * from './geo/look';
 export * from './geo/mercator';
 export * from './geo/route';
 export * from './geo/sphere';
+export * from './geo/visible';
 export * from './journey/days';
 export * from './journey/digest';
 export * from './journey/homes';

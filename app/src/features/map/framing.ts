@@ -21,14 +21,14 @@ export const STREET_ZOOM = 16;
 
 const PADDING = 36;
 /** Room at the top for the pins, which stand above their positions, and for the buttons. */
-const HEADROOM = PIN_SIZE + PIN_LIFT;
+const HEADROOM = PIN_SIZE + PIN_LIFT + 28;
 
 export const withinZooms = (zoom: number) => Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
 
 function frame(bounds: Bounds, { width, height }: Size, minZoom: number, maxZoom: number): Camera {
   const fitted = cameraFor(bounds, { width, height: height - HEADROOM }, PADDING, maxZoom);
   // Whole zooms keep the base map sharp. Rounding up a little only eats into the padding.
-  const zoom = withinZooms(Math.max(minZoom, Math.floor(fitted.zoom + 0.1)));
+  const zoom = withinZooms(Math.max(minZoom, Math.floor(fitted.zoom + 0.05)));
   const { x, y } = toMapPoint(fitted.centre);
   return { centre: fromMapPoint({ x, y: y - HEADROOM / 2 / (WORLD_PIXELS * 2 ** zoom) }), zoom };
 }

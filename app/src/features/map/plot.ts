@@ -15,7 +15,7 @@ export type Plot = {
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 18;
 /** Photos closer than this on the screen share a pin. */
-export const CLUSTER_PIXELS = 54;
+export const CLUSTER_PIXELS = 60;
 export const PIN_SIZE = 48;
 /** A pin stands this far above its position, which leaves the route and its ends in view. */
 export const PIN_LIFT = 14;

@@ -81,6 +81,8 @@ export default function LeafletMap(props: SurfaceProps) {
       zoomControl: false,
       trackResize: false,
       zoomAnimation: animated,
+      // Fading keeps two zooms' tiles on screen at once, which halves the frame rate without a GPU.
+      fadeAnimation: false,
       // With no route there is no copy of the world to prefer, so the map keeps to the first.
       worldCopyJump: !first.plot.bounds,
     });

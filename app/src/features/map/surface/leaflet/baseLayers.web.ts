@@ -22,14 +22,33 @@ import { MAX_ZOOM } from '../../plot';
 /** Further out, the built-in map is as good, and has no edge where an extract ends. */
 const STREETS_FROM_ZOOM = 11;
 const CITY_POPULATION = 250_000;
+/** Tiles are drawn from the middle outwards, this much later for each step, to share out the work. */
+const TILE_DELAY_MS = 24;
+const SQUARE_PIXELS = 32;
 
-const tileLayer = ({ path }: Endpoint, options: LeafletLayerOptions) =>
-  leafletLayer({
+function tileLayer({ path }: Endpoint, options: LeafletLayerOptions): L.Layer {
+  const layer = leafletLayer({
     url: `${serverUrl}/api${path.replace(/:(\w)/g, '{$1}')}`,
     maxZoom: MAX_ZOOM,
     updateWhenZooming: false,
+    tileDelay: TILE_DELAY_MS,
     ...options,
   }) as unknown as L.GridLayer;
+  // Asked for before the library does: opaque tiles need no blending while the map zooms.
+  return layer.on('tileloadstart', ({ tile }) =>
+    (tile as unknown as HTMLCanvasElement).getContext('2d', { alpha: false }),
+  );
+}
+
+function squaredPaper({ land, grid }: MapColors): CanvasPattern {
+  const square = new OffscreenCanvas(SQUARE_PIXELS, SQUARE_PIXELS);
+  const context = square.getContext('2d')!;
+  context.fillStyle = grid;
+  context.fillRect(0, 0, SQUARE_PIXELS, SQUARE_PIXELS);
+  context.fillStyle = land;
+  context.fillRect(1, 1, SQUARE_PIXELS, SQUARE_PIXELS);
+  return context.createPattern(square, 'repeat')!;
+}
 
 function paintRules({ land, water, coast, border }: MapColors): PaintRule[] {
   const shore = { stroke: coast, width: 0.8 };
@@ -87,7 +106,8 @@ export function worldLayers(theme: MapTheme): L.Layer {
       maxDataZoom: BASEMAP_MAX_ZOOM,
       labelRules: labelRules(colors),
       minZoom: PAPER_ZOOM,
-      className: 'map-paper',
+      // The library uses this as a canvas's fill style, which can be a pattern too.
+      backgroundColor: squaredPaper(colors) as unknown as string,
     }),
   ]);
 }

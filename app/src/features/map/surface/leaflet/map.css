@@ -14,12 +14,18 @@
   mix-blend-mode: normal;
 }
 
-.map-paper .leaflet-tile {
-  --line: var(--map-grid) 1px, transparent 1px;
-  background:
-    linear-gradient(var(--line)) 0 0 / 32px 32px,
-    linear-gradient(90deg, var(--line)) 0 0 / 32px 32px,
-    var(--map-land);
+/* Smoothing the tiles for the quarter second of a zoom costs more than it shows. */
+.leaflet-zoom-anim .leaflet-tile {
+  image-rendering: pixelated;
+}
+
+/* The map's own outline would lie beneath its tiles. */
+.map:has(> :focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border: 2px solid var(--map-route);
+  pointer-events: none;
 }
 
 .map-casing {

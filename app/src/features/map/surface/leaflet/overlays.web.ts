@@ -1,6 +1,13 @@
 // Puts a route, its pins and the cursor on a Leaflet map. Each function returns its own undoing.
 
-import { lngNear, PAPER_ZOOM, splitAtMapEdge, type LatLng } from '@travel-memory/core';
+import {
+  lineFinder,
+  lngNear,
+  PAPER_ZOOM,
+  splitAtMapEdge,
+  type Bounds,
+  type LatLng,
+} from '@travel-memory/core';
 import L from 'leaflet';
 import { endsOf, type MapPhoto, type Plot } from '../../plot';
 import { whereIs } from '../../words';
@@ -10,6 +17,8 @@ import { cursorMark, endMark, pinMark } from './marks.web';
 
 /** Pins are made a little outside the view, so that a short pan finds them there. */
 const PIN_MARGIN = 0.15;
+/** As far as Leaflet draws lines. */
+const ROUTE_MARGIN = 0.1;
 
 /** The world repeats sideways, and everything goes on the copy that is centred on `middle`. */
 export const onCopy = ({ lat, lng }: LatLng, middle: number) => ({
@@ -17,22 +26,49 @@ export const onCopy = ({ lat, lng }: LatLng, middle: number) => ({
   lng: lngNear(lng, middle),
 });
 
-export function showRoute(map: L.Map, plot: Plot, middle: number) {
-  const pieces = plot.lines.flatMap((line) => splitAtMapEdge(line, middle));
-  const stroke = (dashed: boolean, className: string) => {
-    const lines = pieces.filter((piece) => piece.dashed === dashed).map((piece) => piece.points);
-    const smoothFactor = dashed ? 0.3 : 2;
-    return lines.length > 0
-      ? [L.polyline(lines, { className, interactive: false, smoothFactor })]
-      : [];
+function viewOf(map: L.Map, margin: number): Bounds {
+  const view = map.getBounds().pad(margin);
+  return {
+    west: view.getWest(),
+    south: view.getSouth(),
+    east: view.getEast(),
+    north: view.getNorth(),
   };
-  const layers = L.layerGroup([
-    ...stroke(false, 'map-casing'),
-    ...stroke(false, 'map-route'),
-    ...stroke(true, 'map-route map-hop'),
-    ...endsOf(plot).map(({ kind, at }) => endMark(kind, onCopy(at, middle))),
-  ]).addTo(map);
-  return () => void layers.remove();
+}
+
+/** Draws now, and then `frames` after each move, so that no one frame has to do everything. */
+function redrawing(map: L.Map, frames: number, draw: () => void) {
+  let request = 0;
+  function drawIn(left: number) {
+    request = requestAnimationFrame(() => (left > 1 ? drawIn(left - 1) : draw()));
+  }
+  const cancel = () => cancelAnimationFrame(request);
+  const handlers = { zoomstart: cancel, moveend: () => (cancel(), drawIn(frames)) };
+  map.on(handlers);
+  draw();
+  return () => (cancel(), map.off(handlers));
+}
+
+export function showRoute(map: L.Map, plot: Plot, middle: number) {
+  const findLines = lineFinder(plot.lines.flatMap((line) => splitAtMapEdge(line, middle)));
+  const stroke = (className: string) => L.polyline([], { className, interactive: false });
+  const [casing, route, hops] = [
+    stroke('map-casing'),
+    stroke('map-route'),
+    stroke('map-route map-hop'),
+  ];
+  const ends = endsOf(plot).map(({ kind, at }) => endMark(kind, onCopy(at, middle)));
+  const layers = L.layerGroup([casing, route, hops, ...ends]).addTo(map);
+
+  const stop = redrawing(map, 1, () => {
+    const lines = findLines(viewOf(map, ROUTE_MARGIN), map.getZoom());
+    const pointsOf = (dashed: boolean) =>
+      lines.filter((line) => line.dashed === dashed).map((line) => line.points);
+    route.setLatLngs(pointsOf(false));
+    casing.setLatLngs(route.getLatLngs());
+    hops.setLatLngs(pointsOf(true));
+  });
+  return () => void stop().removeLayer(layers);
 }
 
 /** Squared paper says nothing about where it is, so it gets the town's name as its title. */
@@ -64,14 +100,7 @@ export function showPins(
   let shown = new Map<string, L.Marker>();
 
   function refresh() {
-    const view = map.getBounds().pad(PIN_MARGIN);
-    const [west, south, east, north] = [
-      view.getWest(),
-      view.getSouth(),
-      view.getEast(),
-      view.getNorth(),
-    ];
-    const pins = findPins({ west, south, east, north }, map.getZoom());
+    const pins = findPins(viewOf(map, PIN_MARGIN), map.getZoom());
     const before = shown;
     shown = new Map();
     for (const pin of pins) {
@@ -92,9 +121,9 @@ export function showPins(
     title.update(onPaper ? pins : []);
   }
 
-  map.addControl(title.control).on('moveend', refresh);
-  refresh();
-  return () => void map.off('moveend', refresh).removeLayer(layers).removeControl(title.control);
+  map.addControl(title.control);
+  const stop = redrawing(map, 2, refresh);
+  return () => void stop().removeLayer(layers).removeControl(title.control);
 }
 
 export function showCursor(map: L.Map, cursor: Cursor, middle: number) {

@@ -2,6 +2,7 @@
 
 import {
   boundsInView,
+  lineFinder,
   lngNear,
   pixelsFor,
   positionAtPixel,
@@ -52,16 +53,23 @@ export function PlainMap({ label, plot, size, target, cursor, ...on }: SurfacePr
     const middle = camera.centre.lng;
     const project = pixelsFor(camera, size);
     const pixel = ({ lat, lng }: LatLng) => project({ lat, lng: lngNear(lng, middle) });
-    const pieces = plot.lines.flatMap((line) => splitAtMapEdge(line, middle));
+    const view = boundsInView(camera, size);
+    const lines = lineFinder(plot.lines.flatMap((line) => splitAtMapEdge(line, middle)))(
+      view,
+      camera.zoom,
+    );
     const pathOf = (dashed: boolean) =>
-      pieces
-        .filter((piece) => piece.dashed === dashed)
-        .map(({ points }) =>
-          points.map(project).map(({ x, y }) => `${Math.round(x)} ${Math.round(y)}`),
+      lines
+        .filter((line) => line.dashed === dashed)
+        .map(
+          ({ points }) =>
+            `M${points
+              .map(project)
+              .flatMap(({ x, y }) => [x, y].map(Math.round))
+              .join(' ')}`,
         )
-        .map((pixels) => `M${pixels.filter((one, index) => one !== pixels[index - 1]).join(' ')}`)
         .join('');
-    const pins = findPins(boundsInView(camera, size), camera.zoom);
+    const pins = findPins(view, camera.zoom);
     return { pixel, pins, solid: pathOf(false), dashed: pathOf(true) };
   }, [camera, size, plot, findPins]);
 
