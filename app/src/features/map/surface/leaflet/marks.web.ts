@@ -7,7 +7,7 @@ import { photoPath } from '../../../../components/Picture';
 import { t } from '../../../../i18n';
 import { imageSource } from '../../../../services/api';
 import { END_SIZE, PIN_LIFT, PIN_SIZE } from '../../plot';
-import { photoLabel, pinCount } from '../../words';
+import { photoLabel, pinCount, whereIs } from '../../words';
 import type { Pin } from '../pins';
 
 const LOCK = 'M8 11V9a4 4 0 0 1 8 0v2h1.5v8h-11v-8zm2 0h4V9a2 2 0 0 0-4 0z';
@@ -73,4 +73,21 @@ export function cursorMark(): L.Marker {
     { iconSize: [CURSOR_SIZE, CURSOR_SIZE] },
     { interactive: false, zIndexOffset: 2000 },
   );
+}
+
+/** Squared paper says nothing about where it is, so it gets the town's name as its title. */
+export function titleControl() {
+  const element = L.DomUtil.create('div', 'map-title');
+  const name = L.DomUtil.create('strong', '', element);
+  const region = L.DomUtil.create('span', '', element);
+  const control = Object.assign(new L.Control({ position: 'bottomleft' }), {
+    onAdd: () => element,
+  });
+  const update = (pins: Pin[]) => {
+    const place = pins.reduce((most, pin) => (pin.count > most!.count ? pin : most), pins[0])?.first
+      .place;
+    name.textContent = place?.name ?? '';
+    region.textContent = place ? whereIs(place) : '';
+  };
+  return { control, update };
 }

@@ -10,13 +10,13 @@ import {
 } from '@travel-memory/core';
 import L from 'leaflet';
 import { endsOf, type MapPhoto, type Plot } from '../../plot';
-import { whereIs } from '../../words';
-import { pinFinder, type Pin } from '../pins';
+import { pinFinder } from '../pins';
 import type { Cursor } from '../types';
-import { cursorMark, endMark, pinMark } from './marks.web';
+import { cursorMark, endMark, pinMark, titleControl } from './marks.web';
 
 /** Pins are made a little outside the view, so that a short pan finds them there. */
 const PIN_MARGIN = 0.15;
+const PINS_PER_FRAME = 5;
 /** As far as Leaflet draws lines. */
 const ROUTE_MARGIN = 0.1;
 
@@ -36,16 +36,17 @@ function viewOf(map: L.Map, margin: number): Bounds {
   };
 }
 
-/** Draws now, and then `frames` after each move, so that no one frame has to do everything. */
-function redrawing(map: L.Map, frames: number, draw: () => void) {
+/** Draws now and after each move. `draw` yields to wait a frame, so that no frame does too much. */
+function redrawing(map: L.Map, draw: () => Iterator<void>) {
   let request = 0;
-  function drawIn(left: number) {
-    request = requestAnimationFrame(() => (left > 1 ? drawIn(left - 1) : draw()));
-  }
   const cancel = () => cancelAnimationFrame(request);
-  const handlers = { zoomstart: cancel, moveend: () => (cancel(), drawIn(frames)) };
+  function run(steps: Iterator<void>) {
+    cancel();
+    if (!steps.next().done) request = requestAnimationFrame(() => run(steps));
+  }
+  const handlers = { zoomstart: cancel, moveend: () => run(draw()) };
   map.on(handlers);
-  draw();
+  run(draw());
   return () => (cancel(), map.off(handlers));
 }
 
@@ -60,7 +61,8 @@ export function showRoute(map: L.Map, plot: Plot, middle: number) {
   const ends = endsOf(plot).map(({ kind, at }) => endMark(kind, onCopy(at, middle)));
   const layers = L.layerGroup([casing, route, hops, ...ends]).addTo(map);
 
-  const stop = redrawing(map, 1, () => {
+  const stop = redrawing(map, function* () {
+    yield;
     const lines = findLines(viewOf(map, ROUTE_MARGIN), map.getZoom());
     const pointsOf = (dashed: boolean) =>
       lines.filter((line) => line.dashed === dashed).map((line) => line.points);
@@ -69,23 +71,6 @@ export function showRoute(map: L.Map, plot: Plot, middle: number) {
     hops.setLatLngs(pointsOf(true));
   });
   return () => void stop().removeLayer(layers);
-}
-
-/** Squared paper says nothing about where it is, so it gets the town's name as its title. */
-function titleControl() {
-  const element = L.DomUtil.create('div', 'map-title');
-  const name = L.DomUtil.create('strong', '', element);
-  const region = L.DomUtil.create('span', '', element);
-  const control = Object.assign(new L.Control({ position: 'bottomleft' }), {
-    onAdd: () => element,
-  });
-  const update = (pins: Pin[]) => {
-    const place = pins.reduce((most, pin) => (pin.count > most!.count ? pin : most), pins[0])?.first
-      .place;
-    name.textContent = place?.name ?? '';
-    region.textContent = place ? whereIs(place) : '';
-  };
-  return { control, update };
 }
 
 export function showPins(
@@ -97,32 +82,34 @@ export function showPins(
   const findPins = pinFinder(plot.photos);
   const layers = L.layerGroup().addTo(map);
   const title = titleControl();
-  let shown = new Map<string, L.Marker>();
+  const shown = new Map<string, L.Marker>();
 
-  function refresh() {
+  function* refresh() {
+    // The frame after a move is the tiles' and the route's.
+    yield;
+    yield;
     const pins = findPins(viewOf(map, PIN_MARGIN), map.getZoom());
-    const before = shown;
-    shown = new Map();
-    for (const pin of pins) {
-      const marker = before.get(pin.key) ?? pinMark(pin, onCopy(pin.at, middle)).addTo(layers);
-      shown.set(
-        pin.key,
-        marker.off('click').on('click', () => onPress(pin.photos())),
-      );
-    }
-    for (const [key, marker] of before) {
-      if (shown.has(key)) continue;
+    const wanted = new Set(pins.map((pin) => pin.key));
+    for (const [key, marker] of shown) {
+      if (wanted.has(key)) continue;
       // A cluster opened by keyboard is gone now, and the focus must not be lost with it.
       if (marker.getElement()?.contains(document.activeElement)) map.getContainer().focus();
       layers.removeLayer(marker);
+      shown.delete(key);
     }
     const onPaper = map.getZoom() >= PAPER_ZOOM;
     map.getContainer().toggleAttribute('data-paper', onPaper);
     title.update(onPaper ? pins : []);
+
+    for (const [made, pin] of pins.filter(({ key }) => !shown.has(key)).entries()) {
+      if (made > 0 && made % PINS_PER_FRAME === 0) yield;
+      const marker = pinMark(pin, onCopy(pin.at, middle)).on('click', () => onPress(pin.photos()));
+      shown.set(pin.key, marker.addTo(layers));
+    }
   }
 
   map.addControl(title.control);
-  const stop = redrawing(map, 2, refresh);
+  const stop = redrawing(map, refresh);
   return () => void stop().removeLayer(layers).removeControl(title.control);
 }
 
