@@ -93,6 +93,20 @@ test('a flight over the Pacific is a dashed arc, with Tokyo on the left', async 
   expect((await arc.boundingBox())!.width).toBeLessThan(california.x - tokyo.x + 30);
 });
 
+test('a walk across the date line has its base map and pins on both sides', async ({
+  server,
+  open,
+}) => {
+  const { owner, path } = await trailWith(server, [
+    { lat: -16.8, lng: 179.998 },
+    { lat: -16.8, lng: -179.998 },
+  ]);
+  const page = await open(owner, path);
+  for (const index of [0, 1]) await expect(markers(page).nth(index)).toBeInViewport();
+  await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
+  await expect(page.locator('.leaflet-tile:not(.leaflet-tile-loaded)')).toHaveCount(0);
+});
+
 test('a day can be shown alone, in full screen, and the route replayed', async ({
   server,
   open,

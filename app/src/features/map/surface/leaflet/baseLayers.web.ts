@@ -26,6 +26,17 @@ const CITY_POPULATION = 250_000;
 const TILE_DELAY_MS = 24;
 const SQUARE_PIXELS = 32;
 
+type TileLayer = L.GridLayer & { renderTile(tile: L.Coords, ...rest: unknown[]): Promise<void> };
+
+/** The library takes a tile just across the date line to be a world away, and delays it by minutes. */
+function measuredRoundTheGlobe(tile: L.Coords): L.Coords {
+  const distanceTo = (middle: L.Point) => {
+    const across = Math.abs(tile.x - middle.x);
+    return Math.hypot(Math.min(across, 2 ** tile.z - across), tile.y - middle.y);
+  };
+  return Object.assign(tile, { distanceTo });
+}
+
 function tileLayer({ path }: Endpoint, options: LeafletLayerOptions): L.Layer {
   const layer = leafletLayer({
     url: `${serverUrl}/api${path.replace(/:(\w)/g, '{$1}')}`,
@@ -33,7 +44,9 @@ function tileLayer({ path }: Endpoint, options: LeafletLayerOptions): L.Layer {
     updateWhenZooming: false,
     tileDelay: TILE_DELAY_MS,
     ...options,
-  }) as unknown as L.GridLayer;
+  }) as unknown as TileLayer;
+  const renderTile = layer.renderTile.bind(layer);
+  layer.renderTile = (tile, ...rest) => renderTile(measuredRoundTheGlobe(tile), ...rest);
   // Asked for before the library does: opaque tiles need no blending while the map zooms.
   return layer.on('tileloadstart', ({ tile }) =>
     (tile as unknown as HTMLCanvasElement).getContext('2d', { alpha: false }),

@@ -14,6 +14,10 @@
   mix-blend-mode: normal;
 }
 
+.map .leaflet-container[data-globe] {
+  background: var(--map-water);
+}
+
 /* Smoothing the tiles for the quarter second of a zoom costs more than it shows. */
 .leaflet-zoom-anim .leaflet-tile {
   image-rendering: pixelated;

@@ -9,7 +9,7 @@ import {
   type LatLng,
 } from '@travel-memory/core';
 import L from 'leaflet';
-import { endsOf, type MapPhoto, type Plot } from '../../plot';
+import { endsOf, PIN_SIZE, type MapPhoto, type Plot } from '../../plot';
 import { pinFinder } from '../pins';
 import type { Cursor } from '../types';
 import { cursorMark, endMark, pinMark, titleControl } from './marks.web';
@@ -17,6 +17,8 @@ import { cursorMark, endMark, pinMark, titleControl } from './marks.web';
 /** Pins are made a little outside the view, so that a short pan finds them there. */
 const PIN_MARGIN = 0.15;
 const PINS_PER_FRAME = 5;
+/** Up to here the map can end within the view, and the sea is carried on beyond it. */
+const GLOBE_ZOOM = 2;
 /** As far as Leaflet draws lines. */
 const ROUTE_MARGIN = 0.1;
 
@@ -73,6 +75,14 @@ export function showRoute(map: L.Map, plot: Plot, middle: number) {
   return () => void stop().removeLayer(layers);
 }
 
+/** Tab can reach a pin that is just out of view. */
+function revealOnFocus(map: L.Map, marker: L.Marker) {
+  marker.getElement()?.addEventListener('focusin', ({ target }) => {
+    if (!(target as Element).matches(':focus-visible')) return;
+    map.panInside(marker.getLatLng(), { padding: [PIN_SIZE, 2 * PIN_SIZE], animate: false });
+  });
+}
+
 export function showPins(
   map: L.Map,
   plot: Plot,
@@ -99,12 +109,14 @@ export function showPins(
     }
     const onPaper = map.getZoom() >= PAPER_ZOOM;
     map.getContainer().toggleAttribute('data-paper', onPaper);
+    map.getContainer().toggleAttribute('data-globe', map.getZoom() <= GLOBE_ZOOM);
     title.update(onPaper ? pins : []);
 
     for (const [made, pin] of pins.filter(({ key }) => !shown.has(key)).entries()) {
       if (made > 0 && made % PINS_PER_FRAME === 0) yield;
       const marker = pinMark(pin, onCopy(pin.at, middle)).on('click', () => onPress(pin.photos()));
       shown.set(pin.key, marker.addTo(layers));
+      revealOnFocus(map, marker);
     }
   }
 
