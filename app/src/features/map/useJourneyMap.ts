@@ -13,8 +13,8 @@ export type JourneyMapOptions = {
   outline: Outline;
   /** The map puts its cursor here, and pans if that is out of view. */
   focusPhotoId?: string;
-  /** Also zooms in on the focus. */
-  closeUp?: boolean;
+  /** Also zooms in on the focus, and does so again for each new number. */
+  closeUp?: number | boolean;
   /** Replay has moved on, or a day or a cluster was chosen. */
   onFocusChange?: (photoId: string) => void;
 };
