@@ -1,10 +1,19 @@
 // PostgreSQL, for several machines.
 
 import { SECOND } from '@travel-memory/core';
-import { PostgresDialect, sql } from 'kysely';
+import { PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { SNAPSHOT_BATCH, type Engine } from './engine';
+import { statementNames } from './prepared';
 import type { Row, Tables } from './tables';
+
+/** Kysely sends every statement unnamed, and PostgreSQL plans those anew each time. */
+const withNamedStatements = (client: pg.PoolClient) =>
+  ({
+    query: (text: string, values: unknown[]) =>
+      client.query({ text, values, name: statementNames.get(text) }),
+    release: () => client.release(),
+  }) as PostgresPoolClient;
 
 export function postgresEngine(connectionString: string): Engine {
   // Times, counts and sums all fit in a JavaScript number.
@@ -25,7 +34,12 @@ export function postgresEngine(connectionString: string): Engine {
 
   return {
     name: 'postgres',
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: {
+        connect: async () => withNamedStatements(await pool.connect()),
+        end: () => pool.end(),
+      },
+    }),
     idType: 'text collate "C"',
     lockRows: (query, options) =>
       options?.skipLocked ? query.forNoKeyUpdate().skipLocked() : query.forNoKeyUpdate(),

@@ -1,7 +1,10 @@
-// Builds a hot query's SQL once. Building it costs more than SQLite takes to run it.
+// Builds a hot query's SQL once. Building and planning it cost more than running it.
 
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Db } from './engine';
+
+/** A name for the SQL of each hot query, under which PostgreSQL keeps its plan. */
+export const statementNames = new Map<string, string>();
 
 class Placeholder {
   constructor(readonly name: string) {}
@@ -21,6 +24,8 @@ export const prepared =
         const slots = Object.keys(args).map((name) => [name, sql.val(new Placeholder(name))]);
         query = build(db, Object.fromEntries(slots)).compile();
         compiled.set(db, query);
+        if (!statementNames.has(query.sql))
+          statementNames.set(query.sql, `hot${statementNames.size}`);
       }
       const parameters = query.parameters.map((value) =>
         value instanceof Placeholder ? args[value.name] : value,
