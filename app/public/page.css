@@ -31,7 +31,7 @@ body {
   scrollbar-width: thin;
 }
 
-/* A tab at rest keeps its layout, and so its scroll position. */
+/* A screen at rest keeps its layout, and so its scroll position. */
 [data-resting] * {
   visibility: hidden !important;
 }
@@ -48,12 +48,4 @@ body {
 [data-initial]::before {
   font-weight: 500;
   content: attr(data-initial);
-}
-
-@media (prefers-reduced-motion: reduce) {
-  /* Not zero: some libraries wait for a transition to end. */
-  [role],
-  img {
-    transition-duration: 0.01ms !important;
-  }
 }

@@ -8,26 +8,27 @@ import { FilingHost } from '../features/filing';
 import { LiveHost } from '../features/notifications';
 import { UploadsHost } from '../features/uploads';
 import { Contained } from './Contained';
+import { detachInactiveScreens, Scene } from './Scene';
 import { rootScreens, sharedScreens } from './screens';
 import { stackOptions } from './stackOptions';
 import { TabBar } from './TabBar';
 import { tabOf, tabRoots, type TabRoot } from './tabs';
-import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createStackNavigator();
 
 function TabStack({ root }: { root: TabRoot }) {
   return (
-    <TabScene>
-      <Contained>
-        <Stack.Navigator screenOptions={stackOptions}>
-          {Object.entries({ [root]: rootScreens[root], ...sharedScreens }).map(([name, screen]) => (
-            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
-          ))}
-        </Stack.Navigator>
-      </Contained>
-    </TabScene>
+    <Contained>
+      <Stack.Navigator
+        detachInactiveScreens={detachInactiveScreens}
+        screenOptions={stackOptions}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}>
+        {Object.entries({ [root]: rootScreens[root], ...sharedScreens }).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </Contained>
   );
 }
 
@@ -37,6 +38,7 @@ export function MainTabs() {
     <>
       <Tabs.Navigator
         backBehavior="history"
+        detachInactiveScreens={detachInactiveScreens}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}>
         {tabRoots.map((root) => (

@@ -10,6 +10,7 @@ import { Contained } from './Contained';
 import { gateOf, resumeJourney } from './linking';
 import { MainTabs } from './MainTabs';
 import type { Routes } from './routes';
+import { detachInactiveScreens, Scene } from './Scene';
 import { stackOptions } from './stackOptions';
 
 const Stack = createStackNavigator<Routes & { Tabs: undefined }>();
@@ -24,8 +25,13 @@ export function RootStack() {
 
   return (
     <Stack.Navigator
+      detachInactiveScreens={detachInactiveScreens}
       screenOptions={stackOptions}
-      screenLayout={({ children }) => <Contained>{children}</Contained>}>
+      screenLayout={({ children }) => (
+        <Scene>
+          <Contained>{children}</Contained>
+        </Scene>
+      )}>
       {gate === 'SignIn' && (
         <Stack.Group screenOptions={{ animation: 'none' }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,9 +1,12 @@
-// A tab's content, out of reach of the keyboard and screen readers while it is not in front.
+// A screen's content, out of reach of the keyboard and screen readers while it is not in front.
 
 import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, PropsWithChildren } from 'react';
 
-export function TabScene({ children }: PropsWithChildren) {
+/** A detached screen has no size in a browser, so its list would lose its place. */
+export const detachInactiveScreens: boolean = false;
+
+export function Scene({ children }: PropsWithChildren) {
   const resting = !useIsFocused();
   return (
     <div inert={resting} data-resting={resting || undefined} style={fill}>
