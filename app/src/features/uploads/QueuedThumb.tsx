@@ -1,7 +1,8 @@
 // The thumbnail of a queued photo, from the queue's own copy.
 
+import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useColors } from '../../theme';
 import type { QueueItem } from './queue/item';
@@ -13,7 +14,7 @@ type Props = {
   size?: number;
 };
 
-function useThumbUri({ id, accountId, copy }: QueueItem): string | undefined {
+function useThumb({ id, accountId, copy }: QueueItem) {
   const [thumb, setThumb] = useState<{ id: string; uri: string }>();
   useEffect(() => {
     if (copy !== 'resized') return;
@@ -25,17 +26,17 @@ function useThumbUri({ id, accountId, copy }: QueueItem): string | undefined {
     return () => void address.then((found) => found?.release?.());
   }, [id, accountId, copy]);
   // Lists reuse a row for another item.
-  return thumb?.id === id ? thumb.uri : undefined;
+  return thumb?.id === id ? thumb : undefined;
 }
 
 export function QueuedThumb({ item, size }: Props) {
   const colors = useColors();
-  const uri = useThumbUri(item);
+  const source = useThumb(item);
   const shape = size ? { width: size, height: size, borderRadius: size / 5 } : styles.fill;
   return (
     <View aria-hidden style={[styles.frame, shape, { backgroundColor: colors.outlineVariant }]}>
-      {uri ? (
-        <Image source={{ uri }} style={styles.fill} />
+      {source ? (
+        <Image source={source} cachePolicy="none" style={styles.fill} />
       ) : (
         size && (
           <Icon

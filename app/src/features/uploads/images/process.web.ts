@@ -4,8 +4,8 @@ import type { Tags } from '@travel-memory/core/exif';
 import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
 import type { Answer, Job } from './worker/serve';
 
-/** Each holds a decoded photo, so more would cost memory and starve the page. */
-export const imageSlots = Math.max(1, Math.min(4, navigator.hardwareConcurrency));
+/** Leaves a core to the page. Each holds a decoded photo, so more than four would cost memory. */
+export const imageSlots = Math.max(2, Math.min(4, navigator.hardwareConcurrency - 1));
 
 const IDLE_MS = 5_000;
 const STUCK_MS = 120_000;

@@ -10,22 +10,22 @@ import { announce, commit, queue, showNow } from './state';
 import { loadFile, saveItems } from './store';
 import { whileCopying } from './tabs';
 
+type Placing = Pick<QueueItem, 'accountId' | 'destination' | 'order'>;
+
 /** What rules a file out before it is worth copying. */
 export function refusalOf({ bytes, mimeType, content }: PickedFile): Reason | null {
   if (bytes > limits.fileBytes) return mimeType.startsWith('video/') ? 'video' : 'tooLarge';
   return content ? null : 'notKept';
 }
 
-function itemFor(file: PickedFile, accountId: string, destination: Destination, order: number) {
+function itemFor(file: PickedFile, placing: Placing, deviceZone: string): QueueItem {
   const id = randomUUID();
   const reason = refusalOf(file);
   const modified = file.modifiedAt ? DateTime.fromMillis(file.modifiedAt) : null;
-  const item: QueueItem = {
+  return {
     storedFormat: STORED_FORMAT,
     id,
-    accountId,
-    destination,
-    order,
+    ...placing,
     name: file.name,
     state: reason ? 'failed' : 'reading',
     progress: 0,
@@ -33,7 +33,7 @@ function itemFor(file: PickedFile, accountId: string, destination: Destination, 
     meta: {
       clientId: id,
       fileDate: modified?.toUTC().toISO(),
-      deviceZone: DateTime.local().zoneName,
+      deviceZone,
       nameTime: timeInName(file.name),
     },
     day: modified?.toISODate() ?? null,
@@ -43,7 +43,6 @@ function itemFor(file: PickedFile, accountId: string, destination: Destination, 
     pickerTags: file.pickerTags,
     brokenResizes: 0,
   };
-  return item;
 }
 
 type Entry = { item: QueueItem; original?: Content };
@@ -75,11 +74,13 @@ export async function addFiles(files: PickedFile[], destination: Destination): P
   const { accountId, items } = queue.getState();
   if (!accountId) return;
   const first = Math.max(Date.now(), (items.at(-1)?.order ?? 0) + 1);
+  const { zoneName } = DateTime.local();
   const batch = files.map((file, index) => ({
-    item: itemFor(file, accountId, destination, first + index),
+    item: itemFor(file, { accountId, destination, order: first + index }, zoneName),
     original: file.content,
   }));
   announce({ added: batch.map(({ item }) => item) });
-  showNow();
+  // Drawing fifty tiles and storing fifty files in one task would stall the page.
+  setTimeout(showNow);
   await whileCopying(() => keep(batch));
 }
