@@ -56,8 +56,11 @@ describe('a preview', () => {
     ]);
     expect((await mara.get(`/trails/${trail.id}`)).photoCount).toBe(1);
     for (const [index, meta] of metas.entries()) {
-      const { place: _, ...expected } = photos[index];
-      expect(await uploadPhoto(mara, album.id, meta)).toMatchObject(expected);
+      const { place, ...expected } = photos[index];
+      expect(await uploadPhoto(mara, album.id, meta)).toMatchObject({
+        ...expected,
+        placeName: place?.name ?? null,
+      });
     }
   });
 

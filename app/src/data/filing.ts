@@ -4,7 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import {
   filingApi,
   limits,
-  previewMetaSchema,
+  previewMetaOf,
   type BodyOf,
   type FiledTrail,
   type ProposalPhoto,
@@ -25,7 +25,7 @@ async function preview(picked: Picked[], trailId: string | undefined, signal: Ab
   const placed: ProposalPhoto[] = [];
   while (waiting.length > 0) {
     const part = waiting.splice(0, limits.photosPerPreview);
-    const body = { trailId, photos: part.map(({ meta }) => previewMetaSchema.parse(meta)) };
+    const body = { trailId, photos: part.map(({ meta }) => previewMetaOf(meta)) };
     const { photos } = await call(filingApi.previewPhotos, { body }, { signal });
     part.forEach(({ id, meta }, index) => {
       const photo = photos[index];

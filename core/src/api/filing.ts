@@ -31,7 +31,7 @@ const layoutSchema = z.array(z.union([savedSubTrail, newSubTrail])).refine((subT
 }, 'Name each sub-trail once');
 export type Layout = z.infer<typeof layoutSchema>;
 
-export const previewMetaSchema = uploadMetaSchema.pick({
+const previewMetaSchema = uploadMetaSchema.pick({
   localTime: true,
   offsetMinutes: true,
   fileDate: true,

@@ -104,9 +104,9 @@ export function arrangePhotos(
   const plan = refreshedPlan(kept ?? [], target, new Set(photos.map((photo) => photo.id)));
   const shelves = shelvesOf(plan, target, photos);
   // The trail's photos outside the target's albums have no say.
-  const all = [...target.photos.filter(shelves.albumOf), ...photos];
-  const chosen = grouping ?? chooseGrouping(all);
-  fileDated(shelves, shotsOf(all), chosen, target);
+  const shots = shotsOf([...target.photos.filter(shelves.albumOf), ...photos]);
+  const chosen = grouping ?? chooseGrouping(shots);
+  fileDated(shelves, shots, chosen, target);
   fileUndated(shelves, photos, target);
   return { plan, grouping: chosen };
 }

@@ -2,8 +2,8 @@
 
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
 import { groupByDay, groupByMonth } from './periods';
-import { daysIn, hourOf, metresApart, shotsOf, townOf, type Shot } from './shots';
-import type { Grouping, ProposalPhoto } from './types';
+import { daysIn, hourOf, metresApart, townOf, type Shot } from './shots';
+import type { Grouping } from './types';
 import { groupByPlace, visitsOf } from './visits';
 
 /** The hours from which an evening can start, and until which it lasts at least. */
@@ -28,8 +28,7 @@ export function isOneEvening(shots: Filled<Shot>): boolean {
   );
 }
 
-export function chooseGrouping(photos: readonly ProposalPhoto[]): Grouping {
-  const shots = shotsOf(photos);
+export function chooseGrouping(shots: Shot[]): Grouping {
   if (!isFilled(shots) || isOneEvening(shots)) return 'day';
 
   const days = daysIn(shots);

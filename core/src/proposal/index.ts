@@ -3,7 +3,7 @@
 export { arrangePhotos } from './arrange';
 export * from './describe';
 export * from './edits';
-export * from './layout';
+export * from './requests';
 export { weave } from './plan';
 export { byDateKnown, isDated } from './shots';
 export * from './types';

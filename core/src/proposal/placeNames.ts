@@ -1,6 +1,5 @@
 // Says where a set of photos was taken, in as few words as stay true.
 
-import { placeKey } from '../api/models';
 import type { PlaceName } from '../journey/photo';
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
 import { monthsSpanned } from './periods';
@@ -17,7 +16,7 @@ function mentioned(places: PlaceName[], keyOf: (place: PlaceName) => unknown): F
   return all.filter((photos) => photos.length > most * MENTION_SHARE);
 }
 
-const placesOf = (shots: Shot[]) => shots.flatMap(({ spot }) => spot?.place ?? []);
+const placesOf = (shots: Shot[]) => shots.map(({ spot }) => spot?.place).filter((place) => !!place);
 
 /** One, two or the ends of many. */
 function listed(names: string[], words: Vocabulary): string | null {
@@ -29,9 +28,9 @@ function listed(names: string[], words: Vocabulary): string | null {
 
 /** Regions stand in only where no town is worth a mention. */
 export function townsOf(shots: Shot[]): string[] {
-  const places = mentioned(placesOf(shots), placeKey).map(([place]) => place);
+  const places = mentioned(placesOf(shots), (place) => place.name).map(([place]) => place);
   const towns = places.filter(isTown);
-  return [...new Set((towns.length > 0 ? towns : places).map((place) => place.name))];
+  return (towns.length > 0 ? towns : places).map((place) => place.name);
 }
 
 /** "Genoa", "Genoa and Portofino", "Vernazza to Riomaggiore", or for day trips "Around Kyoto". */

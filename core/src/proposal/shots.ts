@@ -26,7 +26,8 @@ const CELLS_PER_DEGREE = 5;
 /** File and upload times are guesses: they say when a photo was copied, not taken. */
 export const isDated = (photo: ProposalPhoto) => !isTimeGuessed(photo);
 
-export const hourOf = (photo: ProposalPhoto) => new Date(shownClock(photo)).getUTCHours();
+export const hourOf = (photo: ProposalPhoto) =>
+  Math.floor(shownClock(photo) / HOUR) - localDayOf(photo) * 24;
 
 export const byCaptureTime = (a: ProposalPhoto, b: ProposalPhoto) =>
   a.takenAt - b.takenAt || (a.id < b.id ? -1 : 1);
@@ -59,8 +60,8 @@ function dayOf(photo: ProposalPhoto, previous: Shot | undefined): number {
 function spotOf(photo: ProposalPhoto & LatLng, anchor: Spot | null): Spot {
   if (anchor && metresBetween(photo, anchor) < SAME_SPOT_METRES) return anchor;
   const { lat, lng, place } = photo;
-  const cell = [lat, lng].map((degrees) => Math.round(degrees * CELLS_PER_DEGREE)).join();
-  return { lat, lng, place, town: place ? placeKey(place) : cell };
+  const cell = (degrees: number) => Math.round(degrees * CELLS_PER_DEGREE);
+  return { lat, lng, place, town: place ? placeKey(place) : `${cell(lat)} ${cell(lng)}` };
 }
 
 function borrowedSpot(shot: Shot, before?: Shot, after?: Shot): Spot | null {
