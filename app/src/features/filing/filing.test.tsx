@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { filingApi, layersApi, peopleApi } from '@travel-memory/core';
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
-import { Button } from 'react-native';
+import { Button } from '../../components/Button';
 import { addPhoto, failNext, makeTrail, renderScreen, setOffline, signIn } from '../../testing';
 import { UploadsHost } from '../uploads';
 import { pickFiles } from '../uploads/pick/picker';
@@ -171,7 +171,7 @@ test('"Add photos" on an empty trail opens its proposal, and the trail shows wha
   const scope = { kind: 'trail', id } as const;
   const Trail = () => (
     <>
-      <Button title="Add photos" onPress={useAddPhotos(scope)} />
+      <Button onPress={useAddPhotos(scope)}>Add photos</Button>
       <UnfiledNotice scope={scope} />
     </>
   );
