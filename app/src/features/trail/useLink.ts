@@ -9,9 +9,12 @@ import type { TimelineControls } from '../timeline';
 export type JourneyView = 'timeline' | 'map';
 
 /** Outside React, so that scrolling the timeline redraws only the map. */
-export type MapFocus = StoreApi<{ photoId?: string; closeUp: boolean }>;
+export type MapFocus = StoreApi<{ photoId?: string; closeUp: number | false }>;
 
-const NO_FOCUS = { photoId: undefined, closeUp: false };
+const NO_FOCUS = { photoId: undefined, closeUp: false } as const;
+
+/** A new number each time, so that asking for the same photo again zooms in again. */
+const closeUpOn = (photoId: string) => ({ photoId, closeUp: Date.now() });
 
 type Options = {
   view: JourneyView;
@@ -34,7 +37,7 @@ export function useLink({ view, photoId, ready, sideBySide }: Options) {
     return {
       setView,
       showOnMap(id: string) {
-        focus.setState({ photoId: id, closeUp: true });
+        focus.setState(closeUpOn(id));
         if (!sideBySide) setView('map');
       },
       showInTimeline(id: string) {
@@ -53,7 +56,7 @@ export function useLink({ view, photoId, ready, sideBySide }: Options) {
 
   useEffect(() => {
     if (!photoId || !ready) return;
-    focus.setState({ photoId, closeUp: view === 'map' });
+    focus.setState(view === 'map' ? closeUpOn(photoId) : { photoId, closeUp: false });
     if (view === 'timeline') timeline.current?.showPhoto(photoId);
     navigation.setParams({ photoId: undefined });
   }, [photoId, ready, view, focus, navigation]);
