@@ -8,7 +8,7 @@ import { FilingHost } from '../features/filing';
 import { LiveHost } from '../features/notifications';
 import { UploadsHost } from '../features/uploads';
 import { Contained } from './Contained';
-import { detachInactiveScreens, Scene } from './Scene';
+import { Scene } from './Scene';
 import { rootScreens, sharedScreens } from './screens';
 import { stackOptions } from './stackOptions';
 import { TabBar } from './TabBar';
@@ -21,7 +21,6 @@ function TabStack({ root }: { root: TabRoot }) {
   return (
     <Contained>
       <Stack.Navigator
-        detachInactiveScreens={detachInactiveScreens}
         screenOptions={stackOptions}
         screenLayout={({ children }) => <Scene>{children}</Scene>}>
         {Object.entries({ [root]: rootScreens[root], ...sharedScreens }).map(([name, screen]) => (
@@ -38,7 +37,6 @@ export function MainTabs() {
     <>
       <Tabs.Navigator
         backBehavior="history"
-        detachInactiveScreens={detachInactiveScreens}
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}>
         {tabRoots.map((root) => (

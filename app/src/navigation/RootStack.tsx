@@ -10,7 +10,7 @@ import { Contained } from './Contained';
 import { gateOf, resumeJourney } from './linking';
 import { MainTabs } from './MainTabs';
 import type { Routes } from './routes';
-import { detachInactiveScreens, Scene } from './Scene';
+import { Scene } from './Scene';
 import { stackOptions } from './stackOptions';
 
 const Stack = createStackNavigator<Routes & { Tabs: undefined }>();
@@ -25,7 +25,6 @@ export function RootStack() {
 
   return (
     <Stack.Navigator
-      detachInactiveScreens={detachInactiveScreens}
       screenOptions={stackOptions}
       screenLayout={({ children }) => (
         <Scene>

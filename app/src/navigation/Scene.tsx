@@ -2,6 +2,6 @@
 
 import type { PropsWithChildren } from 'react';
 
-export const detachInactiveScreens: boolean = true;
+export const sceneOptions = {};
 
 export const Scene = ({ children }: PropsWithChildren) => children;

@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, PropsWithChildren } from 'react';
 
 /** A detached screen has no size in a browser, so its list would lose its place. */
-export const detachInactiveScreens: boolean = false;
+export const sceneOptions = { detachPreviousScreen: false };
 
 export function Scene({ children }: PropsWithChildren) {
   const resting = !useIsFocused();
