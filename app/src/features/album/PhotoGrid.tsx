@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto, Person } from '@travel-memory/core';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { contentWidths } from '../../components/layout';
+import { contentWidths, useWide } from '../../components/layout';
 import { useGo } from '../../navigation/routes';
 import { PendingTile, usePendingPhotos } from '../uploads';
 import { DayHeading } from './DayHeading';
@@ -31,6 +31,7 @@ const kindOf = (row: GridRow) => row.kind;
 export function PhotoGrid({ albumId, photos, people, selection, header, empty }: Props) {
   const go = useGo();
   const width = Math.min(useWindowDimensions().width, contentWidths.wide);
+  const wide = useWide();
   const columns = Math.max(3, Math.floor(width / TILE_SIDE));
   const pending = usePendingPhotos(albumId, photos);
   const days = useMemo(() => dayRowsOf(photos), [photos]);
@@ -62,7 +63,7 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
     if (row.kind === 'day')
       return <DayHeading day={row} withYear={withYear} selection={selection} />;
     return (
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, wide && styles.inset]}>
         {/* Keyed by column, so that a recycled row keeps its views. */}
         {Array.from({ length: columns }, (_, column) => (
           <View key={column} style={styles.cell}>
@@ -79,6 +80,8 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => rowOf(item)}
+      // A photo from an earlier day should come into view, not push in above it.
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.list}
@@ -89,5 +92,6 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
 const styles = StyleSheet.create({
   list: { paddingBottom: 12 },
   tiles: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
+  inset: { paddingHorizontal: 16 },
   cell: { flex: 1, aspectRatio: 1 },
 });

@@ -39,8 +39,8 @@ export const PhotoTile = memo(function PhotoTile({
       label={photo.caption ? `${label}: ${photo.caption}` : label}
       {...(state && { role: 'checkbox', 'aria-checked': selected })}
       disabled={state === 'locked'}
-      onPress={({ nativeEvent }) => {
-        const extend = 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
+      onPress={(event) => {
+        const extend = 'shiftKey' in event && event.shiftKey === true;
         if (onToggle && (state || extend)) onToggle(photo, extend);
         else onOpen(photo);
       }}

@@ -38,7 +38,7 @@ export function LayerForm({ title, ...subject }: Props) {
           {layer ? t('common.save') : t(`layers.create.${kind}`)}
         </FooterButton>
       }>
-      <View>
+      <View style={styles.words}>
         <TextField
           form={form}
           name="title"
@@ -79,5 +79,6 @@ export function LayerForm({ title, ...subject }: Props) {
 }
 
 const styles = StyleSheet.create({
+  words: { gap: 6 },
   heading: { marginTop: 8, marginBottom: -4 },
 });

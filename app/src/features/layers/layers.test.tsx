@@ -18,7 +18,7 @@ import { OrganiseScreen } from './OrganiseScreen';
 
 const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
 const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await find(role, name), { nativeEvent: {} });
+  void fireEvent.press(await find(role, name), {});
 const shown = async (text: string | RegExp) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 const outlineOf = (user, { id }) => user.call(layersApi.getOutline, { params: { id } });

@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   endsCard: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   above: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   floating: { position: 'absolute', top: 0, left: 16, right: 16 },
-  lifted: { marginLeft: 12, marginRight: -6, borderRadius: RADIUS, opacity: 0.92 },
+  lifted: { marginLeft: 12, marginRight: -6, borderRadius: RADIUS },
   line: { top: -2, height: 4, borderRadius: 2 },
 });
