@@ -155,7 +155,6 @@ describe('editing one photo', () => {
     expect(await edit({ caption: ' Coffee ' })).toMatchObject({
       caption: 'Coffee',
       timeSource: 'exif',
-      canUndoTime: false,
     });
     expect(shown(await edit({ localTime: '2026-01-05T09:00:00' }))).toBe('01-05 09:00 60');
     expect(shown(await edit({ takenAt: '2026-06-01T12:00:00-03:00' }))).toBe('06-01 12:00 -180');
@@ -173,7 +172,6 @@ describe('editing one photo', () => {
     expect(await read(photo)).toMatchObject({
       ...photo,
       caption: 'Coffee',
-      canUndoTime: false,
       canUndoPlace: false,
     });
     expect((await correct([photo], { action: 'undoTime' })).body.photoIds).toEqual([]);

@@ -12,9 +12,8 @@ export const photoIdsField = z.array(idField).min(1).max(limits.photosPerSelecti
 
 const NOT_A_CAPTURE_TIME = 'Use a real date between 1826 and 2199';
 
-/** The `canUndo` fields are false for anyone who may not edit the photo. */
+/** `canUndoPlace` is false for anyone who may not edit the photo. */
 export const photoDetailSchema = photoSchema.extend({
-  canUndoTime: z.boolean(),
   canUndoPlace: z.boolean(),
 });
 export type PhotoDetail = z.infer<typeof photoDetailSchema>;

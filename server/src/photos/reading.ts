@@ -21,7 +21,6 @@ export async function photoDetail(
   const editable = mayChangePhoto(userId, trail, photo);
   return {
     ...photoView(photo, userId, await loadHomes(ctx, trail)),
-    canUndoTime: editable && photo.timeCorrections !== null,
     canUndoPlace: editable && undoablePlace(photo, userId) !== undefined,
   };
 }

@@ -18,7 +18,9 @@ import { ViewerBar } from './ViewerBar';
 
 type Props = { outline: Outline; position: Position; onShowOnMap: () => void; onClose: () => void };
 
-const PANEL_WIDTH = 340;
+const PANEL = { width: 340, share: 0.4 };
+/** Half a line shows that there is more to scroll to. */
+const CAPTION_OVER_PHOTO = 3.5 * 24;
 const PADDING = 16;
 const ROOM_FOR_FILMSTRIP = 560;
 
@@ -65,7 +67,8 @@ export function Theatre({ outline, position, onShowOnMap, onClose }: Props) {
 
   const { photo } = position;
   const editable = canEditPhoto(outline, photo, userId);
-  const stageWidth = beside && controls ? width - PANEL_WIDTH - right : width;
+  const panelWidth = Math.min(PANEL.width, width * PANEL.share);
+  const stageWidth = beside && controls ? width - panelWidth - right : width;
   const ground = { backgroundColor: colors.overlay, paddingRight: right };
   const frame = beside ? { left: stageWidth } : { paddingLeft: left };
 
@@ -93,15 +96,15 @@ export function Theatre({ outline, position, onShowOnMap, onClose }: Props) {
               <PhotoFacts
                 photo={photo}
                 uploader={outline.people.find(({ id }) => id === photo.uploaderId)}
-                captionHeight={height * (beside ? 0.3 : 0.12)}
+                captionHeight={beside ? height * 0.25 : CAPTION_OVER_PHOTO}
                 onShowOnMap={onShowOnMap}
                 onCaption={editable ? () => corrections.open([photo.id], 'caption') : undefined}
               />
               {height >= ROOM_FOR_FILMSTRIP && (
                 <Filmstrip
                   position={position}
-                  width={(beside ? PANEL_WIDTH : width) - 2 * PADDING}
-                  rows={beside ? Math.floor(height / 190) : 1}
+                  width={(beside ? panelWidth : width) - 2 * PADDING}
+                  rows={beside ? Math.floor(height / 220) : 1}
                 />
               )}
             </View>

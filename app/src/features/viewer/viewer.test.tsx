@@ -69,7 +69,7 @@ test('a reader swipes through the photos, sees their facts, and cannot change th
   expect(screen.getByText('1 of 3')).toBeVisible();
   for (const by of [-300, -300, -300]) swipe(by);
   expect(screen.getByText('3 of 3')).toBeVisible();
-  expect(screen.getByText(/12:00.*Guessed from the file’s date/)).toBeVisible();
+  expect(screen.getByText(/12:00.*Guess: file date/)).toBeVisible();
   gesture([[0, 0]], [[0, 200]]);
   expect(currentRoute().name).toBe('Start');
 });
