@@ -12,6 +12,7 @@ import {
 } from '@travel-memory/core';
 import { call } from '../services/api';
 import { queryClient } from './client';
+import { forgetHiddenTrails } from './offline/hiddenTrails';
 
 type Pages = InfiniteData<FeedPage, string | null>;
 
@@ -84,6 +85,8 @@ async function checkFeed(choice: FeedChoice, signal: AbortSignal) {
       { body: { ...choice, held } },
       { signal },
     );
+    // Started first: the saved cards say which pictures go with them.
+    if (goneIds.length > 0) void forgetHiddenTrails();
     if (goneIds.length + changed.length > 0) applyChanges(choice, goneIds, changed);
     if (start >= cards.length) return { newest };
   }

@@ -58,15 +58,19 @@ export const loadAnswer = (userId: string, key: QueryKey) =>
 
 export const removeAnswer = (key: QueryKey) => inTurn(() => removeText(nameOf(key)));
 
-const namesWith = async (words: string[]) =>
-  (await listTexts())
-    .map(({ name }) => name)
-    .filter((name) => words.some((word) => name.includes(`.${word}.`)));
-
 /** Those whose key has any of these words or ids. */
-export const findAnswers = async (words: string[]) =>
-  (await inTurn(async () =>
-    (await Promise.all((await namesWith(words)).map(read))).flatMap((answer) => answer ?? []),
-  )) ?? [];
+export async function findAnswers(words: string[], { except }: { except?: string } = {}) {
+  const wanted = (name: string) =>
+    words.some((word) => name.includes(`.${word}.`)) && !(except && name.includes(`.${except}.`));
+  const answers = await inTurn(async () =>
+    Promise.all(
+      (await listTexts())
+        .map(({ name }) => name)
+        .filter(wanted)
+        .map(read),
+    ),
+  );
+  return (answers ?? []).flatMap((answer) => answer ?? []);
+}
 
 export const removeAllAnswers = () => inTurn(() => dropOldest(-1));

@@ -1,21 +1,28 @@
 // Removes a trail from the device once its reader may no longer see it, opened again or not.
 
-import type { QueryKey } from '@tanstack/react-query';
-import { idField, offlineApi, TRAILS_PER_CHECK, type Outline } from '@travel-memory/core';
+import { idField, offlineApi, TRAILS_PER_CHECK, type Layer } from '@travel-memory/core';
 import { call } from '../../services/api';
 import { forgetPictures } from '../../services/offline/pictures';
 import { queryClient } from '../client';
 import { findAnswers, removeAnswer, saveAnswers } from './answers';
 
-const isOutlineKey = (key: QueryKey) => key[0] === 'content' && key[1] === 'outline';
+type SavedLayer = Layer & { trailId?: string };
 
-const savedOutlines = async () =>
-  (await findAnswers(['outline']))
-    .filter(({ key }) => isOutlineKey(key))
-    .map(({ data }) => data as Outline);
+const trailIdOf = (layer: SavedLayer) => layer.trailId ?? layer.id;
 
-const layerIdsOf = ({ trail, subTrails, albums }: Outline) =>
-  [trail, ...subTrails, ...albums].map(({ id }) => id);
+/** Each saved trail, as a card in some list or opened, with the layers that are known to be in it. */
+async function savedLayers() {
+  const layers: SavedLayer[] = [];
+  // Journeys are large, and never saved without their outline.
+  for (const { data } of await findAnswers(['content'], { except: 'journey' })) {
+    JSON.stringify(data, (_, value: unknown) => {
+      if (value && typeof value === 'object' && 'coverPhotoId' in value)
+        layers.push(value as Layer);
+      return value;
+    });
+  }
+  return layers;
+}
 
 /** The same answer, without these trails in any of its lists. */
 const withoutTrails = (data: unknown, ids: string[]): unknown =>
@@ -25,13 +32,13 @@ const withoutTrails = (data: unknown, ids: string[]): unknown =>
       : value,
   );
 
-async function forget(outlines: Outline[]) {
-  const ids = [...new Set(outlines.flatMap(layerIdsOf))];
+async function forget(layers: Layer[]) {
+  const ids = [...new Set(layers.map(({ id }) => id))];
   const mentions = (value: unknown) => {
     const text = JSON.stringify(value);
     return ids.some((id) => text.includes(id));
   };
-  const gone = JSON.stringify(await findAnswers(ids));
+  const gone = JSON.stringify([layers, await findAnswers(ids)]);
   const wasInside = (part: unknown) =>
     idField.safeParse(part).success && gone.includes(part as string);
 
@@ -53,12 +60,14 @@ async function forget(outlines: Outline[]) {
   });
 }
 
-async function check(outlines: Outline[]) {
-  const ids = [...new Set(outlines.map(({ trail }) => trail.id))];
+async function check() {
+  const layers = await savedLayers();
+  const ids = [...new Set(layers.map(trailIdOf))];
   for (let from = 0; from < ids.length; from += TRAILS_PER_CHECK) {
     const body = { ids: ids.slice(from, from + TRAILS_PER_CHECK) };
     const hidden = (await call(offlineApi.hiddenTrails, { body })).ids;
-    if (hidden.length > 0) await forget(outlines.filter(({ trail }) => hidden.includes(trail.id)));
+    if (hidden.length > 0)
+      await forget(layers.filter((layer) => hidden.includes(trailIdOf(layer))));
   }
 }
 
@@ -66,6 +75,6 @@ let lastCheck: Promise<unknown> = Promise.resolve();
 
 /** A check that fails is made again at the next contact with the server. */
 export function forgetHiddenTrails() {
-  lastCheck = lastCheck.then(async () => check(await savedOutlines())).catch(() => undefined);
+  lastCheck = lastCheck.then(check).catch(() => undefined);
   return lastCheck;
 }
