@@ -1,6 +1,7 @@
 // An outlined button that shows the current choice and opens a menu of the others.
 
 import { StyleSheet } from 'react-native';
+import { Icon } from 'react-native-paper';
 import { useColors } from '../theme';
 import { Button } from './Button';
 import { PopupMenu } from './PopupMenu';
@@ -30,7 +31,7 @@ export function OutlinedButton({
     <Button
       mode="outlined"
       compact
-      icon={icon}
+      icon={({ color }) => <Icon source={icon} size={20} color={color} />}
       accessibilityLabel={label}
       textColor={colors.onSurface}
       onPress={onPress}

@@ -1,8 +1,9 @@
 // A layer over the whole app that holds the focus, and closes on Escape, Back or a tap beside it.
 
-import type { PropsWithChildren } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useColors } from '../theme';
+import { noteModalClosing, whenModalsAllow } from './modalTurns';
 
 type Props = PropsWithChildren<{
   label: string;
@@ -13,6 +14,14 @@ type Props = PropsWithChildren<{
 
 export function Overlay({ label, onDismiss, clear, children }: Props) {
   const colors = useColors();
+  const [presented, setPresented] = useState(false);
+
+  useLayoutEffect(() => {
+    whenModalsAllow(() => setPresented(true));
+    return noteModalClosing;
+  }, []);
+
+  if (!presented) return null;
   return (
     <Modal
       transparent

@@ -29,19 +29,19 @@ export function prefetchPictures(paths: string[]) {
   );
 }
 
-/** A picture that failed, offline or with an old token, is asked for once more when that is mended. */
-function useSecondTry(path: string) {
+/** A picture that failed, offline or with an old token, is asked for again when that is mended. */
+function useRetries(path: string) {
   const online = useOnline();
   const [failedPath, setFailedPath] = useState<string>();
-  const [retriedPath, setRetriedPath] = useState<string>();
+  const [retries, setRetries] = useState(0);
   useEffect(() => {
     if (!online || !failedPath) return;
     freshAccessToken().then(
-      () => setRetriedPath(failedPath),
+      () => setRetries((count) => count + 1),
       () => undefined,
     );
   }, [online, failedPath]);
-  return { retried: retriedPath === path, fail: () => setFailedPath(path) };
+  return { attempt: failedPath === path ? retries : 0, fail: () => setFailedPath(path) };
 }
 
 export const Picture = memo(function Picture({
@@ -52,11 +52,11 @@ export const Picture = memo(function Picture({
   onError,
   ...image
 }: Props) {
-  const { retried, fail } = useSecondTry(path);
+  const { attempt, fail } = useRetries(path);
   // A new source object makes expo-image fetch again.
   const { source, key } = useMemo(
-    () => ({ source: imageSource(path), key: `${path} ${retried}` }),
-    [path, retried],
+    () => ({ source: imageSource(path), key: `${path} ${attempt}` }),
+    [path, attempt],
   );
   return (
     <Image

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon, Surface, Text, TouchableRipple } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '../theme';
 import { IconButton } from './Button';
+import { noteModalClosing, whenModalsAllow } from './modalTurns';
 import { Overlay } from './Overlay';
 
 export type MenuItem = {
@@ -66,7 +67,8 @@ export function PopupMenu({ label, items, anchor }: Props) {
   const open = () => setVisible(true);
   const choose = (item: MenuItem) => {
     setVisible(false);
-    item.onPress();
+    noteModalClosing();
+    whenModalsAllow(item.onPress);
   };
 
   const height = shown.length * TOUCH_SIZE + 2 * MARGIN;
@@ -81,7 +83,7 @@ export function PopupMenu({ label, items, anchor }: Props) {
       {anchor ? anchor(open) : <IconButton icon="dots-vertical" label={name} onPress={open} />}
       {visible && (
         <Overlay label={name} onDismiss={() => setVisible(false)} clear>
-          <Surface elevation={2} style={[styles.menu, position]}>
+          <Surface elevation={3} style={[styles.menu, position]}>
             <ScrollView role="menu" aria-label={name}>
               {shown.map((item, index) => (
                 <Row key={index} item={item} onPress={() => choose(item)} />

@@ -98,6 +98,13 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 104 },
   toggle: { position: 'absolute', top: 9, right: 4 },
   // The room is kept, so that an error never moves the button from under a finger.
-  notes: { flexDirection: 'row', gap: 12, minHeight: 20, paddingTop: 4, paddingHorizontal: 14 },
+  notes: {
+    flexDirection: 'row',
+    gap: 12,
+    minHeight: 26,
+    paddingTop: 4,
+    paddingBottom: 6,
+    paddingHorizontal: 14,
+  },
   note: { flex: 1 },
 });

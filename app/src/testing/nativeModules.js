@@ -79,3 +79,9 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline' };
 });
+
+// No native modal is closing here, so there is nothing to wait for.
+jest.mock('../components/modalTurns', () => ({
+  noteModalClosing() {},
+  whenModalsAllow: (action) => action(),
+}));

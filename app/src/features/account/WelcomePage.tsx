@@ -1,5 +1,6 @@
 // The page around both forms: the app's name over a coast, above the form or beside it.
 
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -25,6 +26,7 @@ export function WelcomePage({ title, notice, children }: Props) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {!wide && <StatusBar style="light" />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.page, wide && styles.row]}>
