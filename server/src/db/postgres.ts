@@ -13,7 +13,7 @@ const withNamedStatements = (client: pg.PoolClient) =>
     query: (text: string, values: unknown[]) =>
       client.query({ text, values, name: statementNames.get(text) }),
     release: () => client.release(),
-  }) as PostgresPoolClient;
+  }) as unknown as PostgresPoolClient;
 
 export function postgresEngine(connectionString: string): Engine {
   // Times, counts and sums all fit in a JavaScript number.

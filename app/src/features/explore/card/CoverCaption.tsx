@@ -9,12 +9,13 @@ import { Avatar } from '../../../components/Avatar';
 import { useGo } from '../../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 
-type Props = { card: FeedCard; dates: string; withDescription: boolean };
+type Props = { card: FeedCard; dates: string; withDescription: boolean; onOpen: () => void };
 
 export function CoverCaption({
   card: { title, description, owner },
   dates,
   withDescription,
+  onOpen,
 }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -32,11 +33,19 @@ export function CoverCaption({
           variant="titleLarge"
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}
+          selectable={false}
+          onPress={onOpen}
           style={[styles.title, onCover]}>
           {title}
         </Text>
         {withDescription && !!description && (
-          <Text variant="bodyMedium" numberOfLines={2} maxFontSizeMultiplier={1.3} style={onCover}>
+          <Text
+            variant="bodyMedium"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+            selectable={false}
+            onPress={onOpen}
+            style={onCover}>
             {description}
           </Text>
         )}
@@ -77,8 +86,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   shade: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  words: { marginBottom: -6, pointerEvents: 'none' },
-  title: { fontWeight: '500', fontSize: 21, lineHeight: 26 },
+  words: { marginBottom: -6, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  title: { maxWidth: '100%', fontWeight: '500', fontSize: 21, lineHeight: 26 },
   byline: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
   owner: {
     height: TOUCH_SIZE,

@@ -25,6 +25,7 @@ export const JourneyCard = memo(function JourneyCard({
   const go = useGo();
   const { dates, figures } = useCardText(card);
   const routed = hasRoute(card);
+  const open = () => go.push('Trail', { id: card.id });
 
   return (
     <View
@@ -36,9 +37,9 @@ export const JourneyCard = memo(function JourneyCard({
           card={card}
           width={width}
           height={coverHeight + (routed ? 0 : ROUTE_HEIGHT)}
-          onOpen={() => go.push('Trail', { id: card.id })}
+          onOpen={open}
         />
-        <CoverCaption card={card} dates={dates} withDescription={!routed} />
+        <CoverCaption card={card} dates={dates} withDescription={!routed} onOpen={open} />
         {card.visibility === 'friends' && (
           <View style={styles.badge}>
             <VisibilityBadge visibility={card.visibility} />
