@@ -47,17 +47,28 @@ export async function findTrails(
     select "updatedAt" from "trails" as "edge" where "updatedAt" <= ${from}
     order by "updatedAt" desc limit 1 offset ${STRETCH.trails}), 0)`;
 
-  const page = await findPage(ctx, 'trails', words, inStretch, (condition) =>
-    readPage(
-      ctx.db.selectFrom('trails').selectAll().where(condition).where(canSeeTrail(viewerId)),
-      {
-        by: ['updatedAt', 'id'],
-        keyOf: (trail) => [trail.updatedAt, trail.id],
-        direction: 'desc',
-        cursor,
-      },
-    ),
-  );
+  const page = await findPage(ctx, 'trails', words, inStretch, (condition) => {
+    // The limit makes both engines sort the matches first, and check access only until a page is full.
+    const matches = ctx.db
+      .selectFrom('trails')
+      .select(['id', 'updatedAt'])
+      .where(condition)
+      .where('updatedAt', '<=', from)
+      .orderBy('updatedAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(Number.MAX_SAFE_INTEGER);
+    const visible = ctx.db
+      .selectFrom(matches.as('found'))
+      .innerJoin('trails', 'trails.id', 'found.id')
+      .selectAll('trails')
+      .where(canSeeTrail(viewerId));
+    return readPage(visible, {
+      by: ['found.updatedAt', 'found.id'],
+      keyOf: (trail) => [trail.updatedAt, trail.id],
+      direction: 'desc',
+      cursor,
+    });
+  });
   return { ...page, items: await trailViews(ctx.db, viewerId, page.items) };
 }
 

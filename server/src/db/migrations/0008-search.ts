@@ -29,7 +29,7 @@ function onSqlite([table, columns]: [string, string[]]) {
 
 /** Unlike pg_trgm, this needs no extension, ignores the locale and serves two characters. */
 const PAIRS_FUNCTION = `create function "pairsOf" (text) returns text[]
-  language sql immutable strict parallel safe cost 1000
+  language sql immutable strict cost 200
   as 'select array(select substr($1, at, 2) from generate_series(1, length($1) - 1) as at)'`;
 
 const onPostgres = ([table, columns]: [string, string[]]) =>
