@@ -91,7 +91,7 @@ function spaceLabels(largestFirst: Entry[]): void {
   index.finish();
   for (let zoom = LABEL_ZOOMS.first; zoom < LABEL_ZOOMS.last; zoom++) {
     const room = LABEL_SPACING_PIXELS / (256 * 2 ** zoom);
-    const smallest = 1_000_000 / 3 ** (zoom - LABEL_ZOOMS.first);
+    const smallest = 1_000_000 / 4 ** (zoom - LABEL_ZOOMS.first);
     const crowded = new Uint8Array(points.length);
     largestFirst.forEach((town, at) => {
       if (town.labelZoom > zoom && (crowded[at] || town.district || town.population < smallest))

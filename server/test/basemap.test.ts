@@ -48,17 +48,17 @@ describe('the built-in map', () => {
 
   test('has land, water and borders, and more towns the closer it gets', async () => {
     const far = await tileAt(arezzo, 4);
-    expect(far.layers).toEqual(['land', 'lakes', 'rivers', 'borders', 'towns']);
+    expect(far.layers).toEqual(['sea', 'land', 'lakes', 'rivers', 'borders', 'towns']);
     expect(far.towns).toContain('Rome');
     expect(far.towns).not.toContain('Arezzo');
     expect(await tileAt(arezzo, 11)).toMatchObject({
-      layers: ['land', 'towns'],
+      layers: ['sea', 'land', 'towns'],
       towns: expect.arrayContaining(['Arezzo']),
     });
   });
 
-  test('is empty on the open sea', async () => {
-    expect((await tileAt({ lat: 0, lng: -140 }, 9)).layers).toEqual([]);
+  test('has only sea on the open sea', async () => {
+    expect((await tileAt({ lat: 0, lng: -140 }, 9)).layers).toEqual(['sea']);
   });
 
   test.each(['12/0/0', '2/4/0', '2/0/-1', '1.5/0/0', 'a/b/c'])(

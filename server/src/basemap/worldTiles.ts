@@ -10,6 +10,14 @@ import type { Path, ShapeStore, TileAddress, TownStore } from '../places';
 const MARGIN = 64;
 const CUT: BoundingBox = [-MARGIN, -MARGIN, TILE_EXTENT + MARGIN, TILE_EXTENT + MARGIN];
 
+const WHOLE: Path = [
+  [0, 0],
+  [TILE_EXTENT, 0],
+  [TILE_EXTENT, TILE_EXTENT],
+  [0, TILE_EXTENT],
+  [0, 0],
+];
+
 function shapeLayers({ z, x, y }: TileAddress, shapes: ShapeStore) {
   const stored = Math.min(z, SHAPES_MAX_ZOOM);
   const scale = 2 ** (z - stored);
@@ -37,6 +45,8 @@ function shapeLayers({ z, x, y }: TileAddress, shapes: ShapeStore) {
     );
 
   return {
+    // Beneath the land, so that a tile which fails to load is not mistaken for open sea.
+    sea: layer(3, [WHOLE]),
     land: areas(tile.land),
     lakes: areas(tile.lakes),
     rivers: lines(tile.rivers),

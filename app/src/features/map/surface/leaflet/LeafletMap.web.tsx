@@ -11,7 +11,7 @@ import { useColors } from '../../../../theme';
 import { MAX_ZOOM, MIN_ZOOM, type MapPhoto } from '../../plot';
 import { useMapTheme } from '../../useMapTheme';
 import type { SurfaceProps } from '../types';
-import { streetLayer, worldLayers } from './baseLayers.web';
+import { streetLayer, worldLayer } from './baseLayers.web';
 import { onCopy, showCursor, showPins, showRoute } from './overlays.web';
 
 function shownOn(map: L.Map, item: L.Layer | L.Control) {
@@ -50,7 +50,7 @@ function Contents({ map, plot, size, target, cursor, ...on }: SurfaceProps & { m
     return () => void map.off(handlers);
   }, [map]);
 
-  useEffect(() => shownOn(map, worldLayers(theme)), [map, theme]);
+  useEffect(() => shownOn(map, worldLayer(theme)), [map, theme]);
   useEffect(
     () => (streets ? shownOn(map, streetLayer(streets, theme)) : undefined),
     [map, streets, theme],

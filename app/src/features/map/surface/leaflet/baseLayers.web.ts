@@ -66,6 +66,7 @@ function squaredPaper({ land, grid }: MapColors): CanvasPattern {
 function paintRules({ land, water, coast, border }: MapColors): PaintRule[] {
   const shore = { stroke: coast, width: 0.8 };
   return [
+    { dataLayer: 'sea', symbolizer: new PolygonSymbolizer({ fill: water }) },
     { dataLayer: 'land', symbolizer: new PolygonSymbolizer({ fill: land, ...shore }) },
     {
       dataLayer: 'rivers',
@@ -103,26 +104,17 @@ function labelRules({ label, land }: MapColors): LabelRule[] {
   ];
 }
 
-export function worldLayers(theme: MapTheme): L.Layer {
+/** Squared paper lies under everything, and shows at the scale of a walk or where a tile is missing. */
+export function worldLayer(theme: MapTheme): L.Layer {
   const colors = mapColors[theme];
-  return L.layerGroup([
-    tileLayer(mapsApi.worldTile, {
-      attribution: t('map.credit'),
-      maxDataZoom: BASEMAP_MAX_ZOOM,
-      backgroundColor: colors.water,
-      paintRules: paintRules(colors),
-      labelRules: labelRules(colors),
-      maxZoom: PAPER_ZOOM - 1,
-    }),
-    tileLayer(mapsApi.worldTile, {
-      attribution: t('map.credit'),
-      maxDataZoom: BASEMAP_MAX_ZOOM,
-      labelRules: labelRules(colors),
-      minZoom: PAPER_ZOOM,
-      // The library uses this as a canvas's fill style, which can be a pattern too.
-      backgroundColor: squaredPaper(colors) as unknown as string,
-    }),
-  ]);
+  return tileLayer(mapsApi.worldTile, {
+    attribution: t('map.credit'),
+    maxDataZoom: BASEMAP_MAX_ZOOM,
+    // The library uses this as a canvas's fill style, which can be a pattern too.
+    backgroundColor: squaredPaper(colors) as unknown as string,
+    paintRules: paintRules(colors).map((rule) => ({ maxzoom: PAPER_ZOOM - 1, ...rule })),
+    labelRules: labelRules(colors),
+  });
 }
 
 export function streetLayer({ bounds, minZoom, maxZoom }: StreetMap, theme: MapTheme): L.Layer {
