@@ -42,7 +42,7 @@ export async function findTrails(
 ): Promise<Page<Trail>> {
   const words = wordsOf(foldText(q));
   if (words.length === 0) return NOTHING;
-  const from = cursor ? readCursor(cursor, 2)[0] : Number.MAX_SAFE_INTEGER;
+  const from = cursor ? Number(readCursor(cursor, 2)[0]) : Number.MAX_SAFE_INTEGER;
   const inStretch = sql<SqlBool>`"updatedAt" >= coalesce((
     select "updatedAt" from "trails" as "edge" where "updatedAt" <= ${from}
     order by "updatedAt" desc limit 1 offset ${STRETCH.trails}), 0)`;
