@@ -1,11 +1,16 @@
 // Reads and resizes picked files in the browser, in a few workers so that the page never stalls.
 
 import type { Tags } from '@travel-memory/core/exif';
+import pLimit from 'p-limit';
 import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
 import type { Answer, Job } from './worker/serve';
 
 /** Leaves a core to the page. Each holds a decoded photo, so more than four would cost memory. */
-export const imageSlots = Math.max(2, Math.min(4, navigator.hardwareConcurrency - 1));
+const WORKERS = Math.max(2, Math.min(4, navigator.hardwareConcurrency - 1));
+const inTurn = pLimit(WORKERS);
+
+/** More than there are workers, so that none stands idle while storage is read and written. */
+export const imageSlots = 2 * WORKERS;
 
 const IDLE_MS = 5_000;
 const STUCK_MS = 120_000;
@@ -58,8 +63,11 @@ function ask(job: Job, decodesHeic: boolean): Promise<Answer> {
 
 async function run<Result>(job: Job): Promise<Result> {
   const isHeic = job.encoding?.format === 'heic';
-  const withDecoder = isHeic && needsHeicDecoder;
-  const answer = await ask(job, withDecoder);
+  let withDecoder = false;
+  const answer = await inTurn(() => {
+    withDecoder = isHeic && needsHeicDecoder;
+    return ask(job, withDecoder);
+  });
   if ('result' in answer) return answer.result as Result;
   if (!isHeic || withDecoder) throw new Refusal(answer.reason);
   needsHeicDecoder = true;

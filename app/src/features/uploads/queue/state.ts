@@ -8,7 +8,7 @@ import { tellOtherTabs } from './tabs';
 import type { Update } from './update';
 
 /** A batch makes hundreds of changes, and screens need not draw each one. */
-const REDRAW_MS = 200;
+const REDRAW_MS = 300;
 
 /** What the runner works from: always current, in the order of picking. */
 export const queue = createStore(() => ({
