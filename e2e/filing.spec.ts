@@ -44,7 +44,7 @@ test('two taps and the picking make a named, private trail', async ({ server, op
   const notAPhoto = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('notes') };
   const photos = [...(await shots(VERNAZZA, '05-05', 2)), ...(await shots(GENOA, '05-03', 3))];
 
-  await pickFiles(button(page, 'From photos'), [...photos, notAPhoto]);
+  await pickFiles(button(page, /^From photos/), [...photos, notAPhoto]);
   await expect(page.getByLabel('Title', { exact: true })).toHaveValue(
     'Genoa and Vernazza, May 2026',
   );
@@ -67,7 +67,7 @@ test('edits outlast another batch and a reload, and a lost answer makes no secon
   const mara = await server.signUp('Mara');
   const page = await open(mara, '/create');
   const genoa = await shots(GENOA, '05-03', 3);
-  await pickFiles(button(page, 'From photos'), [...genoa, ...(await shots(VERNAZZA, '05-05', 2))]);
+  await pickFiles(button(page, /^From photos/), [...genoa, ...(await shots(VERNAZZA, '05-05', 2))]);
 
   await button(page, 'Change album Vernazza').click();
   await page.getByRole('menuitem', { name: 'Rename' }).click();

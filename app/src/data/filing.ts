@@ -47,6 +47,7 @@ export const usePlacedPhotos = (picked: Picked[], trailId: string | undefined, e
     queryFn: ({ signal }) => preview(picked, trailId, signal),
     enabled: enabled && picked.length > 0,
     placeholderData: keepPreviousData,
+    networkMode: 'online',
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -2,35 +2,35 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Button, IconButton } from '../../components/Button';
+
+import { IconButton } from '../../components/Button';
 import { confirm } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { useColors } from '../../theme';
+
 import { discardItems, DropZone, UploadRow, usePhotoPicker, useShowsQueue } from '../uploads';
+import { FinishBar } from './FinishBar';
 import { ProposalEditor } from './ProposalEditor';
 
-import { chosenTitle, useFinish } from './useFinish';
+import { useFinish } from './useFinish';
 import { useProposal } from './useProposal';
 import { Waiting } from './Waiting';
 import { countOf, joined, periodOf } from './words';
 
 export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const { t } = useTranslation();
-  const colors = useColors();
+
   const pick = usePhotoPicker();
   const { trailId, subTrailId } = route.params ?? {};
   const state = useProposal(trailId, subTrailId);
   const finish = useFinish(state, subTrailId);
   useShowsQueue(true);
 
-  const { draftId, items, usable, proposal, complete, trail, gone } = state;
+  const { draftId, items, usable, proposal, trail, gone } = state;
   const { draft } = state.choices;
   const shown = !gone && draft && proposal;
   const refused = items.filter((item) => item.state === 'failed');
-  const unconfirmed = !!draft?.attempt && !finish.isPending;
-  const locked = unconfirmed || finish.isPending;
+  const locked = !!draft?.attempt || finish.isPending;
   const pickMore = () => pick({ draftId });
 
   async function discard() {
@@ -48,27 +48,6 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const addTitle = trail
     ? t('filing.proposal.addTitle', { title: trail.title })
     : t('filing.proposal.addTitleUnknown');
-  const action = trailId
-    ? t('filing.proposal.add', { count: usable.length })
-    : t('filing.proposal.create');
-  const footer = shown && (
-    <View style={styles.footer}>
-      {unconfirmed && (
-        <Text role="alert" variant="bodySmall" style={{ color: colors.error }}>
-          {t('filing.proposal.unconfirmed')}
-        </Text>
-      )}
-      <Button
-        mode="contained"
-        loading={finish.isPending}
-        disabled={
-          finish.isPending || !(unconfirmed || (complete && chosenTitle(draft, proposal).success))
-        }
-        onPress={() => finish.run()}>
-        {unconfirmed ? t('filing.proposal.finish') : action}
-      </Button>
-    </View>
-  );
 
   return (
     <Screen
@@ -99,7 +78,16 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
       }
       scroll
       padded
-      footer={footer}>
+      footer={
+        shown && (
+          <FinishBar
+            state={state}
+            draft={draft}
+            pending={finish.isPending}
+            onFinish={() => finish.run()}
+          />
+        )
+      }>
       <DropZone destination={locked || gone ? null : { draftId }} />
       {shown ? (
         <ProposalEditor
@@ -124,6 +112,5 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: 16, paddingVertical: 10, gap: 8 },
   refused: { gap: 4 },
 });

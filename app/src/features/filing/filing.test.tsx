@@ -45,7 +45,7 @@ async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
-async function pick(button: string, captures: object[]) {
+async function pick(button: string | RegExp, captures: object[]) {
   const files = captures.map((capture, index) => {
     const file = new File(Paths.cache, randomUUID());
     file.write(JSON.stringify(capture));
@@ -73,7 +73,7 @@ async function propose(captures: object[], params?: object) {
 }
 
 const albumRow = (title: string, count: number) =>
-  screen.findByRole('button', { name: new RegExp(`^${title}, .* ${count} photos?$`) });
+  screen.findByRole('button', { name: new RegExp(`^${title}, .* ${count} photos?(, New)?$`) });
 
 async function expectAlbums(me, id: string, expected: Record<string, number>) {
   await waitFor(async () => {
@@ -87,9 +87,9 @@ async function expectAlbums(me, id: string, expected: Record<string, number>) {
 test('Create leads to a proposal, and keeps the way back to it', async () => {
   await signIn();
   const { navigations } = open(CreateScreen, 'Create');
-  await pick('From photos', []);
-  await press('Empty trail');
-  await pick('From photos', TRIP);
+  await pick(/^From photos/, []);
+  await press(/^Empty trail/);
+  await pick(/^From photos/, TRIP);
   await screen.findByText('3 photos are waiting for albums');
   await press('Continue: Unfinished trail');
   expect(navigations.map(({ name }) => name)).toEqual(['LayerForm', 'Proposal', 'Proposal']);
@@ -136,12 +136,20 @@ test('photos picked offline are proposed on reconnect, and a refusal loses nothi
   await screen.findByText('3 photos are kept on this device');
   setOffline(false);
 
+  await albumRow('Vernazza', 1);
+  setOffline(true);
+  await pick('Pick more photos', [taken(VERNAZZA, '05-05', 11)]);
+  await screen.findByText(/^1 more photo is kept/);
+  expect(screen.getByRole('button', { name: 'Create trail and upload' })).toBeDisabled();
+  setOffline(false);
+  await albumRow('Vernazza', 2);
+
   await press('Grouping: By place');
   await press('By month', 'menuitem');
   failNext(filingApi.createTrailWithLayers, 409);
   await press('Create trail and upload');
   await screen.findByText('Failed with 409');
-  await albumRow('May', 3);
+  await albumRow('May', 4);
   await screen.findByRole('button', { name: 'Grouping: By month' });
 });
 

@@ -1,6 +1,6 @@
 // The last tap: makes the layers, hands the photos to the upload queue and opens the timeline.
 
-import { layoutOf, titleField, type FiledTrail } from '@travel-memory/core';
+import { layoutOf, type FiledTrail } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { useAction } from '../../data/action';
 import { refreshContent } from '../../data/cache';
@@ -12,9 +12,6 @@ import { fileItems } from '../uploads';
 import type { Attempt, Draft } from './draft';
 import type { ProposalState, ShownProposal } from './useProposal';
 
-export const chosenTitle = (draft: Draft, proposal: ShownProposal) =>
-  titleField.safeParse(draft.title?.trim() || proposal.title);
-
 function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Attempt {
   const [clientId, subTrails] = [randomUUID(), layoutOf(proposal)];
   const request: LayersRequest = trailId
@@ -22,7 +19,7 @@ function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Att
     : {
         body: {
           clientId,
-          title: chosenTitle(draft, proposal).data ?? proposal.title,
+          title: draft.title?.trim() || proposal.title,
           ...settled(draft.audience),
           subTrails: subTrails.filter((subTrail) => 'title' in subTrail),
         },

@@ -35,12 +35,13 @@ export function LayerRow({
   icon = 'folder-outline',
   onPress,
 }: Props) {
+  const { t } = useTranslation();
   const colors = useColors();
   const detail = photos.length > 0 && joined(periodOf(photos, { hours: true }), countOf(photos));
   return (
     <TouchableRipple
       role="button"
-      aria-label={detail ? `${title}, ${detail}` : title}
+      aria-label={[title, detail, isNew && t('filing.proposal.new')].filter(Boolean).join(', ')}
       borderless
       disabled={!onPress}
       onPress={onPress}

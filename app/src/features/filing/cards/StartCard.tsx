@@ -13,13 +13,7 @@ export function StartCard({ icon, title, hint, art, onPress }: Props) {
     ? { backgroundColor: colors.stop, borderColor: colors.stop }
     : { borderColor: colors.outlineVariant };
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={title}
-      accessibilityHint={hint}
-      borderless
-      onPress={onPress}
-      style={[styles.card, card]}>
+    <TouchableRipple role="button" borderless onPress={onPress} style={[styles.card, card]}>
       <View>
         {art}
         <View style={styles.row}>

@@ -1,0 +1,64 @@
+// The proposal's main button, and whatever keeps it from being pressed.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/Button';
+import { messageOf, useOnline } from '../../services/api';
+import { useColors } from '../../theme';
+import type { Draft } from './draft';
+import { titleError } from './TitleInput';
+import type { ProposalState } from './useProposal';
+
+type Props = { state: ProposalState; draft: Draft; pending: boolean; onFinish: () => void };
+
+export function FinishBar({ state, draft, pending, onFinish }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const online = useOnline();
+  const { trail, usable, proposal, complete, failed } = state;
+  const unplaced = usable.length - (proposal?.photos.length ?? 0);
+
+  function describe() {
+    const label = trail
+      ? t('filing.proposal.add', { count: usable.length })
+      : t('filing.proposal.create');
+    if (pending) return { label };
+    if (draft.attempt) {
+      return {
+        label: t('filing.proposal.finish'),
+        fault: t('filing.proposal.unconfirmed'),
+        onPress: onFinish,
+      };
+    }
+    if (complete) return { label, onPress: titleError(draft.title ?? '') ? undefined : onFinish };
+    if (!online) return { label, note: t('filing.proposal.unplaced', { count: unplaced }) };
+    if (!failed) return { label };
+    return {
+      label: t('common.retry'),
+      fault: messageOf(failed.error),
+      onPress: () => failed.refetch(),
+    };
+  }
+
+  const { label, note, fault, onPress } = describe();
+  return (
+    <View style={styles.bar}>
+      {!!(fault ?? note) && (
+        <Text
+          role="alert"
+          variant="bodySmall"
+          style={{ color: fault ? colors.error : colors.onSurfaceVariant }}>
+          {fault ?? note}
+        </Text>
+      )}
+      <Button mode="contained" loading={pending} disabled={!onPress} onPress={onPress}>
+        {label}
+      </Button>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: 16, paddingVertical: 10, gap: 8 },
+});
