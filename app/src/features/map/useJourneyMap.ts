@@ -14,7 +14,7 @@ export type JourneyMapOptions = {
   /** The map puts its cursor here, and pans if that is out of view. */
   focusPhotoId?: string;
   /** Also zooms in on the focus, and does so again for each new number. */
-  closeUp?: number | boolean;
+  closeUp?: number | false;
   /** Replay has moved on, or a day or a cluster was chosen. */
   onFocusChange?: (photoId: string) => void;
 };
