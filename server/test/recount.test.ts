@@ -1,6 +1,7 @@
 // Random sequences of everything that changes a trail, some of it at once. After every step, each
 // count, date, cover and order must equal what a plain walk over the photos gives.
 
+import { unpackJourney } from '@travel-memory/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addCoEditor, createLayers, uploadForm } from './support';
@@ -123,6 +124,7 @@ async function look(owner, guests, trailId: string) {
     blocked,
     leaving,
     stored,
+    journey: unpackJourney(await owner.get(`${path}/journey`)),
     photos: stored.filter(({ uploaderId }) => ![...blocked, ...leaving].includes(uploaderId)),
     choices: new Map(rows.map((row) => [row.id, row])),
   };
@@ -154,6 +156,11 @@ const albumsOf = (w, { id }) => w.albums.filter(({ subTrailId }) => subTrailId =
 const siblingLists = (w) => [w.subTrails, ...w.subTrails.map((subTrail) => albumsOf(w, subTrail))];
 
 function checkSummaries(w) {
+  const route = (photos) => photos.map(({ id, albumId, takenAt }) => [id, albumId, takenAt]);
+  const inOrder = [...w.photos].sort(
+    (a, b) => a.takenAt - b.takenAt || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1),
+  );
+  expect(route(w.journey)).toEqual(route(inOrder));
   checkLayer(w, w.trail, w.albums);
   for (const subTrail of w.subTrails) checkLayer(w, subTrail, albumsOf(w, subTrail));
   for (const album of w.albums) checkLayer(w, album, [album]);
@@ -195,37 +202,41 @@ const steps = fc.array(fc.array(operation, { minLength: 1, maxLength: 3 }), {
   maxLength: 40,
 });
 
-test('every count, date, cover and order equals a recount', { timeout: 120_000 }, async () => {
-  const succeeded = new Set<string>();
-  const property = fc.asyncProperty(fc.noBias(steps), async (sequence) => {
-    const [owner, ...guests] = await Promise.all(['Owner', 'Ken', 'Jo'].map(server.signUp));
-    const { trail, subTrail, album } = await createLayers(owner);
-    for (const { id } of [album, await addAlbum(owner, subTrail.id, 'Cliffs')])
-      for (const guest of guests) await addCoEditor(owner, guest, id);
+test(
+  'every count, date, cover, order and route equals a recount',
+  { timeout: 120_000 },
+  async () => {
+    const succeeded = new Set<string>();
+    const property = fc.asyncProperty(fc.noBias(steps), async (sequence) => {
+      const [owner, ...guests] = await Promise.all(['Owner', 'Ken', 'Jo'].map(server.signUp));
+      const { trail, subTrail, album } = await createLayers(owner);
+      for (const { id } of [album, await addAlbum(owner, subTrail.id, 'Cliffs')])
+        for (const guest of guests) await addCoEditor(owner, guest, id);
 
-    let world = await look(owner, guests, trail.id);
-    for (const step of sequence) {
-      const before = world;
-      await Promise.all(
-        step.map(async ([name, ...numbers]) => {
-          const { status } = await operations[name](before, ...numbers);
-          expect(status, name).toBeLessThan(500);
-          if (status < 300) succeeded.add(name);
-        }),
-      );
-      world = await look(owner, guests, trail.id);
-      checkSummaries(world);
-      checkStep(
-        before,
-        world,
-        step.map(([name]) => name),
-      );
-    }
+      let world = await look(owner, guests, trail.id);
+      for (const step of sequence) {
+        const before = world;
+        await Promise.all(
+          step.map(async ([name, ...numbers]) => {
+            const { status } = await operations[name](before, ...numbers);
+            expect(status, name).toBeLessThan(500);
+            if (status < 300) succeeded.add(name);
+          }),
+        );
+        world = await look(owner, guests, trail.id);
+        checkSummaries(world);
+        checkStep(
+          before,
+          world,
+          step.map(([name]) => name),
+        );
+      }
 
-    const pictures = [...world.choices.values()].filter(({ pictureId }) => pictureId);
-    const files = (await Promise.all(world.people.map((user) => filesOf(server, user)))).flat();
-    expect(files).toHaveLength(2 * (world.stored.length + pictures.length));
-  });
-  await fc.assert(property, { seed: 20260505, numRuns: 5, endOnFailure: true });
-  expect([...succeeded].sort()).toEqual(Object.keys(operations).sort());
-});
+      const pictures = [...world.choices.values()].filter(({ pictureId }) => pictureId);
+      const files = (await Promise.all(world.people.map((user) => filesOf(server, user)))).flat();
+      expect(files).toHaveLength(2 * (world.stored.length + pictures.length));
+    });
+    await fc.assert(property, { seed: 20260505, numRuns: 5, endOnFailure: true });
+    expect([...succeeded].sort()).toEqual(Object.keys(operations).sort());
+  },
+);

@@ -1,7 +1,7 @@
 // Co-editors, their invites, and the people on a custom list.
 
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { sharingApi, type Scope } from '@travel-memory/core';
+import { SECOND, sharingApi, type Scope } from '@travel-memory/core';
 import { call } from '../services/api';
 import { useAction } from './action';
 import { queryClient } from './client';
@@ -31,6 +31,11 @@ export const useCoEditors = (id: string) =>
     queryFn: ({ signal }) => call(sharingApi.listCoEditors, { params: { id } }, { signal }),
     select: ({ coEditors }) => coEditors,
     staleTime: 0,
+    // The owner gets no event when an invite is answered.
+    refetchInterval: ({ state }) =>
+      state.data?.coEditors.some(({ invitedAlbumIds }) => invitedAlbumIds.length > 0)
+        ? 15 * SECOND
+        : false,
   });
 
 export const usePeopleById = (userIds: string[]) =>

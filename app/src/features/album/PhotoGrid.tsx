@@ -2,10 +2,12 @@
 
 import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto, Person } from '@travel-memory/core';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { contentWidths, useWide } from '../../components/layout';
+import { refreshContent } from '../../data/cache';
 import { useGo } from '../../navigation/routes';
+import { isOnline } from '../../services/api';
 import { PendingTile, usePendingPhotos } from '../uploads';
 import { DayHeading } from './DayHeading';
 import { PhotoTile } from './PhotoTile';
@@ -31,6 +33,7 @@ const kindOf = (row: GridRow) => row.kind;
 export function PhotoGrid({ albumId, photos, people, selection, header, empty }: Props) {
   const go = useGo();
   const width = Math.min(useWindowDimensions().width, contentWidths.wide);
+  const [refreshing, setRefreshing] = useState(false);
   const wide = useWide();
   const columns = Math.max(3, Math.floor(width / TILE_SIDE));
   const pending = usePendingPhotos(albumId, photos);
@@ -43,6 +46,12 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
       go.navigate('Viewer', { photoId: photo.id, kind: 'album', id: albumId }),
     [go, albumId],
   );
+
+  function refresh() {
+    if (!isOnline()) return;
+    setRefreshing(true);
+    void refreshContent().finally(() => setRefreshing(false));
+  }
 
   function tileOf(tile: Tile) {
     if (!isStored(tile)) return <PendingTile item={tile} />;
@@ -82,6 +91,8 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
       renderItem={({ item }) => rowOf(item)}
       // A photo from an earlier day should come into view, not push in above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={refreshing}
+      onRefresh={refresh}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.list}

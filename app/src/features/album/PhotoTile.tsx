@@ -55,7 +55,15 @@ export const PhotoTile = memo(function PhotoTile({
         color={photo.color}
         style={[styles.tile, selected && styles.inset]}
       />
-      {uploader && <Avatar person={uploader} size={24} ring style={styles.badge} />}
+      {uploader && (
+        <Avatar
+          person={uploader}
+          label={uploader.displayName}
+          size={24}
+          ring
+          style={styles.badge}
+        />
+      )}
       {state && state !== 'locked' && (
         <View
           style={[

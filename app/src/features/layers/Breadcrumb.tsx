@@ -56,6 +56,13 @@ export function Breadcrumb({ scope, outline, style }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  link: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, flexShrink: 1, justifyContent: 'center' },
+  link: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    flexShrink: 1,
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
   here: { flexShrink: 1 },
 });

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 16,
-    paddingTop: 10,
+    paddingVertical: 8,
   },
   hint: { flex: 1 },
 });

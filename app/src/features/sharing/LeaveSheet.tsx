@@ -13,7 +13,7 @@ import { leave, type SharedScope } from '../../data/invites';
 import { useJourney } from '../../data/journey';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
-import { ChoiceRow } from './ChoiceRow';
+import { RadioRow } from './RadioRow';
 
 type Props = { scope: SharedScope; title: string; onDismiss: () => void };
 
@@ -52,14 +52,14 @@ export function LeaveSheet({ scope, title, onDismiss }: Props) {
         {() =>
           count > 0 && (
             <View role="radiogroup" aria-label={t('sharing.leave.photos')}>
-              <ChoiceRow
+              <RadioRow
                 icon="image-multiple-outline"
                 label={t('sharing.leave.keep', { count })}
                 hint={t('sharing.leave.keepHint')}
                 chosen={!removePhotos}
                 onPress={() => setRemovePhotos(false)}
               />
-              <ChoiceRow
+              <RadioRow
                 icon="delete-outline"
                 label={t('sharing.leave.remove', { count })}
                 hint={t('sharing.leave.removeHint')}

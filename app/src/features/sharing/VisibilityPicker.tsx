@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useColors } from '../../theme';
-import { ChoiceRow } from './ChoiceRow';
+import { RadioRow } from './RadioRow';
 import { CustomList } from './CustomList';
 import { levelIcons, type Audience } from './levels';
 
@@ -18,7 +18,7 @@ export function VisibilityPicker({ value, onChange }: Props) {
     <View style={styles.picker}>
       <View role="radiogroup" aria-label={t('sharing.whoCanSee')}>
         {visibilities.map((visibility) => (
-          <ChoiceRow
+          <RadioRow
             key={visibility}
             icon={levelIcons[visibility]}
             label={t(`sharing.levels.${visibility}`)}

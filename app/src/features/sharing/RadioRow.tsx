@@ -6,7 +6,7 @@ import { useColors } from '../../theme';
 
 type Props = { icon: string; label: string; hint: string; chosen: boolean; onPress: () => void };
 
-export function ChoiceRow({ icon, label, hint, chosen, onPress }: Props) {
+export function RadioRow({ icon, label, hint, chosen, onPress }: Props) {
   const colors = useColors();
   return (
     <TouchableRipple
