@@ -63,7 +63,7 @@ describe('the form', () => {
     });
   });
 
-  test("makes one of an album's photos its cover", async () => {
+  test("makes one of an album's photos its cover, and sends nothing else", async () => {
     const mara = await signIn();
     const { trail, album } = await makeTrail(mara);
     await addPhoto(mara, album.id, { localTime: '2026-05-05T08:00:00' });
@@ -75,10 +75,14 @@ describe('the form', () => {
     await choose('One of its photos', 'Change cover');
     await press(/09:00$/);
     await shown('Chosen cover');
+    await mara.call(layersApi.editAlbum, {
+      params: { id: album.id },
+      body: { title: 'Renamed elsewhere' },
+    });
     await press('Save');
     await waitFor(() => expect(currentRoute().name).toBe('Start'));
     expect((await outlineOf(mara, trail)).albums).toMatchObject([
-      { title: 'Beach', cover: { id, automatic: false } },
+      { title: 'Renamed elsewhere', cover: { id, automatic: false } },
     ]);
   });
 
@@ -90,9 +94,9 @@ describe('the form', () => {
   });
 });
 
-test('Organise moves an album from its menu, and refuses offline', async () => {
+test('Organise moves an album from its menu, sorts by date, and refuses offline', async () => {
   const mara = await signIn();
-  const { trail, subTrail } = await makeTrail(mara);
+  const { trail, subTrail, album } = await makeTrail(mara);
   await addAlbum(mara, subTrail, 'Cliffs');
   renderScreen(OrganiseScreen, 'Organise', { id: trail.id });
   const listed = () => screen.getAllByText(/^(Beach|Cliffs)$/).map(({ children }) => children[0]);
@@ -100,10 +104,15 @@ test('Organise moves an album from its menu, and refuses offline', async () => {
   await waitFor(async () => expect((await outlineOf(mara, trail)).albums[0].title).toBe('Cliffs'));
   expect(listed()).toEqual(['Cliffs', 'Beach']);
 
+  await addPhoto(mara, album.id);
+  await press('Sort by date');
+  await press('Sort');
+  await waitFor(() => expect(listed()).toEqual(['Beach', 'Cliffs']));
+
   await setOffline(true);
-  await choose('Move up', 'Options for Beach');
+  await choose('Move down', 'Options for Beach');
   await shown(/^You are offline\. Try/);
-  expect(listed()).toEqual(['Cliffs', 'Beach']);
+  expect(listed()).toEqual(['Beach', 'Cliffs']);
 });
 
 describe('an album', () => {
@@ -127,6 +136,26 @@ describe('an album', () => {
     await shown('1 photo');
     await press('Undo');
     await shown('2 photos');
+  });
+
+  test('gives the trail a cover, and merges into its neighbour', async () => {
+    const [mara, ken] = await Promise.all([signIn('Mara'), signUp('Ken')]);
+    const { trail, subTrail, album } = await makeTrail(mara);
+    const cliffs = await addAlbum(mara, subTrail, 'Cliffs');
+    await coEdit(mara, ken, album);
+    const { id } = await addPhoto(mara, album.id);
+    const { currentRoute } = renderScreen(AlbumScreen, 'Album', { id: album.id });
+    fireEvent(await find('button', /^Photo by Mara/), 'longPress');
+    await choose('Cover of the trail', 'Set as cover');
+    await shown('Cover changed');
+
+    await choose('Merge into album');
+    await press(/Cliffs/);
+    await shown(/Ken will not be able to add photos to “Cliffs”/);
+    await press('Merge');
+    await waitFor(() => expect(currentRoute().params).toEqual({ id: cliffs.id }));
+    await find('button', /^Photo by Mara/);
+    expect((await outlineOf(mara, trail)).trail.cover).toMatchObject({ id, automatic: false });
   });
 
   test('says whose photos its deletion takes', async () => {

@@ -48,10 +48,14 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
     initialValues,
     draft: `layer:${kind}:${layer?.id ?? `new:${parent?.id ?? ''}`}`,
     async onSubmit(words, { audience, coverPhotoId }) {
-      const body = { ...words, ...(audience && settled(audience)) };
+      const sharing = audience && settled(audience);
+      // The form may have opened on an old copy, so words that were left alone are not sent back.
+      const reworded = (name: keyof typeof words) =>
+        words[name] === initialValues[name] ? undefined : words[name];
+      const edit = { title: reworded('title'), description: reworded('description'), coverPhotoId };
       const { id } = layer
-        ? await editLayer({ kind, id: layer.id }, { ...body, coverPhotoId })
-        : await createLayer(kind, parent?.id ?? '', body);
+        ? await editLayer({ kind, id: layer.id }, { ...edit, ...sharing })
+        : await createLayer(kind, parent?.id ?? '', { ...words, ...sharing });
       if (picture) await savePicture({ kind, id }, picture);
       if (layer) go.goBack();
       else go.replace(screenOf[kind], { id });
