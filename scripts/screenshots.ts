@@ -66,7 +66,8 @@ async function takeScreens(page: Page): Promise<Buffer[]> {
   await named('button', 'Create trail and upload').waitFor();
   await page.waitForTimeout(5000);
   await take();
-  return screens;
+  // The proposal goes before the album, which was on the way.
+  return screens.toSpliced(3, 2, ...screens.slice(3).reverse());
 }
 
 async function writeStrip(screens: Buffer[]) {

@@ -47,8 +47,8 @@ export function useProposal(trailId?: string, subTrailId?: string) {
   }, [repeats]);
 
   const placed = usePlacedPhotos(read, trailId, allRead && !repeats && !gone);
-  // The items change as each is resized, which is no reason to arrange them again.
-  const heldIds = read.map(({ id }) => id).join();
+  // The items change as each is read and resized, which is no reason to arrange them again.
+  const heldIds = usable.map(({ id }) => id).join();
   const photos = useMemo(() => {
     const held = new Set(heldIds.split(','));
     return placed.data?.filter(({ id }) => held.has(id)).sort(byDateKnown) ?? [];

@@ -1,6 +1,7 @@
 // One sub-trail of a proposal, with the albums that get photos: grey while it is not saved.
 
 import type { ProposedAlbum, ProposedSubTrail } from '@travel-memory/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -18,7 +19,7 @@ type Props = {
   onEdit?: (editing: Editing) => void;
 };
 
-export function SubTrailCard({ subTrail, proposal, onEdit }: Props) {
+export const SubTrailCard = memo(function SubTrailCard({ subTrail, proposal, onEdit }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { title, photos, saved } = subTrail;
@@ -107,7 +108,7 @@ export function SubTrailCard({ subTrail, proposal, onEdit }: Props) {
         ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderRadius: 16, paddingTop: 8, paddingBottom: 8, paddingLeft: 8, paddingRight: 4 },
