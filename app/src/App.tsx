@@ -11,6 +11,7 @@ import { Providers } from './Providers';
 import { restoreSession, serverProblem, useSession, watchConnection } from './services/api';
 import { watchForCrashes } from './services/crashes';
 import { leaveBreadcrumb } from './services/crashes/report';
+import { completeKeyboardSupport } from './services/keyboard';
 
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
@@ -20,6 +21,7 @@ const documentTitle = {
 async function start() {
   watchForCrashes();
   watchConnection();
+  completeKeyboardSupport();
   // Whatever stops the old session from being read, signing in again is the way forward.
   await restoreSession().catch(() => undefined);
   if (useSession.getState().status === 'starting') useSession.setState({ status: 'signedOut' });

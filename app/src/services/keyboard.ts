@@ -1,0 +1,3 @@
+// Phones handle a hardware keyboard themselves.
+
+export function completeKeyboardSupport(): void {}
