@@ -14,7 +14,8 @@ import { call } from '../services/api';
 import { queryClient } from './client';
 import { forgetHiddenTrails } from './offline/hiddenTrails';
 
-type Pages = InfiniteData<FeedPage, string | null>;
+/** `headId` is the card that a page began with when it was fetched, even if that has gone since. */
+type Pages = InfiniteData<FeedPage & { headId?: string }, string | null>;
 
 const CHECK_EVERY = 30 * SECOND;
 
@@ -24,11 +25,22 @@ const checkKey = ({ filter, place = '' }: FeedChoice) => ['content', 'feedCheck'
 const cardsOf = (data?: Pages) => data?.pages.flatMap((page) => page.items) ?? [];
 const heldPages = (choice: FeedChoice) => queryClient.getQueryData<Pages>(pagesKey(choice));
 
-const fetchPage = (choice: FeedChoice, cursor: string | null, signal?: AbortSignal) =>
-  call(feedApi.page, { query: { ...choice, cursor: cursor ?? undefined } }, { signal });
+async function fetchPage(
+  choice: FeedChoice,
+  cursor: string | null,
+  signal?: AbortSignal,
+): Promise<Pages['pages'][number]> {
+  const page = await call(
+    feedApi.page,
+    { query: { ...choice, cursor: cursor ?? undefined } },
+    { signal },
+  );
+  return { ...page, headId: page.items[0]?.id };
+}
 
 const selectFeed = (data: Pages) => ({
   cards: cardsOf(data),
+  headId: data.pages[0]?.headId,
   ownTrailsUnlisted: data.pages[0]?.ownTrailsUnlisted ?? false,
 });
 
