@@ -91,6 +91,7 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
       renderItem={({ item }) => rowOf(item)}
       // A photo from an earlier day should come into view, not push in above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
       refreshing={refreshing}
       onRefresh={refresh}
       ListHeaderComponent={header}

@@ -27,10 +27,15 @@ function onSqlite([table, columns]: [string, string[]]) {
   ];
 }
 
-/** Unlike pg_trgm, this needs no extension, ignores the locale and serves two characters. */
+/**
+ * Unlike pg_trgm, this needs no extension, ignores the locale and serves two characters. It runs on
+ * every change to a trail, and `substr` at each position would be quadratic in a long trail's places.
+ */
 const PAIRS_FUNCTION = `create function "pairsOf" (text) returns text[]
   language sql immutable strict cost 200
-  as 'select array(select substr($1, at, 2) from generate_series(1, length($1) - 1) as at)'`;
+  as 'select array(select distinct one || next
+    from unnest(string_to_array($1, null), string_to_array(substr($1, 2), null)) as pairs (one, next)
+    where next is not null)'`;
 
 const onPostgres = ([table, columns]: [string, string[]]) =>
   `create index "${table}_text" on "${table}" using gin (("pairsOf"(${textOf(columns)}) collate "C"))
