@@ -143,6 +143,8 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
           keyExtractor={keyOf}
           getItemType={typeOf}
           onScroll={onScroll}
+          // A sheet that the header opens is inside this list, which would take its first tap.
+          keyboardShouldPersistTaps="handled"
           // An earlier photo that arrives must not push the header out of view.
           maintainVisibleContentPosition={{ disabled: inHeader }}
           onContentSizeChange={(inner) => inner > 0 && setGutter(width - inner)}

@@ -154,3 +154,16 @@ test('a private trail is not available to others, whatever their device remember
   await shown('Not available');
   expect(screen.queryByText('Coast week')).toBeNull();
 });
+
+test('with the keyboard up, no list around a sheet takes the tap that was meant for it', async () => {
+  const mara = await signIn();
+  const { trail, album } = await makeTrail(mara);
+  await addPhoto(mara, album.id, { localTime: '2026-05-05T10:00:00', placeBlanked: true });
+  openTrail(trail);
+  await press('Set place');
+
+  const lists = [];
+  for (let view = await screen.findByText('Use this place'); view; view = view.parent)
+    if (view.type === 'RCTScrollView') lists.push(view.props.keyboardShouldPersistTaps);
+  expect(lists).toEqual(['handled']);
+});
