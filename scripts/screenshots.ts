@@ -18,7 +18,7 @@ import { photosOf } from './demo/trails/sample';
 
 const OUT = fileURLToPath(new URL('../docs/screens.png', import.meta.url));
 const GAP = 20;
-const TO_FIRST_STOP = 345;
+const UNDER_TOP_BAR = 69;
 
 /** The sample's photos as files from a camera, with their times and positions in EXIF. */
 const cameraRoll = () =>
@@ -52,9 +52,10 @@ async function takeScreens(page: Page): Promise<Buffer[]> {
   await take();
   await named('link', /Coast week/).click();
   await named('button', /^Photo at/).waitFor();
-  await scroll(TO_FIRST_STOP);
+  const toToggle = ((await named('button', /^Timeline$/).boundingBox())?.y ?? 0) - UNDER_TOP_BAR;
+  await scroll(toToggle);
   await take();
-  await scroll(-TO_FIRST_STOP);
+  await scroll(-toToggle);
   await named('button', /^Map$/).click();
   await take();
   await named('button', /^Timeline$/).click();

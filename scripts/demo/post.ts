@@ -35,6 +35,16 @@ async function fillAlbum(cast: Cast, owner: Member, albumId: string, photos: Sam
   return Promise.all(photos.map((photo) => upload(cast[photo.uploader], albumId, photo)));
 }
 
+/** The automatic covers of drawings are much alike, so each sub-trail takes its last album's. */
+async function coverSubTrails({ call }: Member, trailId: string) {
+  const { albums } = await call(layersApi.getOutline, { params: { id: trailId } });
+  for (const [id, coverPhotoId] of new Map(
+    albums.map((album) => [album.subTrailId, album.coverPhotoId]),
+  )) {
+    await call(layersApi.editSubTrail, { params: { id }, body: { coverPhotoId } });
+  }
+}
+
 /** Answers with the trail's id. */
 export async function postTrail(cast: Cast, sample: SampleTrail): Promise<string> {
   const { title, description, visibility = 'public' } = sample;
@@ -71,5 +81,6 @@ export async function postTrail(cast: Cast, sample: SampleTrail): Promise<string
     if (coverPhotoId)
       await owner.call(layersApi.editTrail, { params: { id: trailId }, body: { coverPhotoId } });
   }
+  await coverSubTrails(owner, trailId);
   return trailId;
 }
