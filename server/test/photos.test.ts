@@ -224,7 +224,8 @@ describe('a selection', () => {
     expect(await times()).toEqual(['05-05 15:00 330', '05-06 04:00 330']);
     const {
       items: [kyoto],
-    } = await mara.get('/time-zones?q=Kyoto');
+    } = await mara.get('/time-zones?q=Kyoto&at=2026-05-05T10:00:00Z');
+    expect(kyoto).toMatchObject({ zone: 'Asia/Tokyo', offsetMinutes: 540 });
     await correct(photos, { action: 'setZone', zone: kyoto.zone, keep: 'clock' });
     expect(await times()).toEqual(['05-05 15:00 540', '05-06 04:00 540']);
   });

@@ -61,10 +61,11 @@ export function usePhotoHints(trailId: string, { kind, id }: Scope) {
   });
 }
 
-export const useZoneSearch = (q: string) =>
+/** The server gives the offsets, because a phone's `Intl` may not know every zone. */
+export const useZoneSearch = (q: string, at: string) =>
   useQuery({
-    queryKey: ['zones', q],
-    queryFn: ({ signal }) => call(correctionsApi.findZones, { query: { q } }, { signal }),
+    queryKey: ['zones', q, at],
+    queryFn: ({ signal }) => call(correctionsApi.findZones, { query: { q, at } }, { signal }),
     enabled: q.length >= limits.searchMin,
     placeholderData: keepPreviousData,
     staleTime: Infinity,

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { EARLIEST_CAPTURE, isZone, LATEST_CAPTURE } from '../capture/clock';
 import { limits } from '../limits';
 import { endpoint, pageOf } from './endpoint';
-import { idField, latField, lngField, textField } from './fields';
+import { idField, instantField, latField, lngField, textField } from './fields';
 import { placeSchema } from './models';
 import { photoIdsField } from './photos';
 
@@ -85,9 +85,9 @@ export const correctionsApi = {
   findZones: endpoint({
     method: 'GET',
     path: '/time-zones',
-    summary: 'Towns by name, each with its time zone',
-    query: z.object({ q: textField(limits.searchMax, { required: true }) }),
-    response: pageOf(placeSchema.extend({ zone: z.string() })),
+    summary: 'Towns by name, each with its time zone and the offset at an instant',
+    query: z.object({ q: textField(limits.searchMax, { required: true }), at: instantField }),
+    response: pageOf(placeSchema.extend({ zone: z.string(), offsetMinutes: z.int() })),
   }),
   getCamera: endpoint({
     method: 'GET',

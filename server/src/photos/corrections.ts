@@ -8,6 +8,7 @@ import {
   rezonedReading,
   shiftedReading,
   typedReading,
+  zoneRules,
   type Correction,
 } from '@travel-memory/core';
 import { allow, changeablePhotos } from '../access';
@@ -106,9 +107,11 @@ export const correctionRoutes: Feature = (route, ctx) => {
 
   route(correctionsApi.findZones, allow.member, async ({ userId, query }) => {
     await ctx.throttle('search', userId);
-    const items = ctx.places
-      .search(query.q)
-      .map((town) => ({ ...town, ...ctx.places.zoneAt(town) }));
+    const zones = zoneRules();
+    const items = ctx.places.search(query.q).map((town) => {
+      const { zone } = ctx.places.zoneAt(town);
+      return { ...town, zone, offsetMinutes: zones.atInstant(zone, Date.parse(query.at)) };
+    });
     return { items, nextCursor: null };
   });
 };

@@ -50,7 +50,10 @@ export const table: RoleTable = {
     request: withPhotoIds({ correction: { action: 'removePlace' } }),
   },
   'GET /trails/:id/photo-hints': { expect: viewers, request: (w) => ({ id: w.trail.id }) },
-  'GET /time-zones': { expect: anyMember, request: () => ({ query: 'q=Kyoto' }) },
+  'GET /time-zones': {
+    expect: anyMember,
+    request: () => ({ query: 'q=Kyoto&at=2026-05-05T10:00:00Z' }),
+  },
   'GET /photos/:id/camera': { expect: ownerOnly, request: onPhoto },
   'PUT /photos/:id/camera/match': {
     expect: ownerOnly,

@@ -1,7 +1,7 @@
 // Puts a selection in another time zone, chosen by a town or by its offset.
 
-import { fixedZone, limits, zoneRules } from '@travel-memory/core';
-import { useMemo, useState } from 'react';
+import { fixedZone, limits } from '@travel-memory/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Searchbar, Text } from 'react-native-paper';
@@ -17,19 +17,17 @@ import { Toggle } from './Toggle';
 const PART_HOURS = [-9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 8.75, 9.5, 10.5, 12.75, 13.75];
 const OFFSETS = [...Array.from({ length: 27 }, (_, index) => index - 12), ...PART_HOURS]
   .sort((a, b) => a - b)
-  .map((hours) => fixedZone(hours * 60));
+  .map((hours) => hours * 60);
 
 export function ZoneStep({ trailId, photos, onClose }: StepProps) {
   const { t } = useTranslation();
   const [keep, setKeep] = useState<'clock' | 'instant'>('clock');
   const [text, setText] = useState('');
-  const towns = useZoneSearch(text.trim());
-  const zones = useMemo(() => zoneRules(), []);
   const { correct } = useCorrect(trailId, onClose);
   const [{ takenAt, utcOffsetMinutes }] = photos;
+  const towns = useZoneSearch(text.trim(), new Date(takenAt).toISOString());
 
-  function row(zone: string, town?: string) {
-    const offset = zones.atInstant(zone, takenAt);
+  function row(offset: number, zone = fixedZone(offset), town?: string) {
     const shown = formatDateTime(takenAt, keep === 'clock' ? utcOffsetMinutes : offset);
     return (
       <ChoiceRow
@@ -63,15 +61,15 @@ export function ZoneStep({ trailId, photos, onClose }: StepProps) {
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {text.trim().length < limits.searchMin ? (
-          OFFSETS.map((zone) => row(zone))
+          OFFSETS.map((offset) => row(offset))
         ) : (
           <QueryState query={towns}>
             {({ items }) =>
               items.length === 0 ? (
                 <Text style={styles.list}>{t('corrections.zone.none')}</Text>
               ) : (
-                items.map(({ name, region, country, zone }) =>
-                  row(zone, [name, region, country].filter(Boolean).join(', ')),
+                items.map(({ name, region, country, zone, offsetMinutes }) =>
+                  row(offsetMinutes, zone, [name, region, country].filter(Boolean).join(', ')),
                 )
               )
             }
