@@ -16,6 +16,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    // The share sheet's "Save Image" ends an app that has no such text.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription:
+        'Travel Memory saves a photo to your library when you ask it to.',
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

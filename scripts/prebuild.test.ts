@@ -77,10 +77,12 @@ test('Android has the maps key and the link scheme, and neither backups nor plai
   expect(manifest).not.toContain('usesCleartextTraffic="true"');
 });
 
-test('iOS explains its one permission, has the link scheme and forbids plain http', () => {
-  expect(Object.keys(plist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-    'NSPhotoLibraryUsageDescription',
-  ]);
+test('iOS explains its two photo permissions, has the link scheme and forbids plain http', () => {
+  expect(
+    Object.keys(plist)
+      .filter((key) => key.endsWith('UsageDescription'))
+      .sort(),
+  ).toEqual(['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription']);
   expect(plist.NSPhotoLibraryUsageDescription).toMatch(/photos that you choose/);
   expect(plist.CFBundleURLTypes).toEqual([
     { CFBundleURLSchemes: ['travelmemory', 'org.example.trips'] },

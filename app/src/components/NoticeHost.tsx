@@ -4,7 +4,7 @@ import { SECOND } from '@travel-memory/core';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Snackbar, Surface, Text } from 'react-native-paper';
+import { Snackbar, Text } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '../theme';
 import { Button } from './Button';
 import { TAB_BAR_HEIGHT, useWide } from './layout';
@@ -42,7 +42,7 @@ function QuestionDialog() {
   const { title, message, answer } = question;
   return (
     <Overlay label={title} onDismiss={() => answer(false)}>
-      <Surface elevation={3} style={styles.dialog}>
+      <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
         <ScrollView contentContainerStyle={styles.words}>
           <Text role="heading" variant="titleLarge">
             {title}
@@ -60,7 +60,7 @@ function QuestionDialog() {
             {question.confirmLabel}
           </Button>
         </View>
-      </Surface>
+      </View>
     </Overlay>
   );
 }
@@ -86,8 +86,8 @@ export function NoticeHost() {
 }
 
 const styles = StyleSheet.create({
-  toastArea: { alignItems: 'center', paddingHorizontal: 8 },
-  toast: { width: '100%', maxWidth: 560, borderRadius: 10 },
+  toastArea: { alignSelf: 'center', maxWidth: 576 },
+  toast: { borderRadius: 10 },
   toastAction: { minHeight: TOUCH_SIZE },
   dialog: { margin: 'auto', width: '88%', maxWidth: 440, maxHeight: '85%', borderRadius: 24 },
   words: { padding: 24, paddingBottom: 8, gap: 12 },

@@ -3,7 +3,7 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, Surface, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '../theme';
 import { IconButton } from './Button';
 import { noteModalClosing, whenModalsAllow } from './modalTurns';
@@ -50,6 +50,7 @@ function Row({ item, onPress }: { item: MenuItem; onPress: () => void }) {
 
 export function PopupMenu({ label, items, anchor }: Props) {
   const { t } = useTranslation();
+  const colors = useColors();
   const window = useWindowDimensions();
   const anchorView = useRef<View>(null);
   const [visible, setVisible] = useState(false);
@@ -83,13 +84,21 @@ export function PopupMenu({ label, items, anchor }: Props) {
       {anchor ? anchor(open) : <IconButton icon="dots-vertical" label={name} onPress={open} />}
       {visible && (
         <Overlay label={name} onDismiss={() => setVisible(false)} clear>
-          <Surface elevation={3} style={[styles.menu, position]}>
+          <View
+            style={[
+              styles.menu,
+              position,
+              {
+                backgroundColor: colors.elevation.level3,
+                boxShadow: `0 2px 10px ${colors.backdrop}`,
+              },
+            ]}>
             <ScrollView role="menu" aria-label={name}>
               {shown.map((item, index) => (
                 <Row key={index} item={item} onPress={() => choose(item)} />
               ))}
             </ScrollView>
-          </Surface>
+          </View>
         </Overlay>
       )}
     </View>

@@ -12,7 +12,8 @@ export function noteModalClosing() {
 
 /** At once, unless a modal has only just closed. */
 export function whenModalsAllow(action: () => unknown) {
-  const wait = Math.min(clearAt - Date.now(), CLOSING_MS);
-  if (wait > 0) setTimeout(action, wait);
+  const wait = clearAt - Date.now();
+  // A longer wait only means that the clock has been set back.
+  if (wait > 0 && wait <= CLOSING_MS) setTimeout(() => whenModalsAllow(action), wait);
   else action();
 }

@@ -1,6 +1,6 @@
 // The keys that react-native-web leaves out: Space to choose, and arrows to move through a menu.
 
-const CHOICES = '[role=checkbox], [role=radio], [role=tab], [role=menuitem]';
+const CHOICES = '[role=checkbox], [role=radio], [role=switch], [role=tab], [role=menuitem]';
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 function onKeyDown(event: KeyboardEvent) {

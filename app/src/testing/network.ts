@@ -28,8 +28,11 @@ export async function resetNetwork() {
   offline = false;
   faults = [];
   await Promise.allSettled(underWay);
-  requests.length = 0;
+  // This wakes the app's search for its server, which must end before the server does.
   onlineManager.setOnline(true);
+  await new Promise((resolve) => setTimeout(resolve));
+  await Promise.allSettled(underWay);
+  requests.length = 0;
 }
 
 /** Reads `{ uri }` parts as a phone does: from a `file:` or a `data:` address. */

@@ -2,10 +2,11 @@
 
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { isSearchable, rememberSearch } from '../../data/search';
 import { RecentSearches } from './RecentSearches';
-import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 
 const TYPING_PAUSE = 200;
@@ -28,7 +29,13 @@ export function SearchScreen() {
 
   return (
     <Screen title={t('search.title')}>
-      <SearchField value={text} onChange={setText} onSubmit={() => submit(text)} />
+      <SearchField
+        label={t('search.placeholder')}
+        style={styles.field}
+        value={text}
+        onChange={setText}
+        onSubmit={() => submit(text)}
+      />
       {isSearchable(text) && isSearchable(query) ? (
         <SearchResults query={query} />
       ) : (
@@ -37,3 +44,7 @@ export function SearchScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { margin: 16, marginTop: 12, marginBottom: 4 },
+});

@@ -29,13 +29,25 @@ const serverAnswers = () =>
     () => false,
   );
 
+/** Cut short when the device reports a network again. */
+const pause = () =>
+  new Promise<void>((resolve) => {
+    const timer = setTimeout(end, PROBE_INTERVAL);
+    const unsubscribe = onlineManager.subscribe(end);
+    function end() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+
 /** After a request got no answer: stays offline for as long as the server is silent. */
 export async function probeServer() {
   if (probing) return;
   probing = true;
   while (hasNetwork && !(await serverAnswers())) {
     onlineManager.setOnline(false);
-    await new Promise((resolve) => setTimeout(resolve, PROBE_INTERVAL));
+    await pause();
   }
   onlineManager.setOnline(hasNetwork);
   probing = false;

@@ -3,13 +3,19 @@
 import { limits } from '@travel-memory/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { useColors } from '../../theme';
+import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton } from './Button';
+import { useColors } from '../theme';
 
-type Props = { value: string; onChange: (text: string) => void; onSubmit: () => void };
+type Props = {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  onSubmit?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function SearchField({ value, onChange, onSubmit }: Props) {
+export function SearchField({ label, value, onChange, onSubmit, style }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const input = useRef<TextInput>(null);
@@ -23,12 +29,12 @@ export function SearchField({ value, onChange, onSubmit }: Props) {
     outlineColor: colors.primary,
   };
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, style]}>
       <TextInput
         ref={input}
         role="searchbox"
-        aria-label={t('search.placeholder')}
-        placeholder={t('search.placeholder')}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
         returnKeyType="search"
         autoCapitalize="none"
@@ -40,11 +46,15 @@ export function SearchField({ value, onChange, onSubmit }: Props) {
         style={[styles.input, paint]}
       />
       <View style={styles.start}>
-        <IconButton icon="magnify" label={t('search.submit')} onPress={onSubmit} />
+        <IconButton
+          icon="magnify"
+          label={t('common.find')}
+          onPress={onSubmit ?? (() => input.current?.focus())}
+        />
       </View>
       {!!value && (
         <View style={styles.end}>
-          <IconButton icon="close" label={t('search.clearText')} onPress={clear} />
+          <IconButton icon="close" label={t('common.clearText')} onPress={clear} />
         </View>
       )}
     </View>
@@ -52,7 +62,7 @@ export function SearchField({ value, onChange, onSubmit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { margin: 16, marginTop: 12, marginBottom: 4, justifyContent: 'center' },
+  frame: { justifyContent: 'center' },
   input: { minHeight: 52, borderRadius: 26, paddingHorizontal: 52, fontSize: 16 },
   start: { position: 'absolute', left: 4 },
   end: { position: 'absolute', right: 4 },
