@@ -22,14 +22,18 @@ export function NotificationBell() {
         onPress={() => go.navigate('Notifications')}
       />
       {count > 0 && (
-        <Badge aria-hidden size={18} style={styles.badge}>
-          {shown}
-        </Badge>
+        <View aria-hidden style={styles.corner}>
+          <Badge size={18} style={styles.badge}>
+            {shown}
+          </Badge>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 3, right: 2, fontSize: 11, pointerEvents: 'none' },
+  // On Android only a view lets touches through, and a badge is text.
+  corner: { position: 'absolute', top: 3, right: 2, pointerEvents: 'none' },
+  badge: { fontSize: 11 },
 });

@@ -66,9 +66,11 @@ export function CoverCaption({
           </Text>
         </Pressable>
         {!!dates && (
-          <Text variant="bodyMedium" maxFontSizeMultiplier={1.3} style={[styles.dates, onCover]}>
-            {` · ${dates}`}
-          </Text>
+          <View style={styles.dates}>
+            <Text variant="bodyMedium" maxFontSizeMultiplier={1.3} style={onCover}>
+              {` · ${dates}`}
+            </Text>
+          </View>
         )}
       </View>
     </View>
