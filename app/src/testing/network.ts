@@ -5,6 +5,7 @@ import { act } from '@testing-library/react-native';
 import type { Endpoint } from '@travel-memory/core';
 import axios, { AxiosError, CanceledError } from 'axios';
 import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 
 const node = globalThis.node;
 
@@ -30,7 +31,7 @@ export async function resetNetwork() {
   await Promise.allSettled(underWay);
   // This wakes the app's search for its server, which must end before the server does.
   onlineManager.setOnline(true);
-  await new Promise((resolve) => setTimeout(resolve));
+  await setImmediate();
   await Promise.allSettled(underWay);
   requests.length = 0;
 }

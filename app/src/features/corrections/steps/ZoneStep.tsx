@@ -4,9 +4,10 @@ import { fixedZone, limits } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Searchbar, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { formatDateTime } from '../../../components/format';
 import { QueryState } from '../../../components/QueryState';
+import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { useZoneSearch } from '../../../data/photos';
 import { ChoiceRow } from '../ChoiceRow';
@@ -51,13 +52,7 @@ export function ZoneStep({ trailId, photos, onClose }: StepProps) {
           onChange={setKeep}
         />
         <Text variant="bodyMedium">{t(`corrections.zone.${keep}Hint`)}</Text>
-        <Searchbar
-          aria-label={t('corrections.zone.search')}
-          placeholder={t('corrections.zone.search')}
-          maxLength={limits.searchMax}
-          value={text}
-          onChangeText={setText}
-        />
+        <SearchField label={t('corrections.zone.search')} value={text} onChange={setText} />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {text.trim().length < limits.searchMin ? (
