@@ -46,9 +46,11 @@ export function UploadPanel({ albumIds, onAddPhotos }: Props) {
   if (items.length === 0) {
     if (!onAddPhotos) return null;
     return (
-      <Button mode="contained" icon="image-plus" style={styles.add} onPress={() => onAddPhotos()}>
-        {t('uploads.add')}
-      </Button>
+      <View style={styles.add}>
+        <Button mode="contained" icon="image-plus" onPress={() => onAddPhotos()}>
+          {t('uploads.add')}
+        </Button>
+      </View>
     );
   }
   const seeAll = (items.length > rows.length || items.some(needsAlbum)) && (

@@ -48,10 +48,10 @@ const PNG = Buffer.from(
 const distinct = (name: string) => ({ name, bytes: Buffer.concat([JPEG, Buffer.from(name)]) });
 
 function permit(granted: boolean, accessPrivileges = granted ? 'all' : 'none') {
-  // From Android 13 the photo picker needs no permission, and media locations need their own.
+  // Up to Android 12 this asks for storage, which the app does not declare and its pickers do not need.
   jest
     .mocked(ImagePicker.requestMediaLibraryPermissionsAsync)
-    .mockResolvedValue({ granted: granted || android, accessPrivileges });
+    .mockResolvedValue({ granted: granted && !android, accessPrivileges });
   jest
     .spyOn(PermissionsAndroid, 'request')
     .mockResolvedValue(granted ? 'granted' : 'never_ask_again');

@@ -3,15 +3,11 @@
 import { limits } from '@travel-memory/core';
 import {
   launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import type { PickResult } from './types';
 
 export async function pickFromLibrary(multiple: boolean): Promise<PickResult> {
-  // Limited access counts as granted.
-  const { granted } = await requestMediaLibraryPermissionsAsync();
-  if (!granted) return { denied: 'photos' };
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
     allowsMultipleSelection: multiple,

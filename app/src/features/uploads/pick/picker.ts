@@ -1,7 +1,11 @@
 // Picking on iOS, whose photo picker keeps the GPS position.
 
+import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { pickFromLibrary } from './library';
 import type { PickOptions, PickResult } from './types';
 
-export const pickFiles = ({ multiple }: PickOptions): Promise<PickResult> =>
-  pickFromLibrary(multiple);
+export async function pickFiles({ multiple }: PickOptions): Promise<PickResult> {
+  // Limited access counts as granted.
+  const { granted } = await requestMediaLibraryPermissionsAsync();
+  return granted ? pickFromLibrary(multiple) : { denied: 'photos' };
+}
