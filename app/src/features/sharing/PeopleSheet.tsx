@@ -1,14 +1,15 @@
 // Picks several people: from those you follow, or by a search of everyone.
 
-import { limits, type Person } from '@travel-memory/core';
+import type { Person } from '@travel-memory/core';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Searchbar, TouchableRipple } from 'react-native-paper';
+import { Icon, TouchableRipple } from 'react-native-paper';
 import { EmptyState } from '../../components/EmptyState';
 import { toast } from '../../components/notices';
 import { PagedList } from '../../components/PagedList';
 import { PersonRow } from '../../components/PersonRow';
+import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { useFollows } from '../../data/people';
 import { isSearchable, usePeopleSearch } from '../../data/search';
@@ -74,19 +75,7 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, onChange, ...shee
   const noFollows = t(`sharing.picker.${among === 'anyone' ? 'searchHint' : 'followHint'}`);
   return (
     <Sheet visible tall {...sheet}>
-      <View style={styles.head}>
-        <Searchbar
-          value={text}
-          onChangeText={setText}
-          placeholder={prompt}
-          role="searchbox"
-          aria-label={prompt}
-          clearAccessibilityLabel={t('sharing.picker.clear')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={limits.searchMax}
-        />
-      </View>
+      <SearchField label={prompt} value={text} onChange={setText} style={styles.search} />
       <PagedList
         query={everyone ? found : followed}
         extraData={chosen}
@@ -104,6 +93,6 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, onChange, ...shee
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: 16, paddingBottom: 8 },
+  search: { marginHorizontal: 16, marginBottom: 8 },
   mark: { paddingHorizontal: 8 },
 });
