@@ -2,6 +2,7 @@
 
 import * as z from 'zod';
 import { mapThemes } from '../geo/look';
+import { limits } from '../limits';
 import { endpoint, pageOf } from './endpoint';
 import { latField, lngField } from './fields';
 import { placeSchema } from './models';
@@ -41,7 +42,7 @@ export const mapsApi = {
     method: 'GET',
     path: '/places',
     summary: 'Towns by the start of their name, such as "vernaz" or "Paris, Texas"',
-    query: z.object({ q: z.string().max(100) }),
+    query: z.object({ q: z.string().max(limits.searchMax) }),
     response: pageOf(placeSchema),
   }),
   placeNear: endpoint({

@@ -5,9 +5,10 @@ import { isLocated, type JourneyPhoto, type Scope } from '@travel-memory/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { EmptyState } from '../../components/EmptyState';
+import { noteModalClosing, whenModalsAllow } from '../../components/modalTurns';
 import { Overlay } from '../../components/Overlay';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
@@ -34,6 +35,7 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
   const go = useGo();
   const focused = useIsFocused();
   const me = useAccount();
+  const insets = useSafeAreaInsets();
   const { photos, outline, onFocusChange } = options;
   const { filters, filter, setFilter, shown, plot, camera, replay } = useJourneyMap(options);
   const [fullScreen, setFullScreen] = useState(false);
@@ -42,16 +44,22 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
   const mayEdit = (photo: JourneyPhoto) =>
     [outline.trail.ownerId, photo.uploaderId].includes(me.id);
 
-  function open(photo: JourneyPhoto) {
+  /** Of two nested modals that close together, iOS dismisses only the inner one. */
+  function leave(then: () => void) {
     replay.pause();
-    go.navigate('Viewer', { kind: scope.kind, id: scope.id, photoId: photo.id });
-  }
-  function showInTimeline(photoId: string) {
-    replay.pause();
+    if (!spot || !fullScreen) return then();
     setSpot(null);
-    setFullScreen(false);
-    onShowInTimeline(photoId);
+    noteModalClosing();
+    whenModalsAllow(then);
   }
+  const open = (photo: JourneyPhoto) =>
+    leave(() => go.navigate('Viewer', { kind: scope.kind, id: scope.id, photoId: photo.id }));
+  const showInTimeline = (photoId: string) =>
+    leave(() => {
+      setSpot(null);
+      setFullScreen(false);
+      onShowInTimeline(photoId);
+    });
   const onPressPin = useLatestCallback((members: MapPhoto[]) => {
     if (members.length === 1) return open(members[0]!);
     replay.stop();
@@ -116,9 +124,8 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
   if (fullScreen && focused) {
     return (
       <Overlay label={t('map.label')} onDismiss={() => setFullScreen(false)}>
-        <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
-          {map}
-        </SafeAreaView>
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />
+        <View style={[styles.fullScreen, insets]}>{map}</View>
       </Overlay>
     );
   }
@@ -150,5 +157,6 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  fullScreen: { position: 'absolute' },
   beneath: { flexGrow: 0, maxHeight: '32%' },
 });

@@ -4,8 +4,9 @@ import { placeKey, type LatLng, type Place } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { List, Searchbar, Text } from 'react-native-paper';
+import { List, Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
+import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 import { usePlaceNear, usePlaceSearch } from '../../data/maps';
 import { messageOf } from '../../services/api';
@@ -26,7 +27,7 @@ type Props = {
 };
 
 const NO_ROUTE = plotOf([]);
-const SEARCH_LENGTH = { min: 2, max: 100 };
+const SHORTEST_SEARCH = 2;
 
 function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
   const [cursor] = useState(createCursor);
   const [text, setText] = useState('');
   const [choice, setChoice] = useState<{ at: LatLng; town?: Place }>();
-  const searching = text.trim().length >= SEARCH_LENGTH.min;
+  const searching = text.trim().length >= SHORTEST_SEARCH;
   const search = usePlaceSearch(searching ? text.trim() : '');
   const named = usePlaceNear(choice?.town ? undefined : choice?.at);
   const place = choice?.town ?? named.data?.place ?? null;
@@ -76,16 +77,11 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
 
   return (
     <Sheet visible tall title={t('map.picker.title')} footer={footer} onDismiss={onDismiss}>
-      <Searchbar
+      <SearchField
         value={text}
-        placeholder={t('map.picker.search')}
-        accessibilityLabel={t('map.picker.search')}
-        clearAccessibilityLabel={t('map.picker.clear')}
-        maxLength={SEARCH_LENGTH.max}
-        autoCorrect={false}
-        loading={search.isFetching}
-        onChangeText={setText}
-        onSubmitEditing={() =>
+        label={t('map.picker.search')}
+        onChange={setText}
+        onSubmit={() =>
           searching && !search.isPlaceholderData && towns?.[0] && choose(towns[0], towns[0])
         }
         style={styles.search}

@@ -40,6 +40,18 @@ function cameraOf({ latitude, longitude, longitudeDelta }: Region, { width }: Si
   return { centre: { lat: latitude, lng: longitude }, zoom };
 }
 
+function membersOf(index: Index, clusterId: number): MapPhoto[] {
+  try {
+    return index
+      .getLeaves(clusterId, Infinity)
+      .sort((a, b) => a.properties.index - b.properties.index)
+      .map((leaf) => leaf.properties.photo);
+  } catch {
+    // A move that ends just as the photos change gives clusters of the index before.
+    return [];
+  }
+}
+
 export function SystemMap({ label, plot, size, target, cursor, ...on }: SurfaceProps) {
   const { onMoved, onPressPin, onPressGround } = on;
   const theme = useMapTheme();
@@ -88,10 +100,8 @@ export function SystemMap({ label, plot, size, target, cursor, ...on }: SurfaceP
   );
 
   function renderCluster({ id, geometry: { coordinates } }: Cluster) {
-    const photos = index
-      .current!.getLeaves(id, Infinity)
-      .sort((a, b) => a.properties.index - b.properties.index)
-      .map((leaf) => leaf.properties.photo);
+    const photos = membersOf(index.current!, id);
+    if (photos.length === 0) return null;
     return (
       <PinMarker
         key={`${photos[0]!.id} ${photos.length}`}
