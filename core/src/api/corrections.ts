@@ -51,7 +51,6 @@ const hintsSchema = z.object({
   /** Cameras that record neither offset nor position, in a trail where another one does. */
   unzonedCameras: z.array(z.object({ camera: z.string(), photoId: z.string() })),
 });
-export type PhotoHints = z.infer<typeof hintsSchema>;
 
 const cameraSchema = z.object({
   camera: z.string().nullable(),

@@ -16,7 +16,7 @@ const others = (outcomes: object) =>
 const search = () => ({ query: 'q=coast' });
 const members = only('owner', 'friend');
 
-async function inConversation({ as }, body = (_messageId: string): unknown => undefined) {
+async function inConversation({ as }, body: (messageId: string) => unknown = () => undefined) {
   const { id } = await as.owner.post('/conversations', { userId: as.friend.id });
   const message = await as.owner.post(`/conversations/${id}/messages`, { text: 'hi' });
   return { id, body: body(message.id) };

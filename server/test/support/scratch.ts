@@ -3,10 +3,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 import { spawnServer } from './process';
 import { startTestServer } from './server';
+import { connectSocket } from './sockets';
 
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'travel-memory-'));
@@ -26,17 +26,8 @@ export async function scratchProcess(...options: Parameters<typeof spawnServer>)
   return server;
 }
 
-/** A connected socket. Rejects if the server refuses it. */
-export async function scratchSocket(url: string, token: unknown, options = {}) {
-  const socket = io(url, {
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-    ...options,
-  });
+export async function scratchSocket(...options: Parameters<typeof connectSocket>) {
+  const { socket } = await connectSocket(...options);
   onTestFinished(() => void socket.close());
-  await new Promise((resolve, reject) =>
-    socket.once('connect', () => resolve(undefined)).once('connect_error', reject),
-  );
   return socket;
 }

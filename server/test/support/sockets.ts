@@ -2,11 +2,14 @@
 
 import { io } from 'socket.io-client';
 
-export type TestSocket = Awaited<ReturnType<typeof connectSocket>>;
-
 /** Rejects with the server's reason when it refuses the token. */
-export async function connectSocket(url: string, token: unknown) {
-  const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false });
+export async function connectSocket(url: string, token: unknown, options = {}) {
+  const socket = io(url, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnection: false,
+    ...options,
+  });
   const messages: any[] = [];
   const notifications: any[] = [];
   socket.on('message:new', (message) => messages.push(message));

@@ -83,7 +83,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
                 onSent={() => list.current?.scrollToOffset({ offset: 0 })}
               />
             ) : (
-              <Text variant="bodyMedium" style={[styles.closed, { color: colors.onSurfaceVariant }]}>
+              <Text
+                variant="bodyMedium"
+                style={[styles.closed, { color: colors.onSurfaceVariant }]}>
                 {t('chat.closed')}
               </Text>
             )}

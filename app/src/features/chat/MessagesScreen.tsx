@@ -22,7 +22,11 @@ export function MessagesScreen() {
             title={t('chat.empty')}
             hint={t('chat.emptyHint')}
             actions={[
-              { label: t('people.findPeople'), icon: 'magnify', onPress: () => go.navigate('Search') },
+              {
+                label: t('people.findPeople'),
+                icon: 'magnify',
+                onPress: () => go.navigate('Search'),
+              },
             ]}
           />
         }

@@ -30,7 +30,9 @@ function change(edit: (unsent: Unsent[]) => Unsent[]) {
 }
 
 const mark = ({ clientId }: Unsent, state: Unsent['state']) =>
-  change((unsent) => unsent.map((item) => (item.clientId === clientId ? { ...item, state } : item)));
+  change((unsent) =>
+    unsent.map((item) => (item.clientId === clientId ? { ...item, state } : item)),
+  );
 
 export const discardMessage = ({ clientId }: Pick<Message, 'clientId'>) =>
   change((unsent) => unsent.filter((item) => item.clientId !== clientId));

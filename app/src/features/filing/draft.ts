@@ -68,5 +68,3 @@ export function useFilingDraft(draftId: string, items: QueueItem[]) {
     },
   };
 }
-
-export type DraftHandle = ReturnType<typeof useFilingDraft>;

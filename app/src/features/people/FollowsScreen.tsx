@@ -12,7 +12,11 @@ export function FollowsScreen({ route }: ScreenProps<'Follows'>) {
   const { id, list } = route.params;
   const { t } = useTranslation();
   const go = useGo();
-  const find = { label: t('people.findPeople'), icon: 'magnify', onPress: () => go.navigate('Search') };
+  const find = {
+    label: t('people.findPeople'),
+    icon: 'magnify',
+    onPress: () => go.navigate('Search'),
+  };
   return (
     <Screen title={t(`people.lists.${list}`)} subtitle={useProfile(id).data?.displayName}>
       <PagedList

@@ -30,7 +30,8 @@ export function SearchResults({ query }: Props) {
     go.push(screen, { id });
   };
   const found = people.data ?? [];
-  const shown = expandedFor === query || !trails.data?.length ? found : found.slice(0, PEOPLE_AT_FIRST);
+  const shown =
+    expandedFor === query || !trails.data?.length ? found : found.slice(0, PEOPLE_AT_FIRST);
   const showMore = () => (shown === found ? people.fetchNextPage() : setExpandedFor(query));
 
   const header = (
@@ -44,7 +45,9 @@ export function SearchResults({ query }: Props) {
           {t('search.morePeople')}
         </Button>
       )}
-      {!!trails.data?.length && <List.Subheader role="heading">{t('search.trails')}</List.Subheader>}
+      {!!trails.data?.length && (
+        <List.Subheader role="heading">{t('search.trails')}</List.Subheader>
+      )}
     </>
   );
 
@@ -55,7 +58,9 @@ export function SearchResults({ query }: Props) {
           query={trails}
           keyboardDismissMode="on-drag"
           ListHeaderComponent={header}
-          renderItem={({ item }) => <TrailRow trail={item} onPress={() => open('Trail', item.id)} />}
+          renderItem={({ item }) => (
+            <TrailRow trail={item} onPress={() => open('Trail', item.id)} />
+          )}
           empty={
             found.length ? undefined : (
               <EmptyState
