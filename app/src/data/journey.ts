@@ -63,3 +63,8 @@ export const journeyQuery = (scope: Scope) =>
   });
 
 export const useJourney = (scope: Scope) => useQuery(journeyQuery(scope));
+
+export function cachedJourney(scope: Scope): JourneyPhoto[] | undefined {
+  const packed = queryClient.getQueryData<PackedJourney>(keyOf(scope));
+  return packed && photosOf(packed);
+}

@@ -6,5 +6,6 @@ export * from './edits';
 export * from './requests';
 export { weave } from './plan';
 export { byDateKnown, isDated } from './shots';
+export * from './strays';
 export * from './types';
 export * from './vocabulary';

@@ -8,12 +8,12 @@ import { toast } from '../../components/notices';
 import { PopupMenu } from '../../components/PopupMenu';
 import { useAction } from '../../data/action';
 import { editLayer, movePhotos } from '../../data/layers';
+import { mayAddTo } from '../../data/outline';
 import { useAccount } from '../../services/api';
 import { useColors } from '../../theme';
 import { useConfirmedDelete, useCorrections } from '../corrections';
 import { DestinationSheet } from '../layers';
 import { BarAction } from './BarAction';
-import { mayAddTo } from './mayAddTo';
 import { SplitSheet } from './SplitSheet';
 import type { Selection } from './useSelection';
 

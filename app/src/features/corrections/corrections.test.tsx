@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { formatClock, photosApi, shownClock } from '@travel-memory/core';
+import { formatClock, layersApi, photosApi, shownClock } from '@travel-memory/core';
 import { Button } from '../../components/Button';
 import { addPhoto, makeTrail, renderScreen, signIn } from '../../testing';
 import { CorrectionHints, useCorrections } from '.';
@@ -66,6 +66,30 @@ test('offers to match a camera that records no zone', async () => {
   await screen.findByText('Time corrected');
   expect(await times()).toEqual(['05T15:00 -240', '05T15:00 -240']);
   expect(screen.queryByText(/left on home time/)).toBeNull();
+});
+
+test('a matched camera’s photos move to the albums where they now belong, and Undo takes them back', async () => {
+  const owner = await signIn();
+  const { subTrail, album } = await makeTrail(owner);
+  const evening = await owner.call(layersApi.createAlbum, {
+    params: { id: subTrail.id },
+    body: { title: 'Evening' },
+  });
+  await addPhoto(owner, album.id, { ...phone, localTime: '2026-05-05T09:00:00' });
+  await addPhoto(owner, evening.id, phone);
+  const { id } = await addPhoto(owner, album.id, canon('09:10'));
+  const albumNow = async () => (await owner.call(photosApi.getPhoto, { params: { id } })).albumId;
+  renderScreen(() => <CorrectionHints scope={{ kind: 'trail', id: album.trailId }} />);
+
+  await press('Match this camera’s clock');
+  fireEvent.press(await screen.findByRole('radio', { name: /right time: Tue 5 May, 15:00/ }));
+  await press('Match 1 photo');
+  await press('Move photo');
+  await screen.findByText('Time corrected');
+  expect(await albumNow()).toBe(evening.id);
+  await press('Undo');
+  await screen.findByText('Correction undone');
+  expect(await albumNow()).toBe(album.id);
 });
 
 test('points out blanked places until dismissed, and dates chat photos in one tap', async () => {

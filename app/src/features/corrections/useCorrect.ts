@@ -5,6 +5,7 @@ import { toast } from '../../components/notices';
 import { reportFailure, requireOnline, useAction } from '../../data/action';
 import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';
+import { moveStrays, offerRefiling } from './refile';
 
 const timeChange = { message: 'timeChanged', undo: 'undoTime' } as const;
 const placeChange = { message: 'placeChanged', undo: 'undoPlace' } as const;
@@ -23,7 +24,7 @@ const outcomes = {
 } as const satisfies Record<Correction['action'], object>;
 
 /** The toast outlives the sheet that made the change, so this uses no hook. */
-export function offerUndo(message: string, undo: () => Promise<unknown>) {
+function offerUndo(message: string, undo: () => Promise<unknown>) {
   const onPress = (): unknown =>
     requireOnline() &&
     undo().then(
@@ -33,12 +34,26 @@ export function offerUndo(message: string, undo: () => Promise<unknown>) {
   toast(message, { label: t('corrections.undo'), onPress });
 }
 
+/** For a change of clock, which can leave photos in the wrong albums. Undo takes back both. */
+export async function announceClock(
+  trailId: string,
+  photoIds: string[],
+  undo: () => Promise<unknown>,
+) {
+  const moved = await offerRefiling(trailId, photoIds);
+  if (!moved) return;
+  const message = t('corrections.timeChanged', { count: photoIds.length });
+  offerUndo(message, () => moveStrays(moved, 'from').then(undo));
+}
+
 export function announce(trailId: string, photoIds: string[], action: Correction['action']) {
   if (photoIds.length === 0) return toast(t('corrections.unchanged'));
   const { message, undo } = outcomes[action];
   const text = t(`corrections.${message}`, { count: photoIds.length });
-  if (undo) offerUndo(text, () => correctPhotos(trailId, photoIds, { action: undo }));
-  else toast(text);
+  if (!undo) return toast(text);
+  const takeBack = () => correctPhotos(trailId, photoIds, { action: undo });
+  if (action === 'shift' || action === 'setZone') void announceClock(trailId, photoIds, takeBack);
+  else offerUndo(text, takeBack);
 }
 
 type Request = { photoIds: string[]; correction: Correction };

@@ -9,7 +9,7 @@ import { QueryState } from '../../../components/QueryState';
 import { useAction } from '../../../data/action';
 import { matchCameraClock, unmatchCameraClock, useCamera } from '../../../data/photos';
 import type { StepProps } from '../selection';
-import { offerUndo } from '../useCorrect';
+import { announceClock } from '../useCorrect';
 import { PhotoStrip } from './PhotoStrip';
 import { Preview, StepSheet } from './StepSheet';
 
@@ -22,7 +22,7 @@ function split(journey: JourneyPhoto[], camera?: CameraPhotos) {
   };
 }
 
-export function MatchClockStep({ photos, journey, onClose }: StepProps) {
+export function MatchClockStep({ trailId, photos, journey, onClose }: StepProps) {
   const { t } = useTranslation();
   const [first] = useState(photos[0]);
   const camera = useCamera(first.id);
@@ -33,8 +33,7 @@ export function MatchClockStep({ photos, journey, onClose }: StepProps) {
     mutationFn: (referenceId: string) => matchCameraClock(photo.id, referenceId),
     onSuccess({ photoIds }) {
       onClose();
-      const message = t('corrections.timeChanged', { count: photoIds.length });
-      offerUndo(message, () => unmatchCameraClock(photo.id));
+      void announceClock(trailId, photoIds, () => unmatchCameraClock(photo.id));
     },
   });
 

@@ -1,0 +1,46 @@
+// After a wrong clock is put right, offers to move its photos to the albums that they now fall in.
+
+import { movesOf, straysAmong, type Stray } from '@travel-memory/core';
+import { confirm } from '../../components/notices';
+import { reportFailure } from '../../data/action';
+import { queryClient } from '../../data/client';
+import { cachedJourney } from '../../data/journey';
+import { movePhotos } from '../../data/layers';
+import { mayAddTo, outlineQuery } from '../../data/outline';
+import { t } from '../../i18n';
+import { currentAccount } from '../../services/api';
+
+export async function moveStrays(strays: Stray[], end: 'from' | 'to') {
+  for (const { albumId, photoIds } of movesOf(strays, end)) await movePhotos(albumId, photoIds);
+}
+
+/** Answers with the photos that the user chose to move, or null when moving them failed. */
+export async function offerRefiling(trailId: string, photoIds: string[]): Promise<Stray[] | null> {
+  const scope = { kind: 'trail', id: trailId } as const;
+  const albums = queryClient.getQueryData(outlineQuery(scope).queryKey)?.albums ?? [];
+  const userId = currentAccount()?.id ?? '';
+  const open = new Set(albums.filter((album) => mayAddTo(album, userId)).map(({ id }) => id));
+  const strays = straysAmong(cachedJourney(scope) ?? [], photoIds).filter(
+    ({ from, to }) => open.has(from) && open.has(to),
+  );
+  const count = strays.length;
+  const wanted =
+    count > 0 &&
+    (await confirm({
+      title: t('corrections.refile.title', { count }),
+      message: t('corrections.refile.message', { count }),
+      confirmLabel: t('corrections.refile.move', { count }),
+      cancelLabel: t('corrections.refile.leave'),
+    }));
+  if (!wanted) return [];
+
+  const move = (): Promise<Stray[] | null> =>
+    moveStrays(strays, 'to').then(
+      () => strays,
+      (error: unknown) => {
+        reportFailure(error, move);
+        return null;
+      },
+    );
+  return move();
+}
