@@ -235,6 +235,18 @@ describe('sharing', () => {
     await expect(outlineOf(ken, trail)).rejects.toMatchObject({ status: 404 });
   });
 
+  test('someone who is not followed yet is found, followed and invited in one sheet', async () => {
+    const [mara] = await Promise.all([signIn(), signUp('Quillon')]);
+    const { album } = await makeTrail(mara);
+    renderScreen(CoEditorsScreen, 'CoEditors', { kind: 'album', id: album.id });
+    await press('Invite co-editors');
+    fireEvent.changeText(await screen.findByPlaceholderText('Search people you follow'), 'quill');
+    fireEvent.press((await screen.findAllByRole('button', { name: /^Follow to invite/ }))[0]);
+    await press(/^Quillon/, 'checkbox');
+    await press('Invite 1 person');
+    await shown('Invite sent');
+  });
+
   test('an invite says what it gives, and once accepted opens the album', async () => {
     const [mara, ken] = await Promise.all([signUp(), signIn()]);
     const { album } = await makeTrail(mara);

@@ -15,6 +15,7 @@ import { useFollows } from '../../data/people';
 import { isSearchable, usePeopleSearch } from '../../data/search';
 import { useAccount } from '../../services/api';
 import { useColors } from '../../theme';
+import { StrangerRow } from './StrangerRow';
 
 type Props = {
   title: string;
@@ -34,8 +35,11 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, onChange, ...shee
   const me = useAccount();
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
-  const everyone = among === 'anyone' && isSearchable(query);
-  const followed = useFollows(me.id, 'following', everyone ? '' : query);
+  const searching = isSearchable(query);
+  const followed = useFollows(me.id, 'following', searching && among === 'anyone' ? '' : query);
+  // With no match among those followed, the others are offered to follow first.
+  const strangers = searching && among === 'followed' && followed.data?.length === 0;
+  const everyone = strangers || (searching && among === 'anyone');
   const found = usePeopleSearch(everyone ? query : '');
   const prompt = t(`sharing.picker.${among === 'anyone' ? 'searchAnyone' : 'searchFollowed'}`);
 
@@ -47,6 +51,7 @@ export function PeopleSheet({ among, chosen, most, obstacleOf, onChange, ...shee
 
   const row = (person: Person) => {
     if (person.id === me.id) return null;
+    if (strangers) return <StrangerRow key={person.id} person={person} />;
     const obstacle = obstacleOf?.(person);
     if (obstacle) return <PersonRow person={person} description={obstacle} />;
     const checked = chosen.includes(person.id);
