@@ -115,3 +115,31 @@ test('signing out wipes what was saved', async ({ open, server }) => {
   await expect.poll(() => savedOn(page)).toEqual({ answers: '', pictures: '' });
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Mara');
 });
+
+test('an opened trail has its pictures offline, also those that were never scrolled to', async ({
+  open,
+  context,
+  server,
+}) => {
+  const { ken, trail, album } = await publishTrail(server);
+  for (let day = 10; day < 22; day++)
+    await uploadPhoto(ken, album.id, { localTime: `2026-05-${day}T08:00:00` });
+  const later = await ken.post(`/trails/${trail.id}/sub-trails`, { title: 'June' });
+  const hills = await ken.post(`/sub-trails/${later.id}/albums`, { title: 'Hills' });
+  await uploadPhoto(ken, hills.id, { localTime: '2026-06-01T08:00:00' });
+  await uploadPhoto(ken, hills.id, { localTime: '2026-06-02T08:00:00' });
+  const page = await open(ken);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.getByRole('link', { name: 'Open Coast week' }).click();
+  const thumbs = async () => (await savedOn(page)).pictures.match(/\/thumb/g)?.length;
+  await expect.poll(thumbs).toBe(15);
+
+  await server.stop();
+  await context.setOffline(true);
+  await page.getByRole('link', { name: /^June/ }).click();
+  // The large sizes were never fetched, so the thumbnails stand in.
+  const first = page.getByRole('button', { name: 'Photo at 08:00' }).first().locator('img');
+  await expect
+    .poll(() => first.evaluateAll((all) => all.some((img) => img.naturalWidth > 0)))
+    .toBe(true);
+});

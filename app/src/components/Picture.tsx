@@ -41,7 +41,13 @@ function useRetries(path: string) {
       () => undefined,
     );
   }, [online, failedPath]);
-  return { attempt: failedPath === path ? retries : 0, fail: () => setFailedPath(path) };
+  const failed = failedPath === path;
+  return {
+    // Offline, the thumbnail is the size most likely to have been kept.
+    shown: failed && !online ? path.replace(/\/(card|image)$/, '/thumb') : path,
+    attempt: failed ? retries : 0,
+    fail: () => setFailedPath(path),
+  };
 }
 
 export const Picture = memo(function Picture({
@@ -52,11 +58,11 @@ export const Picture = memo(function Picture({
   onError,
   ...image
 }: Props) {
-  const { attempt, fail } = useRetries(path);
+  const { shown, attempt, fail } = useRetries(path);
   // A new source object makes expo-image fetch again.
   const { source, key } = useMemo(
-    () => ({ source: imageSource(path), key: `${path} ${attempt}` }),
-    [path, attempt],
+    () => ({ source: imageSource(shown), key: `${shown} ${attempt}` }),
+    [shown, attempt],
   );
   return (
     <Image

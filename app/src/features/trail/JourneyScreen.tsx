@@ -7,6 +7,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { cachedTrail } from '../../data/cache';
 import { albumsIn, useJourney } from '../../data/journey';
+import { useKeptThumbnails } from '../../data/offline/thumbnails';
 import { layerOf, useOutline } from '../../data/outline';
 import type { Routes } from '../../navigation/routes';
 import { hasStatus, useAccount } from '../../services/api';
@@ -24,6 +25,7 @@ export function JourneyScreen({ kind, id, view, photoId }: Props) {
   const scope = useMemo((): Scope => ({ kind, id }), [kind, id]);
   const outlineQuery = useOutline(scope);
   const journey = useJourney(scope);
+  useKeptThumbnails(journey.data);
   // The card that was tapped has all that the header needs.
   const [preview] = useState(() => (kind === 'trail' ? cachedTrail(id) : undefined));
 

@@ -20,6 +20,12 @@ export function keepPictures() {
   navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
 }
 
+export async function keepPicture(path: string) {
+  if (!('serviceWorker' in navigator) || !navigator.serviceWorker.controller) return;
+  if (await caches.match(path, { ignoreVary: true })) return;
+  await (await fetch(path, { priority: 'low' })).blob();
+}
+
 export async function forgetPictures(matches?: (id: string) => boolean) {
   if (!('caches' in window)) return;
   for (const name of await caches.keys()) {
