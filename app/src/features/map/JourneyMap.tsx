@@ -14,7 +14,7 @@ import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 import { useColors } from '../../theme';
 import { FilterChoice } from './lists/FilterChoice';
-import { NoLocation } from './lists/NoLocation';
+import { NoLocation, type PlaceStep } from './lists/NoLocation';
 import { SpotSheet } from './lists/SpotSheet';
 import { MapFrame } from './MapFrame';
 import type { MapPhoto } from './plot';
@@ -25,7 +25,7 @@ import { useJourneyMap, type JourneyMapOptions } from './useJourneyMap';
 type Props = JourneyMapOptions & {
   scope: Scope;
   onShowInTimeline: (photoId: string) => void;
-  onSetPlace?: (photoIds: string[]) => void;
+  onSetPlace?: (photoIds: string[], step: PlaceStep) => void;
   footer?: ReactNode;
 };
 
@@ -146,7 +146,7 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
             photos={unplaced}
             editable={onSetPlace ? unplaced.filter(mayEdit) : []}
             onOpen={open}
-            onSetPlace={(ids) => onSetPlace?.(ids)}
+            onSetPlace={(ids, step) => onSetPlace?.(ids, step)}
           />
         )}
         {footer}

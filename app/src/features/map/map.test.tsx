@@ -101,7 +101,15 @@ test('a hidden place shows a lock, and "Set place" offers only photos that the u
   });
   expect(within(screen.getByLabelText(/exact place hidden/)).getByTestId('map-lock')).toBeTruthy();
   fireEvent.press(screen.getByText('Set place'));
-  expect(onSetPlace).toHaveBeenCalledWith(['photo1']);
+  expect(onSetPlace).toHaveBeenCalledWith(['photo1'], 'setPlace');
+});
+
+test('several photos with no location can have their places suggested', async () => {
+  const onSetPlace = jest.fn();
+  await showJourney([genoa, nowhere, nowhere], { onSetPlace });
+  fireEvent.press(screen.getByText('Set place'));
+  fireEvent.press(await screen.findByText(/suggest places/));
+  expect(onSetPlace).toHaveBeenCalledWith(['photo1', 'photo2'], 'suggestPlaces');
 });
 
 test('replay moves along the route, pauses, and ends at the last photo', async () => {

@@ -13,12 +13,14 @@ import { useColors } from '../../../theme';
 import { PhotoSheet } from './PhotoSheet';
 import { PhotoTile } from './PhotoTile';
 
+export type PlaceStep = 'setPlace' | 'suggestPlaces';
+
 type Props = {
   photos: JourneyPhoto[];
   /** Those of them that this user may give a place. */
   editable: JourneyPhoto[];
   onOpen: (photo: JourneyPhoto) => void;
-  onSetPlace: (photoIds: string[]) => void;
+  onSetPlace: (photoIds: string[], step: PlaceStep) => void;
 };
 
 const TILE = 64;
@@ -36,9 +38,9 @@ export function NoLocation({ photos, editable, onOpen, onSetPlace }: Props) {
     if (!changed.delete(id)) changed.add(id);
     setChosen(changed);
   }
-  function finish(photoIds: string[]) {
+  function finish(photoIds: string[], step: PlaceStep = 'setPlace') {
     setChosen(null);
-    onSetPlace(photoIds);
+    onSetPlace(photoIds, step);
   }
 
   return (
@@ -90,8 +92,15 @@ export function NoLocation({ photos, editable, onOpen, onSetPlace }: Props) {
                 {t('map.noLocation.setPlaceFor', { count: picked.length })}
               </Button>
             </>
-          }
-        />
+          }>
+          <Button
+            mode="outlined"
+            icon="map-marker-question-outline"
+            onPress={() => finish(ids, 'suggestPlaces')}
+            style={styles.suggest}>
+            {t('map.noLocation.suggest')}
+          </Button>
+        </PhotoSheet>
       )}
     </View>
   );
@@ -102,5 +111,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'baseline' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   strip: { flex: 1, height: TILE, marginLeft: -2 },
+  suggest: { marginBottom: 8 },
   tile: { width: TILE },
 });
