@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { createLayers, expect, test, uploadPhoto } from './support';
 
 test('menus, choices and tabs work with the keyboard alone', async ({ open, server }) => {
   const page = await open(await server.signUp('Mara'), '/edit/trail');
@@ -14,4 +14,45 @@ test('menus, choices and tabs work with the keyboard alone', async ({ open, serv
   await page.keyboard.press('Space');
   await expect(filter).toHaveText('Friends');
   await expect(filter).toBeFocused();
+});
+
+test('links open with Enter, and the focus follows to the map and back', async ({
+  open,
+  server,
+}) => {
+  const mara = await server.signUp('Mara');
+  const { trail, subTrail, album } = await createLayers(mara);
+  await uploadPhoto(mara, album.id, { localTime: '2026-05-05T08:10:00', lat: 44.135, lng: 9.684 });
+  const page = await open(mara, `/trails/${trail.id}`);
+  const link = page.getByRole('link', { name: 'Open sub-trail Day 1' });
+  await link.press('Enter');
+  await expect(page).toHaveURL(`/sub-trails/${subTrail.id}`);
+  await expect(page.locator(':focus')).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).press('Enter');
+  await expect(link).toBeFocused();
+
+  const side = (name: string) => page.getByRole('button', { name, exact: true });
+  await side('Map').press('Enter');
+  await expect(side('Map')).toHaveAttribute('aria-pressed', 'true');
+  await expect(side('Timeline')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(side('Map')).toBeFocused();
+});
+
+test('Tab reaches every photo of a long timeline, in order', async ({ open, server }) => {
+  const mara = await server.signUp('Mara');
+  const { trail, album } = await createLayers(mara);
+  const minutes = Array.from({ length: 12 }, (_, index) => index + 10);
+  for (const n of minutes)
+    await uploadPhoto(mara, album.id, { localTime: `2026-05-${n}T08:${n}:00` });
+  const page = await open(mara, `/trails/${trail.id}`);
+  await page.getByRole('button', { name: 'Photo at 08:10' }).focus();
+  for (const n of minutes.slice(1)) {
+    const next = page.getByRole('button', { name: `Photo at 08:${n}` });
+    await expect(next).toBeAttached();
+    // Past the stop's menu.
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(next).toBeFocused();
+  }
 });

@@ -27,8 +27,18 @@ body {
   outline-offset: -2px;
 }
 
+/* Paper rounds and clips these from outside, which would cut the ring into pieces. */
+[data-testid='icon-button'] {
+  border-radius: inherit;
+}
+
 * {
   scrollbar-width: thin;
+}
+
+/* As on phones, one long word does not make a text of a few lines wider than its row. */
+[style*='line-clamp'] {
+  min-width: 0;
 }
 
 /* A screen at rest keeps its layout, and so its scroll position. */

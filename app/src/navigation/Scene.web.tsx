@@ -2,14 +2,16 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, PropsWithChildren } from 'react';
+import { useFocusReturn } from '../services/keyboard';
 
 /** A detached screen has no size in a browser, so its list would lose its place. */
 export const sceneOptions = { detachPreviousScreen: false };
 
 export function Scene({ children }: PropsWithChildren) {
   const resting = !useIsFocused();
+  const scene = useFocusReturn<HTMLDivElement>(!resting);
   return (
-    <div inert={resting} data-resting={resting || undefined} style={fill}>
+    <div ref={scene} inert={resting} data-resting={resting || undefined} style={fill}>
       {children}
     </div>
   );

@@ -4,10 +4,10 @@ import type { Profile, Trail } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SegmentedButtons } from 'react-native-paper';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
+import { Toggle } from '../../components/Toggle';
 import type { Paged } from '../../data/paging';
 import { useSharedTrails, useTrailsOf } from '../../data/people';
 import { useGo } from '../../navigation/routes';
@@ -43,14 +43,13 @@ export function ProfileTrails({ profile, own, onRefresh }: Props) {
         <View style={styles.header}>
           <ProfileHeader profile={profile} own={own} />
           {own && (
-            <SegmentedButtons
+            <Toggle
               value={shelf}
-              onValueChange={setShelf}
-              buttons={(['own', 'shared'] as const).map((value) => ({
-                value,
-                label: t(`people.shelves.${value}`),
-                labelStyle: styles.shelf,
-              }))}
+              onChange={setShelf}
+              options={[
+                { value: 'own', label: t('people.shelves.own') },
+                { value: 'shared', label: t('people.shelves.shared') },
+              ]}
             />
           )}
         </View>
@@ -74,5 +73,4 @@ export function ProfileTrails({ profile, own, onRefresh }: Props) {
 const styles = StyleSheet.create({
   grid: { padding: 10 },
   header: { padding: 6, paddingBottom: 10, gap: 14 },
-  shelf: { lineHeight: 26 },
 });

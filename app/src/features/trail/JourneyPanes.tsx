@@ -9,16 +9,18 @@ import {
   type Trail,
 } from '@travel-memory/core';
 import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWide } from '../../components/layout';
 import { QueryState } from '../../components/QueryState';
+import { Toggle } from '../../components/Toggle';
+import { useFocusReturn } from '../../services/keyboard';
 import { useColors } from '../../theme';
 import { CorrectionHints, useCorrections } from '../corrections';
 import { JourneyMap } from '../map';
 import { Timeline } from '../timeline';
 import { Header } from './header/Header';
-import { ViewToggle } from './header/ViewToggle';
 import { NoPhotos } from './NoPhotos';
 import { offstage } from './offstage';
 import { PartStrip } from './Parts';
@@ -47,6 +49,7 @@ function FocusedMap({ focus, ...map }: ComponentProps<typeof JourneyMap> & { foc
 
 export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const { scope, trail, outline, photos } = shown;
+  const { t } = useTranslation();
   const colors = useColors();
   const corrections = useCorrections(trail.id);
   const { width } = useWindowDimensions();
@@ -60,7 +63,20 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const [mapSeen, setMapSeen] = useState(mapInView);
   if (mapInView && !mapSeen) setMapSeen(true);
 
-  const toggle = <ViewToggle view={view} onChange={link.setView} />;
+  const timelinePane = useFocusReturn<View>(!onMap);
+  const mapPane = useFocusReturn<View>(onMap);
+
+  const toggle = (
+    <Toggle
+      value={view}
+      options={[
+        { value: 'timeline', label: t('trail.timeline'), icon: 'timeline-clock-outline' },
+        { value: 'map', label: t('trail.map'), icon: 'map-outline' },
+      ]}
+      onChange={link.setView}
+      style={styles.toggle}
+    />
+  );
   const header = (
     <>
       <Header {...shown} />
@@ -80,6 +96,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   return (
     <View style={styles.fill}>
       <View
+        ref={timelinePane}
         aria-hidden={onMap}
         style={[styles.pane, split ? styles.left : styles.centre, onMap && offstage]}>
         <Timeline
@@ -98,6 +115,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
       </View>
       {mapSeen && (
         <View
+          ref={mapPane}
           aria-hidden={!mapInView}
           style={[
             styles.pane,
@@ -114,7 +132,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
               outline={outline}
               onFocusChange={link.onMapMove}
               onShowInTimeline={link.showInTimeline}
-              onSetPlace={(photoIds) => corrections.open(photoIds, 'setPlace')}
+              onSetPlace={corrections.open}
               footer={(onMap || !split) && <PartStrip scope={scope} outline={outline} />}
             />
           ) : (
@@ -133,5 +151,12 @@ const styles = StyleSheet.create({
   centre: { width: '100%', maxWidth: COLUMN_WIDTH },
   left: { left: 0, width: TIMELINE_WIDTH },
   right: { left: TIMELINE_WIDTH, right: 0, borderLeftWidth: StyleSheet.hairlineWidth },
+  toggle: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
   whole: { left: 0, right: 0 },
 });

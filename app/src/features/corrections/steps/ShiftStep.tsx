@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { formatDateTime } from '../../../components/format';
 import { TextField } from '../../../components/TextField';
+import { Toggle } from '../../../components/Toggle';
 import { useForm } from '../../../components/useForm';
 import { correctPhotos } from '../../../data/photos';
 import { t as translate } from '../../../i18n';
 import { idsOf, type StepProps } from '../selection';
 import { announce } from '../useCorrect';
 import { Preview, StepSheet } from './StepSheet';
-import { Toggle } from './Toggle';
 
 const amount = z
   .string()

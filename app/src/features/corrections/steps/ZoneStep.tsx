@@ -9,11 +9,11 @@ import { formatDateTime } from '../../../components/format';
 import { QueryState } from '../../../components/QueryState';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
+import { Toggle } from '../../../components/Toggle';
 import { useZoneSearch } from '../../../data/photos';
 import { ChoiceRow } from '../ChoiceRow';
 import { idsOf, type StepProps } from '../selection';
 import { useCorrect } from '../useCorrect';
-import { Toggle } from './Toggle';
 
 const PART_HOURS = [-9.5, -3.5, -2.5, 3.5, 4.5, 5.5, 5.75, 6.5, 8.75, 9.5, 10.5, 12.75, 13.75];
 const OFFSETS = [...Array.from({ length: 27 }, (_, index) => index - 12), ...PART_HOURS]

@@ -1,3 +1,0 @@
-// Phones handle a hardware keyboard themselves.
-
-export function completeKeyboardSupport(): void {}
