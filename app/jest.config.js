@@ -23,7 +23,11 @@ const project = (platform) => ({
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/src/testing/environment.js',
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/nativeModules.js'],
+  setupFiles: [
+    '<rootDir>/src/testing/hermes.js',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/src/testing/nativeModules.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/eachTest.ts'],
 });
 
