@@ -5,7 +5,7 @@ import type { JourneyPhoto } from '@travel-memory/core';
 import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { addPhoto, makeTrail, renderScreen, signIn } from '../../testing';
 import { exportGpx, JourneyMap, PlacePicker } from '.';
 
@@ -80,6 +80,22 @@ test('a cluster zooms in, and one that cannot split lists its photos', async () 
   press(/^2 photos/);
   expect(screen.getByRole('heading', { name: '2 photos' })).toBeTruthy();
   expect(screen.getByRole('button', { name: /10:00/ })).toBeTruthy();
+});
+
+test('the list of a spot closes before the full-screen map that it lies on', async () => {
+  await showJourney([pisa, pisa], { onShowInTimeline() {} });
+  press('Full screen');
+  layOut();
+  press(/^2 photos/);
+  const modals = () => screen.UNSAFE_queryAllByType(Modal);
+  expect(modals()).toHaveLength(2);
+
+  const modalTurns = jest.requireMock('../../components/modalTurns');
+  const turn = jest.spyOn(modalTurns, 'whenModalsAllow').mockImplementationOnce(() => {});
+  fireEvent.press(screen.getByText('Show in timeline'));
+  expect(modals()).toHaveLength(1);
+  act(turn.mock.lastCall[0]);
+  expect(modals()).toHaveLength(0);
 });
 
 test('a flight over the Pacific is a dashed arc, cut at the date line and framed on it', async () => {
