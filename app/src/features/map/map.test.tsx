@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Modal, Platform } from 'react-native';
+import { forgetSession } from '../../services/api';
 import { addPhoto, makeTrail, renderScreen, signIn } from '../../testing';
 import { exportGpx, JourneyMap, PlacePicker } from '.';
 
@@ -179,15 +180,18 @@ test('a place is picked by name or by a tap', async () => {
   expect(onPick).toHaveBeenLastCalledWith(vernazza, expect.objectContaining({ name: 'Vernazza' }));
 });
 
-test('GPX goes to the share sheet under a safe name', async () => {
+test('GPX goes to the share sheet under a safe name, and is wiped at sign-out', async () => {
   const me = await signIn();
   const { trail, album } = await makeTrail(me, { title: '../Côte: d’Azur?' });
   await addPhoto(me, album.id, genoa);
   await exportGpx(trail);
-  const file = new File(Paths.cache, 'Côte d Azur.gpx');
+  const file = new File(Paths.cache, 'shared', 'Côte d Azur.gpx');
   expect(shareAsync).toHaveBeenCalledWith(
     file.uri,
     expect.objectContaining({ mimeType: 'application/gpx+xml' }),
   );
   expect(await file.text()).toContain('<trkpt lat="44.410000" lon="8.930000">');
+
+  await forgetSession();
+  expect(file.exists).toBe(false);
 });

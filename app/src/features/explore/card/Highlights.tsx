@@ -67,16 +67,13 @@ export function Highlights({ card, width, height, onOpen }: Props) {
           <Cover layer={card} size="card" style={size} />
         </Pressable>
         {others.map(({ id, color }, index) => (
-          <Pressable
-            key={index}
-            aria-hidden
-            tabIndex={-1}
-            onPress={onOpen}
-            style={[size, { backgroundColor: color }]}>
+          <View key={index} style={[size, { backgroundColor: color }]}>
             {interest !== 'none' && index <= page && (
-              <Picture path={photoPath(id, 'card')} style={size} />
+              <Pressable aria-hidden tabIndex={-1} onPress={onOpen}>
+                <Picture path={photoPath(id, 'card')} style={size} />
+              </Pressable>
             )}
-          </Pressable>
+          </View>
         ))}
       </ScrollView>
       {others.length > 0 && (
@@ -86,8 +83,7 @@ export function Highlights({ card, width, height, onOpen }: Props) {
               key={index}
               style={[
                 styles.dot,
-                { backgroundColor: colors.onOverlay },
-                index !== page && styles.otherDot,
+                { backgroundColor: index === page ? colors.onOverlay : colors.outline },
               ]}
             />
           ))}
@@ -108,11 +104,9 @@ const styles = StyleSheet.create({
     gap: 4,
     padding: 5,
     borderRadius: 8,
-    opacity: 0.8,
     pointerEvents: 'none',
   },
   dot: { width: 5, height: 5, borderRadius: 3 },
-  otherDot: { opacity: 0.45 },
   arrow: { position: 'absolute', top: '42%', marginTop: -TOUCH_SIZE / 2 },
   previous: { left: 8 },
   next: { right: 8 },
