@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { createLayers, expect, test, uploadPhoto } from './support';
 
 test('menus, choices and tabs work with the keyboard alone', async ({ open, server }) => {
@@ -55,4 +56,24 @@ test('Tab reaches every photo of a long timeline, in order', async ({ open, serv
     await page.keyboard.press('Tab');
     await expect(next).toBeFocused();
   }
+});
+
+test('the focus shows on a photo', async ({ open, server }) => {
+  const mara = await server.signUp('Mara');
+  const { album } = await createLayers(mara);
+  await uploadPhoto(mara, album.id, { localTime: '2026-05-05T08:10:00' });
+  const page = await open(mara, `/albums/${album.id}`);
+  const tile = page.getByRole('button', { name: /^Photo by Mara/ });
+  await tile.press('ArrowRight');
+  await expect
+    .poll(async () => {
+      const edge = sharp(await tile.screenshot()).extract({
+        left: 1,
+        top: 40,
+        width: 1,
+        height: 1,
+      });
+      return (await edge.removeAlpha().raw().toBuffer()).toString('hex');
+    })
+    .toBe('0077aa');
 });

@@ -27,6 +27,20 @@ body {
   outline-offset: -2px;
 }
 
+/* A control's picture covers its outline, so the ring is drawn again on top, in two tones that show
+   on any photo or fill. */
+:is([role='button'], [role='link'], [role='checkbox'], [role='radio']):focus-visible::after {
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  border-radius: inherit;
+  box-shadow:
+    inset 0 0 0 2px light-dark(#0077aa, #8ccdf7),
+    inset 0 0 0 4px light-dark(#f9fdff, #0f1519);
+  pointer-events: none;
+  content: '';
+}
+
 /* Paper rounds and clips these from outside, which would cut the ring into pieces. */
 [data-testid='icon-button'] {
   border-radius: inherit;
