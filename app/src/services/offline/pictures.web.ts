@@ -22,9 +22,6 @@ export function keepPictures() {
 
 export async function keepPicture(path: string) {
   if (!('serviceWorker' in navigator) || !navigator.serviceWorker.controller) return;
-  // A new version of the worker cannot take over while the old one is kept busy.
-  const { installing, waiting } = await navigator.serviceWorker.ready;
-  if (installing || waiting) return;
   if (await caches.match(path, { ignoreVary: true })) return;
   await (await fetch(path, { priority: 'low' })).blob();
 }

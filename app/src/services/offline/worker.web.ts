@@ -10,7 +10,6 @@ import { PICTURE_CACHE_PREFIX, PICTURE_URL } from './pictureUrls';
 
 /** Filled in by the build. */
 declare const SHELL_FILES: { url: string; revision: string | null }[];
-declare const self: { skipWaiting(): Promise<void> };
 
 /** About 200 MB in all, at the usual weight of each size. */
 const PICTURES_KEPT = { thumb: 3000, card: 300, image: 100, 'route-picture': 300 };
@@ -26,7 +25,8 @@ const dropWhenRefused = (cacheName: string): WorkboxPlugin => ({
   },
 });
 
-void self.skipWaiting();
+// A new version waits until the app's tabs close: taking over from a busy worker stalls page loads.
+// The page itself comes from the server, so it is the new one at once.
 clientsClaim();
 
 registerRoute(

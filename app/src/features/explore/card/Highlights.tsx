@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/Button';
 import { Cover } from '../../../components/Cover';
 import { photoPath, Picture } from '../../../components/Picture';
 import { TOUCH_SIZE, useColors } from '../../../theme';
+import { CARD_RADIUS } from './size';
 
 type Props = { card: FeedCard; width: number; height: number; onOpen: () => void };
 
@@ -63,7 +64,8 @@ export function Highlights({ card, width, height, onOpen }: Props) {
           role="link"
           aria-label={t('explore.open', { title: card.title })}
           onPress={onOpen}
-          onFocus={() => showInterest('mouse')}>
+          onFocus={() => showInterest('mouse')}
+          style={styles.cover}>
           <Cover layer={card} size="card" style={size} />
         </Pressable>
         {others.map(({ id, color }, index) => (
@@ -96,6 +98,8 @@ export function Highlights({ card, width, height, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // So that the focus ring follows the card's corners.
+  cover: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   dots: {
     position: 'absolute',
     top: 14,
