@@ -47,6 +47,7 @@ start_seaweedfs() {
       -volume.max=200 -volume.minFreeSpace=50MiB "${flags[@]}" >log 2>&1
   ) &
   weed_pid=$!
+  disown
   curl -s -o /dev/null --noproxy '*' --retry 90 --retry-delay 1 --retry-connrefused "$TEST_S3_ENDPOINT" ||
     { tail "$services/seaweedfs/log"; return 1; }
 }

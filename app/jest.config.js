@@ -36,4 +36,6 @@ module.exports = {
   globalSetup: '<rootDir>/src/testing/startServer.js',
   globalTeardown: '<rootDir>/src/testing/stopServer.js',
   testTimeout: 60_000,
+  // Jest would leave one core idle, which on two cores is half of them.
+  maxWorkers: '100%',
 };
