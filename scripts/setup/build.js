@@ -2,6 +2,7 @@
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { install } from './install.js';
 import { packages, root, tracked } from './state.js';
 
 const parts = [
@@ -34,5 +35,7 @@ async function build({ name, what, inputs }) {
   process.exitCode = 1;
 }
 
-if (['ci', 'install'].includes(process.env.npm_command)) packages.begin()();
+// For a global install from git, npm runs this without having installed the build tools.
+if (!packages.exists()) install();
+else if (['ci', 'install'].includes(process.env.npm_command)) packages.begin()();
 await Promise.all(parts.map(build));

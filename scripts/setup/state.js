@@ -30,11 +30,10 @@ export function tracked({ inputs, output, record, salt = '' }) {
   const fingerprint = () =>
     inputs.reduce(hashInto, createHash('sha256').update(salt)).digest('hex');
   const file = join(root, record);
+  const exists = () => existsSync(join(root, output));
   return {
-    isCurrent: () =>
-      existsSync(join(root, output)) &&
-      existsSync(file) &&
-      readFileSync(file, 'utf8') === fingerprint(),
+    exists,
+    isCurrent: () => exists() && existsSync(file) && readFileSync(file, 'utf8') === fingerprint(),
     /** Answers with a function to call once the making has succeeded. */
     begin() {
       const before = fingerprint();

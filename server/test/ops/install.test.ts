@@ -1,7 +1,7 @@
 // Installs the package outside the checkout, as an operator would.
 
 import { exec } from 'node:child_process';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -36,12 +36,9 @@ describe.each([
     { timeout: 1_500_000 },
     async ({ expect }) => {
       const folder = scratchFolder();
-      writeFileSync(
-        join(folder, 'package.json'),
-        JSON.stringify({ allowScripts: { 'better-sqlite3': true } }),
-      );
-      await run(`npm install --prefer-offline "${await source(folder)}"`, folder);
-      const command = join(folder, 'node_modules/.bin/travel-memory');
+      const flags = `--global --prefix "${folder}" --install-links --allow-scripts=better-sqlite3`;
+      await run(`npm install ${flags} --prefer-offline "${await source(folder)}"`, folder);
+      const command = join(folder, 'bin/travel-memory');
       expect(await run(`"${command}" --help`, folder)).toContain('reset-password');
 
       const server = await spawnServer({ DATA_DIR: join(folder, 'data') }, command);

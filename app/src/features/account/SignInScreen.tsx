@@ -11,7 +11,7 @@ import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/routes';
 import { ApiError, beginSession, send, useSession } from '../../services/api';
 import { emailInput } from './emailInput';
-import { WelcomePage } from './WelcomePage';
+import { EntryFrame } from './EntryFrame';
 
 /** A refusal here is about what was typed, so it belongs beside the field. */
 function blamePassword(error: unknown): never {
@@ -33,7 +33,7 @@ export function SignInScreen() {
   });
 
   return (
-    <WelcomePage title={t('account.welcomeBack')} notice={expiredEmail && t('account.expired')}>
+    <EntryFrame title={t('account.welcomeBack')} notice={expiredEmail && t('account.expired')}>
       <TextField
         form={form}
         name="email"
@@ -62,7 +62,7 @@ export function SignInScreen() {
         <Text variant="bodyMedium">{t('account.newHere')}</Text>
         <Button onPress={() => go.replace('SignUp')}>{t('account.signUp')}</Button>
       </View>
-    </WelcomePage>
+    </EntryFrame>
   );
 }
 

@@ -10,7 +10,7 @@ import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/routes';
 import { beginSession, send } from '../../services/api';
 import { emailInput } from './emailInput';
-import { WelcomePage } from './WelcomePage';
+import { EntryFrame } from './EntryFrame';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function SignUpScreen() {
   });
 
   return (
-    <WelcomePage title={t('account.join')}>
+    <EntryFrame title={t('account.join')}>
       <TextField
         form={form}
         name="email"
@@ -74,7 +74,7 @@ export function SignUpScreen() {
       <Button style={styles.other} onPress={() => go.replace('SignIn')}>
         {t('account.haveAccount')}
       </Button>
-    </WelcomePage>
+    </EntryFrame>
   );
 }
 

@@ -14,7 +14,7 @@ import { RouteArt } from './RouteArt';
 
 type Props = PropsWithChildren<{ title: string; notice?: string }>;
 
-export function WelcomePage({ title, notice, children }: Props) {
+export function EntryFrame({ title, notice, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const wide = useWide();
