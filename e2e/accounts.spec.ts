@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '@travel-memory/core';
-import { createLayers, expect, PASSWORD, test } from './support';
+import { endSessionsAt, createLayers, expect, PASSWORD, test } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -77,7 +77,7 @@ test('a session outlives its access token, and an ended one keeps the draft', as
   await expect(page.getByText(`@${mara.handle}`).first()).toBeVisible();
   await page.goBack();
 
-  await server.ctx.db.deleteFrom('sessions').execute();
+  await endSessionsAt(page, server, '**/api/trails');
   await page.getByLabel('Title').press('Enter');
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByLabel('Email')).toHaveValue(mara.email);

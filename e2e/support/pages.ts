@@ -1,6 +1,7 @@
 // What a person does in most browser tests.
 
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { TestServer } from '../../server/test/support';
 
 export const PHONE = { width: 390, height: 844 };
 export const WIDE = { width: 1280, height: 800 };
@@ -23,3 +24,14 @@ export async function pickFiles(button: Locator, files: Files) {
   await button.click();
   await (await chooser).setFiles(files);
 }
+
+/** Ends every session as the next request to `url` is made, so that no other request is first to find out. */
+export const endSessionsAt = (page: Page, server: TestServer, url: string) =>
+  page.route(
+    url,
+    async (route) => {
+      await server.ctx.db.deleteFrom('sessions').execute();
+      await route.continue();
+    },
+    { times: 1 },
+  );
