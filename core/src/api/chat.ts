@@ -4,9 +4,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import { clientIdField, idField, textField } from './fields';
-import { personSchema } from './models';
-
-const time = z.string().meta({ format: 'date-time' });
+import { personSchema, timeSchema } from './models';
 
 export const conversationSchema = z.object({
   id: z.string(),
@@ -14,7 +12,7 @@ export const conversationSchema = z.object({
   memberIds: z.array(z.string()),
   /** Null for a deleted user, who can no longer be written to. */
   other: personSchema.nullable(),
-  lastMessageAt: time.nullable(),
+  lastMessageAt: timeSchema.nullable(),
   lastText: z.string().nullable(),
   lastSenderId: z.string().nullable(),
   unread: z.boolean(),
@@ -27,7 +25,7 @@ export const messageSchema = z.object({
   senderId: z.string(),
   clientId: z.string().nullable(),
   text: z.string(),
-  sentAt: time,
+  sentAt: timeSchema,
   readBy: z.array(z.string()),
 });
 export type Message = z.infer<typeof messageSchema>;

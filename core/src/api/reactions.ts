@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import { clientIdField, textField } from './fields';
-import { personSchema, trailSchema } from './models';
+import { personSchema, timeSchema, trailSchema } from './models';
 
 const likesSchema = trailSchema.pick({ likeCount: true, likedByMe: true });
 
@@ -16,7 +16,7 @@ export const commentSchema = z.object({
   text: z.string(),
   /** A deleted comment is erased, so none that is listed has this set. */
   deleted: z.boolean(),
-  createdAt: trailSchema.shape.createdAt,
+  createdAt: timeSchema,
 });
 export type Comment = z.infer<typeof commentSchema>;
 

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import { textField } from './fields';
-import { personSchema, trailSchema } from './models';
+import { personSchema, trailSchema, timeSchema } from './models';
 
 export const searchField = textField(limits.searchMax).refine(
   (text) => [...text].length >= limits.searchMin,
@@ -15,7 +15,7 @@ const pagedSearch = pageQuery.extend({ q: searchField });
 
 export const searchEntrySchema = z.object({
   query: z.string(),
-  at: z.string().meta({ format: 'date-time' }),
+  at: timeSchema,
 });
 
 export const searchApi = {

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { endpoint } from './endpoint';
 import { idField } from './fields';
-import { personSchema } from './models';
+import { personSchema, timeSchema } from './models';
 
 export const inviteSchema = z.object({
   id: z.string(),
@@ -18,7 +18,7 @@ export const inviteSchema = z.object({
   fromId: z.string(),
   toId: z.string(),
   status: z.enum(['pending', 'accepted', 'declined', 'revoked']),
-  createdAt: z.string().meta({ format: 'date-time' }),
+  createdAt: timeSchema,
 });
 export type Invite = z.infer<typeof inviteSchema>;
 

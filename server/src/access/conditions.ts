@@ -3,7 +3,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 /** A user's id, or a column or placeholder that holds one. */
-type UserId = string | Expression<string>;
+export type UserId = string | Expression<string>;
 
 export const notBlocked = (a: UserId, b: UserId) => sql<SqlBool>`(
   not exists (select 1 from "blocks" where "blockerId" = ${a} and "blockedId" = ${b})
@@ -13,7 +13,7 @@ export const notBlocked = (a: UserId, b: UserId) => sql<SqlBool>`(
 export const canSeeUser = (viewer: UserId, users = 'users') =>
   sql<SqlBool>`(${sql.id(users, 'status')} = 'active' and ${notBlocked(viewer, sql.ref<string>(`${users}.id`))})`;
 
-export const isCoEditor = (viewer: UserId, trailId: Expression<string>) => sql<SqlBool>`exists (
+const isCoEditor = (viewer: UserId, trailId: Expression<string>) => sql<SqlBool>`exists (
   select 1 from "albumEditors" as "editor"
   where "editor"."trailId" = ${trailId} and "editor"."userId" = ${viewer})`;
 

@@ -1,10 +1,8 @@
 // Which of the trails that a reader can see are listed in Explore.
 
 import type { FeedFilter } from '@travel-memory/core';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import { canSeeTrail } from './conditions';
-
-type UserId = string | Expression<string>;
+import { sql, type SqlBool } from 'kysely';
+import { canSeeTrail, type UserId } from './conditions';
 
 /** Spelled as in the partial index, and with no parameter, so that both engines use the index. */
 export const isListable = sql<SqlBool>`"trails"."visibility" in ('public', 'friends') and "trails"."hidden" = 0`;

@@ -19,7 +19,6 @@ export {
   canSeeTrail,
   canSeeUser,
   contributors,
-  isCoEditor,
   notBlocked,
 } from './conditions';
 export { changeablePhotos, mayChangePhoto } from './photos';
