@@ -3,3 +3,4 @@
 export { failNext, requests, setOffline } from './network';
 export { addPhoto, JPEG_URI, makeTrail, PASSWORD, signIn, signUp, type TestUser } from './people';
 export { renderScreen } from './render';
+export { press, shows } from './user';

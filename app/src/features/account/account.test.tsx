@@ -1,11 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { accountsApi } from '@travel-memory/core';
 import { onSignOut, useSession } from '../../services/api';
-import { failNext, PASSWORD, renderScreen, signIn, signUp } from '../../testing';
+import { failNext, PASSWORD, press, renderScreen, signIn, signUp } from '../../testing';
 import { SignInScreen, signOut, SignUpScreen } from '.';
 
 const fill = (label: string, text: string) => userEvent.paste(screen.getByLabelText(label), text);
-const press = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 const status = () => useSession.getState().status;
 
 test('sign-up says what is wrong beside each field, whether the app or the server noticed', async () => {

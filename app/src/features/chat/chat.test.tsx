@@ -1,17 +1,15 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { chatApi, notificationsApi, settingsApi } from '@travel-memory/core';
-import { renderScreen, setOffline, signIn, signUp } from '../../testing';
+import { press, renderScreen, setOffline, shows, signIn, signUp } from '../../testing';
 import { LiveHost } from '../notifications';
 import { ConversationScreen } from './ConversationScreen';
 import { MessagesScreen } from './MessagesScreen';
 
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const shows = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
+const type = async (text: string) =>
+  userEvent.paste(await screen.findByPlaceholderText('Message'), text);
 
 async function write(text: string) {
-  await userEvent.paste(await screen.findByPlaceholderText('Message'), text);
+  await type(text);
   await press('Send');
 }
 
@@ -52,8 +50,9 @@ test('a new message appears in the list with an unread dot', async () => {
 test('a conversation sends, receives and marks as read, and refuses text that is too long', async () => {
   const { mara, ken, id, say, stored } = await pair();
   renderScreen(live(ConversationScreen), 'Conversation', { id });
-  await write('x'.repeat(2002));
+  await type('x'.repeat(2002));
   await shows('2 characters too long');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   await write('Where next?');
   await waitFor(async () => expect(await stored()).toEqual(['Where next?']));
   await say(ken, 'Kyoto');

@@ -5,6 +5,7 @@ import {
   addPhoto,
   failNext,
   makeTrail,
+  press,
   renderScreen,
   setOffline,
   signIn,
@@ -13,9 +14,6 @@ import {
 import { CommentsScreen } from '../comments/CommentsScreen';
 import { ExploreScreen } from './ExploreScreen';
 import { PlaceFeedScreen } from './PlaceFeedScreen';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 /** Other tests share the server, so this one reads only the trails of someone it follows. */
 async function followedTrail(title: string) {

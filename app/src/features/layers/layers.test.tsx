@@ -4,8 +4,10 @@ import {
   addPhoto,
   failNext,
   makeTrail,
+  press,
   renderScreen,
   setOffline,
+  shows,
   signIn,
   signUp,
 } from '../../testing';
@@ -17,10 +19,6 @@ import { LayerFormScreen } from './LayerFormScreen';
 import { OrganiseScreen } from './OrganiseScreen';
 
 const find = (role: string, name: string | RegExp) => screen.findByRole(role, { name });
-const press = async (name: string | RegExp, role = 'button') =>
-  void fireEvent.press(await find(role, name), {});
-const shown = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const outlineOf = (user, { id }) => user.call(layersApi.getOutline, { params: { id } });
 const addAlbum = (user, { id }, title: string) =>
   user.call(layersApi.createAlbum, { params: { id }, body: { title } });
@@ -45,7 +43,7 @@ describe('the form', () => {
     const mara = await signIn();
     const first = renderScreen(LayerFormScreen, 'LayerForm', { kind: 'trail' });
     await press('Create trail');
-    await shown('This cannot be empty');
+    await shows('This cannot be empty');
     await userEvent.paste(screen.getByLabelText('Title'), 'Coast week');
     await press(/^Friends/, 'radio');
     await find('button', 'Discard');
@@ -74,7 +72,7 @@ describe('the form', () => {
     });
     await choose('One of its photos', 'Change cover');
     await press(/09:00$/);
-    await shown('Chosen cover');
+    await shows('Chosen cover');
     await mara.call(layersApi.editAlbum, {
       params: { id: album.id },
       body: { title: 'Renamed elsewhere' },
@@ -90,7 +88,7 @@ describe('the form', () => {
     const { trail } = await makeTrail(await signUp(), { visibility: 'public' });
     await signIn();
     renderScreen(LayerFormScreen, 'LayerForm', { kind: 'trail', id: trail.id });
-    await shown('Only the owner can change this');
+    await shows('Only the owner can change this');
   });
 });
 
@@ -111,7 +109,7 @@ test('Organise moves an album from its menu, sorts by date, and refuses offline'
 
   await setOffline(true);
   await choose('Move down', 'Options for Beach');
-  await shown(/^You are offline\. Try/);
+  await shows(/^You are offline\. Try/);
   expect(listed()).toEqual(['Beach', 'Cliffs']);
 });
 
@@ -130,12 +128,12 @@ describe('an album', () => {
     expect(screen.getAllByRole('button', { name: 'Add photos' })).toHaveLength(1);
 
     await press('Select Wed 6 May', 'checkbox');
-    await shown('1 selected');
+    await shows('1 selected');
     await press('Move');
     await press(/Cliffs/);
-    await shown('1 photo');
+    await shows('1 photo');
     await press('Undo');
-    await shown('2 photos');
+    await shows('2 photos');
   });
 
   test('gives the trail a cover, and merges into its neighbour', async () => {
@@ -147,11 +145,11 @@ describe('an album', () => {
     const { currentRoute } = renderScreen(AlbumScreen, 'Album', { id: album.id });
     fireEvent(await find('button', /^Photo by Mara/), 'longPress');
     await choose('Cover of the trail', 'Set as cover');
-    await shown('Cover changed');
+    await shows('Cover changed');
 
     await choose('Merge into album');
     await press(/Cliffs/);
-    await shown(/Ken will not be able to add photos to “Cliffs”/);
+    await shows(/Ken will not be able to add photos to “Cliffs”/);
     await press('Merge');
     await waitFor(() => expect(currentRoute().params).toEqual({ id: cliffs.id }));
     await find('button', /^Photo by Mara/);
@@ -165,7 +163,7 @@ describe('an album', () => {
     await Promise.all([mara, ken, ken].map((user) => addPhoto(user, album.id)));
     const { currentRoute } = renderScreen(AlbumScreen, 'Album', { id: album.id });
     await choose('Delete album');
-    await shown(/deletes 3 photos.*2 are by Ken and 1 is yours/s);
+    await shows(/deletes 3 photos.*2 are by Ken and 1 is yours/s);
     await press('Delete');
     await waitFor(() => expect(currentRoute().name).toBe('Start'));
     expect((await outlineOf(mara, trail)).albums).toEqual([]);
@@ -187,7 +185,7 @@ describe('an album', () => {
     await choose('Leave album');
     await press(/^Take my photo out/, 'radio');
     await press('Leave');
-    await shown('You left “Beach”');
+    await shows('You left “Beach”');
     expect((await outlineOf(mara, trail)).albums).toMatchObject([{ photoCount: 1, editorIds: [] }]);
   });
 
@@ -195,7 +193,7 @@ describe('an album', () => {
     const { album } = await makeTrail(await signUp());
     await signIn();
     renderScreen(AlbumScreen, 'Album', { id: album.id });
-    await shown('Not available');
+    await shows('Not available');
   });
 });
 
@@ -205,7 +203,7 @@ describe('sharing', () => {
     await mara.call(peopleApi.follow, { params: { id: ken.id } });
     const { trail } = await makeTrail(mara);
     const { currentRoute } = renderScreen(VisibilityScreen, 'Visibility', { id: trail.id });
-    await shown(/sees where each photo was taken/);
+    await shows(/sees where each photo was taken/);
     await press(/^Custom/, 'radio');
     await press('Choose people');
     await press(/^Ken/, 'checkbox');
@@ -225,11 +223,11 @@ describe('sharing', () => {
     await press('Invite co-editors');
     for (const name of [/^Ken/, /^Jo/]) await press(name, 'checkbox');
     await press('Invite 2 people');
-    await shown('Invited to all albums');
-    await shown('Edits 1 of 2, invited to 1');
+    await shows('Invited to all albums');
+    await shows('Edits 1 of 2, invited to 1');
 
     await press('Remove Ken');
-    await shown(/Their photos stay/);
+    await shows(/Their photos stay/);
     fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
     await waitFor(() => expect(screen.queryByText('Ken')).not.toBeOnTheScreen());
     await expect(outlineOf(ken, trail)).rejects.toMatchObject({ status: 404 });
@@ -244,7 +242,7 @@ describe('sharing', () => {
     fireEvent.press((await screen.findAllByRole('button', { name: /^Follow to invite/ }))[0]);
     await press(/^Quillon/, 'checkbox');
     await press('Invite 1 person');
-    await shown('Invite sent');
+    await shows('Invite sent');
   });
 
   test('an invite says what it gives, and once accepted opens the album', async () => {
@@ -252,7 +250,7 @@ describe('sharing', () => {
     const { album } = await makeTrail(mara);
     const { id } = await invited(mara, ken, album);
     const { navigations } = renderScreen(() => <InviteActions inviteId={id} />);
-    await shown('Add your photos to “Beach”. You will see the whole trail.');
+    await shows('Add your photos to “Beach”. You will see the whole trail.');
     await press('Accept');
     await press('Open album');
     expect(navigations).toEqual([{ name: 'Album', params: { id: album.id } }]);

@@ -6,16 +6,21 @@ import {
   searchApi,
   sharingApi,
 } from '@travel-memory/core';
-import { failNext, makeTrail, renderScreen, requests, signIn, signUp } from '../../testing';
+import {
+  failNext,
+  makeTrail,
+  press,
+  renderScreen,
+  requests,
+  shows,
+  signIn,
+  signUp,
+} from '../../testing';
 import { NotificationsScreen } from '../notifications/NotificationsScreen';
 import { SearchScreen } from '../search/SearchScreen';
 import { FollowsScreen } from './FollowsScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const shows = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const about = ({ id }: { id: string }) => ({ params: { id } });
 
 test('the own profile starts with 0 trails, and lists what is shared with the user', async () => {

@@ -3,7 +3,7 @@ import { accountsApi, peopleApi } from '@travel-memory/core';
 import { Linking } from 'react-native';
 import { beginSession, currentAccount, send, useSession } from '../../services/api';
 import { setUnits } from '../../services/units';
-import { PASSWORD, renderScreen, signIn, signUp } from '../../testing';
+import { PASSWORD, press, renderScreen, shows, signIn, signUp } from '../../testing';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { CreditsScreen } from './CreditsScreen';
@@ -13,10 +13,6 @@ import { PendingDeletionScreen } from './PendingDeletionScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 const fill = (label: string, text: string) => userEvent.paste(screen.getByLabelText(label), text);
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const shows = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const signedOut = () => waitFor(() => expect(useSession.getState().status).toBe('signedOut'));
 const sessionFor = (email: string, password: string) =>
   send(accountsApi.signIn, { body: { email, password } });

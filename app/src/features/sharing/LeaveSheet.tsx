@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { toast } from '../../components/notices';
 import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
@@ -13,7 +14,6 @@ import { leave, type SharedScope } from '../../data/invites';
 import { useJourney } from '../../data/journey';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
-import { RadioRow } from './RadioRow';
 
 type Props = { scope: SharedScope; title: string; onDismiss: () => void };
 
@@ -52,18 +52,20 @@ export function LeaveSheet({ scope, title, onDismiss }: Props) {
         {() =>
           count > 0 && (
             <View role="radiogroup" aria-label={t('sharing.leave.photos')}>
-              <RadioRow
+              <ChoiceRow
+                radio
                 icon="image-multiple-outline"
                 label={t('sharing.leave.keep', { count })}
                 hint={t('sharing.leave.keepHint')}
-                chosen={!removePhotos}
+                checked={!removePhotos}
                 onPress={() => setRemovePhotos(false)}
               />
-              <RadioRow
+              <ChoiceRow
+                radio
                 icon="delete-outline"
                 label={t('sharing.leave.remove', { count })}
                 hint={t('sharing.leave.removeHint')}
-                chosen={removePhotos}
+                checked={removePhotos}
                 onPress={() => setRemovePhotos(true)}
               />
             </View>

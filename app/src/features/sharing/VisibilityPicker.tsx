@@ -4,8 +4,8 @@ import { visibilities } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { useColors } from '../../theme';
-import { RadioRow } from './RadioRow';
 import { CustomList } from './CustomList';
 import { levelIcons, type Audience } from './levels';
 
@@ -18,12 +18,13 @@ export function VisibilityPicker({ value, onChange }: Props) {
     <View style={styles.picker}>
       <View role="radiogroup" aria-label={t('sharing.whoCanSee')}>
         {visibilities.map((visibility) => (
-          <RadioRow
+          <ChoiceRow
+            radio
             key={visibility}
             icon={levelIcons[visibility]}
             label={t(`sharing.levels.${visibility}`)}
             hint={t(`sharing.levelHints.${visibility}`)}
-            chosen={visibility === value.visibility}
+            checked={visibility === value.visibility}
             onPress={() => onChange({ ...value, visibility })}
           />
         ))}

@@ -2,7 +2,16 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 import { layersApi, photosApi } from '@travel-memory/core';
 import { ScrollView } from 'react-native';
 import { queryClient } from '../../data/client';
-import { addPhoto, failNext, makeTrail, renderScreen, signIn, signUp } from '../../testing';
+import {
+  addPhoto,
+  failNext,
+  makeTrail,
+  press,
+  renderScreen,
+  shows,
+  signIn,
+  signUp,
+} from '../../testing';
 import { SubTrailScreen } from './SubTrailScreen';
 import { TrailScreen } from './TrailScreen';
 
@@ -10,10 +19,6 @@ const GENOA = { lat: 44.4056, lng: 8.9463 };
 const PISA = { lat: 43.7228, lng: 10.4017 };
 const ATHENS = { lat: 37.9755, lng: 23.7348 };
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const shown = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const tiles = () => screen.getAllByRole('button', { name: /^Photo at/ });
 const openTrail = ({ id }, params = {}) => renderScreen(TrailScreen, 'Trail', { id, ...params });
 
@@ -38,7 +43,7 @@ test('a trip reads as days, stops, legs, gaps and a change of the clocks', async
     'Clocks go forward 1 h · UTC+3',
     'Day 7 · Sat 9 May',
   ])
-    await shown(text);
+    await shows(text);
 
   await press('Photo at 10:00, Genoa');
   await press('Open album Beach', 'link');
@@ -55,7 +60,7 @@ test('a party without GPS is one stop that opens to every photo with its time', 
     await addPhoto(mara, album.id, { localTime: `2026-05-05T20:0${minute}:00` });
   const { navigations } = renderScreen(SubTrailScreen, 'SubTrail', { id: subTrail.id });
 
-  await shown('Evening');
+  await shows('Evening');
   expect(tiles()).toHaveLength(4);
   await press('Show all 7 photos');
   expect(tiles()).toHaveLength(7);
@@ -73,7 +78,7 @@ test('past the header, the day sticks, and the scrubber and the list of days mov
   for (const day of [3, 4, 5, 6, 7, 8])
     await addPhoto(mara, album.id, { localTime: `2026-05-0${day}T10:00:00` });
   openTrail(trail);
-  await shown('Day 1 · Sun 3 May');
+  await shows('Day 1 · Sun 3 May');
 
   const [list] = within(screen.getByTestId('timeline')).UNSAFE_getAllByType(ScrollView);
   const size = { width: 390, height: 844 };
@@ -99,12 +104,12 @@ test('the uploader hides a stop, and is asked before revealing it', async () => 
 
   await press('Change this stop: Genoa');
   await press('Hide this place', 'menuitem');
-  await shown('1 photo · Exact place hidden');
+  await shows('1 photo · Exact place hidden');
   await press('Change this stop: Genoa');
   await press('Reveal this place', 'menuitem');
-  await shown(/gives away the address/);
+  await shows(/gives away the address/);
   await press('Reveal');
-  await shown('1 photo · Liguria, Italy');
+  await shows('1 photo · Liguria, Italy');
 });
 
 test('a reader goes from a stop to the map and back, and can change nothing', async () => {
@@ -114,19 +119,19 @@ test('a reader goes from a stop to the map and back, and can change nothing', as
   await signIn('Ken');
   const { currentRoute } = openTrail(trail);
 
-  await shown('Day 1 · Sun 3 May');
+  await shows('Day 1 · Sun 3 May');
   expect(screen.queryByRole('button', { name: /Add photos|Change this stop/ })).toBeNull();
   await press('Show on map: Genoa');
   expect(currentRoute().params.view).toBe('map');
   expect(screen.queryByText('Day 1 · Sun 3 May')).toBeNull();
   await press('Show in timeline');
-  await shown('Day 1 · Sun 3 May');
+  await shows('Day 1 · Sun 3 May');
 });
 
 test('an empty trail shows its layers and leads on to photos or a sub-trail', async () => {
   const { trail } = await makeTrail(await signIn());
   const { navigations } = openTrail(trail);
-  await shown('No photos yet');
+  await shows('No photos yet');
   expect(screen.getByRole('link', { name: /Day 1/ })).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /Beach/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add photos' })).toBeOnTheScreen();
@@ -143,7 +148,7 @@ test('the header comes at once from the tapped card, and a failed load can be re
   openTrail(trail);
   expect(screen.getByText('Down the coast.')).toBeOnTheScreen();
   await press('Retry');
-  await shown('No photos yet');
+  await shows('No photos yet');
 });
 
 test('a private trail is not available to others, whatever their device remembers', async () => {
@@ -151,7 +156,7 @@ test('a private trail is not available to others, whatever their device remember
   await signIn('Ken');
   queryClient.setQueryData(['content', 'feed'], { items: [trail] });
   openTrail(trail);
-  await shown('Not available');
+  await shows('Not available');
   expect(screen.queryByText('Coast week')).toBeNull();
 });
 

@@ -7,6 +7,7 @@ import {
   addPhoto,
   failNext,
   makeTrail,
+  press,
   renderScreen,
   setOffline,
   signIn,
@@ -16,8 +17,6 @@ import { ViewerScreen } from './ViewerScreen';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const press = async (name: string | RegExp) =>
-  void fireEvent.press(await screen.findByRole('button', { name }));
 const AREZZO = { lat: 43.4674, lng: 11.8851 };
 
 async function trailOfThree(owner) {
