@@ -128,3 +128,34 @@ test('a date is picked from the calendar and a place by name, then the photo is 
     endAt: '2026-05-05T11:00:00.000Z',
   });
 });
+
+test('a photo whose location was blanked gets a place by a tap on the map', async ({
+  server,
+  open,
+}) => {
+  const mara = await server.signUp('Mara');
+  const { trail, photos } = await walk(mara);
+  const { albumId } = photos[0];
+  const meta = { localTime: '2026-05-05T14:00:00', placeBlanked: true };
+  const { id } = await uploadPhoto(mara, albumId, meta);
+  const page = await open(mara, `/trails/${trail.id}`);
+  await expect(page.getByText('1 photo arrived with its location blanked out.')).toBeVisible();
+  await button(page, 'Set place').click();
+
+  const sheet = page.getByRole('dialog');
+  await expect(button(page, 'Use this place')).toBeDisabled();
+  const map = sheet.locator('.leaflet-container');
+  await map.hover();
+  const { width, height } = await map.boundingBox();
+  await map.click({ position: { x: width / 2 + 30, y: height / 2 - 30 } });
+  await expect(sheet).toContainText('Arezzo');
+  await button(page, 'Use this place').click();
+  await expect(page.getByText('Place set', { exact: true })).toBeVisible();
+
+  // The map opened on the photo before it, and the tap was a little to the north-east.
+  const { lat, lng, placeName } = await mara.get(`/photos/${id}`);
+  expect(placeName).toBe('Arezzo');
+  expect(lat).toBeGreaterThan(AREZZO.lat);
+  expect(lng).toBeGreaterThan(AREZZO.lng);
+  await expect(page.getByText('blanked out')).toBeHidden();
+});

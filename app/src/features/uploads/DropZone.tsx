@@ -6,8 +6,8 @@ import type { Destination } from './queue/item';
 export type Props = PropsWithChildren<{
   /** Without one, nothing can be dropped. */
   destination?: Destination | null;
-  /** Called after a drop, with how many files were taken. */
-  onDrop?: (count: number) => void;
+  /** Called when a drop has put files in the queue. */
+  onDrop?: () => void;
 }>;
 
 export const DropZone = ({ children }: Props) => children;

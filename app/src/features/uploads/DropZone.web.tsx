@@ -1,13 +1,16 @@
-// Takes photos that are dropped anywhere on the page while its screen is in front.
+// Takes photos and folders that are dropped anywhere on the page while its screen is in front.
 
 import { useIsFocused } from '@react-navigation/native';
+import { fromEvent, type FileWithPath } from 'file-selector';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Portal, Text } from 'react-native-paper';
+import { toast } from '../../components/notices';
 import { useColors } from '../../theme';
 import type { Props } from './DropZone';
 import { pickedFile } from './pick/browserFile';
+import { withoutLitter } from './pick/litter';
 import { takeBatch } from './usePhotoPicker';
 
 export function DropZone({ destination, onDrop, children }: Props) {
@@ -17,22 +20,25 @@ export function DropZone({ destination, onDrop, children }: Props) {
   // Entering a child comes before leaving its parent, so the drag is over the page while this is above 0.
   const [depth, setDepth] = useState(0);
 
-  const handle = useEffectEvent((event: DragEvent) => {
+  const handle = useEffectEvent(async (event: DragEvent) => {
     if (!destination || !event.dataTransfer?.types.includes('Files')) return;
     event.preventDefault();
     if (event.type === 'dragenter') setDepth((now) => now + 1);
     if (event.type === 'dragleave') setDepth((now) => Math.max(0, now - 1));
     if (event.type !== 'drop') return;
     setDepth(0);
-    const taken = takeBatch(Array.from(event.dataTransfer.files, pickedFile), destination);
-    if (taken > 0) onDrop?.(taken);
+    const found = await fromEvent(event).catch(() => toast(t('uploads.pickerFailed')));
+    if (!found) return;
+    const files = withoutLitter(found as FileWithPath[]).map(pickedFile);
+    if (takeBatch(files, destination) > 0) onDrop?.();
+    else toast(t('uploads.nothingDropped'));
   });
 
   useEffect(() => {
     if (!open) return;
     const closed = new AbortController();
     for (const type of ['dragenter', 'dragover', 'dragleave', 'drop'] as const) {
-      window.addEventListener(type, (event) => handle(event), { signal: closed.signal });
+      window.addEventListener(type, (event) => void handle(event), { signal: closed.signal });
     }
     return () => closed.abort();
   }, [open]);

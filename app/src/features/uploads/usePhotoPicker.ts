@@ -20,26 +20,41 @@ export async function chooseFiles(options: PickOptions): Promise<PickedFile[]> {
   return goesOn ? chooseFiles({ ...options, withPlaces: false }) : [];
 }
 
-async function offerTheRest(rest: PickedFile[], destination: Destination): Promise<void> {
+type Batch = { files: PickedFile[]; destination: Destination };
+
+/** What the open question is about. A drop can come while it is open, and adds to it. */
+let leftOver: Batch[] = [];
+
+async function offerTheRest(batches: Batch[]): Promise<void> {
+  const asked = (leftOver = [...leftOver, ...batches]);
   const max = limits.photosPerBatch;
+  const count = asked.reduce((sum, { files }) => sum + files.length, 0);
   const wanted = await confirm({
     title: t('uploads.batch.title', { max }),
-    message: t('uploads.batch.message', { max, count: rest.length }),
-    confirmLabel: t('uploads.batch.add', { count: Math.min(max, rest.length) }),
+    message: [
+      t('uploads.batch.message', { max, count }),
+      t('uploads.batch.follow', { count: asked.length }),
+    ].join(' '),
+    confirmLabel: t('uploads.batch.add', { count }),
     cancelLabel: t('uploads.batch.leave'),
   });
-  if (wanted) takeBatch(rest, destination);
+  if (leftOver !== asked) return;
+  leftOver = [];
+  if (wanted) for (const { files, destination } of asked) void addFiles(files, destination);
 }
 
-/** Returns how many files were taken at once. */
-export function takeBatch(files: PickedFile[], destination: Destination): number {
+/** Returns how many files were taken at once. One answer takes all the rest. */
+export function takeBatch(picked: PickedFile[], destination: Destination): number {
   // Cameras number their files, which is all that orders a burst without sub-seconds.
   const { compare } = new Intl.Collator('en', { numeric: true });
-  const rest = [...files].sort((a, b) => compare(a.name, b.name));
-  const batch = rest.splice(0, limits.photosPerBatch);
-  if (batch.length > 0) void addFiles(batch, destination);
-  if (rest.length > 0) void offerTheRest(rest, destination);
-  return batch.length;
+  const files = [...picked].sort((a, b) => compare(a.name, b.name));
+  const batches: Batch[] = [];
+  while (files.length > 0)
+    batches.push({ files: files.splice(0, limits.photosPerBatch), destination });
+  const [first, ...rest] = batches;
+  if (first) void addFiles(first.files, destination);
+  if (rest.length > 0) void offerTheRest(rest);
+  return first?.files.length ?? 0;
 }
 
 const pickPhotos = async (destination: Destination): Promise<number> =>
