@@ -34,6 +34,7 @@ export * from './journey/digest';
 export * from './journey/homes';
 export * from './journey/photo';
 export * from './journey/runs';
+export { cellKey, HOME_SPREAD_DAYS, livedInCells } from './journey/spots';
 export * from './journey/stops';
 export * from './journey/story';
 export * from './journey/wire';

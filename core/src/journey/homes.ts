@@ -1,117 +1,132 @@
-// Finds the spots that are taken for a home, and conceals the photos taken there.
+// Decides which photos are concealed for the sake of a home.
+//
+// Whether one person's photo is concealed never depends on the true position of another's concealed
+// one, or anyone could find a home by trying positions. So a home hides a spot of its resident's
+// photos, but the whole town of everyone else's: the town is shown anyway.
 
-import { isLocated, RADIANS, type LatLng } from '../geo/sphere';
+import type { TimeSource } from '../api/models';
+import { isLocated, type LatLng } from '../geo/sphere';
 import { localDayOf } from './days';
+import { cellKey, livedInCells, spotAround } from './spots';
 
-type Sighting = {
-  takenAt: number;
-  utcOffsetMinutes: number;
+/** `hidden` and `shown` are choices. `home` marks an `auto` photo that was found to be at a home. */
+export type PlacePrivacy = 'auto' | 'home' | 'hidden' | 'shown';
+
+export type TownCentre = { townLat: number | null; townLng: number | null };
+
+export type Concealable = TownCentre & {
   lat: number | null;
   lng: number | null;
+  uploaderId: string;
+  /** Who set the position by hand. */
+  placedBy: string | null;
+  placePrivacy: PlacePrivacy;
 };
 
-/** Whether a position is at a home. */
-export type Homes = (at: LatLng) => boolean;
-export const noHomes: Homes = () => false;
+type Dated = Concealable & { takenAt: number; utcOffsetMinutes: number; timeSource: TimeSource };
+type Located = Concealable & LatLng;
 
-const HOME_DAYS = 5;
-/** The shortest month. */
-const HOME_SPREAD_DAYS = 28;
+/** `home`: at the home of whoever gave its position. `near`: it might give a home away. */
+export type Homes = (photo: Located) => 'home' | 'near' | null;
+export const noHomes: Homes = () => null;
 
-/** About 110 m. A spot is a cell with those around it, which allows for poor GPS indoors. */
-const CELL_DEGREES = 0.001;
-const MOST_COLUMNS = 360 / CELL_DEGREES;
+/** Whether a photo is so close to another town that it could show a house there. */
+export type Adjoins = (photo: Located, town: TownCentre) => boolean;
 
-/** `days` stops growing at HOME_DAYS, which is all that the rule needs to know. */
-type Cell = { at: LatLng; firstDay: number; lastDay: number; days: number[] };
+/** Cells, by the person whose they are. */
+type Claims = Map<string, Set<number>>;
 
-const rowOf = (at: LatLng) => Math.round(at.lat / CELL_DEGREES);
-/** Rows nearer the poles have fewer columns, so that cells stay square. */
-const columnsIn = (row: number) =>
-  Math.max(1, Math.floor(MOST_COLUMNS * Math.cos(row * CELL_DEGREES * RADIANS)));
-const columnOf = (at: LatLng, columns: number) => Math.floor(((at.lng + 180) / 360) * columns);
-const keyOf = (row: number, column: number, columns: number) =>
-  row * MOST_COLUMNS + (((column % columns) + columns) % columns);
+/** A position belongs to the person who gave it, whoever's photo it is on. */
+const placerOf = (photo: Concealable) => photo.placedBy ?? photo.uploaderId;
+const townKey = (town: TownCentre) => `${town.townLat},${town.townLng}`;
+const holds = (claims: Claims, photo: Located, person = placerOf(photo)) =>
+  claims.get(person)?.has(cellKey(photo)) ?? false;
 
-function cellKey(at: LatLng): number {
-  const columns = columnsIn(rowOf(at));
-  return keyOf(rowOf(at), columnOf(at, columns), columns);
-}
-
-/** The cell of a position, and every cell within one cell's width of that cell. */
-function spotAround(at: LatLng): number[] {
-  const ownColumns = columnsIn(rowOf(at));
-  const ownColumn = columnOf(at, ownColumns);
-  const keys = [];
-  for (let row = rowOf(at) - 1; row <= rowOf(at) + 1; row++) {
-    const columns = columnsIn(row);
-    const west = Math.floor(((ownColumn - 1) * columns) / ownColumns);
-    const east = Math.ceil(((ownColumn + 2) * columns) / ownColumns);
-    for (let column = west; column < east; column++) keys.push(keyOf(row, column, columns));
-  }
-  return keys;
-}
-
-function cellsOf(photos: readonly Sighting[]): Map<number, Cell> {
-  const cells = new Map<number, Cell>();
+function byPlacer<Photo extends Concealable, Value>(
+  photos: readonly Photo[],
+  valueOf: (theirs: Photo[]) => Value,
+): Map<string, Value> {
+  const groups = new Map<string, Photo[]>();
   for (const photo of photos) {
-    if (!isLocated(photo)) continue;
-    const key = cellKey(photo);
-    const day = localDayOf(photo);
-    const cell = cells.get(key);
-    if (!cell) {
-      cells.set(key, { at: photo, firstDay: day, lastDay: day, days: [day] });
-      continue;
-    }
-    cell.firstDay = Math.min(cell.firstDay, day);
-    cell.lastDay = Math.max(cell.lastDay, day);
-    if (cell.days.length < HOME_DAYS && !cell.days.includes(day)) cell.days.push(day);
+    const group = groups.get(placerOf(photo));
+    if (group) group.push(photo);
+    else groups.set(placerOf(photo), [photo]);
   }
-  return cells;
+  return new Map([...groups].map(([person, theirs]) => [person, valueOf(theirs)]));
 }
 
-function isLivedIn(spot: number[], cells: Map<number, Cell>): boolean {
-  let firstDay = Infinity;
-  let lastDay = -Infinity;
-  for (const key of spot) {
-    const cell = cells.get(key);
-    if (!cell) continue;
-    firstDay = Math.min(firstDay, cell.firstDay);
-    lastDay = Math.max(lastDay, cell.lastDay);
-  }
-  return (
-    lastDay - firstDay >= HOME_SPREAD_DAYS &&
-    new Set(spot.flatMap((key) => cells.get(key)?.days ?? [])).size >= HOME_DAYS
+const cellsOf = (photos: readonly Located[]) => new Set(photos.map(cellKey));
+
+/** What follows once it is known who lives where. */
+function concealing(photos: readonly Located[], counted: Claims, adjoins: Adjoins): Homes {
+  const marked = byPlacer(
+    photos.filter((photo) => photo.placePrivacy === 'home'),
+    (theirs) => new Set(theirs.flatMap(spotAround)),
   );
+  if (marked.size === 0 && [...counted.values()].every((cells) => cells.size === 0)) return noHomes;
+
+  const isAtHome = (photo: Located) => holds(counted, photo) || holds(marked, photo);
+  const residents = byPlacer(photos, (theirs) => {
+    const towns = new Map<string, TownCentre>();
+    const shown = new Set<number>();
+    for (const photo of theirs) {
+      if (photo.placePrivacy !== 'shown' && isAtHome(photo)) towns.set(townKey(photo), photo);
+      else if (photo.placePrivacy !== 'hidden') shown.add(cellKey(photo));
+    }
+    return { towns, shown };
+  });
+
+  return (photo) => {
+    if (holds(counted, photo)) return 'home';
+    if (holds(marked, photo)) return 'near';
+    for (const [person, { towns, shown }] of residents) {
+      if (towns.size === 0 || person === placerOf(photo) || shown.has(cellKey(photo))) continue;
+      if (towns.has(townKey(photo)) || [...towns.values()].some((town) => adjoins(photo, town)))
+        return 'near';
+    }
+    return null;
+  };
 }
 
-/** A home is a spot photographed on five or more days, spread over a month or more. */
-export function homesOf(photos: readonly Sighting[]): Homes {
-  const cells = cellsOf(photos);
-  const homeCells = new Set<number>();
-  for (const { at } of cells.values()) {
-    const spot = spotAround(at);
-    if (isLivedIn(spot, cells)) for (const key of spot) homeCells.add(key);
-  }
-  return homeCells.size === 0 ? noHomes : (at) => homeCells.has(cellKey(at));
+/** Of the people who photographed a shared home, those who came back. Else all of them. */
+function regularsAmong(photos: (Dated & LatLng)[]): Claims {
+  const days = byPlacer(photos, (theirs) => new Set(theirs.map(localDayOf)).size);
+  const regulars = photos.filter((photo) => days.get(placerOf(photo)) !== 1);
+  return byPlacer(regulars.length > 0 ? regulars : photos, cellsOf);
 }
 
-export type Concealable = {
-  lat: number | null;
-  lng: number | null;
-  townLat: number | null;
-  townLng: number | null;
-  /** The uploader's choice. */
-  placePrivacy: 'auto' | 'hidden' | 'shown';
-};
+/**
+ * A home that takes several people's photos to find must be marked before the next change, or that
+ * change could be a test of where it is.
+ */
+export function homesOf(photos: readonly Dated[], ownerId: string, adjoins: Adjoins): Homes {
+  const located = photos.filter(isLocated);
+  // The owner can correct anyone's times, and so could make up the days that a hidden photo lacks.
+  const counted = byPlacer(
+    located.filter((photo) => photo.timeSource !== 'manual' || photo.uploaderId === ownerId),
+    livedInCells,
+  );
+  const own = concealing(located, counted, adjoins);
+
+  const open = located.filter((photo) => !isConcealed(photo, own));
+  const shared = livedInCells(open);
+  const found = shared.size > 0 ? open.filter((photo) => shared.has(cellKey(photo))) : [];
+  if (found.length === 0) return own;
+
+  for (const [person, cells] of regularsAmong(found))
+    counted.set(person, new Set([...(counted.get(person) ?? []), ...cells]));
+  const all = concealing(located, counted, adjoins);
+  return (photo) => all(photo) ?? (shared.has(cellKey(photo)) ? 'near' : null);
+}
+
+const isConcealed = (photo: Located, homes: Homes) =>
+  photo.placePrivacy === 'auto' ? homes(photo) !== null : photo.placePrivacy !== 'shown';
 
 export type ShownPosition = { lat: number | null; lng: number | null; placeHidden: boolean };
 
 /** The position that anyone may be told. */
 export function shownPosition(photo: Concealable, homes: Homes): ShownPosition {
-  const placeHidden =
-    isLocated(photo) &&
-    (photo.placePrivacy === 'hidden' || (photo.placePrivacy === 'auto' && homes(photo)));
+  const placeHidden = isLocated(photo) && isConcealed(photo, homes);
   return placeHidden
     ? { lat: photo.townLat, lng: photo.townLng, placeHidden }
     : { lat: photo.lat, lng: photo.lng, placeHidden };

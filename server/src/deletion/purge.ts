@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { transact, type Tx } from '../db';
 import { removeTrail } from '../layers';
-import { removePhotos } from '../photos';
+import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { applyHiding, claimTrail } from '../summaries';
 
@@ -21,7 +21,9 @@ async function withdrawPhotos(ctx: Context, tx: Tx, trailId: string, uploaderId:
     .selectFrom('photos')
     .select('id')
     .where((eb) => eb.and({ trailId, uploaderId }));
-  await claimTrail(tx, trailId);
+  const trail = await claimTrail(tx, trailId);
+  if (!trail) return;
+  await keepHomesHidden(ctx, tx, trail, uploaderId);
   for (const table of ['trails', 'subTrails', 'albums'] as const)
     await tx
       .updateTable(table)

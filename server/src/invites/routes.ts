@@ -85,7 +85,7 @@ export const invites: Feature = (route, ctx) => {
       const { trail, album } = await call.recheck(tx);
       await unseat(tx, trail.id, call.userId, album?.id);
       if (!call.body.removePhotos) return;
-      await keepHomesHidden(tx, trail, call.userId);
+      await keepHomesHidden(ctx, tx, trail, call.userId);
       const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };
       if ((await removePhotos(ctx, tx, theirs)).length > 0)
         await claimTrail(tx, trail.id, ctx.now());

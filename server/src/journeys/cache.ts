@@ -39,7 +39,7 @@ export function journeyLoader(ctx: Context, trails: JourneyTrail[]) {
     const cached = known.get(trail.id);
     if (cached) return cached;
     reading ??= readRows(ctx, missingIds);
-    const journey = reading.then((rows) => toJourney(trail, rows.get(trail.id) ?? []));
+    const journey = reading.then((rows) => toJourney(ctx, trail, rows.get(trail.id) ?? []));
     const size = Math.min(PHOTOS_KEPT, trail.photoCount + PHOTOS_PER_EMPTY_ENTRY);
     cache.set(trail.id, { stamp: stampOf(trail), journey }, { size });
     journey.catch(() => cache.delete(trail.id));

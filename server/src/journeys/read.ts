@@ -34,6 +34,7 @@ const COLUMNS = [
   'townLat',
   'townLng',
   'placePrivacy',
+  'placedBy',
   'width',
   'height',
   'color',
@@ -58,9 +59,10 @@ export async function readRows(ctx: Context, trailIds: string[]): Promise<Map<st
   return byTrail;
 }
 
-export function toJourney(trail: JourneyTrail, rows: PhotoRow[]): Journey {
+export function toJourney(ctx: Context, trail: JourneyTrail, rows: PhotoRow[]): Journey {
   // Photos that are left out still count, or blocking a flatmate would reveal the flat.
-  const homes = trail.visibility === 'public' ? homesOf(rows) : noHomes;
+  const homes =
+    trail.visibility === 'public' ? homesOf(rows, trail.ownerId, ctx.places.adjoins) : noHomes;
   // Neighbours in one place share one object, so that later steps can compare them by identity.
   let place: PlaceName | undefined;
   const placeOf = ({ placeName: name, region, country }: PhotoRow) => {

@@ -48,7 +48,7 @@ export async function changeAudience(ctx: Context, tx: Tx, trail: Row<'trails'>,
   if (!moved && !edit.allowedUserIds) return false;
 
   // Homes are concealed only on a public trail, and that is for their uploaders to undo.
-  if (moved) await keepHomesHidden(tx, trail, trail.ownerId);
+  if (moved) await keepHomesHidden(ctx, tx, trail, trail.ownerId);
   const editors = await coEditorIds(tx, trail.id);
   const before = new Set([...editors, ...(await admitted(tx, trail, trail.visibility))]);
   // A list must not come back to life when the trail is made custom again, long after.

@@ -41,7 +41,7 @@ export async function removeAlbums(
   albums: Pick<Row<'albums'>, 'id' | 'pictureId'>[],
 ) {
   const albumIds = albums.map(({ id }) => id);
-  await keepHomesHidden(tx, trail, trail.ownerId);
+  await keepHomesHidden(ctx, tx, trail, trail.ownerId);
   const uploaderIds = await removePhotos(ctx, tx, { trailId: trail.id, albumIds });
   // While they are still co-editors, and so may be told the trail's title.
   await notify(ctx, tx, uploaderIds, { type: 'photosDeleted', ...about(trail) });

@@ -18,7 +18,7 @@ export function changePhotos<Subject extends InTrail, Result>(
   work: (tx: Tx, subject: Subject) => Promise<Result>,
 ): Promise<Result> {
   return changeTrail(ctx, call.subject.trail.id, async (tx, trail) => {
-    await keepHomesHidden(tx, trail, call.userId);
+    await keepHomesHidden(ctx, tx, trail, call.userId);
     return work(tx, await call.recheck(tx));
   });
 }

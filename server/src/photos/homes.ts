@@ -1,26 +1,73 @@
-// A home is found from the photos at it, so changing those could uncover it. Only the uploader may.
+// A home is found from the photos at it, so a change to those could uncover it, or test where it is.
+// What is concealed is therefore written down first, wherever more than one person has placed photos.
 
-import { homesOf, isLocated } from '@travel-memory/core';
-import { chunksOf, type Row, type Tx } from '../db';
+import { DAY, HOME_SPREAD_DAYS, homesOf, isLocated } from '@travel-memory/core';
+import type { Context } from '../context';
+import { chunksOf, readBulk, type Row, type Tx } from '../db';
 
-/** Call before the change: other people's photos that are concealed now then stay concealed. */
-export async function keepHomesHidden(tx: Tx, trail: Row<'trails'>, actorId: string) {
-  if (trail.visibility !== 'public') return;
-  const located = tx
-    .selectFrom('photos')
-    .where('trailId', '=', trail.id)
-    .where('lat', 'is not', null);
-  const others = await located
-    .select(['id', 'lat', 'lng'])
-    .where('uploaderId', '!=', actorId)
-    .where('placePrivacy', '=', 'auto')
-    .execute();
-  if (others.length === 0) return;
+const COLUMNS = [
+  'id',
+  'uploaderId',
+  'placedBy',
+  'takenAt',
+  'utcOffsetMinutes',
+  'timeSource',
+  'lat',
+  'lng',
+  'townLat',
+  'townLng',
+  'placePrivacy',
+] as const;
 
-  const isHome = homesOf(
-    await located.select(['takenAt', 'utcOffsetMinutes', 'lat', 'lng']).execute(),
+const photosOf = (tx: Tx, trail: Row<'trails'>) =>
+  tx.selectFrom('photos').where('trailId', '=', trail.id);
+
+/** The photos that only the rule for homes conceals, each with its reason. */
+async function concealed(ctx: Context, tx: Tx, trail: Row<'trails'>, actorId: string) {
+  if (trail.visibility !== 'public') return [];
+  const located = photosOf(tx, trail).where('lat', 'is not', null);
+  const another = await located
+    .select('id')
+    .where((eb) => eb('uploaderId', '!=', actorId).or('placedBy', '!=', actorId))
+    .limit(1)
+    .executeTakeFirst();
+  if (!another) return [];
+
+  const photos = await readBulk({ db: tx, engine: ctx.engine }, located.select(COLUMNS), COLUMNS);
+  const homes = homesOf(photos, trail.ownerId, ctx.places.adjoins);
+  return photos
+    .filter(isLocated)
+    .filter((photo) => photo.placePrivacy === 'auto')
+    .map((photo) => ({ photo, reason: homes(photo) }));
+}
+
+async function mark(tx: Tx, found: { photo: { id: string } }[], placePrivacy: 'home' | 'hidden') {
+  for (const ids of chunksOf(found.map(({ photo }) => photo.id)))
+    await tx.updateTable('photos').set({ placePrivacy }).where('id', 'in', ids).execute();
+}
+
+/** Call before photos are changed or deleted, or the trail stops being public. */
+export async function keepHomesHidden(ctx: Context, tx: Tx, trail: Row<'trails'>, actorId: string) {
+  const found = await concealed(ctx, tx, trail, actorId);
+  const atHome = found.filter(({ reason }) => reason === 'home');
+  const others = found.filter(
+    ({ photo, reason }) => reason === 'near' && photo.uploaderId !== actorId,
   );
-  const concealed = others.filter(isLocated).filter(isHome);
-  for (const ids of chunksOf(concealed.map(({ id }) => id)))
-    await tx.updateTable('photos').set({ placePrivacy: 'hidden' }).where('id', 'in', ids).execute();
+  await mark(tx, atHome, 'home');
+  await mark(tx, others, 'hidden');
+}
+
+/** Call before a photo is added. That uncovers nothing, so only the homes themselves are marked. */
+export async function markHomes(ctx: Context, tx: Tx, trail: Row<'trails'>, actorId: string) {
+  if (trail.visibility !== 'public') return;
+  // Local dates can be two days further apart than the instants. Left-out photos are in no summary.
+  const isShort = (trail.endAt ?? 0) - (trail.startAt ?? 0) < (HOME_SPREAD_DAYS - 3) * DAY;
+  const leftOut = photosOf(tx, trail).select('id').where('hidden', '=', 1).limit(1);
+  if (isShort && !(await leftOut.executeTakeFirst())) return;
+  const found = await concealed(ctx, tx, trail, actorId);
+  await mark(
+    tx,
+    found.filter(({ reason }) => reason === 'home'),
+    'home',
+  );
 }

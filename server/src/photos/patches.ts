@@ -17,6 +17,10 @@ const UNDO_STEPS = 20;
 
 const listText = (list: unknown[]) => (list.length > 0 ? JSON.stringify(list) : null);
 const earlierPlacesOf = (photo: Photo) => JSON.parse(photo.earlierPlaces ?? '[]') as EarlierPlace[];
+const history = (earlier: EarlierPlace[]): Patch => ({
+  earlierPlaces: listText(earlier),
+  placedBy: earlier.at(-1)?.by ?? null,
+});
 
 export function setTime(photo: Photo, reading: Reading): Patch {
   if (!isCaptureTime('clock' in reading ? reading.clock : reading.instant))
@@ -37,14 +41,20 @@ export function setPlace(photo: Photo, by: string, place: ReturnType<typeof plac
   const earlier = [...earlierPlacesOf(photo), { lat, lng, placeName, placePrivacy, by }];
   // The first is the camera's own, and is kept however many follow.
   earlier.splice(1, earlier.length - UNDO_STEPS);
-  return { ...place, placeBlanked: 0, earlierPlaces: listText(earlier) };
+  return {
+    ...place,
+    placeBlanked: 0,
+    // The home was at the old position.
+    placePrivacy: placePrivacy === 'home' ? 'auto' : placePrivacy,
+    ...history(earlier),
+  };
 }
 
 export const removePlace = (ctx: Context): Patch => ({
   ...placeColumns(ctx, null),
   placeBlanked: 0,
   placePrivacy: 'auto',
-  earlierPlaces: null,
+  ...history([]),
 });
 
 /** An uploader may have moved a photo to keep its place secret, so only they can take that back. */
@@ -61,6 +71,6 @@ export function undoPlace(ctx: Context, photo: Photo, userId: string): Patch {
     ...placeColumns(ctx, at, earlier.placeName),
     // Revealing the newer place did not reveal this one.
     placePrivacy: photo.placePrivacy === 'hidden' ? 'hidden' : earlier.placePrivacy,
-    earlierPlaces: listText(earlierPlacesOf(photo).slice(0, -1)),
+    ...history(earlierPlacesOf(photo).slice(0, -1)),
   };
 }

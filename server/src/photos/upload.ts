@@ -13,6 +13,7 @@ import type { Db, Row, Tx } from '../db';
 import { invalidInput, type Feature } from '../http';
 import { chargeStorage, storeImage, withParts, type StoredImage } from '../pictures';
 import { changeTrail, summarise } from '../summaries';
+import { markHomes } from './homes';
 import { placeColumns, retryNaming } from './naming';
 import { recorderFor } from './recorded';
 import { settleTimes, withTimes } from './times';
@@ -71,8 +72,9 @@ export const uploadRoute: Feature = (route, ctx) => {
         if (known) return known;
 
         const insert = (image: StoredImage) =>
-          changeTrail(ctx, trail.id, async (tx) => {
+          changeTrail(ctx, trail.id, async (tx, held) => {
             await recheck(tx);
+            await markHomes(ctx, tx, held, userId);
             return { photo: await insertPhoto(ctx, tx, upload, image) };
           });
         return storeImage(ctx, { table: 'photos', ownerId: userId, parts }, insert).catch(

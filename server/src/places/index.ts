@@ -1,12 +1,12 @@
 // Place names and time zones, from data files that ship with the server.
 
 import zoneOf from '@photostructure/tz-lookup';
-import { RADIANS, type LatLng, type Place } from '@travel-memory/core';
+import { metresBetween, RADIANS, type Adjoins, type LatLng, type Place } from '@travel-memory/core';
 import { LRUCache } from 'lru-cache';
-import { placeAt } from './naming';
+import { cornersAround, placeAt, TOWN_REACH_METRES } from './naming';
 import { searchTowns } from './search';
 import { openShapes, type ShapeStore } from './shapes';
-import { openTowns, type TownStore } from './towns';
+import { MAX_RADIUS_METRES, openTowns, type TownStore } from './towns';
 
 export { SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
 export type { Path, Shapes, ShapeStore, TileAddress } from './shapes';
@@ -15,6 +15,8 @@ export type { TownStore } from './towns';
 export type Places = {
   /** The town, else the region or country, else null. Throws when the data cannot be read. */
   near(at: LatLng): Place | null;
+  /** Never throws: without the data, any position may adjoin any town. */
+  adjoins: Adjoins;
   /** Towns by the start of their name, the likeliest first. */
   search(text: string): Place[];
   /** Never throws. Coastal waters count as land, since they keep its time. */
@@ -26,6 +28,8 @@ export type Places = {
 };
 
 const CELLS_PER_DEGREE = 1000;
+/** Two photos of one house can be this far apart, once each is moved to the middle of its cell. */
+const NEXT_DOOR_METRES = 300;
 
 /** The middle of a cell of about 100 m, so that a name never depends on who asked first. */
 function cellOf(at: LatLng): LatLng {
@@ -56,8 +60,28 @@ export function openPlaces(dir: string): Places {
     }
   }
 
+  const adjoins: Adjoins = (photo, { townLat, townLng }) => {
+    const metresTo = (lat: number | null, lng: number | null) =>
+      lat === null || lng === null ? Infinity : metresBetween(photo, { lat, lng });
+    // Only a photo on the outskirts can adjoin a region, whose centre may be anywhere.
+    const isCandidate =
+      metresTo(townLat, townLng) < MAX_RADIUS_METRES + TOWN_REACH_METRES + 2 * NEXT_DOOR_METRES ||
+      metresTo(photo.townLat, photo.townLng) > TOWN_REACH_METRES - 2 * NEXT_DOOR_METRES;
+    try {
+      return (
+        isCandidate &&
+        cornersAround(photo, NEXT_DOOR_METRES)
+          .map(near)
+          .some((place) => place?.lat === townLat && place.lng === townLng)
+      );
+    } catch {
+      return true;
+    }
+  };
+
   return {
     near,
+    adjoins,
     search: (text) => searchTowns(text, towns),
     zoneAt(at) {
       const zone = zoneOf(at.lat, at.lng);

@@ -5,7 +5,7 @@ import type { ShapeStore } from './shapes';
 import { boxAround, radiusOf, type Town, type TownStore } from './towns';
 
 /** Beyond this from a town's edge, nobody would say that they were there. */
-const TOWN_REACH_METRES = 10_000;
+export const TOWN_REACH_METRES = 10_000;
 const REGION_REACH_METRES = [60_000, 400_000];
 /** Keeps the very centre of a suburb from outweighing the city around it. */
 const CENTRE_METRES = 700;
@@ -37,12 +37,14 @@ function townAt(at: LatLng, code: string | null, towns: TownStore): Town | undef
   return best?.town;
 }
 
-/** The outlines are coarse, so a beach can fall just outside them. */
-function countryAshore(at: LatLng, shapes: ShapeStore): string | null {
-  const { west, south, east, north } = boxAround(at, COAST_METRES);
-  const corners = [south, north].flatMap((lat) => [west, east].map((lng) => ({ lat, lng })));
-  return corners.map(shapes.countryAt).find(Boolean) ?? null;
+export function cornersAround(at: LatLng, metres: number): LatLng[] {
+  const { west, south, east, north } = boxAround(at, metres);
+  return [south, north].flatMap((lat) => [west, east].map((lng) => ({ lat, lng })));
 }
+
+/** The outlines are coarse, so a beach can fall just outside them. */
+const countryAshore = (at: LatLng, shapes: ShapeStore) =>
+  cornersAround(at, COAST_METRES).map(shapes.countryAt).find(Boolean) ?? null;
 
 /** The nearest town of the same country and state, and any that are hardly further away. */
 function neighboursOf(at: LatLng, code: string, towns: TownStore, shapes: ShapeStore): Town[] {

@@ -14,7 +14,7 @@ type Label = LatLng & { name: string; population: number };
 
 const METRES_PER_DEGREE = 111_195;
 const PEOPLE_PER_SQUARE_METRE = 0.004;
-const MAX_RADIUS_METRES = 25_000;
+export const MAX_RADIUS_METRES = 25_000;
 
 /** How far a town's streets reach from its centre, judged by how many live there. */
 export const radiusOf = (town: { population: number }): number =>

@@ -10,6 +10,7 @@ import { chat } from './0007-chat';
 import { search } from './0008-search';
 import { digests } from './0009-digests';
 import { feed } from './0010-feed';
+import { homes } from './0011-homes';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, Migration> = {
   '0008-search': search,
   '0009-digests': digests,
   '0010-feed': feed,
+  '0011-homes': homes,
 };

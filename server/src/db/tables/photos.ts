@@ -1,6 +1,6 @@
 // Rows that own stored images.
 
-import type { ClockMatch, TimeLinks, TimeSource } from '@travel-memory/core';
+import type { ClockMatch, PlacePrivacy, TimeLinks, TimeSource } from '@travel-memory/core';
 import type { Generated } from 'kysely';
 
 type StoredImage = {
@@ -42,8 +42,10 @@ export type PhotoTables = {
       country: string | null;
       townLat: number | null;
       townLng: number | null;
-      /** The uploader's choice. `auto` hides the position only where it looks like a home. */
-      placePrivacy: Generated<'auto' | 'hidden' | 'shown'>;
+      /** `auto` hides the position only where it looks like a home. */
+      placePrivacy: Generated<PlacePrivacy>;
+      /** Who set the position by hand: the uploader or the trail's owner. */
+      placedBy: string | null;
       /** 1 if the file arrived with its position wiped, until someone sets or removes the place. */
       placeBlanked: Generated<number>;
       /** 1 while the name of the place could not be looked up. */
