@@ -32,7 +32,8 @@ function ProgressLine({ loading }: { loading?: boolean }) {
         <ProgressBar
           aria-label={t(uploaded === null ? 'common.loading' : 'common.uploading')}
           indeterminate={uploaded === null}
-          progress={uploaded ?? undefined}
+          // Easing each small step would keep the page drawing frames all through an upload.
+          animatedValue={uploaded ?? undefined}
           style={[styles.line, { backgroundColor: colors.primaryContainer }]}
         />
       )}

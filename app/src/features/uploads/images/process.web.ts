@@ -5,8 +5,8 @@ import pLimit from 'p-limit';
 import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
 import type { Answer, Job } from './worker/serve';
 
-/** Leaves a core to the page. Each holds a decoded photo, so more than four would cost memory. */
-const WORKERS = Math.max(2, Math.min(4, navigator.hardwareConcurrency - 1));
+/** Each holds a decoded photo, so more than four would cost memory. */
+const WORKERS = Math.max(2, Math.min(4, navigator.hardwareConcurrency));
 const inTurn = pLimit(WORKERS);
 
 /** More than there are workers, so that none stands idle while storage is read and written. */

@@ -19,13 +19,16 @@ export const toPrepare = (items: QueueItem[]): QueueItem[] => [
 
 /**
  * The server orders photos of one moment by arrival. So that a burst without sub-seconds keeps its
- * order, each of them waits for the one before it. All others go side by side.
+ * order, each of them waits for the one before it. A photo that is still being read could be of any
+ * moment, so its album's later ones wait too, unless it `hasFailedBefore`. The rest go side by side.
  */
-export function toSend(items: QueueItem[]): QueueItem[] {
+export function toSend(items: QueueItem[], hasFailedBefore: (id: string) => boolean): QueueItem[] {
   const moments = new Set<string>();
+  const unread = new Set<string | null>();
   return items.filter((item) => {
     const step = stepOf(item);
-    if (step !== 'resize' && step !== 'send') return false;
+    if (step === 'read' && !hasFailedBefore(item.id)) unread.add(albumOf(item));
+    if (step === null || step === 'read' || unread.has(albumOf(item))) return false;
     const moment = `${albumOf(item)} ${item.meta.localTime ?? item.meta.fileDate}`;
     const isFirst = !moments.has(moment);
     moments.add(moment);

@@ -99,7 +99,11 @@ function advance(): void {
   }
   const sending = [...busy.values()].filter(({ step }) => step === 'send').length;
   start(toPrepare(items), imageSlots - (busy.size - sending));
-  if (online && outage.until <= now) start(toSend(items), SEND_SLOTS - sending);
+  if (online && outage.until <= now)
+    start(
+      toSend(items, (id) => setbacks.has(id)),
+      SEND_SLOTS - sending,
+    );
 
   clearTimeout(alarm);
   const waits = [outage, ...setbacks.values()].map(({ until }) => until - now);

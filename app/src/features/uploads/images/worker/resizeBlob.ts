@@ -21,11 +21,21 @@ const AXES: Record<number, [number, number, number, number]> = {
 const turned = ({ width, height }: Size, orientation: number): Size =>
   orientation > 4 ? { width: height, height: width } : { width, height };
 
-function draw(source: ImageBitmap | OffscreenCanvas, size: Size, orientation = 1) {
-  const canvas = new OffscreenCanvas(size.width, size.height);
+/** A worker draws one photo at a time, and fresh memory for each would cost a third as much again. */
+const image = new OffscreenCanvas(1, 1);
+const thumb = new OffscreenCanvas(1, 1);
+
+function draw(
+  canvas: OffscreenCanvas,
+  source: ImageBitmap | OffscreenCanvas,
+  size: Size,
+  orientation = 1,
+) {
+  if (canvas.width !== size.width || canvas.height !== size.height) Object.assign(canvas, size);
   // The pixels are read straight back to be encoded, so the graphics card would only slow this.
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!context) throw new Refusal('tooHeavy');
+  context.resetTransform();
   context.fillStyle = 'white';
   context.fillRect(0, 0, size.width, size.height);
   context.setTransform(...(AXES[orientation] ?? [1, 0, 0, 1]), size.width / 2, size.height / 2);
@@ -33,7 +43,6 @@ function draw(source: ImageBitmap | OffscreenCanvas, size: Size, orientation = 1
   // Down to half the size, the quickest filter already reads every pixel.
   context.imageSmoothingQuality = source.width > 2 * width ? 'medium' : 'low';
   context.drawImage(source, -width / 2, -height / 2, width, height);
-  return canvas;
 }
 
 /** The bitmap, and the orientation that its decoder has not applied. */
@@ -55,8 +64,8 @@ export async function resizeBlob(
   try {
     if (isAbsurd(bitmap)) throw new Refusal('absurdSize');
     const sizes = storedSizes(turned(bitmap, orientation));
-    const image = draw(bitmap, sizes.image, orientation);
-    const thumb = draw(image, sizes.thumb);
+    draw(image, bitmap, sizes.image, orientation);
+    draw(thumb, image, sizes.thumb);
     return {
       ...sizes.image,
       image: await image.convertToBlob(JPEG),

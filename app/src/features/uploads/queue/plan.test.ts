@@ -1,0 +1,34 @@
+import { toSend } from './plan';
+
+const STAGES = {
+  unread: { state: 'reading', copy: 'original' },
+  unsized: { state: 'queued', copy: 'original' },
+  sendable: { state: 'queued', copy: 'resized' },
+};
+
+const item = (id, stage, second = 0, albumId = 'beach') => ({
+  id,
+  ...STAGES[stage],
+  destination: { albumId },
+  meta: stage === 'unread' ? {} : { localTime: `2026-05-05T08:10:0${second}` },
+});
+
+const sent = (items, failedIds = []) =>
+  toSend(items, (id) => failedIds.includes(id)).map(({ id }) => id);
+
+test('photos of one second go one after the other, and others side by side', () => {
+  const later = [item('b', 'sendable'), item('c', 'sendable', 1)];
+  expect(sent([item('a', 'sendable'), ...later])).toEqual(['a', 'c']);
+  expect(sent([item('a', 'unsized'), ...later])).toEqual(['c']);
+});
+
+test('nothing overtakes an unread photo of its album, unless reading that has failed', () => {
+  const items = [
+    item('a', 'sendable', 1),
+    item('b', 'unread'),
+    item('c', 'sendable'),
+    item('d', 'sendable', 0, 'cliffs'),
+  ];
+  expect(sent(items)).toEqual(['a', 'd']);
+  expect(sent(items, ['b'])).toEqual(['a', 'c', 'd']);
+});
