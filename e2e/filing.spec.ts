@@ -151,3 +151,50 @@ test('a co-editor’s photos go only to the albums that they edit', async ({ ser
     .poll(() => layersOf(mara, trail.id))
     .toEqual(['Day 1 › Beach: 2', 'Day 1 › Cliff path: 3', 'Day 1 › Mine: 1']);
 });
+
+test('a camera left on home time is matched, and covers are chosen, before anything is made', async ({
+  server,
+  open,
+}) => {
+  const mara = await server.signUp('Mara');
+  const page = await open(mara, '/create');
+  // The camera is nine hours behind, so its mornings in Vernazza fall on the evenings in Genoa.
+  const sights = [
+    [GENOA, '05-03T18:00', '05-03T09:00'],
+    [GENOA, '05-03T20:40', '05-03T11:40'],
+    [VERNAZZA, '05-04T07:10', '05-03T22:10'],
+    [VERNAZZA, '05-04T08:25', '05-03T23:25'],
+  ] as const;
+  const photos = sights.flatMap(([at, time, atHome], n) => [
+    cameraJpeg(`PXL_${n}.jpg`, { ...at, camera: 'Pixel', time: `2026-${time}:00` }),
+    cameraJpeg(`DSC_${n}.jpg`, { camera: 'Nikon', time: `2026-${atHome}:00`, width: 100 + n }),
+  ]);
+  await pickFiles(button(page, /^From photos/), await Promise.all(photos));
+  await expect(album(page, 'Genoa', 6)).toBeVisible();
+  await expect(page.getByText(/^Nikon records no time zone.* 9 h later\.$/)).toBeVisible();
+
+  await button(page, 'Change album Vernazza').click();
+  await page.getByRole('menuitem', { name: 'Rename' }).click();
+  await page.getByRole('dialog').getByLabel('Title', { exact: true }).fill('Cliff path');
+  await button(page, 'Save').click();
+  await button(page, 'Match this camera’s clock').click();
+  await button(page, 'Match 4 photos').click();
+  await expect(album(page, 'Cliff path', 4)).toBeVisible();
+
+  await button(page, 'Choose the trail’s cover').click();
+  await page.getByRole('radio', { name: /^DSC_3/ }).click();
+  await button(page, 'Change album Genoa').click();
+  await page.getByRole('menuitem', { name: 'Choose cover…' }).click();
+  await page.getByRole('radio', { name: /^DSC_1/ }).click();
+  await page.reload();
+  await button(page, 'Create trail and upload').click();
+
+  const trailId = await openedTrailId(page);
+  await expect
+    .poll(() => layersOf(mara, trailId))
+    .toEqual(['Genoa and Vernazza › Genoa: 4', 'Genoa and Vernazza › Cliff path: 4']);
+  const { trail, albums } = await mara.get(`/trails/${trailId}/outline`);
+  const cover = ({ coverPhotoId }) => mara.get(`/photos/${coverPhotoId}`);
+  expect(await cover(trail)).toMatchObject({ width: 103, takenAt: '2026-05-04T06:25:00.000Z' });
+  expect(await cover(albums[0])).toMatchObject({ width: 101 });
+});

@@ -22,6 +22,7 @@ export const limits = {
   photosPerBatch: 50,
   photosPerSelection: 10_000,
   photosPerPreview: 2500,
+  camerasPerRequest: 50,
 
   fileBytes: 25 * 1024 * 1024,
   bodyBytes: 1024 * 1024,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
-import { createLayers, uploadPhoto, type TestUser } from './support';
+import { addCoEditor, createLayers, uploadPhoto, type TestUser } from './support';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
@@ -171,5 +171,75 @@ describe('adding layers', () => {
     }
     expect(await layersOf(mara, own.trail.id)).toEqual(['Day 1: Beach']);
     expect(await layersOf(mara, other.trail.id)).toEqual(['Day 1: Beach']);
+  });
+});
+
+describe('a camera’s clock matched in a proposal', () => {
+  // It shows London's summer time, in Tokyo.
+  const clocks = [{ camera: 'Canon', aheadOfUtc: 3_600_000, utcOffsetMinutes: 540 }];
+  const canon = { localTime: '2026-05-05T02:00:00', camera: 'Canon', deviceZone: 'UTC' };
+  const matched = { takenAt: '2026-05-05T01:00:00.000Z', utcOffsetMinutes: 540 };
+
+  test('holds for the preview and for the uploads to the new trail', async () => {
+    const mara = await server.signUp('Mara');
+    const { photos } = await mara.post('/filing/preview', {
+      photos: [canon, { ...canon, camera: 'Nikon', localTime: '2026-01-05T02:00:00' }],
+      clocks,
+    });
+    expect(photos).toMatchObject([matched, { takenAt: '2026-01-05T02:00:00.000Z' }]);
+
+    const { albumIds } = await mara.post('/filing/trails', request({ clocks }));
+    const { id } = await uploadPhoto(mara, albumIds[0][0], canon);
+    expect(await mara.get(`/photos/${id}`)).toMatchObject(matched);
+    expect(await mara.get(`/photos/${id}/camera`)).toMatchObject({ matched: true });
+  });
+
+  test('moves a co-editor’s earlier and later photos, and nobody else’s', async () => {
+    const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
+    const { trail, album } = await createLayers(mara);
+    await addCoEditor(mara, ken, album.id);
+    const owners = await uploadPhoto(mara, album.id, canon);
+    const earlier = await uploadPhoto(ken, album.id, canon);
+    await ken.post(`/trails/${trail.id}/camera-clocks`, { clocks });
+
+    expect(await ken.get(`/photos/${earlier.id}`)).toMatchObject(matched);
+    expect(await uploadPhoto(ken, album.id, canon)).toMatchObject(matched);
+    expect(await mara.get(`/photos/${owners.id}`)).toMatchObject({ takenAt: owners.takenAt });
+  });
+
+  test.each([{ camera: '' }, { aheadOfUtc: 2 ** 52 }, { utcOffsetMinutes: 900 }])(
+    'is refused with %o',
+    async (fault) => {
+      const mara = await server.signUp('Mara');
+      const body = request({ clocks: [{ ...clocks[0], ...fault }] });
+      expect((await mara.send('POST', '/filing/trails', body)).status).toBe(400);
+    },
+  );
+});
+
+describe('a cover chosen in a proposal', () => {
+  const coversOf = async (user: TestUser, trailId: string) => {
+    const { trail, subTrails, albums } = await user.get(`/trails/${trailId}/outline`);
+    return [trail, ...subTrails, ...albums].map(({ coverPhotoId }) => coverPhotoId);
+  };
+  const at = (hour: number) => ({ localTime: `2026-05-05T${hour}:00:00` });
+
+  test('is set by its photo’s upload, unless the owner has chosen another since', async () => {
+    const mara = await server.signUp('Mara');
+    const { trail, subTrail, album } = await createLayers(mara);
+    const automatic = await uploadPhoto(mara, album.id, at(10));
+    const newer = await uploadPhoto(mara, album.id, at(11));
+    await mara.patch(`/sub-trails/${subTrail.id}`, { coverPhotoId: newer.id });
+    const chosen = await uploadPhoto(mara, album.id, { ...at(12), coverOf: ['trail', 'subTrail'] });
+    expect(await coversOf(mara, trail.id)).toEqual([chosen.id, newer.id, automatic.id]);
+  });
+
+  test('is not a co-editor’s to choose', async () => {
+    const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
+    const { trail, album } = await createLayers(mara);
+    await addCoEditor(mara, ken, album.id);
+    const { id } = await uploadPhoto(mara, album.id, at(10));
+    await uploadPhoto(ken, album.id, { ...at(12), coverOf: ['trail', 'subTrail', 'album'] });
+    expect(await coversOf(mara, trail.id)).toEqual([id, id, id]);
   });
 });

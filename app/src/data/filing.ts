@@ -6,6 +6,7 @@ import {
   limits,
   previewMetaOf,
   type BodyOf,
+  type CameraClock,
   type FiledTrail,
   type ProposalPhoto,
   type UploadMeta,
@@ -13,27 +14,30 @@ import {
 import { call } from '../services/api';
 
 type Picked = { id: string; meta: UploadMeta };
+type Setting = Omit<BodyOf<typeof filingApi.previewPhotos>, 'photos'>;
 
 export type LayersRequest =
-  | { trailId: string; body: BodyOf<typeof filingApi.addLayers> }
+  | { trailId: string; body: BodyOf<typeof filingApi.addLayers>; clocks?: CameraClock[] }
   | { trailId?: undefined; body: BodyOf<typeof filingApi.createTrailWithLayers> };
 
-async function preview(picked: Picked[], trailId: string | undefined, signal: AbortSignal) {
+async function preview(picked: Picked[], setting: Setting, signal: AbortSignal) {
   // Neighbours in time lend each other their zones, so they travel in the same request.
   const clockOf = ({ meta }: Picked) => meta.localTime ?? '';
   const waiting = [...picked].sort((a, b) => (clockOf(a) < clockOf(b) ? -1 : 1));
   const placed: ProposalPhoto[] = [];
   while (waiting.length > 0) {
     const part = waiting.splice(0, limits.photosPerPreview);
-    const body = { trailId, photos: part.map(({ meta }) => previewMetaOf(meta)) };
+    const body = { ...setting, photos: part.map(({ meta }) => previewMetaOf(meta)) };
     const { photos } = await call(filingApi.previewPhotos, { body }, { signal });
     part.forEach(({ id, meta }, index) => {
       const photo = photos[index];
-      if (photo)
-        placed.push({ ...photo, id, takenAt: Date.parse(photo.takenAt), nameTime: meta.nameTime });
+      if (!photo) return;
+      const { nameTime, camera, localTime, offsetMinutes } = meta;
+      const takenAt = Date.parse(photo.takenAt);
+      placed.push({ ...photo, id, takenAt, nameTime, camera, localTime, offsetMinutes });
     });
   }
-  return placed;
+  return { photos: placed, clocks: setting.clocks };
 }
 
 /** Stands for thousands of ids in a query key. Each begins with 32 random bits. */
@@ -41,10 +45,10 @@ const fingerprintOf = (picked: Picked[]) =>
   picked.reduce((sum, { id }) => sum + parseInt(id.slice(0, 8), 16), 0);
 
 /** The last answer stays while the next batch is asked about. */
-export const usePlacedPhotos = (picked: Picked[], trailId: string | undefined, enabled: boolean) =>
+export const usePlacedPhotos = (picked: Picked[], setting: Setting, enabled: boolean) =>
   useQuery({
-    queryKey: ['filingPreview', trailId, fingerprintOf(picked)],
-    queryFn: ({ signal }) => preview(picked, trailId, signal),
+    queryKey: ['filingPreview', setting, fingerprintOf(picked)],
+    queryFn: ({ signal }) => preview(picked, setting, signal),
     enabled: enabled && picked.length > 0,
     placeholderData: keepPreviousData,
     networkMode: 'online',
@@ -52,8 +56,12 @@ export const usePlacedPhotos = (picked: Picked[], trailId: string | undefined, e
     gcTime: 0,
   });
 
-export async function saveLayers({ trailId, body }: LayersRequest): Promise<FiledTrail> {
-  if (trailId === undefined) return call(filingApi.createTrailWithLayers, { body });
+export async function saveLayers(request: LayersRequest): Promise<FiledTrail> {
+  if (request.trailId === undefined)
+    return call(filingApi.createTrailWithLayers, { body: request.body });
+  const { trailId, body, clocks = [] } = request;
+  if (clocks.length > 0)
+    await call(filingApi.setCameraClocks, { params: { id: trailId }, body: { clocks } });
   const albums = body.subTrails.map((subTrail) => subTrail.albums);
   if (albums.flat().some((album) => 'title' in album)) {
     return call(filingApi.addLayers, { params: { id: trailId }, body });

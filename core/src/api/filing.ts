@@ -1,10 +1,11 @@
 // From picked photos to layers: what a batch would become, and making its layers in one step.
 
 import * as z from 'zod';
+import { EARLIEST_CAPTURE, LATEST_CAPTURE, validOffset } from '../capture/clock';
 import { placeNameSchema } from '../journey/digest';
 import { limits } from '../limits';
 import { endpoint } from './endpoint';
-import { clientIdField, idField, titleField } from './fields';
+import { clientIdField, idField, textField, titleField } from './fields';
 import { newTrailSchema } from './layers';
 import { photoSchema } from './models';
 import { uploadMetaSchema } from './uploads';
@@ -41,6 +42,19 @@ const previewMetaSchema = uploadMetaSchema.pick({
   camera: true,
 });
 
+const WIDEST_ERROR = LATEST_CAPTURE - EARLIEST_CAPTURE;
+
+const cameraClockSchema = z.object({
+  camera: textField(200, { required: true }),
+  /** The camera's clock reading less the true instant, in milliseconds. */
+  aheadOfUtc: z.int().min(-WIDEST_ERROR).max(WIDEST_ERROR),
+  /** The offset to show where no other photo gives one. */
+  utcOffsetMinutes: z.int().refine((minutes) => validOffset(minutes) !== null, 'Not an offset'),
+});
+export type CameraClock = z.infer<typeof cameraClockSchema>;
+
+const clocksField = z.array(cameraClockSchema).max(limits.camerasPerRequest);
+
 export const filingApi = {
   previewPhotos: endpoint({
     method: 'POST',
@@ -49,6 +63,7 @@ export const filingApi = {
     body: z.object({
       trailId: idField.optional(),
       photos: z.array(previewMetaSchema).max(limits.photosPerPreview),
+      clocks: clocksField.optional(),
     }),
     response: z.object({
       photos: z.array(
@@ -65,8 +80,15 @@ export const filingApi = {
     body: newTrailSchema.extend({
       clientId: clientIdField,
       subTrails: z.array(newSubTrail),
+      clocks: clocksField.optional(),
     }),
     response: filedTrailSchema,
+  }),
+  setCameraClocks: endpoint({
+    method: 'POST',
+    path: '/trails/:id/camera-clocks',
+    summary: 'Set the clocks of your cameras, for your photos in the trail and those to come',
+    body: z.object({ clocks: clocksField }),
   }),
   addLayers: endpoint({
     method: 'POST',

@@ -2,8 +2,10 @@
 
 import * as z from 'zod';
 import { endpoint } from './endpoint';
-import { photoSchema } from './models';
+import { photoSchema, scopeKinds, type Scope } from './models';
 import { clientIdField, textField } from './fields';
+
+export type LayerKind = Scope['kind'];
 
 /** What the device read from the original. A date or position that makes no sense counts as absent. */
 export const uploadMetaSchema = z.object({
@@ -25,6 +27,8 @@ export const uploadMetaSchema = z.object({
   nameTime: z.string().max(64).nullish(),
   /** The file has GPS tags, but their values were wiped. */
   placeBlanked: z.boolean().nullish(),
+  /** Makes the owner's photo the cover of these layers around it, where none has been chosen. */
+  coverOf: z.array(z.enum(scopeKinds)).max(scopeKinds.length).nullish(),
 });
 export type UploadMeta = z.infer<typeof uploadMetaSchema>;
 

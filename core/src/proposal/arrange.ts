@@ -3,7 +3,7 @@
 import { foldText } from '../text';
 import { HOUR } from '../units';
 import { chooseGrouping, groupShots } from './grouping';
-import { cheapest, isFilled, lastOf, type Filled } from './lists';
+import { cheapest, firstFrom, isFilled, lastOf, type Filled } from './lists';
 import { albumsInPlan, refreshedPlan } from './plan';
 import { shelvesOf, type Shelves } from './shelves';
 import { metresApart, shotsOf, timeBetween, type Shot } from './shots';
@@ -25,13 +25,8 @@ const SAME_AREA_METRES = 25_000;
 
 /** The filed photos just before and just after a moment. */
 function neighboursOf({ photo }: Shot, filed: Shot[]): Shot[] {
-  let [low, high] = [0, filed.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((filed[middle]?.photo.takenAt ?? 0) < photo.takenAt) low = middle + 1;
-    else high = middle;
-  }
-  return filed.slice(Math.max(0, low - 1), low + 1);
+  const next = firstFrom(filed, photo.takenAt, (shot) => shot.photo.takenAt);
+  return filed.slice(Math.max(0, next - 1), next + 1);
 }
 
 function closestAlbum(shelves: Shelves, shot: Shot, filed: Shot[]) {

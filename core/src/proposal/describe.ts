@@ -9,6 +9,7 @@ import type { FilingTarget, Grouping, Plan, ProposalPhoto } from './types';
 import type { Vocabulary } from './vocabulary';
 
 type ProposedLayer = {
+  kind: 'subTrail' | 'album';
   key: string;
   saved: boolean;
   title: string;
@@ -65,13 +66,14 @@ export function describePlan(
 
   const subTrails = plan.map(({ key, saved, title, albums: planned }) => {
     const albums = planned.map((album) => ({
+      kind: 'album' as const,
       key: album.key,
       saved: album.saved,
       title: album.title ?? '',
       photos: album.photoIds.flatMap((id) => photoById.get(id) ?? []).sort(byDateKnown),
     }));
     const inside = albums.flatMap((album) => album.photos).sort(byDateKnown);
-    return { key, saved, title: title ?? '', photos: inside, albums };
+    return { kind: 'subTrail' as const, key, saved, title: title ?? '', photos: inside, albums };
   });
 
   fillTitles(

@@ -9,11 +9,18 @@ export type PlanEdit =
   /** Without `toKey`, to a new album after the one that they were in. All of them: a merge. */
   | { type: 'movePhotos'; photoIds: string[]; toKey?: string }
   /** Without `toKey`, to a new sub-trail beside the one that they were in. All of them: a merge. */
-  | { type: 'moveAlbums'; albumKeys: string[]; toKey?: string };
+  | { type: 'moveAlbums'; albumKeys: string[]; toKey?: string }
+  /** Takes photos out of the plan, so that they are filed afresh around the rest. */
+  | { type: 'unfile'; photoIds: string[] };
 
 function rename(plan: Plan, key: string, title: string) {
   const layer = [...plan, ...albumsInPlan(plan)].find((other) => other.key === key);
   if (layer && !layer.saved) layer.title = title.trim() || null;
+}
+
+function unfile(plan: Plan, photoIds: Set<string>) {
+  for (const album of albumsInPlan(plan))
+    album.photoIds = album.photoIds.filter((id) => !photoIds.has(id));
 }
 
 function movePhotos(plan: Plan, photoIds: string[], toKey?: string) {
@@ -31,7 +38,7 @@ function movePhotos(plan: Plan, photoIds: string[], toKey?: string) {
       if (index >= 0) subTrail.albums.splice(index + 1, 0, to);
     }
   }
-  for (const album of albums) album.photoIds = album.photoIds.filter((id) => !moving.has(id));
+  unfile(plan, moving);
   to.photoIds.push(...found);
 }
 
@@ -59,6 +66,7 @@ export function editPlan(original: Plan, edit: PlanEdit): Plan {
   }));
   if (edit.type === 'rename') rename(plan, edit.key, edit.title);
   else if (edit.type === 'movePhotos') movePhotos(plan, edit.photoIds, edit.toKey);
+  else if (edit.type === 'unfile') unfile(plan, new Set(edit.photoIds));
   else moveAlbums(plan, edit.albumKeys, edit.toKey);
   return withoutEmptyLayers(plan);
 }

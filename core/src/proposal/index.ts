@@ -1,6 +1,8 @@
 // From picked photos to a proposed trail: grouping, names and the user's edits.
 
 export { arrangePhotos } from './arrange';
+export * from './clocks';
+export * from './covers';
 export * from './describe';
 export * from './edits';
 export * from './requests';

@@ -29,5 +29,16 @@ export function cheapest<T>(items: readonly T[], costOf: (item: T) => number): T
   return best;
 }
 
+/** In items that rise in time, the index of the first at `time` or later. */
+export function firstFrom<T>(items: readonly T[], time: number, timeOf: (item: T) => number) {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (timeOf(items[middle] as T) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 export const countDistinct = <T>(items: readonly T[], keyOf: (item: T) => unknown): number =>
   new Set(items.map(keyOf)).size;

@@ -1,15 +1,14 @@
 // What a proposal is made from, and the shape that it is kept and edited in.
 
+import type { UploadMeta } from '../api/uploads';
 import type { JourneyPhoto } from '../journey/photo';
 
 /** A picked photo whose time and place are resolved. */
 export type ProposalPhoto = Pick<
   JourneyPhoto,
   'id' | 'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng' | 'place'
-> & {
-  /** The date in its file name, like `2026-05-05`. */
-  nameTime?: string | null;
-};
+> &
+  Pick<UploadMeta, 'nameTime' | 'camera' | 'localTime' | 'offsetMinutes'>;
 
 export const groupings = ['place', 'day', 'month'] as const;
 export type Grouping = (typeof groupings)[number];

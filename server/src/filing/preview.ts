@@ -2,18 +2,13 @@
 
 import { positionOf, type BodyOf, type filingApi } from '@travel-memory/core';
 import type { Context } from '../context';
-import { previewTimes } from '../photos';
+import { previewTimes, type Origin } from '../photos';
 import { isoTime } from '../views';
 
 type Metas = BodyOf<typeof filingApi.previewPhotos>['photos'];
 
-export async function previewPhotos(
-  ctx: Context,
-  uploaderId: string,
-  trailId: string | null,
-  metas: Metas,
-) {
-  const times = await previewTimes(ctx, { trailId, uploaderId }, metas);
+export async function previewPhotos(ctx: Context, origin: Origin, metas: Metas) {
+  const times = await previewTimes(ctx, origin, metas);
   let failure: unknown;
   const photos = times.map((time, index) => {
     const at = positionOf(metas[index] ?? {});

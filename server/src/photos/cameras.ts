@@ -6,13 +6,17 @@ import {
   matchClock,
   matchedReading,
   parseClock,
+  type ClockMatch,
 } from '@travel-memory/core';
 import { allow } from '../access';
-import type { Db, Row } from '../db';
+import type { Context } from '../context';
+import type { Db, Row, Tx } from '../db';
 import { invalidField, notFound } from '../errors';
 import type { Feature } from '../http';
 import { changePhotos, patchPhotos } from './change';
 import { setTime, unmatchTime } from './patches';
+
+type Camera = { trailId: string; uploaderId: string; camera: string };
 
 /** No stored camera has an empty name, so a photo without one matches nothing. */
 const cameraOf = ({ trailId, uploaderId, camera }: Row<'photos'>) => ({
@@ -21,12 +25,28 @@ const cameraOf = ({ trailId, uploaderId, camera }: Row<'photos'>) => ({
   camera: camera ?? '',
 });
 
-const photosFrom = (db: Db, photo: Row<'photos'>) =>
-  db.selectFrom('photos').where((eb) => eb.and(cameraOf(photo)));
+const photosFrom = (db: Db, camera: Camera) =>
+  db.selectFrom('photos').where((eb) => eb.and(camera));
+
+/** For the camera's photos in the trail and its later uploads. Answers with those that changed. */
+export async function setCameraClock(ctx: Context, tx: Tx, camera: Camera, match: ClockMatch) {
+  await tx
+    .insertInto('cameraClocks')
+    .values({ ...camera, ...match })
+    .onConflict((conflict) =>
+      conflict.columns(['trailId', 'uploaderId', 'camera']).doUpdateSet(match),
+    )
+    .execute();
+  const photos = await photosFrom(tx, camera).selectAll().execute();
+  return patchPhotos(ctx, tx, camera.trailId, photos, (photo) => {
+    const clock = parseClock(photo.localTime);
+    return clock === null ? {} : setTime(photo, matchedReading(clock, match));
+  });
+}
 
 export const cameraRoutes: Feature = (route, ctx) => {
   route(correctionsApi.getCamera, allow.changePhoto, async ({ subject: { photo } }) => {
-    const photos = await photosFrom(ctx.db, photo).select('id').execute();
+    const photos = await photosFrom(ctx.db, cameraOf(photo)).select('id').execute();
     const match = await ctx.db
       .selectFrom('cameraClocks')
       .select('camera')
@@ -57,19 +77,7 @@ export const cameraRoutes: Feature = (route, ctx) => {
         throw invalidField('referenceId', 'Pick a dated photo from another camera.');
 
       const match = matchClock(cameraClock, reference);
-      await tx
-        .insertInto('cameraClocks')
-        .values({ ...cameraOf(photo), ...match })
-        .onConflict((conflict) =>
-          conflict.columns(['trailId', 'uploaderId', 'camera']).doUpdateSet(match),
-        )
-        .execute();
-      const photos = await photosFrom(tx, photo).selectAll().execute();
-      const photoIds = await patchPhotos(ctx, tx, trail.id, photos, (each) => {
-        const clock = parseClock(each.localTime);
-        return clock === null ? {} : setTime(each, matchedReading(clock, match));
-      });
-      return { photoIds };
+      return { photoIds: await setCameraClock(ctx, tx, cameraOf(photo), match) };
     }),
   );
 
@@ -83,7 +91,7 @@ export const cameraRoutes: Feature = (route, ctx) => {
         ctx,
         tx,
         trail.id,
-        await photosFrom(tx, photo).selectAll().execute(),
+        await photosFrom(tx, cameraOf(photo)).selectAll().execute(),
         unmatchTime,
       );
     }),

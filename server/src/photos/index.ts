@@ -9,8 +9,10 @@ import { handleNaming } from './naming';
 import { readingRoutes } from './reading';
 import { uploadRoute } from './upload';
 
+export { setCameraClock } from './cameras';
+export { changePhotos } from './change';
 export { keepHomesHidden } from './homes';
-export { previewTimes } from './recorded';
+export { previewTimes, type Origin } from './recorded';
 export { removePhotos } from './removal';
 
 const parts = [

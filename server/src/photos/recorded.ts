@@ -7,6 +7,7 @@ import {
   parseInstant,
   positionOf,
   validOffset,
+  type CameraClock,
   type CaptureTime,
   type UploadMeta,
 } from '@travel-memory/core';
@@ -16,13 +17,15 @@ import { optionalTime } from '../views';
 import { timesInTrail, withTimes } from './times';
 
 type Meta = Omit<UploadMeta, 'clientId'>;
-type Origin = { trailId: string | null; uploaderId: string };
+/** `clocks` are matches that are not stored yet. */
+export type Origin = { trailId: string | null; uploaderId: string; clocks?: CameraClock[] };
 
 const clockText = (text?: string | null) => (text && parseClock(text) !== null ? text : null);
 
 /** Reads the uploader's matched cameras once, and then turns any `meta` into columns. */
-export async function recorderFor(ctx: Context, db: Db, { trailId, uploaderId }: Origin) {
-  const matches = trailId
+export async function recorderFor(ctx: Context, db: Db, origin: Origin) {
+  const { trailId, uploaderId, clocks = [] } = origin;
+  const stored = trailId
     ? await db
         .selectFrom('cameraClocks')
         .selectAll()
@@ -30,6 +33,7 @@ export async function recorderFor(ctx: Context, db: Db, { trailId, uploaderId }:
         .where('uploaderId', '=', uploaderId)
         .execute()
     : [];
+  const matches = [...clocks, ...stored];
   const zones = new Map<string, boolean>();
 
   return (meta: Meta) => {

@@ -14,6 +14,7 @@ import { invalidInput, type Feature } from '../http';
 import { chargeStorage, storeImage, withParts, type StoredImage } from '../pictures';
 import { changeTrail, summarise } from '../summaries';
 import { markHomes } from './homes';
+import { offerAsCover } from './covers';
 import { placeColumns, retryNaming } from './naming';
 import { recorderFor } from './recorded';
 import { settleTimes, withTimes } from './times';
@@ -53,6 +54,7 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
     .execute();
   const moved = await settleTimes(ctx, tx, trailId, { written });
   await retryNaming(ctx, tx, trailId, written);
+  await offerAsCover(tx, { ...layers, id: image.id }, meta.coverOf);
   await summarise(tx, trailId, [albumId, ...moved.map((photo) => photo.albumId)]);
   return tx.selectFrom('photos').selectAll().where('id', '=', image.id).executeTakeFirstOrThrow();
 }

@@ -11,6 +11,10 @@ export const table: RoleTable = {
     expect: anyMember,
     request: () => ({ body: { clientId: 'one', title: 'New', subTrails } }),
   },
+  'POST /trails/:id/camera-clocks': {
+    expect: editors,
+    request: (w) => ({ id: w.trail.id, body: { clocks: [] } }),
+  },
   'POST /trails/:id/layers': {
     expect: ownerOnly,
     request: (w) => ({ id: w.trail.id, body: { clientId: 'one', subTrails } }),

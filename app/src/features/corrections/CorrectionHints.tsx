@@ -3,54 +3,20 @@
 import type { Scope } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
-import { Button, IconButton } from '../../components/Button';
+import { StyleSheet } from 'react-native';
 import { useDraft } from '../../components/useDraft';
 import { useOutline } from '../../data/outline';
 import { usePhotoHints } from '../../data/photos';
 import { useAccount } from '../../services/api';
-import { useColors } from '../../theme';
+import { cameraSubject, dismissalsOf } from './dismissals';
+import { HintBanner, type Hint } from './HintBanner';
 import { useCorrect } from './useCorrect';
 import { useCorrections } from './useCorrections';
 
 type Props = { scope: Scope };
 
-type Hint = {
-  /** What a dismissal covers: these photos or this camera, and no later ones. */
-  subjects: string[];
-  icon: string;
-  text: string;
-  remedy: string;
-  onPress: () => void;
-};
-
-function Banner({ hint, onDismiss }: { hint: Hint; onDismiss: () => void }) {
-  const { t } = useTranslation();
-  const { tertiaryContainer, onTertiaryContainer: color } = useColors();
-  return (
-    <View style={[styles.banner, { backgroundColor: tertiaryContainer }]}>
-      <View style={styles.icon}>
-        <Icon source={hint.icon} size={20} color={color} />
-      </View>
-      <View style={styles.words}>
-        <Text variant="bodyMedium" style={[styles.text, { color }]}>
-          {hint.text}
-        </Text>
-        <Button compact onPress={hint.onPress} style={styles.remedy}>
-          {hint.remedy}
-        </Button>
-      </View>
-      <IconButton
-        icon="close"
-        size={20}
-        iconColor={color}
-        label={t('corrections.hints.dismiss')}
-        onPress={onDismiss}
-      />
-    </View>
-  );
-}
+/** `subjects` are what a dismissal covers: these photos or this camera, and no later ones. */
+type Dismissible = Hint & { subjects: string[] };
 
 function Hints({ trailId, scope }: Props & { trailId: string }) {
   const { t } = useTranslation();
@@ -58,12 +24,12 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
   const { open, element } = useCorrections(trailId);
   const { correct } = useCorrect(trailId);
   const [dismissed, setDismissed] = useState<string[]>();
-  useDraft(`hints ${trailId}`, dismissed, setDismissed);
+  useDraft(dismissalsOf(trailId), dismissed, setDismissed);
   if (!data) return null;
 
   const { blankedIds, undatedIds, namedCount, unzonedCameras } = data;
   const dating = namedCount > 0 ? 'dateFromNames' : 'dateFromAlbum';
-  const hints: Hint[] = [
+  const hints: Dismissible[] = [
     {
       subjects: blankedIds.map((id) => `place ${id}`),
       icon: 'map-marker-off-outline',
@@ -79,7 +45,7 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
       onPress: () => correct(undatedIds, { action: dating }),
     },
     ...unzonedCameras.map(({ camera, photoId }) => ({
-      subjects: [`camera ${camera}`],
+      subjects: [cameraSubject(camera)],
       icon: 'camera-timer',
       text: t('corrections.hints.unzoned', { camera }),
       remedy: t('corrections.menu.matchClock'),
@@ -92,8 +58,9 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
   return (
     <>
       {hint && (
-        <Banner
-          hint={hint}
+        <HintBanner
+          {...hint}
+          style={styles.banner}
           onDismiss={() => setDismissed([...new Set([...seen, ...hint.subjects])])}
         />
       )}
@@ -110,15 +77,5 @@ export function CorrectionHints({ scope }: Props) {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', marginHorizontal: 16, marginVertical: 6, borderRadius: 12 },
-  icon: { padding: 12 },
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: 16,
-  },
-  text: { flexGrow: 1, flexShrink: 1, paddingTop: 12 },
-  remedy: { marginLeft: -8 },
+  banner: { marginHorizontal: 16, marginVertical: 6 },
 });

@@ -7,7 +7,7 @@ import { Text } from 'react-native-paper';
 import { Sheet } from '../../components/Sheet';
 import { useCamera } from '../../data/photos';
 import { useColors } from '../../theme';
-import { ChoiceRow, type Choice } from './ChoiceRow';
+import { ChoiceRow, type Choice } from '../../components/ChoiceRow';
 import type { Step, StepProps } from './selection';
 import { useMenuChoices } from './useMenuChoices';
 
@@ -61,6 +61,6 @@ export function CorrectionMenu({ wholeCamera, onWholeCamera, onStep, ...selectio
 }
 
 const styles = StyleSheet.create({
-  group: { marginHorizontal: -8 },
-  title: { paddingHorizontal: 8, paddingBottom: 2 },
+  group: { marginHorizontal: -12 },
+  title: { paddingHorizontal: 12, paddingBottom: 2 },
 });

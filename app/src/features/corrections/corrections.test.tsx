@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { formatClock, layersApi, photosApi, shownClock } from '@travel-memory/core';
 import { Button } from '../../components/Button';
-import { addPhoto, makeTrail, renderScreen, signIn } from '../../testing';
+import { addPhoto, makeTrail, press, renderScreen, signIn } from '../../testing';
 import { CorrectionHints, useCorrections } from '.';
-
-const press = async (name: string | RegExp) =>
-  void fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openTrail(...metas: object[]) {
   const owner = await signIn();
@@ -41,7 +38,7 @@ const phone = { localTime: '2026-05-05T15:00:00', offsetMinutes: -240, camera: '
 test('shifts everything from one camera, then changes one zone by a town', async () => {
   const times = await openTrail(canon('10:00'), canon('11:00'), phone);
   await press('Correct');
-  fireEvent.press(await screen.findByRole('checkbox', { name: /All from this camera/ }));
+  await press(/All from this camera/, 'checkbox');
   await press('Shift times');
   fireEvent.press(screen.getByText('Earlier'));
   fireEvent.changeText(screen.getByLabelText('Minutes'), '90');
@@ -61,7 +58,7 @@ test('shifts everything from one camera, then changes one zone by a town', async
 test('offers to match a camera that records no zone', async () => {
   const times = await openTrail(canon('21:03'), phone);
   await press('Match this camera’s clock');
-  fireEvent.press(await screen.findByRole('radio', { name: /right time: Tue 5 May, 15:00/ }));
+  await press(/right time: Tue 5 May, 15:00/, 'radio');
   await press('Match 1 photo');
   await screen.findByText('Time corrected');
   expect(await times()).toEqual(['05T15:00 -240', '05T15:00 -240']);
@@ -82,7 +79,7 @@ test('a matched camera’s photos move to the albums where they now belong, and 
   renderScreen(() => <CorrectionHints scope={{ kind: 'trail', id: album.trailId }} />);
 
   await press('Match this camera’s clock');
-  fireEvent.press(await screen.findByRole('radio', { name: /right time: Tue 5 May, 15:00/ }));
+  await press(/right time: Tue 5 May, 15:00/, 'radio');
   await press('Match 1 photo');
   await press('Move photo');
   await screen.findByText('Time corrected');

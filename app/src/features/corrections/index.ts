@@ -1,7 +1,11 @@
 // Changing photos after they are uploaded: caption, time, place and deletion.
 
 export { CorrectionHints } from './CorrectionHints';
+export { trustCameras } from './dismissals';
+export { HintBanner } from './HintBanner';
 export { canEditPhoto } from './selection';
+export { ClockSheet } from './steps/ClockSheet';
+export { storedPicture } from './steps/MatchClockStep';
 export { useConfirmedDelete } from './useConfirmedDelete';
 export { useCorrect } from './useCorrect';
 export { useCorrections } from './useCorrections';

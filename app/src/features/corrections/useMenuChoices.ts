@@ -6,7 +6,7 @@ import { confirm, toast } from '../../components/notices';
 import { useAction } from '../../data/action';
 import { unmatchCameraClock, usePhoto } from '../../data/photos';
 import { useAccount } from '../../services/api';
-import type { Choice } from './ChoiceRow';
+import type { Choice } from '../../components/ChoiceRow';
 import { idsOf, type Step, type StepProps } from './selection';
 import { useCorrect } from './useCorrect';
 

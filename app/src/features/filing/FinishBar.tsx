@@ -32,6 +32,7 @@ export function FinishBar({ state, draft, pending, onFinish }: Props) {
       };
     }
     if (complete) return { label, onPress: titleError(draft.title ?? '') ? undefined : onFinish };
+    if (!online && state.retiming) return { label, note: t('filing.clock.offline') };
     if (!online) return { label, note: t('filing.proposal.unplaced', { count: unplaced }) };
     if (!failed) return { label };
     return {

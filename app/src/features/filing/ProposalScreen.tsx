@@ -1,14 +1,14 @@
 // Proposes sub-trails and albums for the picked photos, for a new trail or an existing one.
 
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/Button';
 import { confirm } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 
-import { discardItems, DropZone, UploadRow, usePhotoPicker, useShowsQueue } from '../uploads';
+import { discardItems, DropZone, usePhotoPicker, useShowsQueue } from '../uploads';
+import { RefusedFiles } from './cards/RefusedFiles';
 import { FinishBar } from './FinishBar';
 import { ProposalEditor } from './ProposalEditor';
 
@@ -29,7 +29,6 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const { draftId, items, usable, proposal, trail, gone } = state;
   const { draft } = state.choices;
   const shown = !gone && draft && proposal;
-  const refused = items.filter((item) => item.state === 'failed');
   const locked = !!draft?.attempt || finish.isPending;
   const pickMore = () => pick({ draftId });
 
@@ -76,8 +75,8 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
           )}
         </>
       }
-      scroll
-      padded
+      scroll={!shown}
+      padded={!shown}
       footer={
         shown && (
           <FinishBar
@@ -98,19 +97,11 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
           onPickMore={pickMore}
         />
       ) : (
-        <Waiting state={state} finishing={finish.isPending} onPickMore={pickMore} />
-      )}
-      {refused.length > 0 && (
-        <View role="list" aria-label={t('filing.proposal.leftOut')} style={styles.refused}>
-          {refused.map((item) => (
-            <UploadRow key={item.id} item={item} />
-          ))}
-        </View>
+        <>
+          <Waiting state={state} finishing={finish.isPending} onPickMore={pickMore} />
+          <RefusedFiles items={items} />
+        </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  refused: { gap: 4 },
-});

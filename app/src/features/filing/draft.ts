@@ -1,6 +1,6 @@
 // The choices made on an unfinished proposal, kept on the device for the account that made them.
 
-import type { Grouping, Plan } from '@travel-memory/core';
+import type { CameraClock, CoverChoices, Grouping, LayerKind, Plan } from '@travel-memory/core';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { LayersRequest } from '../../data/filing';
@@ -10,25 +10,38 @@ import type { Audience } from '../sharing';
 import type { QueueItem } from '../uploads';
 
 /** A request whose answer has not come. It is repeated as it is, so that it takes effect once. */
-export type Attempt = { request: LayersRequest; photoIds: string[][][] };
+export type Attempt = {
+  request: LayersRequest;
+  photoIds: string[][][];
+  covers?: Record<string, LayerKind[]>;
+};
 
 export type Draft = {
   /** Null while it follows the photos, like `grouping` and `plan`. */
   title: string | null;
   grouping: Grouping | null;
   plan: Plan | null;
+  covers: CoverChoices;
+  clocks: CameraClock[];
+  /** Cameras that the user is not to be asked about again. */
+  trustedCameras: string[];
   /** What the last edit replaced. */
-  undo: Pick<Draft, 'grouping' | 'plan'> | null;
+  undo: Undoable | null;
   audience: Audience;
   attempt: Attempt | null;
   /** The queue's order of the newest photo at the last change. */
   lastOrder: number;
 };
 
+export type Undoable = Partial<Pick<Draft, 'grouping' | 'plan' | 'covers' | 'clocks'>>;
+
 const UNTOUCHED: Draft = {
   title: null,
   grouping: null,
   plan: null,
+  covers: [],
+  clocks: [],
+  trustedCameras: [],
   undo: null,
   audience: { visibility: 'private', allowedUserIds: [] },
   attempt: null,
@@ -49,7 +62,9 @@ export function useFilingDraft(draftId: string, items: QueueItem[]) {
     draft && (draft.lastOrder >= (items[0]?.order ?? Infinity) ? draft : UNTOUCHED);
 
   useEffect(() => {
-    const keep = (stored = UNTOUCHED) => useDrafts.setState((all) => ({ [key]: stored, ...all }));
+    // A draft from an earlier version lacks the newer choices.
+    const keep = (stored?: Partial<Draft>) =>
+      useDrafts.setState((all) => ({ [key]: { ...UNTOUCHED, ...stored }, ...all }));
     loadDraft<Draft>(name).then(keep, () => keep());
   }, [key, name]);
 

@@ -1,9 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { filingApi, layersApi, peopleApi } from '@travel-memory/core';
+import { filingApi, layersApi, peopleApi, photosApi } from '@travel-memory/core';
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 import { Button } from '../../components/Button';
-import { addPhoto, failNext, makeTrail, renderScreen, setOffline, signIn } from '../../testing';
+import {
+  addPhoto,
+  failNext,
+  makeTrail,
+  press,
+  renderScreen,
+  setOffline,
+  signIn,
+} from '../../testing';
+import { saveDraft } from '../../services/drafts';
 import { UploadsHost } from '../uploads';
 import { pickFiles } from '../uploads/pick/picker';
 import { FilingHost, UnfiledNotice, useAddPhotos } from '.';
@@ -40,10 +49,6 @@ const taken = (at: object, day: string, hour: number) => ({
   localTime: `2026-${day}T${hour}:00:00`,
 });
 const TRIP = [taken(GENOA, '05-03', 10), taken(GENOA, '05-03', 11), taken(VERNAZZA, '05-05', 10)];
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 async function pick(button: string | RegExp, captures: object[]) {
   const files = captures.map((capture, index) => {
@@ -198,4 +203,43 @@ test('photos for a trail that is deleted meanwhile can become a new one', async 
   await press('Upload 3 photos');
   await press('Make a new trail from them');
   await screen.findByDisplayValue('Genoa and Vernazza, May 2026');
+});
+
+test('a camera is matched against the trail’s own photos, and that can be undone', async () => {
+  const me = await signIn();
+  const { trail, album } = await makeTrail(me);
+  await addPhoto(me, album.id, taken(GENOA, '05-03', 10));
+  await propose([taken({ camera: 'Nikon' }, '05-01', 10)], { trailId: trail.id });
+
+  async function match() {
+    await press('Match this camera’s clock');
+    await press(/right time: Sun 3 May, 10:00/, 'radio');
+    await press('Match 1 photo');
+    await screen.findByRole('button', { name: 'Beach, Sun 3 May, 10:00 · 1 photo' });
+  }
+  await match();
+  await press('Use its own clock');
+  await screen.findByRole('button', { name: /Fri 1 May, 10:00/ });
+  await match();
+  await press('Upload 1 photo');
+
+  await expectAlbums(me, trail.id, { Beach: 2 });
+  const { items } = await me.call(photosApi.listTrailPhotos, { params: { id: trail.id } });
+  expect(items.map(({ takenAt }) => takenAt)).toEqual(Array(2).fill('2026-05-03T08:00:00.000Z'));
+});
+
+test('a draft that version 0.1.0 left unfinished opens with its choices', async () => {
+  await signIn();
+  await saveDraft('filing:new', {
+    title: 'Begun before',
+    grouping: 'month',
+    plan: null,
+    undo: null,
+    audience: { visibility: 'private', allowedUserIds: [] },
+    attempt: null,
+    lastOrder: Number.MAX_SAFE_INTEGER,
+  });
+  await propose(TRIP);
+  await screen.findByDisplayValue('Begun before');
+  await albumRow('May', 3);
 });

@@ -1,12 +1,13 @@
 // The last tap: makes the layers, hands the photos to the upload queue and opens the timeline.
 
-import { layoutOf, type FiledTrail } from '@travel-memory/core';
+import { coversByPhoto, layoutOf, type FiledTrail } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { useAction } from '../../data/action';
 import { refreshContent } from '../../data/cache';
 import { saveLayers, type LayersRequest } from '../../data/filing';
 import { useGo } from '../../navigation/routes';
 import { ApiError, hasStatus } from '../../services/api';
+import { trustCameras } from '../corrections';
 import { settled } from '../sharing';
 import { fileItems } from '../uploads';
 import type { Attempt, Draft } from './draft';
@@ -14,12 +15,14 @@ import type { ProposalState, ShownProposal } from './useProposal';
 
 function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Attempt {
   const [clientId, subTrails] = [randomUUID(), layoutOf(proposal)];
+  const { clocks } = draft;
   const request: LayersRequest = trailId
-    ? { trailId, body: { clientId, subTrails } }
+    ? { trailId, body: { clientId, subTrails }, clocks }
     : {
         body: {
           clientId,
           title: draft.title?.trim() || proposal.title,
+          clocks,
           ...settled(draft.audience),
           subTrails: subTrails.filter((subTrail) => 'title' in subTrail),
         },
@@ -27,7 +30,7 @@ function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Att
   const photoIds = proposal.subTrails.map(({ albums }) =>
     albums.map(({ photos }) => photos.map(({ id }) => id)),
   );
-  return { request, photoIds };
+  return { request, photoIds, covers: coversByPhoto(draft.covers, proposal, !trailId) };
 }
 
 export function useFinish({ proposal, choices, items, trail }: ProposalState, subTrailId?: string) {
@@ -62,7 +65,8 @@ export function useFinish({ proposal, choices, items, trail }: ProposalState, su
     const refused = items
       .filter(({ state }) => state === 'failed')
       .map(({ id }) => [id, filed[0]?.[1]]);
-    await fileItems(Object.fromEntries([...refused, ...filed]));
+    await fileItems(Object.fromEntries([...refused, ...filed]), attempt.covers);
+    await trustCameras(trailId, draft.trustedCameras);
     await choices.clear();
     void refreshContent();
 

@@ -1,7 +1,13 @@
 // Everything that the proposal screen shows: the held photos, placed and arranged as last edited.
 
 import { useQuery } from '@tanstack/react-query';
-import { arrangePhotos, byDateKnown, describePlan, NEW_TRAIL } from '@travel-memory/core';
+import {
+  arrangePhotos,
+  byDateKnown,
+  describePlan,
+  doubtedCameras,
+  NEW_TRAIL,
+} from '@travel-memory/core';
 import { useEffect, useMemo } from 'react';
 import { toast } from '../../components/notices';
 import { usePlacedPhotos } from '../../data/filing';
@@ -46,21 +52,27 @@ export function useProposal(trailId?: string, subTrailId?: string) {
     void discardItems(ids);
   }, [repeats]);
 
-  const placed = usePlacedPhotos(read, trailId, allRead && !repeats && !gone);
+  const { grouping, plan: kept, clocks } = choices.draft ?? {};
+  const placed = usePlacedPhotos(
+    read,
+    { trailId, clocks },
+    !!clocks && allRead && !repeats && !gone,
+  );
   // The items change as each is read and resized, which is no reason to arrange them again.
   const heldIds = usable.map(({ id }) => id).join();
   const photos = useMemo(() => {
     const held = new Set(heldIds.split(','));
-    return placed.data?.filter(({ id }) => held.has(id)).sort(byDateKnown) ?? [];
+    return placed.data?.photos.filter(({ id }) => held.has(id)).sort(byDateKnown) ?? [];
   }, [placed.data, heldIds]);
 
-  const { grouping, plan: kept } = choices.draft ?? {};
   const ready = !!choices.draft && photos.length > 0;
   const result = useMemo(() => {
     if (!ready || !target) return undefined;
     const arranged = arrangePhotos(photos, { grouping, kept, target });
     return { ...arranged, ...describePlan(photos, arranged, vocabulary, target), target, photos };
   }, [ready, photos, grouping, kept, target]);
+  const doubted = useMemo(() => doubtedCameras(photos, target?.photos), [photos, target]);
+  const retiming = !!placed.data && JSON.stringify(placed.data.clocks) !== JSON.stringify(clocks);
 
   return {
     draftId,
@@ -72,8 +84,11 @@ export function useProposal(trailId?: string, subTrailId?: string) {
     readCount: read.length,
     loaded: queueLoaded && !!choices.draft,
     proposal: result,
-    /** The proposal holds every picked photo. */
-    complete: photos.length === usable.length && !repeats,
+    doubted,
+    /** The proposal still shows the times from before a camera's clock was changed. */
+    retiming,
+    /** The proposal holds every picked photo, each at its time. */
+    complete: photos.length === usable.length && !repeats && !retiming,
     busy: !allRead || placed.isFetching,
     failed: [placed, ...queries].find((query) => query.error && !query.isFetching),
   };

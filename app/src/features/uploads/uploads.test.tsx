@@ -1,11 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { layersApi, photosApi, uploadsApi } from '@travel-memory/core';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { readFileSync } from 'node:fs';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { forgetSession, signOutWarnings } from '../../services/api';
-import { failNext, JPEG_URI, makeTrail, renderScreen, setOffline, signIn } from '../../testing';
+import {
+  failNext,
+  JPEG_URI,
+  makeTrail,
+  press,
+  renderScreen,
+  setOffline,
+  signIn,
+} from '../../testing';
 import { pickPicture, UploadPanel, UploadsHost, usePhotoPicker } from '.';
 import { UploadsScreen } from './UploadsScreen';
 
@@ -97,10 +105,6 @@ async function openAlbum() {
   const params = { id: album.id };
   const photos = async () => (await me.call(photosApi.listAlbumPhotos, { params })).items;
   return { me, params, photos, ...renderScreen(Album, 'Album', params) };
-}
-
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {

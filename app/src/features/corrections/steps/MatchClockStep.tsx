@@ -1,17 +1,18 @@
-// Sets a camera's clock by two photos that were taken together.
+// Sets the clock of a camera whose photos are in the trail.
 
 import { isTimeGuessed, type CameraPhotos, type JourneyPhoto } from '@travel-memory/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatDateTime } from '../../../components/format';
+import { photoPath, Picture } from '../../../components/Picture';
 import { QueryState } from '../../../components/QueryState';
+import { Sheet } from '../../../components/Sheet';
 import { useAction } from '../../../data/action';
 import { matchCameraClock, unmatchCameraClock, useCamera } from '../../../data/photos';
 import type { StepProps } from '../selection';
 import { announceClock } from '../useCorrect';
-import { PhotoStrip } from './PhotoStrip';
-import { Preview, StepSheet } from './StepSheet';
+import { ClockSheet } from './ClockSheet';
 
 function split(journey: JourneyPhoto[], camera?: CameraPhotos) {
   const ids = new Set(camera?.photoIds);
@@ -22,62 +23,46 @@ function split(journey: JourneyPhoto[], camera?: CameraPhotos) {
   };
 }
 
+export const storedPicture = ({ id, color }: { id: string; color?: JourneyPhoto['color'] }) => (
+  <Picture path={photoPath(id, 'thumb')} color={color} style={styles.fill} />
+);
+
 export function MatchClockStep({ trailId, photos, journey, onClose }: StepProps) {
   const { t } = useTranslation();
   const [first] = useState(photos[0]);
   const camera = useCamera(first.id);
   const { own, others } = useMemo(() => split(journey, camera.data), [journey, camera.data]);
-  const [photo, setPhoto] = useState(first);
-  const [reference, setReference] = useState<JourneyPhoto>();
   const { run, isPending } = useAction({
-    mutationFn: (referenceId: string) => matchCameraClock(photo.id, referenceId),
+    mutationFn: (ids: [photoId: string, referenceId: string]) => matchCameraClock(...ids),
     onSuccess({ photoIds }) {
       onClose();
-      void announceClock(trailId, photoIds, () => unmatchCameraClock(photo.id));
+      void announceClock(trailId, photoIds, () => unmatchCameraClock(first.id));
     },
   });
 
+  if (!camera.data?.camera || others.length === 0) {
+    return (
+      <Sheet visible title={t('corrections.menu.matchClock')} onDismiss={onClose}>
+        <QueryState query={camera}>
+          {() => <Text variant="bodyMedium">{t('corrections.match.noReference')}</Text>}
+        </QueryState>
+      </Sheet>
+    );
+  }
   return (
-    <StepSheet
-      title={t('corrections.menu.matchClock')}
-      action={t('corrections.match.apply', { count: own.length })}
-      ready={!!reference}
+    <ClockSheet
+      camera={camera.data.camera}
+      photos={own}
+      references={others}
+      first={first}
+      picture={storedPicture}
       busy={isPending}
-      onApply={() => reference && run(reference.id)}
-      onClose={onClose}>
-      <QueryState query={camera}>
-        {({ camera: name }) =>
-          others.length === 0 ? (
-            <Text variant="bodyMedium">{t('corrections.match.noReference')}</Text>
-          ) : (
-            <>
-              <Text variant="bodyMedium">{t('corrections.match.hint')}</Text>
-              <PhotoStrip
-                title={t('corrections.match.camera', { camera: name })}
-                photos={own}
-                around={first.takenAt}
-                picked={photo}
-                onPick={setPhoto}
-              />
-              <PhotoStrip
-                title={t('corrections.match.reference')}
-                photos={others}
-                around={first.takenAt}
-                picked={reference}
-                onPick={setReference}
-              />
-            </>
-          )
-        }
-      </QueryState>
-      {reference && (
-        <Preview>
-          {t('corrections.preview', {
-            before: formatDateTime(photo.takenAt, photo.utcOffsetMinutes),
-            after: formatDateTime(reference.takenAt, reference.utcOffsetMinutes),
-          })}
-        </Preview>
-      )}
-    </StepSheet>
+      onMatch={(photo, reference) => run([photo.id, reference.id])}
+      onClose={onClose}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

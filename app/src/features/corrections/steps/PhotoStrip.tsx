@@ -1,30 +1,39 @@
 // A row of photos with their times, of which one is picked.
 
-import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto } from '@travel-memory/core';
-import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatDay, formatTime } from '../../../components/format';
-import { photoPath, Picture } from '../../../components/Picture';
 import { useColors } from '../../../theme';
 
-type Props = {
+export type Timed = Pick<JourneyPhoto, 'id' | 'takenAt' | 'utcOffsetMinutes'>;
+
+type Props<Photo> = {
   title: string;
-  photos: JourneyPhoto[];
-  /** The row opens at the photos from about this time. */
+  photos: readonly Photo[];
+  /** The row goes to the photos from about this time. */
   around: number;
-  picked?: JourneyPhoto;
-  onPick: (photo: JourneyPhoto) => void;
+  picked?: Photo;
+  picture: (photo: Photo) => ReactNode;
+  onPick: (photo: Photo) => void;
 };
 
 const SIDE = 104;
+const TILE = SIDE + 8;
 
-export function PhotoStrip({ title, photos, around, picked, onPick }: Props) {
+const layoutAt = (_: unknown, index: number) => ({ length: TILE, offset: TILE * index, index });
+
+export function PhotoStrip<Photo extends Timed>(props: Props<Photo>) {
+  const { title, photos, around, picked, picture, onPick } = props;
   const colors = useColors();
-  const [start] = useState(() => photos.filter(({ takenAt }) => takenAt < around).length - 1);
+  const list = useRef<FlatList<Photo>>(null);
+  // One photo stays in view before it, to show that the row goes on.
+  const index = Math.max(0, photos.filter(({ takenAt }) => takenAt < around).length - 1);
+  const [start] = useState(index);
+  useEffect(() => list.current?.scrollToOffset({ offset: index * TILE, animated: false }), [index]);
 
-  function renderItem({ item }: { item: JourneyPhoto }) {
+  function renderItem({ item }: { item: Photo }) {
     const { takenAt, utcOffsetMinutes } = item;
     const time = `${formatDay(takenAt, utcOffsetMinutes)}, ${formatTime(takenAt, utcOffsetMinutes)}`;
     const checked = item.id === picked?.id;
@@ -35,11 +44,8 @@ export function PhotoStrip({ title, photos, around, picked, onPick }: Props) {
         aria-label={`${title}: ${time}`}
         onPress={() => onPick(item)}
         style={[styles.tile, checked && { backgroundColor: colors.primary }]}>
-        <Picture path={photoPath(item.id, 'thumb')} color={item.color} style={styles.picture} />
-        <Text
-          variant="labelSmall"
-          numberOfLines={1}
-          style={[styles.time, checked && { color: colors.onPrimary }]}>
+        <View style={styles.picture}>{picture(item)}</View>
+        <Text variant="labelSmall" style={[styles.time, checked && { color: colors.onPrimary }]}>
           {time}
         </Text>
       </Pressable>
@@ -48,24 +54,27 @@ export function PhotoStrip({ title, photos, around, picked, onPick }: Props) {
 
   return (
     <View role="radiogroup" aria-label={title}>
-      <Text variant="labelLarge">{title}</Text>
-      <View style={styles.strip}>
-        <FlashList
-          horizontal
-          data={photos}
-          extraData={picked}
-          keyExtractor={({ id }) => id}
-          initialScrollIndex={Math.max(0, start)}
-          renderItem={renderItem}
-        />
-      </View>
+      <Text variant="labelLarge" numberOfLines={2}>
+        {title}
+      </Text>
+      <FlatList
+        ref={list}
+        horizontal
+        data={photos}
+        extraData={picked}
+        getItemLayout={layoutAt}
+        initialScrollIndex={start}
+        windowSize={5}
+        renderItem={renderItem}
+        style={styles.strip}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: SIDE + 36, marginHorizontal: -4, marginTop: 4 },
-  tile: { width: SIDE + 8, padding: 4, borderRadius: 12 },
-  picture: { width: SIDE, height: SIDE, borderRadius: 8 },
+  strip: { marginHorizontal: -4, marginTop: 4 },
+  tile: { width: TILE, padding: 4, borderRadius: 12 },
+  picture: { width: SIDE, height: SIDE, borderRadius: 8, overflow: 'hidden' },
   time: { textAlign: 'center', paddingTop: 4, letterSpacing: 0 },
 });

@@ -1,7 +1,7 @@
 // The sheet that a correction is made in, with its one button, and a note inside it.
 
-import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
@@ -12,6 +12,8 @@ type Props = PropsWithChildren<{
   action: string;
   ready?: boolean;
   busy: boolean;
+  /** Stays in view above the button. */
+  note?: ReactNode;
   onApply: () => unknown;
   onClose: () => void;
 }>;
@@ -21,6 +23,7 @@ export function StepSheet({
   action,
   ready = true,
   busy,
+  note,
   onApply,
   onClose,
   children,
@@ -31,9 +34,12 @@ export function StepSheet({
       title={title}
       onDismiss={onClose}
       footer={
-        <Button mode="contained" disabled={!ready || busy} loading={busy} onPress={onApply}>
-          {action}
-        </Button>
+        <>
+          {note && <View style={styles.note}>{note}</View>}
+          <Button mode="contained" disabled={!ready || busy} loading={busy} onPress={onApply}>
+            {action}
+          </Button>
+        </>
       }>
       {children}
     </Sheet>
@@ -54,5 +60,6 @@ export function Preview({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
+  note: { width: '100%' },
   preview: { padding: 12, borderRadius: 10, textAlign: 'center' },
 });

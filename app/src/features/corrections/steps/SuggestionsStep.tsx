@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { photoPath, Picture } from '../../../components/Picture';
-import { ChoiceRow } from '../ChoiceRow';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { idsOf, type StepProps } from '../selection';
 import { useCorrect } from '../useCorrect';
 import { StepSheet } from './StepSheet';
@@ -71,7 +71,7 @@ export function SuggestionsStep({ trailId, photos, journey, onClose }: StepProps
 }
 
 const styles = StyleSheet.create({
-  towns: { marginHorizontal: -8 },
+  towns: { marginHorizontal: -12 },
   thumbs: {
     flexDirection: 'row',
     width: 112,

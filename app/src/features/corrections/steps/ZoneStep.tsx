@@ -11,7 +11,7 @@ import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Toggle } from '../../../components/Toggle';
 import { useZoneSearch } from '../../../data/photos';
-import { ChoiceRow } from '../ChoiceRow';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { idsOf, type StepProps } from '../selection';
 import { useCorrect } from '../useCorrect';
 
@@ -61,7 +61,7 @@ export function ZoneStep({ trailId, photos, onClose }: StepProps) {
           <QueryState query={towns}>
             {({ items }) =>
               items.length === 0 ? (
-                <Text style={styles.list}>{t('corrections.zone.none')}</Text>
+                <Text style={styles.none}>{t('corrections.zone.none')}</Text>
               ) : (
                 items.map(({ name, region, country, zone, offsetMinutes }) =>
                   row(offsetMinutes, zone, [name, region, country].filter(Boolean).join(', ')),
@@ -77,5 +77,6 @@ export function ZoneStep({ trailId, photos, onClose }: StepProps) {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: 16, gap: 12 },
-  list: { padding: 8 },
+  list: { paddingVertical: 8, paddingHorizontal: 4 },
+  none: { paddingHorizontal: 12 },
 });

@@ -1,6 +1,7 @@
 // An album or a sub-trail of a proposal in one line: cover, title, time and number of photos.
 
 import type { ProposedAlbum } from '@travel-memory/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
@@ -8,13 +9,8 @@ import { useColors } from '../../../theme';
 import { CoverThumb } from '../thumbs';
 import { countOf, joined, periodOf } from '../words';
 
-type Props = {
-  layer: Pick<ProposedAlbum, 'title' | 'photos'>;
-  isNew?: boolean;
-  /** In place of the cover, for a layer with none of the picked photos. */
-  icon?: string;
-  onPress?: () => void;
-};
+type Props = { layer: ProposedAlbum; isNew?: boolean; onPress?: () => void };
+type LineProps = Omit<Props, 'layer'> & { title: string; detail?: string; picture: ReactNode };
 
 const COVER = 52;
 
@@ -29,15 +25,18 @@ export function NewMark() {
   );
 }
 
-export function LayerRow({
-  layer: { title, photos },
-  isNew,
-  icon = 'folder-outline',
-  onPress,
-}: Props) {
+function Blank({ icon }: { icon: string }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.blank, { backgroundColor: colors.surfaceVariant }]}>
+      <Icon source={icon} size={24} color={colors.primary} />
+    </View>
+  );
+}
+
+function Line({ title, detail, picture, isNew, onPress }: LineProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const detail = photos.length > 0 && joined(periodOf(photos, { hours: true }), countOf(photos));
   return (
     <TouchableRipple
       role="button"
@@ -47,18 +46,12 @@ export function LayerRow({
       onPress={onPress}
       style={styles.touch}>
       <View style={styles.row}>
-        {detail ? (
-          <CoverThumb photos={photos} size={COVER} />
-        ) : (
-          <View style={[styles.blank, { backgroundColor: colors.surfaceVariant }]}>
-            <Icon source={icon} size={24} color={colors.primary} />
-          </View>
-        )}
+        {picture}
         <View style={styles.text}>
           <Text variant="bodyLarge" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          {detail && (
+          {!!detail && (
             <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
               {detail}
             </Text>
@@ -69,6 +62,25 @@ export function LayerRow({
     </TouchableRipple>
   );
 }
+
+export function LayerRow({ layer, ...line }: Props) {
+  const { title, photos } = layer;
+  if (photos.length === 0)
+    return <Line {...line} title={title} picture={<Blank icon="folder-outline" />} />;
+  const detail = joined(periodOf(photos, { hours: true }), countOf(photos));
+  return (
+    <Line
+      {...line}
+      title={title}
+      detail={detail}
+      picture={<CoverThumb layer={layer} size={COVER} />}
+    />
+  );
+}
+
+export const NewLayerRow = (line: { title: string; onPress: () => void }) => (
+  <Line {...line} picture={<Blank icon="plus" />} />
+);
 
 const styles = StyleSheet.create({
   touch: { flexGrow: 1, flexShrink: 1, borderRadius: 12 },

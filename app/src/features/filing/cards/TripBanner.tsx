@@ -1,20 +1,21 @@
 // A first look at the trail to be: three pictures from across it, and its figures.
 
-import { figuresOf, isDated } from '@travel-memory/core';
+import { figuresOf, isDated, type CoveredLayer } from '@travel-memory/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { formatDistance } from '../../../components/format';
+import { Tap } from '../../../components/Tap';
 import { useUnits } from '../../../services/units';
-import { useColors } from '../../../theme';
+import { TOUCH_SIZE, useColors } from '../../../theme';
 import { CoverThumb } from '../thumbs';
-import type { ShownProposal } from '../useProposal';
 import { joined } from '../words';
 
-type Props = { proposal: ShownProposal };
+type Props = { trail: CoveredLayer; onChooseCover?: () => void };
 
-export function TripBanner({ proposal: { photos } }: Props) {
+export function TripBanner({ trail, onChooseCover }: Props) {
+  const { photos } = trail;
   const { t } = useTranslation();
   const colors = useColors();
   const units = useUnits();
@@ -27,28 +28,43 @@ export function TripBanner({ proposal: { photos } }: Props) {
     placeCount > 0 && t('filing.proposal.places', { count: placeCount }),
     placeCount > 1 && formatDistance(distanceMetres, units),
   );
-  const third = (index: number) => photos.slice(Math.floor((photos.length * index) / 3));
+  // As a saved layer, a third of the trail shows none of the chosen covers.
+  const third = (index: number) => {
+    const at = (part: number) => Math.floor((photos.length * part) / 3);
+    return { ...trail, saved: true, photos: photos.slice(at(index), at(index + 1)) };
+  };
+  const pill = [styles.pill, { backgroundColor: colors.overlay }];
 
   return (
     <View style={styles.banner}>
       <View style={styles.main}>
-        <CoverThumb photos={photos} />
+        <CoverThumb layer={trail} />
+        {onChooseCover && photos.length > 1 && (
+          <Tap label={t('filing.cover.trail')} onPress={onChooseCover} style={styles.choose}>
+            <View style={pill}>
+              <Icon source="pencil-outline" size={16} color={colors.onOverlay} />
+              <Text variant="labelMedium" style={{ color: colors.onOverlay }}>
+                {t('filing.cover.short')}
+              </Text>
+            </View>
+          </Tap>
+        )}
       </View>
       {photos.length >= 3 && (
         <View style={styles.side}>
           {[1, 2].map((index) => (
             <View key={index} style={styles.fill}>
-              <CoverThumb photos={third(index)} />
+              <CoverThumb layer={third(index)} />
             </View>
           ))}
         </View>
       )}
       {!!figures && (
-        <Text
-          variant="labelMedium"
-          style={[styles.figures, { backgroundColor: colors.overlay, color: colors.onOverlay }]}>
-          {figures}
-        </Text>
+        <View style={[pill, styles.figures]}>
+          <Text variant="labelMedium" style={{ color: colors.onOverlay }}>
+            {figures}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -67,13 +83,14 @@ const styles = StyleSheet.create({
   main: { flex: 2 },
   side: { flex: 1, gap: 3 },
   fill: { flex: 1 },
-  figures: {
-    position: 'absolute',
-    left: 8,
-    bottom: 8,
+  choose: { position: 'absolute', top: 0, left: 0, minHeight: TOUCH_SIZE, padding: 8 },
+  figures: { position: 'absolute', left: 8, bottom: 8 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: 12,
-    overflow: 'hidden',
   },
 });

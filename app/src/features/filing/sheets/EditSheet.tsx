@@ -1,18 +1,28 @@
 // The sheet for whichever change to a proposal is under way.
 
-import type { PlanEdit, ProposalPhoto, ProposedAlbum, ProposedSubTrail } from '@travel-memory/core';
-import { Fragment } from 'react';
+import {
+  clockFrom,
+  type CoveredLayer,
+  type DoubtedCamera,
+  type PlanEdit,
+  type ProposalPhoto,
+  type ProposedAlbum,
+  type ProposedSubTrail,
+} from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { Sheet } from '../../../components/Sheet';
-import { LayerRow } from '../cards/LayerRow';
+import { ClockSheet } from '../../corrections';
+import type { Edits } from '../edits';
+import { PhotoThumb } from '../thumbs';
 import type { ShownProposal } from '../useProposal';
+import { CoverSheet } from './CoverSheet';
+import { MoveSheet } from './MoveSheet';
 import { PhotosSheet } from './PhotosSheet';
 import { RenameSheet } from './RenameSheet';
 
 export type Editing =
   | { type: 'rename'; layer: ProposedAlbum }
+  | { type: 'cover'; layer: CoveredLayer & { title: string } }
+  | { type: 'clock'; doubt: DoubtedCamera }
   | { type: 'photos'; key: string }
   | { type: 'movePhotos'; photos: ProposalPhoto[]; from: ProposedAlbum; heading?: string }
   | { type: 'moveAlbums'; albums: ProposedAlbum[]; from: ProposedSubTrail; heading: string };
@@ -20,89 +30,83 @@ export type Editing =
 type Props = {
   editing: Editing;
   proposal: ShownProposal;
+  edits: Edits;
   onEditing: (editing?: Editing) => void;
-  onDone: (edit: PlanEdit) => void;
 };
 
-export function EditSheet({ editing, proposal: { subTrails, target }, onEditing, onDone }: Props) {
+export function EditSheet({ editing, proposal: { subTrails, target }, edits, onEditing }: Props) {
   const { t } = useTranslation();
   const close = () => onEditing(undefined);
-  const fresh = (title: string, onPress: () => void) => (
-    <LayerRow layer={{ title, photos: [] }} icon="plus" onPress={onPress} />
-  );
-
-  if (editing.type === 'rename') {
-    const { key, title } = editing.layer;
-    return (
-      <RenameSheet
-        title={title}
-        onDismiss={close}
-        onSave={(next) => onDone({ type: 'rename', key, title: next })}
-      />
-    );
+  function reshape(edit: PlanEdit) {
+    void edits.reshape(edit);
+    close();
   }
 
-  if (editing.type === 'photos') {
-    const from = subTrails.flatMap(({ albums }) => albums).find(({ key }) => key === editing.key);
-    if (!from) return null;
-    return (
-      <PhotosSheet
-        album={from}
-        onDismiss={close}
-        onMove={(photos) => onEditing({ type: 'movePhotos', photos, from })}
-      />
-    );
+  switch (editing.type) {
+    case 'rename': {
+      const { key, title } = editing.layer;
+      const save = (next: string) => reshape({ type: 'rename', key, title: next });
+      return <RenameSheet title={title} onSave={save} onDismiss={close} />;
+    }
+    case 'cover': {
+      const choose = (photoId?: string) => {
+        void edits.setCover(editing.layer, photoId);
+        close();
+      };
+      return <CoverSheet layer={editing.layer} onChoose={choose} onDismiss={close} />;
+    }
+    case 'clock': {
+      const { camera, photos, references } = editing.doubt;
+      return (
+        <ClockSheet
+          camera={camera}
+          photos={photos}
+          references={references}
+          first={photos[0]}
+          picture={({ id }) => <PhotoThumb id={id} />}
+          onMatch={(photo, reference) => {
+            void edits.setClock(camera, clockFrom(photo, reference));
+            close();
+          }}
+          onClose={close}
+        />
+      );
+    }
+    case 'photos': {
+      const from = subTrails.flatMap(({ albums }) => albums).find(({ key }) => key === editing.key);
+      if (!from) return null;
+      const move = (photos: ProposalPhoto[]) => onEditing({ type: 'movePhotos', photos, from });
+      return <PhotosSheet album={from} onMove={move} onDismiss={close} />;
+    }
+    case 'moveAlbums': {
+      const { albums, from, heading } = editing;
+      const albumKeys = albums.map(({ key }) => key);
+      return (
+        <MoveSheet
+          title={heading}
+          groups={[{ layers: subTrails }]}
+          from={from}
+          fresh={albums.length < from.albums.length ? t('filing.edit.newSubTrail') : undefined}
+          onMove={(toKey) => reshape({ type: 'moveAlbums', albumKeys, toKey })}
+          onDismiss={close}
+        />
+      );
+    }
+    case 'movePhotos': {
+      const { photos, from, heading } = editing;
+      const photoIds = photos.map(({ id }) => id);
+      const splits =
+        target.mayAdd !== 'nothing' && (from.saved || photos.length < from.photos.length);
+      return (
+        <MoveSheet
+          title={heading ?? t('filing.edit.movePhotosTo', { count: photos.length })}
+          groups={subTrails.map(({ title, albums }) => ({ title, layers: albums }))}
+          from={from}
+          fresh={splits ? t('filing.edit.newAlbum') : undefined}
+          onMove={(toKey) => reshape({ type: 'movePhotos', photoIds, toKey })}
+          onDismiss={close}
+        />
+      );
+    }
   }
-
-  if (editing.type === 'moveAlbums') {
-    const { albums, from, heading } = editing;
-    const move = (toKey?: string) =>
-      onDone({ type: 'moveAlbums', albumKeys: albums.map(({ key }) => key), toKey });
-    return (
-      <Sheet visible title={heading} onDismiss={close}>
-        <View>
-          {albums.length < from.albums.length && fresh(t('filing.edit.newSubTrail'), () => move())}
-          {subTrails
-            .filter(({ key }) => key !== from.key)
-            .map((subTrail) => (
-              <LayerRow key={subTrail.key} layer={subTrail} onPress={() => move(subTrail.key)} />
-            ))}
-        </View>
-      </Sheet>
-    );
-  }
-
-  const { photos, from, heading } = editing;
-  const move = (toKey?: string) =>
-    onDone({ type: 'movePhotos', photoIds: photos.map(({ id }) => id), toKey });
-  const splits = target.mayAdd !== 'nothing' && (from.saved || photos.length < from.photos.length);
-  return (
-    <Sheet
-      visible
-      title={heading ?? t('filing.edit.movePhotosTo', { count: photos.length })}
-      onDismiss={close}>
-      <View>
-        {splits && fresh(t('filing.edit.newAlbum'), () => move())}
-        {subTrails.map((subTrail) => {
-          const others = subTrail.albums.filter(({ key }) => key !== from.key);
-          return (
-            <Fragment key={subTrail.key}>
-              {others.length > 0 && (
-                <Text variant="labelLarge" numberOfLines={1} style={styles.group}>
-                  {subTrail.title}
-                </Text>
-              )}
-              {others.map((album) => (
-                <LayerRow key={album.key} layer={album} onPress={() => move(album.key)} />
-              ))}
-            </Fragment>
-          );
-        })}
-      </View>
-    </Sheet>
-  );
 }
-
-const styles = StyleSheet.create({
-  group: { paddingLeft: 6, paddingTop: 10, paddingBottom: 2 },
-});

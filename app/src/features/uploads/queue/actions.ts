@@ -1,5 +1,6 @@
 // What a person does to queued photos: file, retry and remove them.
 
+import type { LayerKind } from '@travel-memory/core';
 import { needsAlbum, type Change, type QueueItem } from './item';
 import { announce, queue, showNow } from './state';
 import { changeItem, deleteItems, loadItems } from './store';
@@ -21,10 +22,13 @@ const afresh = (item: QueueItem): Change => ({
 });
 
 /** Gives held photos their albums, which starts their uploads. */
-export const fileItems = (albumIdByItemId: Record<string, string>): Promise<void> =>
-  changeItems(({ id }) => {
+export const fileItems = (
+  albumIdByItemId: Record<string, string>,
+  covers: Record<string, LayerKind[]> = {},
+): Promise<void> =>
+  changeItems(({ id, meta }) => {
     const albumId = albumIdByItemId[id];
-    return albumId ? { destination: { albumId } } : null;
+    return albumId ? { destination: { albumId }, meta: { ...meta, coverOf: covers[id] } } : null;
   });
 
 /** Holds photos for a draft, among them any that their album refused. */

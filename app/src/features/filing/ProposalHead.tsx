@@ -1,0 +1,97 @@
+// Above a proposal's albums: the choices for the whole of it, and whatever needs a look.
+
+import { groupings, isDated } from '@travel-memory/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { FilterButton, OutlinedButton } from '../../components/FilterButton';
+import { useColors } from '../../theme';
+import { ClockHints } from './cards/ClockHints';
+import { TripBanner } from './cards/TripBanner';
+import { UndatedHint } from './cards/UndatedHint';
+import type { Draft } from './draft';
+import type { Edits } from './edits';
+import { AudienceButton } from './sheets/AudienceButton';
+import type { Editing } from './sheets/EditSheet';
+import { TitleInput } from './TitleInput';
+import type { ProposalState, ShownProposal } from './useProposal';
+import { countOf, momentOf } from './words';
+
+type Props = {
+  state: ProposalState;
+  proposal: ShownProposal;
+  draft: Draft;
+  edits: Edits;
+  /** Without it, nothing can be changed. */
+  onEdit?: (editing: Editing) => void;
+  onPickMore: () => unknown;
+};
+
+export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { change } = state.choices;
+  const isNew = !state.trail;
+  const { photos } = proposal;
+  const latest = photos.findLast(isDated);
+  const title = draft.title?.trim() || proposal.title;
+  const trail = { kind: 'trail', title, photos, saved: false } as const;
+
+  return (
+    <View style={styles.head}>
+      {isNew && (
+        <TripBanner
+          trail={trail}
+          onChooseCover={onEdit && (() => onEdit({ type: 'cover', layer: trail }))}
+        />
+      )}
+      {isNew && (
+        <TitleInput
+          value={draft.title ?? proposal.title}
+          placeholder={proposal.title}
+          editable={!!onEdit}
+          onChange={(typed) => change({ title: typed })}
+        />
+      )}
+      {onEdit && (
+        <View style={styles.choices}>
+          {proposal.target.mayAdd !== 'nothing' && (
+            <FilterButton
+              label={t('filing.proposal.grouping')}
+              value={proposal.grouping}
+              options={groupings.map((value) => ({
+                value,
+                label: t(`filing.proposal.by.${value}`),
+              }))}
+              onChange={edits.regroup}
+            />
+          )}
+          {isNew && (
+            <AudienceButton value={draft.audience} onChange={(audience) => change({ audience })} />
+          )}
+          <OutlinedButton
+            icon="image-plus"
+            label={t('filing.proposal.pickMore')}
+            onPress={onPickMore}>
+            {t('filing.proposal.more')}
+          </OutlinedButton>
+        </View>
+      )}
+      {latest && (
+        <Text aria-live="polite" variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+          {t('filing.proposal.lastTaken', {
+            photos: countOf(state.usable),
+            time: momentOf(latest),
+          })}
+        </Text>
+      )}
+      {onEdit && <ClockHints doubted={state.doubted} draft={draft} edits={edits} onEdit={onEdit} />}
+      {onEdit && <UndatedHint proposal={proposal} onEdit={onEdit} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: 12 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});
