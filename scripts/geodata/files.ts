@@ -1,13 +1,19 @@
 // Reads a data package, and writes one SQLite file whole or not at all.
 
-import { renameSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
 import { GEODATA_FILES } from '../../server/src/places/files';
 
+const require = createRequire(import.meta.url);
+
 /** Not an import: the type checker would read every megabyte of the data. */
-export const readPackage = <Data>(name: string) => createRequire(import.meta.url)(name) as Data;
+export const readPackage = <Data>(name: string) => require(name) as Data;
+
+/** A file that lies beside the package's entry. */
+export const readPackageText = (name: string, file: string) =>
+  readFileSync(join(dirname(require.resolve(name)), file), 'utf8');
 
 export function writeGeodata(
   dir: string,

@@ -272,7 +272,7 @@ test('deleting a photo removes every size and gives the storage back', async () 
 
 test('a place that could not be named is named by a later job', async () => {
   const { album } = await createLayers(mara);
-  vi.spyOn(server.ctx.places, 'near').mockImplementationOnce(() => {
+  vi.spyOn(server.ctx.places, 'name').mockImplementationOnce(() => {
     throw new Error('unreadable');
   });
   const photo = await uploadPhoto(mara, album.id, { lat: 43.4674, lng: 11.8851 });

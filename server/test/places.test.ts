@@ -1,8 +1,9 @@
 // Place names, search and time zones, on the real gazetteer.
 
-import { metresBetween } from '@travel-memory/core';
+import { metresBetween, placeKey, unpackJourney } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
 import { openPlaces } from '../src/places';
+import { createLayers, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
@@ -21,6 +22,9 @@ describe('naming a position', () => {
     ['the French bank of the Rhine', 48.5745, 7.7985, 'Strasbourg'],
     ['the German bank of the Rhine', 48.572, 7.815, 'Kehl'],
     ['a city that the coastline leaves at sea', 45.4341, 12.3388, 'Venice'],
+    ['a city without its word for city', 34.689, 135.84, 'Nara'],
+    ['a numbered district on the outskirts', 43.36, 5.36, 'Marseille'],
+    ['an outer district beside a suburb', 38.6916, -9.216, 'Lisbon'],
     ['a desert, by its region', -25.3444, 131.0369, 'Northern Territory'],
     ['a park whose nearest town is in another state', 44.4605, -110.828, 'Wyoming'],
     ['a region named after a compass point', 64.048, -16.179, 'East Iceland'],
@@ -48,12 +52,76 @@ describe('naming a position', () => {
   });
 });
 
+describe('a photo in a large city', async () => {
+  const SHIBUYA = { lat: 35.6595, lng: 139.7005 };
+  const viewer = await server.signUp();
+
+  async function trailOf(...positions: object[]) {
+    const { trail, album } = await createLayers(user, { visibility: 'public' });
+    const photos = [];
+    for (const [hour, at] of positions.entries())
+      photos.push(
+        await uploadPhoto(user, album.id, { localTime: `2026-04-01T1${hour}:00`, ...at }),
+      );
+    const path = `/trails/${trail.id}`;
+    const correct = (correction: object) =>
+      user.post(`${path}/corrections`, { photoIds: [photos[0].id], correction });
+    const journey = async () => unpackJourney(await viewer.get(`${path}/journey`));
+    return { trail, photos, correct, journey, read: () => viewer.get(`/photos/${photos[0].id}`) };
+  }
+
+  test.each([
+    ['Shibuya', 'Tokyo', SHIBUYA.lat, SHIBUYA.lng],
+    ['Louvre', 'Paris', 48.8606, 2.3376],
+    ['Oerlikon', 'Zürich', 47.4115, 8.544],
+    ['Copacabana', 'Rio de Janeiro', -22.9711, -43.1822],
+    [null, 'Kyoto', 34.9671, 135.7727],
+    [null, 'Vernazza', 44.135, 9.684],
+  ])('has the district %s in %s', async (district, placeName, lat, lng) => {
+    expect((await trailOf({ lat, lng })).photos[0]).toMatchObject({ district, placeName });
+  });
+
+  test('counts for the city on cards and in the feed of a place', async () => {
+    const { trail, journey } = await trailOf(SHIBUYA, { lat: 35.7148, lng: 139.7967 });
+    const photos = await journey();
+    expect(photos.map((photo) => photo.district)).toEqual(['Shibuya', 'Asakusa']);
+    const { items } = await viewer.get(`/feed?place=${placeKey(photos[0].place)}`);
+    expect(items[0]).toMatchObject({
+      id: trail.id,
+      digest: { placeCount: 1, startPlace: { name: 'Tokyo' } },
+    });
+  });
+
+  test('shows only the city while it is hidden, even if the district was picked by name', async () => {
+    const { correct, journey, read } = await trailOf({});
+    const [{ name, lat, lng }] = await search('shibuya');
+    await correct({ action: 'setPlace', name, lat, lng });
+    await correct({ action: 'setPlace', lat: 44.135, lng: 9.684 });
+    await correct({ action: 'undoPlace' });
+    expect(await read()).toMatchObject({ placeName: 'Tokyo', district: 'Shibuya', lat });
+
+    await correct({ action: 'hidePlace' });
+    const tokyo = await near(lat, lng);
+    for (const answer of [await read(), (await journey())[0]]) {
+      expect(answer).toMatchObject({ district: null, lat: tokyo.lat, lng: tokyo.lng });
+      expect(JSON.stringify(answer)).not.toContain('Shibuya');
+    }
+  });
+});
+
 describe('search', () => {
   test.each([
     ['paris', 'Paris', 'Île-de-France'],
     ['Paris, Texas', 'Paris', 'Texas'],
     ['portland me', 'Portland', 'Maine'],
     ['  SAO paulo ', 'São Paulo', 'São Paulo'],
+    ['firenze', 'Florence', 'Tuscany'],
+    ['MÜNCHEN', 'Munich', 'Bavaria'],
+    ['munche', 'Munich', 'Bavaria'],
+    ['roma', 'Rome', 'Lazio'],
+    ['京都', 'Kyoto', 'Kyoto'],
+    ['Nara-shi', 'Nara', 'Nara'],
+    ['york', 'York', 'England'],
     ['vernaz', 'Vernazza', 'Liguria'],
     ['saint johns, canada', "St. John's", 'Newfoundland and Labrador'],
   ])('%s', async (text, name, region) => {

@@ -7,6 +7,7 @@ import { scratchServer } from './support/scratch';
 
 const UNDO_MIGRATIONS = [
   'alter table "photos" drop column "placedBy"',
+  'alter table "photos" drop column "district"',
   `delete from "kysely_migration" where "name" > '0011'`,
 ];
 
@@ -40,4 +41,40 @@ test('a home stays hidden, and a position that the owner set stays the owner’s
   expect(photos.map((photo) => photo.placeHidden)).toEqual([false, true, true, true, true, true]);
   const placed = server.ctx.db.selectFrom('photos').where('placedBy', '=', mara.id);
   expect(await placed.select('id').execute()).toEqual([{ id: moved.id }]);
+});
+
+test('stored photos get today’s names and districts, and their trails keep their place in the feed', async () => {
+  const server = await scratchServer({ onDisk: true });
+  const mara = await server.signUp('Mara');
+  const { trail, album } = await createLayers(mara, { visibility: 'public' });
+  const add = (hour: number, at = {}) =>
+    uploadPhoto(mara, album.id, { localTime: `2026-04-01T1${hour}:00`, ...at });
+  await add(0, { lat: 34.689, lng: 135.84 });
+  await add(1, { lat: 35.7148, lng: 139.7967 });
+  for (const [hour, q] of ['shibuya', 'weehawken'].entries()) {
+    const [{ name, lat, lng }] = (await mara.get(`/places?q=${q}`)).items;
+    const photoIds = [(await add(hour + 2, { offsetMinutes: 540 })).id];
+    const correction = { action: 'setPlace', name, lat, lng };
+    await mara.post(`/trails/${trail.id}/corrections`, { photoIds, correction });
+  }
+  const before = await mara.all(`/trails/${trail.id}/photos`);
+  const { updatedAt } = await mara.get(`/trails/${trail.id}`);
+
+  await upgrade(
+    server,
+    `update "photos" set "placeName" = 'Nara-shi' where "placeName" = 'Nara'`,
+    `update "albumPlaces" set "placeKey" = 'Nara-shi|Nara|Japan' where "placeKey" like 'Nara|%'`,
+    `update "photos" set "placeName" = "district", "townLat" = "lat", "townLng" = "lng"
+      where "placedBy" is not null and "district" is not null`,
+  );
+  expect(await mara.all(`/trails/${trail.id}/photos`)).toEqual(before);
+  expect(before.map((photo) => photo.district ?? photo.placeName)).toEqual([
+    'Nara',
+    'Asakusa',
+    'Shibuya',
+    'Weehawken',
+  ]);
+  expect((await mara.get('/feed?place=Nara|Nara|Japan')).items).toMatchObject([
+    { id: trail.id, updatedAt },
+  ]);
 });

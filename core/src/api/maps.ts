@@ -41,7 +41,7 @@ export const mapsApi = {
   searchPlaces: endpoint({
     method: 'GET',
     path: '/places',
-    summary: 'Towns by the start of their name, such as "vernaz" or "Paris, Texas"',
+    summary: 'Towns by the start of their name, such as "vernaz", "Firenze" or "Paris, Texas"',
     query: z.object({ q: z.string().max(limits.searchMax) }),
     response: pageOf(placeSchema),
   }),

@@ -126,6 +126,8 @@ export const photoSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   placeName: z.string().nullable(),
+  /** In a large city, like Shibuya in Tokyo. Null while the place is hidden. */
+  district: z.string().nullable(),
   region: z.string().nullable(),
   country: z.string().nullable(),
   /** Everyone but the uploader gets the centre of the town in place of the position. */

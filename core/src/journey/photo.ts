@@ -17,6 +17,8 @@ export type JourneyPhoto = {
   lat: number | null;
   lng: number | null;
   place: PlaceName | null;
+  /** In a large city, like Shibuya in Tokyo. Null when `placeHidden`. */
+  district: string | null;
   placeHidden: boolean;
   width: number;
   height: number;

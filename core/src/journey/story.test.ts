@@ -72,6 +72,21 @@ describe('a story', () => {
     );
   });
 
+  test('names a stop after the district with most of its photos in its town', () => {
+    const [stop] = stopsIn(
+      [
+        ['Genoa', 'Molo'],
+        ['Genoa', null],
+        ['Genoa', 'Prè'],
+        ['Genoa', 'Prè'],
+        ...Array(3).fill(['Pisa', 'Porta a Mare']),
+      ].map(([name, district]) =>
+        photoAt('2026-05-05T09:00+02:00', { place: town(name), district }),
+      ),
+    );
+    expect(stop).toMatchObject({ place: { name: 'Genoa' }, district: 'Prè' });
+  });
+
   test('shows a change of zone where it happens, and no leg to a guessed time', () => {
     const stops = stopsIn([
       photoAt('2026-05-05T09:00+02:00', { lat: 44.4, lng: 8.9, place: town('Genoa') }),

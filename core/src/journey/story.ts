@@ -7,6 +7,8 @@ import { legBetween, stopsOf, type Leg, type Stop } from './stops';
 
 export type StoryStop = Stop<JourneyPhoto> & {
   place: PlaceName | null;
+  /** The one with most of its photos. */
+  district: string | null;
   placeHidden: boolean;
   /** Its album has no earlier photo. */
   opensAlbum: boolean;
@@ -29,6 +31,19 @@ function differ(a: JourneyPhoto, b: JourneyPhoto): boolean {
     a.placeHidden !== b.placeHidden ||
     isTimeGuessed(a) !== isTimeGuessed(b)
   );
+}
+
+/** A stop can straddle two districts, or even two towns. A tie goes to the one that got there first. */
+function districtOf(photos: readonly JourneyPhoto[], town: PlaceName | null): string | null {
+  const counts = new Map<string | null, number>();
+  let best: string | null = null;
+  for (const { district, place } of photos) {
+    if (district === null || place?.name !== town?.name) continue;
+    const count = (counts.get(district) ?? 0) + 1;
+    if (count > (counts.get(best) ?? 0)) best = district;
+    counts.set(district, count);
+  }
+  return best;
 }
 
 function albumOpeners(photos: readonly JourneyPhoto[]): Set<JourneyPhoto> {
@@ -55,12 +70,14 @@ export function storyOf(photos: readonly JourneyPhoto[]): StoryDay[] {
     const clockChangeMinutes = (offset ?? 0) - (knownOffset ?? offset ?? 0);
     knownOffset = offset;
     previous = stop;
+    const place = stop.photos.find((photo) => photo.place)?.place ?? null;
     return {
       photos: stop.photos,
       first,
       last: stop.last,
       centre: stop.centre,
-      place: stop.photos.find((photo) => photo.place)?.place ?? null,
+      place,
+      district: districtOf(stop.photos, place),
       placeHidden: first.placeHidden,
       opensAlbum: openers.has(first),
       leg: from && sure && !isTimeGuessed(from.last) ? legBetween(from, stop) : null,

@@ -8,3 +8,4 @@ export { prepared } from './prepared';
 export type { LayerRow, Row, Tables } from './tables';
 export { afterCommit, isDuplicate, transact } from './transaction';
 export { holdsWords, mayHoldWords, type Searched } from './text';
+export { updateEach } from './updateEach';

@@ -37,7 +37,8 @@ export const unmatchTime = (photo: Photo): Patch => ({
 });
 
 export function setPlace(photo: Photo, by: string, place: ReturnType<typeof placeColumns>): Patch {
-  const { lat, lng, placeName, placePrivacy } = photo;
+  const { lat, lng, placePrivacy } = photo;
+  const placeName = photo.district ?? photo.placeName;
   const earlier = [...earlierPlacesOf(photo), { lat, lng, placeName, placePrivacy, by }];
   // The first is the camera's own, and is kept however many follow.
   earlier.splice(1, earlier.length - UNDO_STEPS);

@@ -23,6 +23,7 @@ export function photoView(photo: Row<'photos'>, viewerId: string, homes: Homes):
     lat,
     lng,
     placeName: photo.placeName,
+    district: shown.placeHidden ? null : photo.district,
     region: photo.region,
     country: photo.country,
     placeHidden: shown.placeHidden,

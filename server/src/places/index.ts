@@ -3,18 +3,21 @@
 import zoneOf from '@photostructure/tz-lookup';
 import { metresBetween, RADIANS, type Adjoins, type LatLng, type Place } from '@travel-memory/core';
 import { LRUCache } from 'lru-cache';
-import { cornersAround, placeAt, TOWN_REACH_METRES } from './naming';
+import { cornersAround, namingAt, namingPicked, TOWN_REACH_METRES, type Naming } from './naming';
 import { searchTowns } from './search';
 import { openShapes, type ShapeStore } from './shapes';
 import { MAX_RADIUS_METRES, openTowns, type TownStore } from './towns';
 
 export { SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
 export type { Path, Shapes, ShapeStore, TileAddress } from './shapes';
+export type { Naming } from './naming';
 export type { TownStore } from './towns';
 
 export type Places = {
   /** The town, else the region or country, else null. Throws when the data cannot be read. */
   near(at: LatLng): Place | null;
+  /** The same with the district. A `picked` town at this position wins over a larger one nearby. */
+  name(at: LatLng, picked?: string | null): Naming;
   /** Never throws: without the data, any position may adjoin any town. */
   adjoins: Adjoins;
   /** Towns by the start of their name, the likeliest first. */
@@ -32,24 +35,26 @@ const CELLS_PER_DEGREE = 1000;
 const NEXT_DOOR_METRES = 300;
 
 /** The middle of a cell of about 100 m, so that a name never depends on who asked first. */
-function cellOf(at: LatLng): LatLng {
-  const lat = Math.round(at.lat * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+function cellOf(at: LatLng): LatLng & { key: number } {
+  const row = Math.round(at.lat * CELLS_PER_DEGREE);
+  const lat = row / CELLS_PER_DEGREE;
   const across = Math.max(1, Math.round(CELLS_PER_DEGREE * Math.cos(lat * RADIANS)));
-  return { lat, lng: Math.round(at.lng * across) / across };
+  const column = Math.round(at.lng * across);
+  return { lat, lng: column / across, key: row * 400 * CELLS_PER_DEGREE + column };
 }
 
 export function openPlaces(dir: string): Places {
   const towns = openTowns(dir);
   const shapes = openShapes(dir);
-  const cells = new LRUCache<string, { place: Place | null }>({ max: 10_000 });
+  const cells = new LRUCache<number, Naming>({ max: 10_000 });
 
-  function near(at: LatLng): Place | null {
+  function nameCell(at: LatLng): Naming {
     const cell = cellOf(at);
-    const key = `${cell.lat},${cell.lng}`;
-    const known = cells.get(key) ?? { place: placeAt(cell, towns, shapes) };
-    cells.set(key, known);
-    return known.place;
+    let known = cells.get(cell.key);
+    if (!known) cells.set(cell.key, (known = namingAt(cell, towns, shapes)));
+    return known;
   }
+  const near = (at: LatLng) => nameCell(at).place;
 
   /** The zone data gives wide seas to the nearest coast. An upload must not fail over this. */
   function isOpenSea(at: LatLng): boolean {
@@ -81,6 +86,7 @@ export function openPlaces(dir: string): Places {
 
   return {
     near,
+    name: (at, picked) => (picked && namingPicked(picked, at, towns)) || nameCell(at),
     adjoins,
     search: (text) => searchTowns(text, towns),
     zoneAt(at) {

@@ -1,4 +1,5 @@
-// Decides what a position is called: its town, else its region or country, else nothing.
+// Decides what a position is called: its town, else its region or country, else nothing. In a
+// large city it also gets a district.
 
 import { metresBetween, type LatLng, type Place } from '@travel-memory/core';
 import type { ShapeStore } from './shapes';
@@ -13,6 +14,12 @@ const CENTRE_METRES = 700;
 const ABROAD = 2;
 const HARDLY_FURTHER = 1.15;
 const COAST_METRES = 3000;
+const SAME_TOWN_METRES = 500;
+const CITY_POPULATION = 100_000;
+/** Only a district's centre is known, so it names no more than this around it, by its size. */
+const DISTRICT_REACH_METRES = { least: 1000, most: 1800 };
+
+export type Naming = { place: Place | null; district: string | null };
 
 export const placeOf = ({ name, region, country, lat, lng }: Town): Place => ({
   name,
@@ -25,9 +32,9 @@ export const placeOf = ({ name, region, country, lat, lng }: Town): Place => ({
 const liesIn = (town: Town, code: string) => town.countryCode === code || town.outlineCode === code;
 
 /** Among towns that hold the position, the one it is deepest in; else the nearest edge. */
-function townAt(at: LatLng, code: string | null, towns: TownStore): Town | undefined {
+function townAt(at: LatLng, code: string | null, nearby: Town[]): Town | undefined {
   let best: { town: Town; cost: number } | undefined;
-  for (const town of towns.around(at, TOWN_REACH_METRES)) {
+  for (const town of nearby) {
     const metres = metresBetween(at, town) * (code && !liesIn(town, code) ? ABROAD : 1);
     const radius = radiusOf(town);
     if (metres - radius > TOWN_REACH_METRES) continue;
@@ -79,10 +86,44 @@ function areaAt(at: LatLng, code: string, towns: TownStore, shapes: ShapeStore):
   return country ? { ...country, region: null, country: null } : null;
 }
 
-export function placeAt(at: LatLng, towns: TownStore, shapes: ShapeStore): Place | null {
+/** The nearest, where a well-known district counts as nearer than it is. */
+function districtAt(at: LatLng, cities: Town[], towns: TownStore) {
+  const { least, most } = DISTRICT_REACH_METRES;
+  let best: { city: Town; name: string; metres: number; cost: number } | undefined;
+  for (const city of cities)
+    for (const district of towns.districts(city.id, at, most)) {
+      const { name } = district;
+      const metres = metresBetween(at, district);
+      const reach = Math.min(most, Math.max(least, radiusOf(district)));
+      const cost = metres / Math.sqrt(district.renown);
+      if (metres <= reach && name !== city.name && (!best || cost < best.cost))
+        best = { city, name, metres, cost };
+    }
+  return best;
+}
+
+export function namingAt(at: LatLng, towns: TownStore, shapes: ShapeStore): Naming {
   const code = shapes.countryAt(at);
-  const town = townAt(at, code, towns);
-  if (town) return placeOf(town);
-  const ashore = code ?? countryAshore(at, shapes);
-  return ashore ? areaAt(at, ashore, towns, shapes) : null;
+  const nearby = towns.around(at, TOWN_REACH_METRES);
+  const town = townAt(at, code, nearby);
+  if (!town) {
+    const ashore = code ?? countryAshore(at, shapes);
+    return { place: ashore ? areaAt(at, ashore, towns, shapes) : null, district: null };
+  }
+  const cities = nearby.filter(
+    (city) => city.population >= CITY_POPULATION && city.countryCode === town.countryCode,
+  );
+  const district = districtAt(at, cities, towns);
+  // An outer district of a city can be nearer than the suburb that would claim the position.
+  return district && (district.city === town || district.metres < metresBetween(at, town))
+    ? { place: placeOf(district.city), district: district.name }
+    : { place: placeOf(town), district: null };
+}
+
+/** The town or district of this name whose centre is at the position, if there is one. */
+export function namingPicked(name: string, at: LatLng, towns: TownStore): Naming | undefined {
+  const picked = towns.called(name, at, SAME_TOWN_METRES);
+  if (!picked) return undefined;
+  const city = picked.cityId === null ? undefined : towns.byId(picked.cityId);
+  return { place: placeOf(city ?? picked), district: city ? picked.name : null };
 }

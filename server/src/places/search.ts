@@ -5,6 +5,8 @@ import { placeOf } from './naming';
 import { searchKey, type TownStore } from './towns';
 
 const MAX_RESULTS = 8;
+/** One town can match under many of its names. */
+const NAMES_READ = 64;
 const MAX_WORDS = 8;
 
 /** Each way to split the text into a name and where that lies, the longest name first. */
@@ -22,7 +24,7 @@ export function searchTowns(text: string, towns: TownStore): Place[] {
   const found = new Map<string, Place>();
   for (const [name, within] of readings(text)) {
     if (name.length < 2) continue;
-    for (const town of towns.named(name, within, 2 * MAX_RESULTS)) {
+    for (const town of towns.named(name, within, NAMES_READ)) {
       if (!found.has(placeKey(town))) found.set(placeKey(town), placeOf(town));
     }
     if (found.size > 0) break;

@@ -9,7 +9,11 @@ export type Town = Place & {
   /** The country whose outline holds the town: France for Cayenne. */
   outlineCode: string;
   population: number;
+  id: number;
+  /** Set for a district. */
+  cityId: number | null;
 };
+export type District = Label & { renown: number };
 type Label = LatLng & { name: string; population: number };
 
 const METRES_PER_DEGREE = 111_195;
@@ -36,20 +40,40 @@ export const searchKey = (text: string): string =>
 
 const TOWNS = `
   SELECT t.name, r.name AS region, r.country, t.lat, t.lng, t.regionId, r.countryCode,
-    coalesce(t.outlineCode, r.countryCode) AS outlineCode, t.population
+    coalesce(t.outlineCode, r.countryCode) AS outlineCode, t.population, t.id, t.cityId
   FROM towns t JOIN regions r ON r.id = t.regionId`;
+
+const IN_BOX = 't.lng BETWEEN @west AND @east AND t.lat BETWEEN @south AND @north';
+
+const LAST_LETTER = '\u{10ffff}';
+/** Every large city has some other name that begins with any three letters. */
+const OTHER_NAME_LETTERS = 4;
+const IS_WITHIN = `(@within = '' OR regionId IN (SELECT id FROM regions WHERE instr(keys, ' ' || @within)))`;
+/**
+ * A whole name counts for ten times the people, so "york" puts York before Yorkton, and another
+ * language's name for a thirtieth. The ranking reads nothing but the names.
+ */
+const NAMED = `
+  SELECT townId, population * iif(key = @key, 300, 30) AS weight FROM names
+    WHERE isOther = 0 AND key BETWEEN @key AND @key || '${LAST_LETTER}' AND ${IS_WITHIN}
+  UNION ALL SELECT townId, population * iif(key = @key, 10, 1) FROM names
+    WHERE isOther = 1 AND key BETWEEN @key AND @otherEnd AND ${IS_WITHIN}
+  ORDER BY weight DESC LIMIT @limit`;
 
 export function openTowns(dir: string) {
   const file = geodataFile(dir, 'towns', (db) => ({
     touching: db.prepare<Bounds, Town>(`${TOWNS} JOIN extents e ON e.id = t.id
       WHERE e.east >= @west AND e.west <= @east AND e.north >= @south AND e.south <= @north`),
-    // A whole name counts for ten times the people, so "york" puts York before Yorkton.
-    named: db.prepare<{ key: string; within: string; limit: number }, Town>(`${TOWNS}
-      WHERE t.key >= @key AND t.key < @key || char(1114111) AND instr(r.keys, ' ' || @within)
-      ORDER BY t.population * iif(t.key = @key, 10, 1) DESC LIMIT @limit`),
+    named: db.prepare<{ key: string; otherEnd: string; within: string; limit: number }, Town>(`
+      ${TOWNS} JOIN (${NAMED}) n ON n.townId = t.id GROUP BY t.id ORDER BY max(n.weight) DESC`),
+    called: db.prepare<Bounds & { key: string }, Town>(`${TOWNS}
+      WHERE t.id IN (SELECT townId FROM names WHERE isOther IN (0, 1) AND key = @key)
+        AND ${IN_BOX} ORDER BY t.population DESC`),
+    town: db.prepare<[number], Town>(`${TOWNS} WHERE t.id = ?`),
+    districts: db.prepare<Bounds & { cityId: number }, District>(`
+      SELECT name, lat, lng, population, renown FROM towns t WHERE cityId = @cityId AND ${IN_BOX}`),
     labels: db.prepare<Bounds & { zoom: number }, Label>(`
-      SELECT name, lat, lng, population FROM towns
-      WHERE labelZoom = @zoom AND lng BETWEEN @west AND @east AND lat BETWEEN @south AND @north`),
+      SELECT name, lat, lng, population FROM towns t WHERE labelZoom = @zoom AND ${IN_BOX}`),
     region: db.prepare<[number], LatLng>('SELECT lat, lng FROM regions WHERE id = ?'),
     country: db.prepare<[string], LatLng & { name: string }>(
       'SELECT name, lat, lng FROM countries WHERE code = ?',
@@ -66,7 +90,18 @@ export function openTowns(dir: string) {
     },
     /** `key` starts the town's name; `within` starts a word of its region or country. */
     named: (key: string, within: string, limit: number) =>
-      file.queries().named.all({ key, within, limit }),
+      file.queries().named.all({
+        key,
+        otherEnd: key.length < OTHER_NAME_LETTERS ? key : key + LAST_LETTER,
+        within,
+        limit,
+      }),
+    /** The town or district with exactly this name, in any language, near a position. */
+    called: (name: string, at: LatLng, metres: number) =>
+      file.queries().called.get({ key: searchKey(name), ...boxAround(at, metres) }),
+    byId: (id: number) => file.queries().town.get(id),
+    districts: (cityId: number, at: LatLng, metres: number) =>
+      file.queries().districts.all({ cityId, ...boxAround(at, metres) }),
     /** The names that first appear on the map at `zoom`. */
     labels: (box: Bounds, zoom: number) => file.queries().labels.all({ ...box, zoom }),
     regionCentre: (id: number) => file.queries().region.get(id),

@@ -11,6 +11,7 @@ import { search } from './0008-search';
 import { digests } from './0009-digests';
 import { feed } from './0010-feed';
 import { homes } from './0011-homes';
+import { districts } from './0012-districts';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, Migration> = {
   '0009-digests': digests,
   '0010-feed': feed,
   '0011-homes': homes,
+  '0012-districts': districts,
 };

@@ -38,6 +38,8 @@ export type PhotoTables = {
       lat: number | null;
       lng: number | null;
       placeName: string | null;
+      /** Within a large city. It is as secret as the position. */
+      district: string | null;
       region: string | null;
       country: string | null;
       townLat: number | null;
