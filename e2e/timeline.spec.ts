@@ -56,7 +56,7 @@ test('acceptance 3: EXIF sorting and mapping', async ({ server, open, page }) =>
       expect.stringContaining('Photo at 09:00'),
       'Photo at 10:00, Pisa',
     ]);
-  await expect(page.getByTestId('timeline').getByText('Mara · 5 May 2026')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Profile of Mara, 5 May 2026' })).toBeVisible();
 
   await button(page, 'Map').click();
   await expect(button(page, 'Map')).toHaveAttribute('aria-pressed', 'true');

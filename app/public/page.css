@@ -55,6 +55,11 @@ body {
   min-width: 0;
 }
 
+/* As on phones, a field of several lines grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A screen at rest keeps its layout, and so its scroll position. */
 [data-resting] * {
   visibility: hidden !important;

@@ -2,37 +2,43 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from './Button';
+import { ownDirection } from '../theme';
+import { useShort } from './layout';
+import { IconTap } from './Tap';
 
-type Props = { text: string };
+type Props = { text: string; style?: StyleProp<TextStyle> };
 
-const FOLDED_LINES = 4;
-const FOLDED_CHARACTERS = 280;
+const CHARACTERS_PER_LINE = 60;
 
-export function Description({ text }: Props) {
+export function Description({ text, style }: Props) {
   const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
-  const long = text.length > FOLDED_CHARACTERS || text.split('\n').length > FOLDED_LINES + 1;
+  const lines = useShort() ? 2 : 4;
+  const long = text.length > lines * CHARACTERS_PER_LINE || text.split('\n').length > lines + 1;
   return (
-    <View>
+    <View style={[styles.row, long && styles.foldable]}>
       <Text
         variant="bodyMedium"
-        numberOfLines={long && !unfolded ? FOLDED_LINES : undefined}
-        style={styles.text}>
+        numberOfLines={long && !unfolded ? lines : undefined}
+        style={[styles.text, ownDirection, style]}>
         {text}
       </Text>
       {long && (
-        <Button compact onPress={() => setUnfolded(!unfolded)} style={styles.fold}>
-          {t(unfolded ? 'trail.readLess' : 'trail.readMore')}
-        </Button>
+        <IconTap
+          icon={unfolded ? 'chevron-up' : 'chevron-down'}
+          label={t(unfolded ? 'trail.readLess' : 'trail.readMore')}
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { fontSize: 15, lineHeight: 22, letterSpacing: 0.1 },
-  fold: { alignSelf: 'flex-start', marginLeft: -8, marginBottom: -10 },
+  row: { flexDirection: 'row' },
+  foldable: { marginRight: -10 },
+  text: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 22, letterSpacing: 0.1 },
 });

@@ -1,10 +1,10 @@
 // An outlined button that shows the current choice and opens a menu of the others.
 
-import { StyleSheet } from 'react-native';
-import { Icon } from 'react-native-paper';
-import { useColors } from '../theme';
-import { Button } from './Button';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { TOUCH_SIZE, useColors } from '../theme';
 import { PopupMenu } from './PopupMenu';
+import { Tap } from './Tap';
 
 type Props<Value> = {
   /** What is being chosen, for screen readers. */
@@ -28,18 +28,14 @@ export function OutlinedButton({
 }) {
   const colors = useColors();
   return (
-    <Button
-      mode="outlined"
-      compact
-      icon={({ color }) => <Icon source={icon} size={20} color={color} />}
-      accessibilityLabel={label}
-      textColor={colors.onSurface}
-      onPress={onPress}
-      style={styles.button}
-      contentStyle={styles.content}
-      labelStyle={styles.label}>
-      {children}
-    </Button>
+    <Tap label={label ?? children} onPress={onPress} style={styles.target}>
+      <View style={[styles.outline, { borderColor: colors.outline }]}>
+        <Text variant="labelLarge" numberOfLines={1} style={styles.label}>
+          {children}
+        </Text>
+        <Icon source={icon} size={20} color={colors.onSurface} />
+      </View>
+    </Tap>
   );
 }
 
@@ -69,7 +65,17 @@ export function FilterButton<Value>({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: 12, flexShrink: 1 },
-  content: { flexDirection: 'row-reverse', paddingHorizontal: 4 },
-  label: { fontSize: 13 },
+  // What is drawn is slimmer than what can be pressed.
+  target: { minHeight: TOUCH_SIZE, flexShrink: 1, justifyContent: 'center', borderRadius: 10 },
+  outline: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 12,
+    paddingRight: 8,
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+  label: { flexShrink: 1, fontSize: 13 },
 });

@@ -3,6 +3,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Paged } from '../data/paging';
 import { Button } from './Button';
 import { Loading, QueryState } from './QueryState';
@@ -55,8 +56,13 @@ export function PagedList<Item extends { id: string }>({
           ListEmptyComponent={empty}
           ListFooterComponent={footer}
           {...list}
+          contentContainerStyle={[list.contentContainerStyle, items.length === 0 && styles.empty]}
         />
       )}
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+});

@@ -38,7 +38,7 @@ export function Sheet({ visible, title, onDismiss, footer, tall, children }: Pro
             { backgroundColor: colors.elevation.level1 },
           ]}>
           <View style={styles.head}>
-            <Text role="heading" variant="titleMedium" numberOfLines={2} style={styles.title}>
+            <Text role="heading" variant="titleMedium" style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   centred: { marginBottom: 'auto', borderRadius: 24 },
   tall: { height: '90%' },
   head: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: 16 },
-  title: { flex: 1, fontSize: 18 },
+  title: { flex: 1, minWidth: 0, paddingVertical: 8, fontSize: 18 },
   fill: { flex: 1 },
   body: { paddingHorizontal: 16, paddingBottom: 16, gap: 12 },
   footer: {

@@ -95,7 +95,7 @@ export function TextField<Values extends FormikValues>({
 const styles = StyleSheet.create({
   outline: { borderRadius: 10 },
   beforeToggle: { paddingRight: 52 },
-  multiline: { minHeight: 104 },
+  multiline: { minHeight: 104, maxHeight: 280 },
   toggle: { position: 'absolute', top: 9, right: 4 },
   // The room is kept, so that an error never moves the button from under a finger.
   notes: {

@@ -56,7 +56,7 @@ export function TopBar({ title, subtitle, loading, width = 'full', onBack, child
     <View style={{ paddingTop: top, backgroundColor: colors.surface }}>
       <View style={[styles.row, { maxWidth: contentWidths[width] }]}>
         {back && <IconButton icon="arrow-left" label={t('common.back')} onPress={back} />}
-        <View style={[styles.titles, !back && styles.firstTitles]}>
+        <View style={[styles.titles, !back && styles.firstTitles, !children && styles.lastTitles]}>
           <Text
             role="heading"
             numberOfLines={1}
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, paddingHorizontal: 4 },
   firstTitles: { paddingLeft: 10 },
+  lastTitles: { paddingRight: 10 },
   title: { fontSize: 18, letterSpacing: 0 },
   firstTitle: { fontSize: 21, lineHeight: 28, letterSpacing: 0 },
   line: { height: 2 },

@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE, type Layer } from '@travel-memory/core';
 import { humanizer } from 'humanize-duration';
 import { DateTime, FixedOffsetZone } from 'luxon';
 import { t } from '../i18n';
+import { isolated } from '../i18n/direction';
 import type { Units } from '../services/units';
 
 /** Milliseconds since 1970, or ISO 8601. */
@@ -12,6 +13,10 @@ type Span = Pick<Layer, 'startAt' | 'endAt' | 'startOffsetMinutes' | 'endOffsetM
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
+
+/** The parts that there are, like "Mara · 3–9 May". */
+export const joined = (parts: (string | false | null | undefined)[], separator = ' · ') =>
+  parts.flatMap((part) => (part ? isolated(part) : [])).join(separator);
 
 /** Without an offset, in the device's own zone. */
 export function localTime(at: Instant, offsetMinutes?: number) {

@@ -11,5 +11,9 @@ export const contentWidths = { narrow: 720, wide: 1240, full: '100%' } as const;
 export type ContentWidth = keyof typeof contentWidths;
 
 const WIDE_FROM = 840;
+const TALL_FROM = 760;
 
 export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
+
+/** Whether a header must give way, so that photos show without scrolling. */
+export const useShort = () => useWindowDimensions().height < TALL_FROM;

@@ -2,6 +2,7 @@
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolated } from './direction';
 import translation from './en.json';
 
 declare module 'i18next' {
@@ -16,8 +17,8 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation } },
   initAsync: false,
-  // React Native never reads text as markup.
-  interpolation: { escapeValue: false },
+  // React Native never reads text as markup, so this is all the escaping that a value needs.
+  interpolation: { escapeValue: true, escape: isolated },
 });
 
 /** For code outside components, which use `useTranslation`. */

@@ -1,7 +1,7 @@
 // Every colour of the app, light and dark, as Paper themes with a few roles of our own.
 
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 /** The same in both themes: what is drawn over photos, on the welcome page and behind initials. */
 const constant = {
@@ -119,15 +119,22 @@ const dark: typeof light = {
   warning: '#ebac3e',
 };
 
+// Paper would lay out Arabic or Hebrew from left to right, and shorten it at its beginning.
+const anyDirection: object = { writingDirection: 'auto' };
+const fonts = configureFonts({ config: anyDirection });
+
 const themes = {
-  light: { ...MD3LightTheme, roundness: 5, colors: light },
-  dark: { ...MD3DarkTheme, roundness: 5, colors: dark },
+  light: { ...MD3LightTheme, roundness: 5, fonts, colors: light },
+  dark: { ...MD3DarkTheme, roundness: 5, fonts, colors: dark },
 };
 
 export type Colors = typeof light;
 
 /** The smallest side of anything that can be pressed. */
 export const TOUCH_SIZE = 44;
+
+/** For a paragraph that a user wrote: it starts at the right if its script does. */
+export const ownDirection = { textAlign: 'auto' } as const;
 
 export const useSystemTheme = () => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
 

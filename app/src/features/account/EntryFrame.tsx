@@ -7,17 +7,23 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppMark } from '../../components/AppMark';
-import { useWide } from '../../components/layout';
+import { useShort, useWide } from '../../components/layout';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
 import { RouteArt } from './RouteArt';
 
-type Props = PropsWithChildren<{ title: string; notice?: string }>;
+type Props = PropsWithChildren<{
+  title: string;
+  notice?: string;
+  /** On a short screen, the form then takes the picture's room. */
+  long?: boolean;
+}>;
 
-export function EntryFrame({ title, notice, children }: Props) {
+export function EntryFrame({ title, notice, long, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const wide = useWide();
+  const cramped = useShort() && !wide && long;
   const go = useGo();
   const { top, bottom } = useSafeAreaInsets();
   const onBrand = { color: colors.onBrand };
@@ -31,7 +37,7 @@ export function EntryFrame({ title, notice, children }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.page, wide && styles.row]}>
         <View style={[wide && styles.fill, { backgroundColor: colors.brand, paddingTop: top }]}>
-          <View style={[styles.brand, wide && styles.wideBrand]}>
+          <View style={[styles.brand, wide && styles.wideBrand, cramped && styles.slimBrand]}>
             <View style={styles.name}>
               <AppMark size={wide ? 72 : 52} />
               <Text
@@ -40,11 +46,13 @@ export function EntryFrame({ title, notice, children }: Props) {
                 {t('common.appName')}
               </Text>
             </View>
-            <Text variant={wide ? 'titleLarge' : 'bodyLarge'} style={[styles.tagline, onBrand]}>
-              {t('account.tagline')}
-            </Text>
+            {!cramped && (
+              <Text variant={wide ? 'titleLarge' : 'bodyLarge'} style={[styles.tagline, onBrand]}>
+                {t('account.tagline')}
+              </Text>
+            )}
           </View>
-          <RouteArt />
+          {!cramped && <RouteArt />}
         </View>
         <View role="main" style={[styles.side, wide && styles.wideSide, { paddingBottom: bottom }]}>
           <View role="form" aria-label={title} style={styles.form}>
@@ -76,6 +84,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   brand: { alignItems: 'center', gap: 4, paddingTop: 28, paddingHorizontal: 24 },
   wideBrand: { flex: 1, justifyContent: 'center', gap: 16 },
+  slimBrand: { paddingTop: 8, paddingBottom: 8 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { fontWeight: '500', flexShrink: 1 },
   tagline: { textAlign: 'center', maxWidth: 420, letterSpacing: 0 },

@@ -25,7 +25,7 @@ export function SignUpScreen() {
   });
 
   return (
-    <EntryFrame title={t('account.join')}>
+    <EntryFrame long title={t('account.join')}>
       <TextField
         form={form}
         name="email"

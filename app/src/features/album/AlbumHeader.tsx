@@ -18,6 +18,7 @@ type Props = { album: Album; outline: Outline; photos: JourneyPhoto[] };
 const NAMED = 3;
 /** The top bar of a small phone shows this much of a title, so the card need not repeat it. */
 const SHORT_TITLE = 14;
+const LARGE_TITLE = 30;
 
 export function AlbumHeader({ album, outline, photos }: Props) {
   const { t } = useTranslation();
@@ -43,7 +44,9 @@ export function AlbumHeader({ album, outline, photos }: Props) {
             <Cover layer={album} style={StyleSheet.absoluteFill} />
           </View>
           <View style={styles.words}>
-            <Text variant="titleLarge" style={styles.title}>
+            <Text
+              variant="titleMedium"
+              style={headline.length > LARGE_TITLE ? styles.longTitle : styles.title}>
               {headline}
             </Text>
             <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
@@ -73,13 +76,14 @@ export function AlbumHeader({ album, outline, photos }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: 16, paddingBottom: 4 },
+  header: { paddingHorizontal: 16 },
   card: { flexDirection: 'row', borderRadius: 15, overflow: 'hidden' },
-  cover: { width: '34%', maxWidth: 200, minHeight: 112 },
-  words: { flex: 1, justifyContent: 'center', gap: 2, padding: 14 },
-  title: { fontSize: 20, lineHeight: 25 },
-  people: { flexDirection: 'row', alignItems: 'center', marginTop: 6 },
+  cover: { width: '30%', maxWidth: 200 },
+  words: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 14 },
+  title: { fontSize: 19, lineHeight: 24, letterSpacing: 0 },
+  longTitle: { lineHeight: 20, letterSpacing: 0 },
+  people: { flexDirection: 'row', alignItems: 'center', marginTop: 2 },
   face: { marginRight: -6 },
   names: { flex: 1, marginLeft: 14 },
-  description: { maxWidth: 720, paddingTop: 12 },
+  description: { maxWidth: 720, paddingTop: 10 },
 });

@@ -39,6 +39,10 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   const pending = usePendingPhotos(albumId, photos);
   const days = useMemo(() => dayRowsOf(photos), [photos]);
   const rows = useMemo(() => gridRowsOf(days, pending, columns), [days, pending, columns]);
+  const headings = useMemo(
+    () => rows.flatMap(({ kind }, index) => (kind === 'day' ? index : [])),
+    [rows],
+  );
   const uploaders = useMemo(() => new Map(people.map((person) => [person.id, person])), [people]);
   const withYear = days[0]?.date?.slice(0, 4) !== days[days.length - 1]?.date?.slice(0, 4);
   const open = useCallback(
@@ -88,6 +92,7 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
       data={rows}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      stickyHeaderIndices={headings}
       renderItem={({ item }) => rowOf(item)}
       // A photo from an earlier day should come into view, not push in above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,7 +7,7 @@ import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { formatDate, formatTime } from '../../components/format';
 import { useAccount } from '../../services/api';
-import { useColors } from '../../theme';
+import { ownDirection, useColors } from '../../theme';
 import { discardMessage, retryMessage, type Unsent } from './outbox';
 
 type FrameProps = { text: string; note: string; mine: boolean; color: string; author: string };
@@ -20,7 +20,7 @@ function Frame({ text, note, mine, color, author }: FrameProps) {
       role="group"
       aria-label={`${author}: ${text}, ${note}`}
       style={[styles.bubble, mine ? styles.mine : styles.theirs, { backgroundColor: color }]}>
-      <Text selectable variant="bodyLarge" style={styles.text}>
+      <Text selectable variant="bodyLarge" style={[styles.text, ownDirection]}>
         {text}
       </Text>
       <Text variant="labelSmall" style={[styles.note, { color: colors.onSurfaceVariant }]}>

@@ -8,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { formatAge } from '../../components/format';
 import { useGo } from '../../navigation/routes';
-import { TOUCH_SIZE, useColors } from '../../theme';
+import { ownDirection, TOUCH_SIZE, useColors } from '../../theme';
 
 type Props = { comment: Comment; onDelete?: () => void };
 
@@ -31,11 +31,11 @@ export function CommentRow({ comment: { author, text, createdAt }, onDelete }: P
           <Text variant="labelLarge" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+          <Text variant="bodySmall" style={[styles.age, { color: colors.onSurfaceVariant }]}>
             {formatAge(createdAt)}
           </Text>
         </View>
-        <Text variant="bodyMedium" selectable>
+        <Text variant="bodyMedium" selectable style={ownDirection}>
           {text}
         </Text>
       </View>
@@ -54,7 +54,8 @@ export function CommentRow({ comment: { author, text, createdAt }, onDelete }: P
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8, paddingVertical: 6, paddingLeft: 12, paddingRight: 8 },
   avatar: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  body: { flex: 1, paddingTop: 2 },
+  body: { flex: 1, paddingTop: 2, paddingRight: 8 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  age: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

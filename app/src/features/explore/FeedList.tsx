@@ -85,7 +85,7 @@ export function FeedList({ feed, empty, header }: Props) {
             ListHeaderComponent={cards.length > 0 ? header : null}
             ListEmptyComponent={empty}
             ListFooterComponent={(cards.length > 0 && footer) || null}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, cards.length === 0 && styles.empty]}
           />
           {hasNewer && (
             <View style={styles.pill} aria-live="polite">
@@ -107,6 +107,7 @@ export function FeedList({ feed, empty, header }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: CARD_GAP, paddingHorizontal: CARD_GAP / 2 },
+  empty: { flexGrow: 1 },
   waiting: { flex: 1, paddingTop: CARD_GAP, overflow: 'hidden' },
   end: { textAlign: 'center', paddingTop: 4, paddingBottom: 24 },
   pill: { position: 'absolute', top: 10, alignSelf: 'center' },

@@ -1,7 +1,7 @@
 // How layers are described and addressed.
 
 import type { Layer, Scope } from '@travel-memory/core';
-import { formatDateRange } from '../../components/format';
+import { formatDateRange, joined } from '../../components/format';
 import { t } from '../../i18n';
 
 export const screenOf = { trail: 'Trail', subTrail: 'SubTrail', album: 'Album' } as const;
@@ -11,12 +11,12 @@ export const pathOfLayer = ({ kind, id }: Scope) =>
 
 /** Like "3–4 May 2026 · 21 photos". */
 export const summaryOf = (layer: Layer) =>
-  [formatDateRange(layer), t('common.photos', { count: layer.photoCount })]
-    .filter(Boolean)
-    .join(' · ');
+  joined([formatDateRange(layer), t('common.photos', { count: layer.photoCount })]);
 
 /** Like "Ken, Mara and Jo". */
 export function listOf(parts: string[]) {
   const last = parts[parts.length - 1] ?? '';
-  return parts.length < 2 ? last : t('layers.and', { first: parts.slice(0, -1).join(', '), last });
+  return parts.length < 2
+    ? last
+    : t('layers.and', { first: joined(parts.slice(0, -1), ', '), last });
 }

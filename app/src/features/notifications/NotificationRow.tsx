@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar';
 import { formatAge } from '../../components/format';
+import { isolated } from '../../i18n/direction';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
 import { InviteActions } from '../sharing';
@@ -31,7 +32,7 @@ export function NotificationRow({ notification }: Props) {
   const colors = useColors();
   const go = useGo();
   const { icon, opens } = kinds[type];
-  const trail = title === null ? t('notifications.aTrail') : `“${title}”`;
+  const trail = title === null ? t('notifications.aTrail') : `“${isolated(title)}”`;
   const age = formatAge(createdAt);
 
   const content = (

@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar';
 import { Button, IconButton } from '../../components/Button';
-import { formatCount } from '../../components/format';
+import { formatCount, joined } from '../../components/format';
 import { useOpenConversation } from '../../data/chat';
 import { useSetFollowing } from '../../data/people';
 import { useGo } from '../../navigation/routes';
-import { TOUCH_SIZE, useColors } from '../../theme';
+import { ownDirection, TOUCH_SIZE, useColors } from '../../theme';
 
 type Props = { profile: Profile; own: boolean };
+
+const LARGE_NAME_LENGTH = 24;
 
 function Counts({ profile }: Pick<Props, 'profile'>) {
   const { t } = useTranslation();
@@ -75,9 +77,12 @@ export function ProfileHeader({ profile, own }: Props) {
       <View style={styles.identity}>
         <Avatar person={profile} size={80} />
         <View style={styles.fill}>
-          <Text variant="titleLarge">{profile.displayName}</Text>
+          <Text
+            variant={profile.displayName.length > LARGE_NAME_LENGTH ? 'titleMedium' : 'titleLarge'}>
+            {profile.displayName}
+          </Text>
           <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-            {[`@${profile.handle}`, tie].filter(Boolean).join(' · ')}
+            {joined([`@${profile.handle}`, tie])}
           </Text>
         </View>
         {own && (
@@ -91,7 +96,7 @@ export function ProfileHeader({ profile, own }: Props) {
         )}
       </View>
       {!!profile.bio && (
-        <Text selectable variant="bodyMedium">
+        <Text selectable variant="bodyMedium" style={ownDirection}>
           {profile.bio}
         </Text>
       )}

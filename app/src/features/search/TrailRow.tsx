@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Cover } from '../../components/Cover';
-import { formatDateRange } from '../../components/format';
+import { formatDateRange, joined } from '../../components/format';
 import { useColors } from '../../theme';
 
 type Props = { trail: Trail; onPress: () => void };
@@ -26,7 +26,7 @@ export function TrailRow({ trail, onPress }: Props) {
             {trail.owner.displayName}
           </Text>
           <Text variant="bodySmall" numberOfLines={1} style={quiet}>
-            {details.filter(Boolean).join(' · ')}
+            {joined(details)}
           </Text>
         </View>
       </View>

@@ -7,22 +7,30 @@ import { Icon, Text } from 'react-native-paper';
 import { useColors } from '../../theme';
 import { levelIcons } from './levels';
 
-type Props = { visibility: Visibility; style?: StyleProp<ViewStyle> };
+type Props = {
+  visibility: Visibility;
+  /** Inside a button that changes it, which then does the talking. */
+  changeable?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function VisibilityBadge({ visibility, style }: Props) {
+export function VisibilityBadge({ visibility, changeable, style }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const level = t(`sharing.levels.${visibility}`);
   return (
     <View
-      accessible
-      role="img"
-      aria-label={t('sharing.badge', { level })}
+      {...(!changeable && {
+        accessible: true,
+        role: 'img',
+        'aria-label': t('sharing.badge', { level }),
+      })}
       style={[styles.badge, { backgroundColor: colors.tertiaryContainer }, style]}>
       <Icon source={levelIcons[visibility]} size={14} color={colors.onTertiaryContainer} />
       <Text variant="labelMedium" style={{ color: colors.onTertiaryContainer }}>
         {level}
       </Text>
+      {changeable && <Icon source="chevron-down" size={14} color={colors.onTertiaryContainer} />}
     </View>
   );
 }

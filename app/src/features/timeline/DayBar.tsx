@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { joined } from '../../components/format';
 import { IconTap, Tap } from '../../components/Tap';
 import { useColors } from '../../theme';
 import { DayPicker } from './DayPicker';
@@ -59,7 +60,7 @@ export function DayBar({ story, outline, position, onPickDay, onTop, onMap }: Pr
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
           style={[styles.path, { color: colors.onSurfaceVariant }]}>
-          {[...new Set([subTrail?.title, album?.title])].join(' › ')}
+          {joined([...new Set([subTrail?.title, album?.title])], ' › ')}
         </Text>
       </Tap>
       <IconTap icon="arrow-collapse-up" label={t('timeline.toTop')} onPress={onTop} />

@@ -5,11 +5,12 @@ import type { StoryDay } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { joined } from '../../components/format';
 import { photoPath, Picture } from '../../components/Picture';
 import { Sheet } from '../../components/Sheet';
 import { Tap } from '../../components/Tap';
 import { useColors } from '../../theme';
-import { dayLabel, joined, placesOn } from './labels';
+import { dayLabel, placesOn } from './labels';
 
 type Props = {
   visible: boolean;

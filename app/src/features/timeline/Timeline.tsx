@@ -59,8 +59,7 @@ function renderRow({ item: row }: { item: Row }) {
       return <DayHeading day={row.day} />;
     case 'passage':
       return <Passage row={row} />;
-    case 'subTrail':
-    case 'album':
+    case 'chapter':
       return <Chapter row={row} />;
     case 'stop':
       return <StopCard stop={row.stop} open={row.open} />;

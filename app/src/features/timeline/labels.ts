@@ -15,6 +15,7 @@ import {
   formatDistance,
   formatDuration,
   formatTime,
+  joined,
   localTime,
 } from '../../components/format';
 import { t } from '../../i18n';
@@ -30,9 +31,6 @@ const PARTS_OF_DAY = [
 ] as const;
 
 const SEASONAL_GAP_DAYS = 14;
-
-export const joined = (parts: (string | false | null | undefined)[], separator = ' · ') =>
-  parts.filter(Boolean).join(separator);
 
 export function dayLabel({ number, first: { takenAt, utcOffsetMinutes } }: StoryDay): string {
   return number === null

@@ -20,7 +20,7 @@ export type Reading = {
 export const CARD_MARGIN = 16;
 export const CARD_PADDING = 10;
 export const PHOTO_GAP = 2;
-export const DAY_BAR_HEIGHT = 48;
+export const DAY_BAR_HEIGHT = 46;
 
 export const ReadingContext = createContext<Reading | null>(null);
 

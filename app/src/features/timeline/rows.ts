@@ -16,8 +16,7 @@ import {
 export type Row = { key: string; dayIndex: number; stop: StoryStop } & (
   | { kind: 'day'; day: StoryDay }
   | { kind: 'passage'; to: StoryStop; daysSkipped: number }
-  | { kind: 'subTrail'; layer: SubTrail }
-  | { kind: 'album'; layer: Album }
+  | { kind: 'chapter'; subTrail?: SubTrail; album?: Album }
   | { kind: 'stop'; open: boolean }
   | { kind: 'photos'; photos: JourneyPhoto[] }
   | { kind: 'stopEnd' }
@@ -77,13 +76,13 @@ export function rowsOf(story: StoryDay[], { scope, outline, opened, columns }: O
 
       const { album, subTrail } = (stop.opensAlbum && layers.get(albumId)) || {};
       if (album && subTrail) {
-        if (!begun.has(subTrail.id) && adds(subTrail, outline.trail)) {
-          rows.push({ kind: 'subTrail', key: subTrail.id, dayIndex, stop, layer: subTrail });
-        }
+        const named = {
+          subTrail: !begun.has(subTrail.id) && adds(subTrail, outline.trail) ? subTrail : undefined,
+          album: adds(album, subTrail) ? album : undefined,
+        };
         begun.add(subTrail.id);
-        if (adds(album, subTrail)) {
-          rows.push({ kind: 'album', key: album.id, dayIndex, stop, layer: album });
-        }
+        if (named.subTrail || named.album)
+          rows.push({ kind: 'chapter', key: album.id, dayIndex, stop, ...named });
       }
 
       const open = opened.has(id) && stop.photos.length > MOSAIC_TILES;

@@ -9,23 +9,24 @@ import {
   type Trail,
 } from '@travel-memory/core';
 import { useState, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWide } from '../../components/layout';
 import { QueryState } from '../../components/QueryState';
-import { Toggle } from '../../components/Toggle';
+import { useAccount } from '../../services/api';
 import { useFocusReturn } from '../../services/keyboard';
 import { useColors } from '../../theme';
 import { CorrectionHints, useCorrections } from '../corrections';
 import { JourneyMap } from '../map';
 import { Timeline } from '../timeline';
 import { Header } from './header/Header';
+import { mayAddPhotos } from './mayAddPhotos';
 import { NoPhotos } from './NoPhotos';
 import { offstage } from './offstage';
 import { PartStrip } from './Parts';
 import { Skeleton } from './Skeleton';
 import { useLink, type JourneyView, type MapFocus } from './useLink';
+import { ViewBar } from './ViewBar';
 
 type Props = {
   scope: Scope;
@@ -49,7 +50,7 @@ function FocusedMap({ focus, ...map }: ComponentProps<typeof JourneyMap> & { foc
 
 export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const { scope, trail, outline, photos } = shown;
-  const { t } = useTranslation();
+  const userId = useAccount().id;
   const colors = useColors();
   const corrections = useCorrections(trail.id);
   const { width } = useWindowDimensions();
@@ -67,14 +68,13 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const mapPane = useFocusReturn<View>(onMap);
 
   const toggle = (
-    <Toggle
-      value={view}
-      options={[
-        { value: 'timeline', label: t('trail.timeline'), icon: 'timeline-clock-outline' },
-        { value: 'map', label: t('trail.map'), icon: 'map-outline' },
-      ]}
-      onChange={link.setView}
-      style={styles.toggle}
+    <ViewBar
+      scope={scope}
+      view={view}
+      onView={link.setView}
+      // Without photos, the empty state leads with this button.
+      adding={!!outline && !!photos?.length && mayAddPhotos(outline, scope, userId)}
+      style={styles.column}
     />
   );
   const header = (
@@ -151,12 +151,6 @@ const styles = StyleSheet.create({
   centre: { width: '100%', maxWidth: COLUMN_WIDTH },
   left: { left: 0, width: TIMELINE_WIDTH },
   right: { left: TIMELINE_WIDTH, right: 0, borderLeftWidth: StyleSheet.hairlineWidth },
-  toggle: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: 16,
-    paddingVertical: 8,
-  },
+  column: { maxWidth: COLUMN_WIDTH },
   whole: { left: 0, right: 0 },
 });

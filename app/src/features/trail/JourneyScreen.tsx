@@ -16,6 +16,7 @@ import { LayerMenu } from '../layers';
 import { exportGpx } from '../map';
 import { UploadPanel } from '../uploads';
 import { JourneyPanes } from './JourneyPanes';
+import { Skeleton } from './Skeleton';
 
 type Props = Routes['Trail'] & { kind: 'trail' | 'subTrail' };
 
@@ -37,7 +38,9 @@ export function JourneyScreen({ kind, id, view, photoId }: Props) {
   if (refusal || !trail || !layer) {
     return (
       <Screen title={t(`trail.kinds.${kind}`)} width="full">
-        <QueryState<unknown> query={refusal ?? outlineQuery}>{() => null}</QueryState>
+        <QueryState<unknown> query={refusal ?? outlineQuery} skeleton={<Skeleton />}>
+          {() => null}
+        </QueryState>
       </Screen>
     );
   }

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View, type StyleProp, type ViewStyle } from 'reac
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { IconButton } from '../../components/Button';
 import { Cover } from '../../components/Cover';
-import { formatDateRange } from '../../components/format';
+import { formatDateRange, joined } from '../../components/format';
 import { albumsIn } from '../../data/journey';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
@@ -44,7 +44,7 @@ function PartCard({ part, style }: { part: Part; style?: StyleProp<ViewStyle> })
             variant="bodySmall"
             numberOfLines={1}
             style={[styles.details, { color: colors.onSurfaceVariant }]}>
-            {details.filter(Boolean).join(' · ')}
+            {joined(details)}
           </Text>
         </View>
         <Icon source="chevron-right" size={18} color={colors.onSurfaceVariant} />
@@ -98,12 +98,12 @@ export function PartTree({ scope, outline }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 6, borderRadius: 14 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 5, borderRadius: 14 },
   inStrip: { maxWidth: 260 },
   nested: { marginLeft: 28 },
-  cover: { width: 42, height: 42, borderRadius: 9 },
+  cover: { width: 40, height: 40, borderRadius: 9 },
   texts: { flexGrow: 1, flexShrink: 1, marginLeft: 10, marginRight: 2 },
   details: { letterSpacing: 0.1 },
-  strip: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 4 },
+  strip: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 2 },
   tree: { gap: 6, paddingHorizontal: 16, paddingTop: 4 },
 });

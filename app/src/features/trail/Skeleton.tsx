@@ -17,7 +17,7 @@ export function Skeleton() {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: 16, gap: 28 },
+  frame: { maxWidth: 640, flexShrink: 1, padding: 16, gap: 28, overflow: 'hidden' },
   heading: { width: 150, height: 18, borderRadius: 9 },
   card: { height: 240, borderRadius: 16 },
 });

@@ -33,7 +33,7 @@ test('a trip reads as days, stops, legs, gaps and a change of the clocks', async
 
   for (const text of [
     'Day 1 · Sun 3 May',
-    'Mara · 3–9 May 2026',
+    '3–9 May 2026',
     'Down the coast.',
     '7 days',
     '3 places',

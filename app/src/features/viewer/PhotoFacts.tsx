@@ -8,7 +8,7 @@ import { Icon, Text } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { formatDateTime } from '../../components/format';
-import { useColors } from '../../theme';
+import { ownDirection, useColors } from '../../theme';
 
 type Props = {
   photo: JourneyPhoto;
@@ -46,7 +46,7 @@ export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCapt
     <View style={styles.facts}>
       {!!caption && (
         <ScrollView key={photo.id} style={[styles.caption, { maxHeight: captionHeight }]}>
-          <Text variant="bodyLarge" selectable style={{ color }}>
+          <Text variant="bodyLarge" selectable style={[ownDirection, { color }]}>
             {caption}
           </Text>
         </ScrollView>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   facts: { gap: 6 },
   caption: { flexGrow: 0, marginBottom: 4 },
   fact: { flexDirection: 'row', gap: 10 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   note: { opacity: 0.85 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginLeft: -7 },
 });

@@ -1,8 +1,9 @@
 // The headings between the cards: a day, and the sub-trail or album that begins there.
 
-import type { StoryDay } from '@travel-memory/core';
+import type { Layer, StoryDay } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { Description } from '../../../components/Description';
 import { Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
 import { useGo } from '../../../navigation/routes';
@@ -10,8 +11,6 @@ import { TOUCH_SIZE, useColors } from '../../../theme';
 import { dayLabel, placesOn } from '../labels';
 import { CARD_MARGIN, DAY_BAR_HEIGHT } from '../reading';
 import type { RowOf } from '../rows';
-
-type Props = { row: RowOf<'subTrail' | 'album'> };
 
 export function DayHeading({ day }: { day: StoryDay }) {
   const colors = useColors();
@@ -30,13 +29,11 @@ export function DayHeading({ day }: { day: StoryDay }) {
   );
 }
 
-export function Chapter({ row: { kind, layer } }: Props) {
+function Opening({ layer: { id, title, description }, major }: { layer: Layer; major?: boolean }) {
   const colors = useColors();
   const go = useGo();
-  const { id, title, description } = layer;
-  const major = kind === 'subTrail';
   return (
-    <View style={styles.chapter}>
+    <View style={description ? styles.described : styles.bare}>
       <Tap
         role="link"
         label={t(major ? 'timeline.openSubTrail' : 'timeline.openAlbum', { title })}
@@ -47,16 +44,28 @@ export function Chapter({ row: { kind, layer } }: Props) {
         ) : (
           <Icon source="image-multiple-outline" size={18} color={colors.secondary} />
         )}
-        <Text variant="titleMedium" style={[styles.title, major ? styles.major : styles.minor]}>
+        <Text
+          variant="titleMedium"
+          numberOfLines={2}
+          style={[styles.title, major ? styles.major : styles.minor]}>
           {title}
         </Text>
         <Icon source="chevron-right" size={20} color={colors.onSurfaceVariant} />
       </Tap>
+      {/* Keyed, so that a recycled row starts folded. */}
       {!!description && (
-        <Text variant="bodyMedium" style={[styles.description, { color: colors.onSurfaceVariant }]}>
-          {description}
-        </Text>
+        <Description key={id} text={description} style={{ color: colors.onSurfaceVariant }} />
       )}
+    </View>
+  );
+}
+
+/** Short titles share a line. */
+export function Chapter({ row: { subTrail, album } }: { row: RowOf<'chapter'> }) {
+  return (
+    <View style={styles.chapter}>
+      {subTrail && <Opening layer={subTrail} major />}
+      {album && <Opening layer={album} />}
     </View>
   );
 }
@@ -71,18 +80,19 @@ const styles = StyleSheet.create({
   },
   plain: { letterSpacing: 0 },
   places: { flex: 1, textAlign: 'right', letterSpacing: 0.1 },
-  chapter: { marginHorizontal: CARD_MARGIN },
+  chapter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginHorizontal: CARD_MARGIN },
+  bare: { maxWidth: '100%' },
+  described: { width: '100%', paddingBottom: 4 },
   link: {
     minHeight: TOUCH_SIZE,
     maxWidth: '100%',
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 7,
   },
   mark: { width: 4, height: 22, borderRadius: 2 },
-  title: { flexShrink: 1, letterSpacing: 0, marginRight: -4 },
-  major: { fontSize: 21, lineHeight: 26 },
+  title: { flexShrink: 1, marginVertical: 4, letterSpacing: 0, marginRight: -4 },
+  major: { fontSize: 18, lineHeight: 23 },
   minor: { fontSize: 15, lineHeight: 20 },
-  description: { marginTop: -6, marginBottom: 4, fontSize: 15, lineHeight: 22, letterSpacing: 0.1 },
 });

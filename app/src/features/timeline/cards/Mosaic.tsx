@@ -7,7 +7,7 @@ import { Text } from 'react-native-paper';
 import { photoPath, Picture } from '../../../components/Picture';
 import { Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
-import { TOUCH_SIZE, useColors } from '../../../theme';
+import { ownDirection, TOUCH_SIZE, useColors } from '../../../theme';
 import { useReading } from '../reading';
 import { MOSAIC_TILES } from '../rows';
 import { mosaicLayout } from './mosaicLayout';
@@ -61,7 +61,7 @@ export function Mosaic({ stop }: Props) {
           {photos.length > 1 && (
             <Picture path={photoPath(photo.id, 'thumb')} color={photo.color} style={styles.thumb} />
           )}
-          <Text variant="bodyMedium" style={styles.text}>
+          <Text variant="bodyMedium" style={[styles.text, ownDirection]}>
             {photo.caption}
           </Text>
         </View>
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   mosaic: { borderRadius: 10, overflow: 'hidden' },
   caption: { flexDirection: 'row', gap: 8, marginTop: 8 },
   thumb: { width: 28, height: 28, borderRadius: 6 },
-  text: { flex: 1, alignSelf: 'center', letterSpacing: 0.1 },
+  text: { flex: 1, minWidth: 0, alignSelf: 'center', letterSpacing: 0.1 },
   moreCaptions: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -4,11 +4,12 @@ import { limits, type JourneyPhoto } from '@travel-memory/core';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Avatar } from '../../../components/Avatar';
+import { joined } from '../../../components/format';
 import { photoPath, Picture } from '../../../components/Picture';
 import { Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
 import { useColors } from '../../../theme';
-import { joined, timeLabel } from '../labels';
+import { timeLabel } from '../labels';
 import { useReading } from '../reading';
 import type { Frame } from './mosaicLayout';
 

@@ -6,7 +6,7 @@ import { Icon, Text } from 'react-native-paper';
 import { PopupMenu } from '../../../components/PopupMenu';
 import { IconTap, Tap } from '../../../components/Tap';
 import { t } from '../../../i18n';
-import { TOUCH_SIZE, useColors } from '../../../theme';
+import { ownDirection, TOUCH_SIZE, useColors } from '../../../theme';
 import { stopDetail, stopTitle, timeLabel } from '../labels';
 import { CARD_MARGIN, CARD_PADDING, PHOTO_GAP, useReading } from '../reading';
 import type { RowOf } from '../rows';
@@ -98,7 +98,7 @@ export function StopLine({ photos }: Pick<RowOf<'photos'>, 'photos'>) {
           />
         ))}
         {!!caption && (
-          <Text variant="bodyMedium" style={[styles.caption, { marginLeft: pitch }]}>
+          <Text variant="bodyMedium" style={[styles.caption, ownDirection, { marginLeft: pitch }]}>
             {caption}
           </Text>
         )}
@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: 6,
+    marginBottom: 4,
   },
   titles: { flex: 1, marginLeft: 8 },
   title: { lineHeight: 21, letterSpacing: 0 },

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-around',
     columnGap: 10,
-    paddingVertical: 8,
+    paddingVertical: 5,
     paddingHorizontal: 6,
   },
   figure: { letterSpacing: 0 },
