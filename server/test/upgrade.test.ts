@@ -8,6 +8,11 @@ import { scratchServer } from './support/scratch';
 const UNDO_MIGRATIONS = [
   'alter table "photos" drop column "placedBy"',
   'alter table "photos" drop column "district"',
+  ...['trails', 'subTrails', 'albums'].flatMap((table) =>
+    ['StartAt', 'StartOffsetMinutes', 'EndAt', 'EndOffsetMinutes'].map(
+      (column) => `alter table "${table}" drop column "known${column}"`,
+    ),
+  ),
   `delete from "kysely_migration" where "name" > '0011'`,
 ];
 
@@ -77,4 +82,32 @@ test('stored photos get today’s names and districts, and their trails keep the
   expect((await mara.get('/feed?place=Nara|Nara|Japan')).items).toMatchObject([
     { id: trail.id, updatedAt },
   ]);
+});
+
+test('every layer has its dates without guessed times, before an upgrade and after', async () => {
+  const server = await scratchServer({ onDisk: true });
+  const mara = await server.signUp('Mara');
+  const { trail, subTrail, album } = await createLayers(mara);
+  const chat = await mara.post(`/sub-trails/${subTrail.id}/albums`, { title: 'From the chat' });
+  for (const day of [5, 9])
+    await uploadPhoto(mara, album.id, { localTime: `2026-05-0${day}T23:30`, offsetMinutes: -300 });
+  await uploadPhoto(mara, album.id, { fileDate: '2019-01-01T00:00:00Z' });
+  await uploadPhoto(mara, chat.id, { fileDate: '2026-11-01T00:00:00Z' });
+  const paths = [`/trails/${trail.id}`, `/sub-trails/${subTrail.id}`, `/albums/${album.id}`];
+  const read = () => Promise.all([...paths, `/albums/${chat.id}`].map((path) => mara.get(path)));
+
+  const before = await read();
+  const known = {
+    startAt: '2026-05-06T04:30:00.000Z',
+    endAt: '2026-05-10T04:30:00.000Z',
+    startOffsetMinutes: -300,
+    endOffsetMinutes: -300,
+  };
+  expect(before.map((layer) => layer.knownDates)).toEqual([known, known, known, null]);
+  expect(before[0]).toMatchObject({
+    startAt: '2019-01-01T00:00:00.000Z',
+    endAt: '2026-11-01T00:00:00.000Z',
+  });
+  await upgrade(server);
+  expect(await read()).toEqual(before);
 });

@@ -27,6 +27,13 @@ test.each([
   [span('2025-12-31T08:00Z', '2025-12-31T23:30Z', 60, 60), '31 Dec 2025 – 1 Jan 2026'],
   [span('2026-05-03T13:00Z', '2026-05-03T20:00Z', 720, -600), '3–4 May 2026'],
   [span(null, null), ''],
+  [
+    {
+      ...span('2026-05-03T08:00Z', '2026-11-01T08:00Z'),
+      knownDates: span('2026-05-03T08:00Z', '2026-05-09T20:00Z'),
+    },
+    '3–9 May 2026',
+  ],
 ])('a date range says no more than it must: %j', (layer, text) => {
   expect(formatDateRange(layer)).toBe(text);
 });

@@ -1,6 +1,6 @@
 // Dates, times, distances and durations as people read them. Photos show the time where they were taken.
 
-import { DAY, HOUR, MINUTE, type Layer } from '@travel-memory/core';
+import { DAY, HOUR, MINUTE, type Dates } from '@travel-memory/core';
 import { humanizer } from 'humanize-duration';
 import { DateTime, FixedOffsetZone } from 'luxon';
 import { t } from '../i18n';
@@ -9,7 +9,7 @@ import type { Units } from '../services/units';
 
 /** Milliseconds since 1970, or ISO 8601. */
 type Instant = number | string;
-type Span = Pick<Layer, 'startAt' | 'endAt' | 'startOffsetMinutes' | 'endOffsetMinutes'>;
+type Span = Dates & { knownDates?: Dates | null };
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
@@ -33,7 +33,8 @@ export const formatDate = formatter('d LLL yyyy');
 export const formatDateTime = formatter('ccc d LLL yyyy, HH:mm');
 
 /** Like "3–9 May 2026", and empty for a layer with no photos. */
-export function formatDateRange(span: Span, { year = true } = {}) {
+export function formatDateRange(layer: Span, { year = true } = {}) {
+  const span = layer.knownDates ?? layer;
   if (!span.startAt || !span.endAt) return '';
   const first = localTime(span.startAt, span.startOffsetMinutes);
   const last = localTime(span.endAt, span.endOffsetMinutes);

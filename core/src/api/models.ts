@@ -36,6 +36,15 @@ export const coverSchema = z.object({
 });
 export type Cover = z.infer<typeof coverSchema>;
 
+/** The first and the last photo's time. */
+const datesSchema = z.object({
+  startAt: timeSchema.nullable(),
+  endAt: timeSchema.nullable(),
+  startOffsetMinutes: z.int(),
+  endOffsetMinutes: z.int(),
+});
+export type Dates = z.infer<typeof datesSchema>;
+
 /** What a trail, a sub-trail and an album have in common. */
 const layerSchema = z.object({
   id: z.string(),
@@ -45,10 +54,9 @@ const layerSchema = z.object({
   coverPhotoId: z.string().nullable(),
   cover: coverSchema.nullable(),
   photoCount: z.int(),
-  startAt: timeSchema.nullable(),
-  endAt: timeSchema.nullable(),
-  startOffsetMinutes: z.int(),
-  endOffsetMinutes: z.int(),
+  ...datesSchema.shape,
+  /** The dates to show, when a photo whose time is a guess stretches those above. Else null. */
+  knownDates: datesSchema.nullable(),
   createdAt: timeSchema,
 });
 export type Layer = z.infer<typeof layerSchema>;

@@ -9,14 +9,27 @@ type LayerTable = 'albums' | 'subTrails' | 'trails';
 
 const BEST_FIRST = sql`order by "coverScore" desc, "takenAt", "photos"."id" limit 1`;
 
+const NO_GUESS = `and "timeSource" in ('exif', 'manual')`;
+const ENDS = [
+  { name: 'start', order: 'asc', among: '' },
+  { name: 'end', order: 'desc', among: '' },
+  { name: 'knownStart', order: 'asc', among: NO_GUESS },
+  { name: 'knownEnd', order: 'desc', among: NO_GUESS },
+].map(({ name, order, among }) => ({
+  columns: sql.raw(`"${name}At", "${name}OffsetMinutes"`),
+  order: sql.raw(order),
+  among: sql.raw(among),
+}));
+
 async function summariseAlbums(tx: Tx, which: RawBuilder<unknown>) {
   const photos = sql`from "photos" where "albumId" = "albums"."id" and "hidden" = 0`;
+  const dates = ENDS.map(
+    ({ columns, among, order }) => sql`(${columns}) = (select "takenAt", "utcOffsetMinutes"
+      ${photos} ${among} order by "takenAt" ${order}, "createdAt" ${order}, "id" ${order} limit 1)`,
+  );
   await sql`update "albums" set
     "photoCount" = (select count(*) ${photos}),
-    ("startAt", "startOffsetMinutes") = (select "takenAt", "utcOffsetMinutes" ${photos}
-      order by "takenAt", "createdAt", "id" limit 1),
-    ("endAt", "endOffsetMinutes") = (select "takenAt", "utcOffsetMinutes" ${photos}
-      order by "takenAt" desc, "createdAt" desc, "id" desc limit 1),
+    ${sql.join(dates)},
     "bestPhotoId" = (select "id" ${photos} ${BEST_FIRST})
     where ${which}`.execute(tx);
   await resolveCovers(tx, 'albums', sql`"photos"."albumId" = "albums"."id"`, which);
@@ -25,12 +38,13 @@ async function summariseAlbums(tx: Tx, which: RawBuilder<unknown>) {
 async function addUpAlbums(tx: Tx, table: LayerTable, parent: string, which: RawBuilder<unknown>) {
   const albums = sql`from "albums" where ${sql.id('albums', parent)} = ${sql.id(table, 'id')}
     and "albums"."photoCount" > 0`;
+  const dates = ENDS.map(
+    ({ columns, order }) => sql`(${columns}) = (select ${columns} ${albums}
+      order by 1 ${order} nulls last, 2 ${order} limit 1)`,
+  );
   await sql`update ${sql.id(table)} set
     "photoCount" = (select coalesce(sum("photoCount"), 0) ${albums}),
-    ("startAt", "startOffsetMinutes") = (select "startAt", "startOffsetMinutes" ${albums}
-      order by "startAt", "startOffsetMinutes" limit 1),
-    ("endAt", "endOffsetMinutes") = (select "endAt", "endOffsetMinutes" ${albums}
-      order by "endAt" desc, "endOffsetMinutes" desc limit 1),
+    ${sql.join(dates)},
     "bestPhotoId" = (select "id" from "photos"
       where "id" in (select "bestPhotoId" ${albums}) ${BEST_FIRST})
     where ${which}`.execute(tx);

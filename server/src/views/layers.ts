@@ -20,6 +20,18 @@ function coverView({
     : null;
 }
 
+function knownDatesView(row: LayerRow): Layer['knownDates'] {
+  const { knownStartAt, knownEndAt } = row;
+  if (knownStartAt === null || (knownStartAt === row.startAt && knownEndAt === row.endAt))
+    return null;
+  return {
+    startAt: isoTime(knownStartAt),
+    endAt: optionalTime(knownEndAt),
+    startOffsetMinutes: row.knownStartOffsetMinutes ?? 0,
+    endOffsetMinutes: row.knownEndOffsetMinutes ?? 0,
+  };
+}
+
 const layerView = (row: LayerRow, ownerId: string): Layer => ({
   id: row.id,
   ownerId,
@@ -32,6 +44,7 @@ const layerView = (row: LayerRow, ownerId: string): Layer => ({
   endAt: optionalTime(row.endAt),
   startOffsetMinutes: row.startOffsetMinutes ?? 0,
   endOffsetMinutes: row.endOffsetMinutes ?? 0,
+  knownDates: knownDatesView(row),
   createdAt: isoTime(row.createdAt),
 });
 

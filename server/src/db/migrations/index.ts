@@ -12,6 +12,7 @@ import { digests } from './0009-digests';
 import { feed } from './0010-feed';
 import { homes } from './0011-homes';
 import { districts } from './0012-districts';
+import { knownDates } from './0013-known-dates';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, Migration> = {
   '0010-feed': feed,
   '0011-homes': homes,
   '0012-districts': districts,
+  '0013-known-dates': knownDates,
 };

@@ -10,6 +10,11 @@ type Summary = {
   startOffsetMinutes: number | null;
   endAt: number | null;
   endOffsetMinutes: number | null;
+  /** The same four, of the photos whose time is no guess. */
+  knownStartAt: number | null;
+  knownStartOffsetMinutes: number | null;
+  knownEndAt: number | null;
+  knownEndOffsetMinutes: number | null;
   /** The automatic cover. */
   bestPhotoId: string | null;
   coverPhotoId: string | null;
