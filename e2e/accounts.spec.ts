@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '@travel-memory/core';
-import { endSessionsAt, createLayers, expect, PASSWORD, test } from './support';
+import { endSessionsAt, createLayers, expect, PASSWORD, test, uploadPhoto } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -99,7 +99,39 @@ test('signing out ends the session in every tab of the browser', async ({
   await button(page, 'Sign out').click();
   await expect(page).toHaveURL('/sign-in');
   await expect(button(second, 'Sign in')).toBeVisible();
-  expect(await context.cookies()).toEqual([]);
+  await expect.poll(() => context.cookies()).toEqual([]);
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('signing out offline holds in every tab, and reaches the server at the next visit', async ({
+  open,
+  context,
+  server,
+}) => {
+  const mara = await server.signUp('Mara');
+  const photo = await uploadPhoto(mara, (await createLayers(mara)).album.id);
+  const thumb = async () => (await context.request.get(`/api/photos/${photo.id}/thumb`)).status();
+  const sessions = () => server.ctx.db.selectFrom('sessions').select('id').execute();
+  const page = await open(mara, '/settings');
+  const second = await context.newPage();
+  await second.goto('/profile');
+  await expect(tab(second, 'Profile')).toBeVisible();
+  expect(await thumb()).toBe(200);
+
+  await server.stop();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(button(second, 'Sign in')).toBeVisible();
+  await page.evaluate(() => localStorage.clear());
+  await second.close();
+  await page.goto('about:blank');
+
+  await server.start();
+  expect(await sessions()).toHaveLength(2);
+  expect(await thumb()).toBe(401);
+  await page.goto('/profile');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => context.cookies()).toEqual([]);
+  expect(await sessions()).toHaveLength(1);
 });

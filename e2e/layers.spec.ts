@@ -2,7 +2,15 @@
 
 import type { Page } from '@playwright/test';
 import { addAlbum, shapeOf } from '../server/test/support/reshaping';
-import { cameraJpeg, createLayers, expect, pickFiles, test, uploadPhoto } from './support';
+import {
+  cameraJpeg,
+  createLayers,
+  endSessionsAt,
+  expect,
+  pickFiles,
+  test,
+  uploadPhoto,
+} from './support';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -178,7 +186,7 @@ test('a day is split off, dragged to another sub-trail and merged back', async (
   await expect(button(page, /^Options for/)).toHaveCount(2);
 });
 
-test('a form keeps its draft through a reload and an ended session, and takes a cover', async ({
+test('a form keeps its draft through a reload, and its picked cover too when the session ends', async ({
   server,
   open,
 }) => {
@@ -190,18 +198,19 @@ test('a form keeps its draft through a reload and an ended session, and takes a 
   await page.reload();
   await expect(title).toHaveValue('Coast week');
 
-  await server.ctx.db.deleteFrom('sessions').execute();
-  await page.reload();
-  await page.getByLabel('Email', { exact: true }).fill(mara.email);
-  await page.getByLabel('Password', { exact: true }).fill(mara.password);
-  await button(page, 'Sign in').click();
-  await expect(title).toHaveValue('Coast week');
-
   await button(page, 'Change cover').click();
   await pickFiles(
     page.getByRole('menuitem', { name: 'From this device' }),
     await cameraJpeg('cover.jpg'),
   );
+  await expect(shown(page, 'Chosen cover')).toBeVisible();
+
+  await endSessionsAt(page, server, '**/api/trails');
+  await button(page, 'Create trail').click();
+  await page.getByLabel('Email', { exact: true }).fill(mara.email);
+  await page.getByLabel('Password', { exact: true }).fill(mara.password);
+  await button(page, 'Sign in').click();
+  await expect(title).toHaveValue('Coast week');
   await expect(shown(page, 'Chosen cover')).toBeVisible();
   await button(page, 'Create trail').click();
   await expect(page.getByRole('heading', { name: 'Coast week' })).toBeVisible();

@@ -8,7 +8,13 @@ import { t } from './i18n';
 import { linking, navigator, redirect } from './navigation/linking';
 import { RootStack } from './navigation/RootStack';
 import { Providers } from './Providers';
-import { restoreSession, serverProblem, useSession, watchConnection } from './services/api';
+import {
+  restoreSession,
+  serverProblem,
+  useSession,
+  watchAbandoned,
+  watchConnection,
+} from './services/api';
 import { watchForCrashes } from './services/crashes';
 import { leaveBreadcrumb } from './services/crashes/report';
 import { completeKeyboardSupport } from './services/keyboard';
@@ -25,6 +31,7 @@ async function start() {
   // Whatever stops the old session from being read, signing in again is the way forward.
   await restoreSession().catch(() => undefined);
   if (useSession.getState().status === 'starting') useSession.setState({ status: 'signedOut' });
+  watchAbandoned();
 }
 
 export function App() {

@@ -19,6 +19,7 @@ jest.mock('expo-secure-store', () => {
   return {
     getItemAsync: async (key) => items.get(key) ?? null,
     setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
   };
 });
 

@@ -14,6 +14,9 @@ import { accountSchema } from './models';
 /** A browser sends this header to keep its refresh token in an HttpOnly cookie, out of the body. */
 export const COOKIE_SESSION_HEADER = 'x-cookie-session';
 
+/** Set by a page that has signed out, until it can reach the server to end the session. */
+export const SIGNED_OUT_COOKIE = 'tm_signed_out';
+
 export const sessionSchema = z.object({
   user: accountSchema,
   accessToken: z.string(),

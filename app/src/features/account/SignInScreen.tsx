@@ -9,8 +9,9 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/routes';
-import { ApiError, beginSession, send, useSession } from '../../services/api';
+import { ApiError, useSession } from '../../services/api';
 import { emailInput } from './emailInput';
+import { enter } from './enter';
 import { EntryFrame } from './EntryFrame';
 
 /** A refusal here is about what was typed, so it belongs beside the field. */
@@ -29,7 +30,7 @@ export function SignInScreen() {
   const form = useForm({
     schema: accountsApi.signIn.body,
     initialValues: { email: expiredEmail ?? '', password: '' },
-    onSubmit: (body) => send(accountsApi.signIn, { body }).then(beginSession, blamePassword),
+    onSubmit: (body) => enter(accountsApi.signIn, body).catch(blamePassword),
   });
 
   return (

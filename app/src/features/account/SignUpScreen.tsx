@@ -8,8 +8,8 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../components/useForm';
 import { useGo } from '../../navigation/routes';
-import { beginSession, send } from '../../services/api';
 import { emailInput } from './emailInput';
+import { enter } from './enter';
 import { EntryFrame } from './EntryFrame';
 
 export function SignUpScreen() {
@@ -21,7 +21,7 @@ export function SignUpScreen() {
   const form = useForm({
     schema: accountsApi.signUp.body,
     initialValues: { email: '', password: '', handle: '', displayName: '' },
-    onSubmit: (body) => send(accountsApi.signUp, { body }).then(beginSession),
+    onSubmit: (body) => enter(accountsApi.signUp, body),
   });
 
   return (

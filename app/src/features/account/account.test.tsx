@@ -1,11 +1,24 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { accountsApi } from '@travel-memory/core';
-import { onSignOut, useSession } from '../../services/api';
-import { failNext, PASSWORD, press, renderScreen, signIn, signUp } from '../../testing';
+import { call, onSignOut, restoreSession, revokeAbandoned, useSession } from '../../services/api';
+import { loadDraft, saveDraft } from '../../services/drafts';
+import {
+  failNext,
+  PASSWORD,
+  press,
+  renderScreen,
+  setOffline,
+  signIn,
+  signUp,
+  type TestUser,
+} from '../../testing';
 import { SignInScreen, signOut, SignUpScreen } from '.';
+import { enter } from './enter';
 
 const fill = (label: string, text: string) => userEvent.paste(screen.getByLabelText(label), text);
 const status = () => useSession.getState().status;
+const ended = (user: TestUser) =>
+  waitFor(() => expect(user.call(accountsApi.me)).rejects.toMatchObject({ status: 401 }));
 
 test('sign-up says what is wrong beside each field, whether the app or the server noticed', async () => {
   const ken = await signUp('Ken');
@@ -59,5 +72,26 @@ test('signing out asks first when something would be lost, and then ends the ses
   stop();
   expect(status()).toBe('signedOut');
   expect(wipe).toHaveBeenCalledWith(mara.id);
-  await expect(mara.call(accountsApi.me)).rejects.toMatchObject({ status: 401 });
+  await ended(mara);
+});
+
+test('signing out offline wipes at once, and the session ends before the next one begins', async () => {
+  const mara = await signIn();
+  await saveDraft('comment', 'Lovely');
+  setOffline(true);
+  await signOut();
+  expect(status()).toBe('signedOut');
+  expect(await loadDraft('comment')).toBeUndefined();
+  await expect(revokeAbandoned()).rejects.toMatchObject({ offline: true });
+
+  useSession.setState({ status: 'starting' }, true);
+  await restoreSession();
+  expect(status()).toBe('starting');
+
+  setOffline(false);
+  await expect(mara.call(accountsApi.me)).resolves.toMatchObject({ id: mara.id });
+  await enter(accountsApi.signIn, { email: mara.email, password: PASSWORD });
+  await ended(mara);
+  await revokeAbandoned();
+  await expect(call(accountsApi.me)).resolves.toMatchObject({ id: mara.id });
 });

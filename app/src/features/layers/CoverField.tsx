@@ -13,7 +13,7 @@ import { PopupMenu } from '../../components/PopupMenu';
 import { useColors } from '../../theme';
 import { pickPicture } from '../uploads';
 import { CoverPhotoSheet } from './CoverPhotoSheet';
-import type { PickedPicture } from './useLayerForm';
+import type { PickedPicture } from './usePickedCover';
 
 type Props = {
   kind: Scope['kind'];

@@ -9,11 +9,11 @@ import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { messageOf } from '../../services/api';
 import { settled, type Audience } from '../sharing';
+import { usePickedCover, type PickedPicture } from './usePickedCover';
 import { screenOf } from './words';
 
 /** With `layer` the form edits it. Otherwise it makes a new one, inside `parent` if there is one. */
 export type Subject = { kind: Scope['kind']; layer?: Layer | Trail; parent?: Layer };
-export type PickedPicture = { form: FormData; uri: string };
 
 /** What is left undefined has not been touched, so an old draft cannot undo a later change to it. */
 type Values = {
@@ -37,7 +37,8 @@ async function savePicture(scope: Scope, picture: PickedPicture) {
 
 export function useLayerForm({ kind, layer, parent }: Subject) {
   const go = useGo();
-  const [picture, setPicture] = useState<PickedPicture>();
+  const draft = `layer:${kind}:${layer?.id ?? `new:${parent?.id ?? ''}`}`;
+  const [picture, setPicture] = usePickedCover(draft);
   const [initialValues] = useState<Values>({
     title: layer?.title ?? '',
     description: layer?.description ?? '',
@@ -46,7 +47,7 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
   const form = useForm({
     schema: newLayerSchema,
     initialValues,
-    draft: `layer:${kind}:${layer?.id ?? `new:${parent?.id ?? ''}`}`,
+    draft,
     async onSubmit(words, { audience, coverPhotoId }) {
       const sharing = audience && settled(audience);
       // The form may have opened on an old copy, so words that were left alone are not sent back.
@@ -57,6 +58,7 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
         ? await editLayer({ kind, id: layer.id }, { ...edit, ...sharing })
         : await createLayer(kind, parent?.id ?? '', { ...words, ...sharing });
       if (picture) await savePicture({ kind, id }, picture);
+      setPicture(undefined);
       if (layer) go.goBack();
       else go.replace(screenOf[kind], { id });
     },

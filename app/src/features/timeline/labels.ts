@@ -47,17 +47,19 @@ export function timeLabel(photo: JourneyPhoto): string {
 }
 
 /** Without a place, a stop goes by its time of day. */
-export function stopTitle({ place, first }: StoryStop): string {
-  if (place) return place.name;
+export function stopTitle({ place, district, first }: StoryStop): string {
+  if (place) return district ?? place.name;
   const { hour } = localTime(first.takenAt, first.utcOffsetMinutes);
   return t(`timeline.partOfDay.${PARTS_OF_DAY.find(([from]) => hour >= from)?.[1] ?? 'night'}`);
 }
 
-export function stopDetail({ place, placeHidden, first: { timeSource }, photos }: StoryStop) {
+export function stopDetail({ place, district, placeHidden, first, photos }: StoryStop) {
+  const { timeSource } = first;
   const guess =
     (timeSource === 'file' || timeSource === 'upload') && t(`timeline.guessed.${timeSource}`);
+  const around = [district ? place?.name : place?.region, place?.country];
   const where = joined(
-    [place?.region, place?.country].filter((name) => name !== place?.name),
+    [...new Set(around)].filter((name) => name !== (district ?? place?.name)),
     ', ',
   );
   return joined([

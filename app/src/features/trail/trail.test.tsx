@@ -86,7 +86,10 @@ test('past the header, the day sticks, and the scrubber and the list of days mov
     fireEvent.scroll(list, {
       nativeEvent: { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size },
     });
-  jest.spyOn(list.instance, 'scrollTo').mockImplementation(scrollTo);
+  // As on a phone, the event comes after the call, never in the middle of React's work.
+  jest
+    .spyOn(list.instance, 'scrollTo')
+    .mockImplementation((to) => queueMicrotask(() => scrollTo(to)));
   scrollTo({ y: 150 });
 
   const scrubber = await screen.findByRole('slider', { name: 'Scroll through the days' });

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { formatDateTime } from '../../components/format';
+import { formatDateTime, joined } from '../../components/format';
 import { ownDirection, useColors } from '../../theme';
 
 type Props = {
@@ -39,7 +39,7 @@ export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCapt
   const guessed =
     timeSource === 'file' || timeSource === 'upload' ? t(`viewer.guessed.${timeSource}`) : '';
   const located = isLocated(photo);
-  const town = place && [...new Set([place.name, place.country])].filter(Boolean).join(', ');
+  const town = place && joined([...new Set([photo.district, place.name, place.country])], ', ');
   const pin = located ? 'map-marker-outline' : 'map-marker-off-outline';
 
   return (

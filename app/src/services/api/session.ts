@@ -56,7 +56,7 @@ async function endSession(status: 'signedOut' | 'expired') {
 
 export const expireSession = () => endSession('expired');
 
-/** Ends the session on this device and wipes it, once the server has ended it too. */
+/** Ends the session on this device and wipes it. The server is not told. */
 export async function forgetSession() {
   const { id } = currentAccount();
   await endSession('signedOut');

@@ -4,9 +4,9 @@ import { accountsApi, MINUTE, SECOND } from '@travel-memory/core';
 import { jwtDecode } from 'jwt-decode';
 import { t } from '../../i18n';
 import { isOnline } from './connection';
-import { loadTokens, usesCookies } from './credentials';
+import { loadAbandoned, loadTokens, usesCookies } from './credentials';
 import { ApiError, hasStatus } from './error';
-import { beginSession, expireSession, storedAccount, useSession } from './session';
+import { beginSession, expireSession, forgetSession, storedAccount, useSession } from './session';
 import { send } from './transport';
 
 const REFRESH_MARGIN = MINUTE;
@@ -54,7 +54,11 @@ export async function freshAccessToken(refused?: string): Promise<string> {
 /** At start. A known user is let in without waiting for the network. */
 export async function restoreSession() {
   const [account, tokens] = await Promise.all([storedAccount(), loadTokens()]);
-  if (account && (usesCookies || tokens.refreshToken)) {
+  if (await loadAbandoned()) {
+    // The app may have been closed in the middle of signing out.
+    useSession.setState({ account });
+    if (account) await forgetSession();
+  } else if (account && (usesCookies || tokens.refreshToken)) {
     useSession.setState({ status: 'signedIn', account, ...tokens });
   } else if (usesCookies && isOnline()) {
     // Browsers clear a site's storage sooner than its cookies.
