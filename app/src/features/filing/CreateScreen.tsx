@@ -1,9 +1,12 @@
 // The Create tab: a trail from photos, an empty one, and whatever was left unfinished.
 
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
 import { Screen } from '../../components/Screen';
 import { useGo } from '../../navigation/routes';
-import { DropZone, NEW_TRAIL_DRAFT, usePhotoPicker } from '../uploads';
+import { useColors } from '../../theme';
+import { canDrop, DropZone, NEW_TRAIL_DRAFT, usePhotoPicker } from '../uploads';
 import { StartCard } from './cards/StartCard';
 import { TrailArt } from './cards/TrailArt';
 import { UnfinishedCard } from './cards/UnfinishedCard';
@@ -13,6 +16,7 @@ const NEW = { draftId: NEW_TRAIL_DRAFT };
 
 export function CreateScreen() {
   const { t } = useTranslation();
+  const colors = useColors();
   const go = useGo();
   const pick = usePhotoPicker();
   const held = useHeldPhotos();
@@ -38,6 +42,15 @@ export function CreateScreen() {
       {held.map(([draftId, items]) => (
         <UnfinishedCard key={draftId} draftId={draftId} items={items} />
       ))}
+      {canDrop && (
+        <Text variant="bodyMedium" style={[styles.hint, { color: colors.onSurfaceVariant }]}>
+          {t('filing.create.dropHint')}
+        </Text>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center', padding: 8 },
+});

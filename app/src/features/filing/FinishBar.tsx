@@ -16,7 +16,7 @@ export function FinishBar({ state, draft, pending, onFinish }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const online = useOnline();
-  const { trail, usable, proposal, complete, failed } = state;
+  const { trail, usable, readCount, proposal, complete, failed } = state;
   const unplaced = usable.length - (proposal?.photos.length ?? 0);
 
   function describe() {
@@ -32,9 +32,14 @@ export function FinishBar({ state, draft, pending, onFinish }: Props) {
       };
     }
     if (complete) return { label, onPress: titleError(draft.title ?? '') ? undefined : onFinish };
+    if (readCount < usable.length)
+      return {
+        label,
+        note: t('filing.proposal.reading', { done: readCount, count: usable.length }),
+      };
     if (!online && state.retiming) return { label, note: t('filing.clock.offline') };
     if (!online) return { label, note: t('filing.proposal.unplaced', { count: unplaced }) };
-    if (!failed) return { label };
+    if (!failed) return { label, note: unplaced > 0 ? t('filing.states.placing') : undefined };
     return {
       label: t('common.retry'),
       fault: messageOf(failed.error),
@@ -47,7 +52,7 @@ export function FinishBar({ state, draft, pending, onFinish }: Props) {
     <View style={styles.bar}>
       {!!(fault ?? note) && (
         <Text
-          role="alert"
+          role={fault ? 'alert' : undefined}
           variant="bodySmall"
           style={{ color: fault ? colors.error : colors.onSurfaceVariant }}>
           {fault ?? note}

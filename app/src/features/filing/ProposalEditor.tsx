@@ -15,22 +15,23 @@ type Props = {
   state: ProposalState;
   proposal: ShownProposal;
   draft: Draft;
-  /** It has been sent, and must stay as it was sent. */
-  locked: boolean;
+  sending: boolean;
   onPickMore: () => unknown;
 };
 
-export function ProposalEditor({ state, proposal, draft, locked, onPickMore }: Props) {
+export function ProposalEditor({ state, proposal, draft, sending, onPickMore }: Props) {
   const [editing, setEditing] = useState<Editing>();
   const rows = useMemo(() => rowsOf(proposal), [proposal]);
   const edits = editsOf(proposal, draft, state.choices.change);
-  const onEdit = locked ? undefined : setEditing;
+  // What was sent must stay as it was sent. Its controls go only if no answer comes, so nothing jumps.
+  const onEdit = draft.attempt && !sending ? undefined : setEditing;
 
   return (
     <ThumbSource items={state.items} covers={draft.covers}>
       {/* Unlike a list that recycles its rows, this one keeps them in order for the Tab key. */}
       <FlatList
         data={rows}
+        style={sending && styles.still}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
@@ -41,7 +42,7 @@ export function ProposalEditor({ state, proposal, draft, locked, onPickMore }: P
         renderItem={({ item }) => <ProposalRow row={item} proposal={proposal} onEdit={onEdit} />}
       />
       {/* An edit would hold the camera's photos where their old times put them. */}
-      {editing && !state.retiming && (
+      {editing && !state.retiming && !sending && (
         <EditSheet editing={editing} proposal={proposal} edits={edits} onEditing={setEditing} />
       )}
     </ThumbSource>
@@ -49,5 +50,6 @@ export function ProposalEditor({ state, proposal, draft, locked, onPickMore }: P
 }
 
 const styles = StyleSheet.create({
+  still: { pointerEvents: 'none' },
   list: { padding: 16 },
 });

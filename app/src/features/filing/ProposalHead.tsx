@@ -80,7 +80,7 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
       {latest && (
         <Text aria-live="polite" variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
           {t('filing.proposal.lastTaken', {
-            photos: countOf(state.usable),
+            photos: countOf(photos),
             time: momentOf(latest),
           })}
         </Text>

@@ -3,6 +3,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/Button';
+import { joined } from '../../components/format';
 import { confirm } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,7 +16,7 @@ import { ProposalEditor } from './ProposalEditor';
 import { useFinish } from './useFinish';
 import { useProposal } from './useProposal';
 import { Waiting } from './Waiting';
-import { countOf, joined, periodOf } from './words';
+import { countOf, periodOf } from './words';
 
 export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const { t } = useTranslation();
@@ -29,12 +30,12 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   const { draftId, items, usable, proposal, trail, gone } = state;
   const { draft } = state.choices;
   const shown = !gone && draft && proposal;
-  const locked = !!draft?.attempt || finish.isPending;
+  const sent = !!draft?.attempt || finish.isPending;
   const pickMore = () => pick({ draftId });
 
   async function discard() {
     const sure = await confirm({
-      title: t('filing.edit.discardTitle', { count: items.length }),
+      title: t('filing.edit.discardTitle', { count: usable.length || items.length }),
       message: t('filing.edit.discardMessage'),
       confirmLabel: t('filing.edit.discard'),
       destructive: true,
@@ -51,14 +52,14 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
   return (
     <Screen
       title={trailId ? addTitle : t('filing.proposal.newTitle')}
-      subtitle={joined(
+      subtitle={joined([
         usable.length > 0 && countOf(usable),
         !!shown && periodOf(proposal.photos, { year: true }),
-      )}
+      ])}
       loading={state.busy}
       actions={
         <>
-          {shown && draft.undo && !locked && (
+          {shown && draft.undo && !sent && (
             <IconButton
               icon="undo"
               label={t('filing.edit.undo')}
@@ -87,13 +88,13 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
           />
         )
       }>
-      <DropZone destination={locked || gone ? null : { draftId }} />
+      <DropZone destination={sent || gone ? null : { draftId }} />
       {shown ? (
         <ProposalEditor
           state={state}
           proposal={proposal}
           draft={draft}
-          locked={locked}
+          sending={finish.isPending}
           onPickMore={pickMore}
         />
       ) : (

@@ -117,6 +117,10 @@ test('a proposal is reshaped, named and created', async () => {
 
   fireEvent.press(await albumRow('Genoa', 2));
   await press(/^IMG_0/, 'checkbox');
+  await press('Select to the end');
+  await screen.findByText('2 selected');
+  await press('Select none');
+  await press(/^IMG_0/, 'checkbox');
   await press('Leave out');
   await press('Close');
 
@@ -218,7 +222,7 @@ test('a camera is matched against the trail’s own photos, and that can be undo
     await screen.findByRole('button', { name: 'Beach, Sun 3 May, 10:00 · 1 photo' });
   }
   await match();
-  await press('Use its own clock');
+  await press('Reset');
   await screen.findByRole('button', { name: /Fri 1 May, 10:00/ });
   await match();
   await press('Upload 1 photo');

@@ -24,9 +24,6 @@ export const vocabulary: Vocabulary = {
   dates: (from, to) => datesOf(inUtc(from), inUtc(to), true),
 };
 
-export const joined = (...parts: (string | false | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 export const countOf = (photos: readonly unknown[]) => t('common.photos', { count: photos.length });
 
 export const momentOf = ({ takenAt, utcOffsetMinutes }: Moment) =>

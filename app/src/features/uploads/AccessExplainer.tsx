@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { create } from 'zustand';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -10,8 +10,6 @@ import { useColors } from '../../theme';
 import type { Denial } from './pick/types';
 
 type Asking = { denial: Denial; answer: (goOn: boolean) => void };
-
-const ICONS = { photos: 'image-off-outline', places: 'map-marker-off-outline' };
 
 const useAsking = create<{ asking?: Asking }>(() => ({}));
 
@@ -31,6 +29,15 @@ export function AccessExplainer() {
   const { asking } = useAsking();
   if (!asking) return null;
   const { denial, answer } = asking;
+  // Red for the permission that nothing works without, and amber for the one that can be left off.
+  const look = {
+    photos: { icon: 'alert-circle', color: colors.error, tint: colors.failed },
+    places: {
+      icon: 'map-marker-off',
+      color: colors.onTertiaryContainer,
+      tint: colors.tertiaryContainer,
+    },
+  }[denial];
 
   function openSettings() {
     answer(false);
@@ -52,13 +59,20 @@ export function AccessExplainer() {
           </Button>
         </>
       }>
-      <View style={[styles.row, { backgroundColor: colors.failed }]}>
-        <Icon source={ICONS[denial]} size={28} color={colors.error} />
-        <View style={styles.text}>
-          <Text variant="titleSmall">{t(`uploads.access.${denial}.name`)}</Text>
-          <Text variant="bodyMedium">{t(`uploads.access.${denial}.why`)}</Text>
+      <TouchableRipple
+        role="button"
+        borderless
+        onPress={openSettings}
+        style={[styles.card, { backgroundColor: look.tint }]}>
+        <View style={styles.row}>
+          <Icon source={look.icon} size={26} color={look.color} />
+          <View style={styles.text}>
+            <Text variant="titleSmall">{t(`uploads.access.${denial}.name`)}</Text>
+            <Text variant="bodyMedium">{t(`uploads.access.${denial}.why`)}</Text>
+          </View>
+          <Icon source="chevron-right" size={24} color={colors.onSurfaceVariant} />
         </View>
-      </View>
+      </TouchableRipple>
       <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
         {t(`uploads.access.${denial}.how`)}
       </Text>
@@ -67,6 +81,7 @@ export function AccessExplainer() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 16, borderRadius: 16 },
+  card: { borderRadius: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 16, paddingRight: 8 },
   text: { flex: 1, gap: 2 },
 });

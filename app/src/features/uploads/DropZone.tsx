@@ -10,4 +10,6 @@ export type Props = PropsWithChildren<{
   onDrop?: () => void;
 }>;
 
+export const canDrop: boolean = false;
+
 export const DropZone = ({ children }: Props) => children;

@@ -13,12 +13,16 @@ import { pickedFile } from './pick/browserFile';
 import { withoutLitter } from './pick/litter';
 import { takeBatch } from './usePhotoPicker';
 
+export const canDrop = matchMedia('(pointer: fine)').matches;
+
 export function DropZone({ destination, onDrop, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const open = useIsFocused() && !!destination;
   // Entering a child comes before leaving its parent, so the drag is over the page while this is above 0.
   const [depth, setDepth] = useState(0);
+  // Listing a large folder takes seconds.
+  const [listing, setListing] = useState(false);
 
   const handle = useEffectEvent(async (event: DragEvent) => {
     if (!destination || !event.dataTransfer?.types.includes('Files')) return;
@@ -27,7 +31,9 @@ export function DropZone({ destination, onDrop, children }: Props) {
     if (event.type === 'dragleave') setDepth((now) => Math.max(0, now - 1));
     if (event.type !== 'drop') return;
     setDepth(0);
+    setListing(true);
     const found = await fromEvent(event).catch(() => toast(t('uploads.pickerFailed')));
+    setListing(false);
     if (!found) return;
     const files = withoutLitter(found as FileWithPath[]).map(pickedFile);
     if (takeBatch(files, destination) > 0) onDrop?.();
@@ -46,7 +52,7 @@ export function DropZone({ destination, onDrop, children }: Props) {
   return (
     <>
       {children}
-      {open && depth > 0 && (
+      {open && (depth > 0 || listing) && (
         <Portal>
           <View style={[styles.veil, { backgroundColor: colors.backdrop }]}>
             <View
@@ -54,8 +60,14 @@ export function DropZone({ destination, onDrop, children }: Props) {
                 styles.target,
                 { borderColor: colors.primary, backgroundColor: colors.stop },
               ]}>
-              <Icon source="image-plus" size={48} color={colors.primary} />
-              <Text variant="titleLarge">{t('uploads.drop')}</Text>
+              <Icon
+                source={listing ? 'folder-search-outline' : 'image-plus'}
+                size={48}
+                color={colors.primary}
+              />
+              <Text variant="titleLarge" style={styles.words}>
+                {t(listing ? 'uploads.listing' : 'uploads.drop')}
+              </Text>
             </View>
           </View>
         </Portal>
@@ -66,10 +78,13 @@ export function DropZone({ destination, onDrop, children }: Props) {
 
 const styles = StyleSheet.create({
   veil: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  words: { textAlign: 'center' },
   target: {
     alignItems: 'center',
     gap: 12,
-    padding: 48,
+    margin: 16,
+    paddingVertical: 48,
+    paddingHorizontal: 32,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: 24,

@@ -1,6 +1,6 @@
 // Picking photos, and the queue that reads, resizes and sends them.
 
-export { DropZone } from './DropZone';
+export { canDrop, DropZone } from './DropZone';
 export { isQueueInView, useShowsQueue } from './inView';
 export { PendingTile } from './PendingTile';
 export { pickPicture } from './pickPicture';

@@ -1,6 +1,7 @@
 // Where a set of uploads stands, in a few words.
 
 import { useTranslation } from 'react-i18next';
+import { joined } from '../../components/format';
 import { useOnline } from '../../services/api';
 import { tally, type QueueItem } from './queue/item';
 
@@ -14,11 +15,9 @@ export function useHeadline(items: QueueItem[]): string {
       : t('uploads.headline.offline', { count: underWay });
   }
   const added = ready - duplicates;
-  return [
+  return joined([
     added > 0 && t('uploads.headline.added', { count: added }),
     duplicates > 0 && t('uploads.headline.duplicates', { count: duplicates }),
     failed > 0 && t('uploads.headline.failed', { count: failed }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

@@ -40,7 +40,12 @@ async function offerTheRest(batches: Batch[]): Promise<void> {
   });
   if (leftOver !== asked) return;
   leftOver = [];
-  if (wanted) for (const { files, destination } of asked) void addFiles(files, destination);
+  if (!wanted) return;
+  for (const { files, destination } of asked) {
+    void addFiles(files, destination);
+    // Storing thousands of files in one task would stall the page.
+    await new Promise((resolve) => setTimeout(resolve));
+  }
 }
 
 /** Returns how many files were taken at once. One answer takes all the rest. */

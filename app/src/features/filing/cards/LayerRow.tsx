@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { joined } from '../../../components/format';
 import { useColors } from '../../../theme';
 import { CoverThumb } from '../thumbs';
-import { countOf, joined, periodOf } from '../words';
+import { countOf, periodOf } from '../words';
 
 type Props = { layer: ProposedAlbum; isNew?: boolean; onPress?: () => void };
 type LineProps = Omit<Props, 'layer'> & { title: string; detail?: string; picture: ReactNode };
@@ -52,7 +53,7 @@ function Line({ title, detail, picture, isNew, onPress }: LineProps) {
             {title}
           </Text>
           {!!detail && (
-            <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+            <Text variant="bodySmall" style={[styles.detail, { color: colors.onSurfaceVariant }]}>
               {detail}
             </Text>
           )}
@@ -67,7 +68,7 @@ export function LayerRow({ layer, ...line }: Props) {
   const { title, photos } = layer;
   if (photos.length === 0)
     return <Line {...line} title={title} picture={<Blank icon="folder-outline" />} />;
-  const detail = joined(periodOf(photos, { hours: true }), countOf(photos));
+  const detail = joined([periodOf(photos, { hours: true }), countOf(photos)]);
   return (
     <Line
       {...line}
@@ -94,5 +95,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   title: { fontSize: 15, lineHeight: 20, letterSpacing: 0.1 },
+  detail: { letterSpacing: 0.1 },
   mark: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 10, overflow: 'hidden' },
 });

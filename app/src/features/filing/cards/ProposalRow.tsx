@@ -5,11 +5,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { joined } from '../../../components/format';
 import { PopupMenu } from '../../../components/PopupMenu';
 import { useColors } from '../../../theme';
 import type { Editing } from '../sheets/EditSheet';
 import type { ShownProposal } from '../useProposal';
-import { countOf, joined, periodOf } from '../words';
+import { countOf, periodOf } from '../words';
 import { LayerRow, NewMark } from './LayerRow';
 import { albumOffers, subTrailOffers } from './menus';
 
@@ -77,7 +78,7 @@ export const ProposalRow = memo(function ProposalRow({ row, proposal, onEdit }: 
           {title}
         </Text>
         <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-          {joined(periodOf(photos), countOf(photos))}
+          {joined([periodOf(photos), countOf(photos)])}
         </Text>
       </View>
       {!saved && proposal.target.subTrails.length > 0 && <NewMark />}

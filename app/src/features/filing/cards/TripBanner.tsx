@@ -5,12 +5,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { formatDistance } from '../../../components/format';
+import { formatDistance, joined } from '../../../components/format';
 import { Tap } from '../../../components/Tap';
 import { useUnits } from '../../../services/units';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { CoverThumb } from '../thumbs';
-import { joined } from '../words';
 
 type Props = { trail: CoveredLayer; onChooseCover?: () => void };
 
@@ -23,11 +22,11 @@ export function TripBanner({ trail, onChooseCover }: Props) {
     () => figuresOf(photos.filter(isDated)),
     [photos],
   );
-  const figures = joined(
+  const figures = joined([
     days > 0 && t('filing.proposal.days', { count: days }),
     placeCount > 0 && t('filing.proposal.places', { count: placeCount }),
     placeCount > 1 && formatDistance(distanceMetres, units),
-  );
+  ]);
   // As a saved layer, a third of the trail shows none of the chosen covers.
   const third = (index: number) => {
     const at = (part: number) => Math.floor((photos.length * part) / 3);

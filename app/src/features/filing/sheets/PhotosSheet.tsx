@@ -3,7 +3,7 @@
 import type { ProposalPhoto, ProposedAlbum } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
@@ -33,12 +33,17 @@ export function PhotosSheet({ album, onMove, onDismiss }: Props) {
   }
 
   const none = chosen.length === 0;
+  // Splitting an album takes its photos from some moment on.
+  const rest = album.photos.slice(
+    Math.max(
+      0,
+      album.photos.findIndex(({ id }) => ids.has(id)),
+    ),
+  );
+  const whole = chosen.length === rest.length;
   const footer = (
     <>
-      <Text aria-live="polite" variant="bodyMedium" style={styles.count}>
-        {none ? t('filing.edit.selectHint') : t('filing.edit.selected', { count: chosen.length })}
-      </Text>
-      <Button compact disabled={none} onPress={leaveOut}>
+      <Button disabled={none} onPress={leaveOut}>
         {t('filing.edit.leaveOut')}
       </Button>
       <Button mode="contained" disabled={none} onPress={() => onMove(chosen)}>
@@ -48,6 +53,14 @@ export function PhotosSheet({ album, onMove, onDismiss }: Props) {
   );
   return (
     <Sheet visible tall title={album.title} onDismiss={onDismiss} footer={footer}>
+      <View style={styles.bar}>
+        <Text aria-live="polite" variant="bodyMedium" style={styles.count}>
+          {none ? t('filing.edit.selectHint') : t('filing.edit.selected', { count: chosen.length })}
+        </Text>
+        <Button compact onPress={() => setIds(new Set(whole ? [] : rest.map(({ id }) => id)))}>
+          {t(`filing.edit.select${whole ? 'None' : none ? 'All' : 'Rest'}`)}
+        </Button>
+      </View>
       <PhotoGrid
         photos={album.photos}
         role="checkbox"
@@ -59,5 +72,6 @@ export function PhotosSheet({ album, onMove, onDismiss }: Props) {
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 1, alignSelf: 'center', paddingLeft: 4 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 8 },
+  count: { flex: 1 },
 });
