@@ -143,3 +143,19 @@ test('an opened trail has its pictures offline, also those that were never scrol
     .poll(() => first.evaluateAll((all) => all.some((img) => img.naturalWidth > 0)))
     .toBe(true);
 });
+
+test('the oldest pictures make way for new ones', async ({ open, server }) => {
+  const { ken, photo } = await publishTrail(server);
+  const page = await open(ken);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.evaluate(async (id) => {
+    const cache = await caches.open('pictures-image');
+    for (let old = 0; old < 105; old++)
+      await cache.put(`/api/photos/old${old}/image`, new Response());
+    await fetch(`/api/photos/${id}/image`);
+  }, photo.id);
+
+  const images = async () => (await savedOn(page)).pictures.match(/[\w-]+(?=\/image)/g);
+  const newest = Array.from({ length: 99 }, (_, index) => `old${index + 6}`);
+  await expect.poll(images).toEqual([...newest, photo.id]);
+});

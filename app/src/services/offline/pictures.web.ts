@@ -1,12 +1,22 @@
 // Pictures in a browser are kept by the service worker, which also lets the app start offline.
 
-import { PICTURE_CACHE_PREFIX, PICTURE_URL } from './pictureUrls';
+import { IN_USE, PICTURE_CACHE_PREFIX, PICTURE_URL, REST_MS } from './pictureUrls';
+
+const tellWorker = (message: string) => navigator.serviceWorker.controller?.postMessage(message);
+
+let toldAt = 0;
+function reportUse({ timeStamp }: Event) {
+  if (timeStamp - toldAt < REST_MS / 4) return;
+  toldAt = timeStamp;
+  tellWorker(IN_USE);
+}
 
 /** What loaded before the worker took over passes through it once, to be kept. */
 function replayRequests() {
   const urls = performance.getEntriesByType('resource').map(({ name }) => name);
   for (const url of new Set(urls)) {
-    if (PICTURE_URL.test(url) || url.includes('/_expo/')) fetch(url).catch(() => undefined);
+    if (url.includes('/_expo/')) fetch(url).catch(() => undefined);
+    else void keepPicture(url);
   }
 }
 
@@ -16,14 +26,14 @@ export function keepPictures() {
   if (!navigator.serviceWorker.controller) {
     navigator.serviceWorker.addEventListener('controllerchange', replayRequests, { once: true });
   }
+  for (const type of ['keydown', 'pointerdown', 'scroll', 'touchmove', 'wheel'])
+    window.addEventListener(type, reportUse, { capture: true, passive: true });
   // Offline, the worker that is already there carries on.
   navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
 }
 
 export async function keepPicture(path: string) {
-  if (!('serviceWorker' in navigator) || !navigator.serviceWorker.controller) return;
-  if (await caches.match(path, { ignoreVary: true })) return;
-  await (await fetch(path, { priority: 'low' })).blob();
+  if ('serviceWorker' in navigator) tellWorker(new URL(path, location.href).href);
 }
 
 export async function forgetPictures(matches?: (id: string) => boolean) {

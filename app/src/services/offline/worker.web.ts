@@ -1,29 +1,22 @@
 // The service worker. The server has the last word on everything: what is kept here is used only
 // when it cannot be reached.
 
-import { clientsClaim, type WorkboxPlugin } from 'workbox-core';
-import { ExpirationPlugin } from 'workbox-expiration';
+import { clientsClaim } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { CacheFirst, NetworkFirst, NetworkOnly } from 'workbox-strategies';
-import { PICTURE_CACHE_PREFIX, PICTURE_URL } from './pictureUrls';
+import { CacheFirst, NetworkOnly } from 'workbox-strategies';
+import { answerPicture, holdOff, keepLater } from './pictureKeeper.web';
+import { IN_USE, PICTURE_URL } from './pictureUrls';
+import { matchOptions, trimmer } from './trim.web';
 
 /** Filled in by the build. */
 declare const SHELL_FILES: { url: string; revision: string | null }[];
+declare const self: {
+  addEventListener(type: 'message', listener: (event: Message) => void): void;
+};
+type Message = { data: string; waitUntil(work: Promise<unknown>): void };
 
-/** About 200 MB in all, at the usual weight of each size. */
-const PICTURES_KEPT = { thumb: 3000, card: 300, image: 100, 'route-picture': 300 };
-const matchOptions = { ignoreVary: true };
-
-const newest = (maxEntries: number) =>
-  new ExpirationPlugin({ maxEntries, matchOptions, purgeOnQuotaError: true });
-
-const dropWhenRefused = (cacheName: string): WorkboxPlugin => ({
-  async fetchDidSucceed({ request, response }) {
-    if (response.status === 404) await (await caches.open(cacheName)).delete(request, matchOptions);
-    return response;
-  },
-});
+const PARTS_KEPT = 60;
 
 // A new version waits until the app's tabs close: taking over from a busy worker stalls page loads.
 // The page itself comes from the server, so it is the new one at once.
@@ -40,20 +33,19 @@ registerRoute(
 );
 precacheAndRoute(SHELL_FILES);
 
-for (const [size, count] of Object.entries(PICTURES_KEPT)) {
-  const cacheName = PICTURE_CACHE_PREFIX + size;
-  registerRoute(
-    ({ url }) => PICTURE_URL.exec(url.href)?.[2] === size,
-    new NetworkFirst({
-      cacheName,
-      matchOptions,
-      plugins: [dropWhenRefused(cacheName), newest(count)],
-    }),
-  );
-}
+registerRoute(PICTURE_URL, answerPicture);
+// A page says when it is in use, and names pictures to keep that it has not shown.
+self.addEventListener('message', (event) => {
+  if (event.data === IN_USE) holdOff();
+  else if (PICTURE_URL.test(event.data)) event.waitUntil(keepLater(event.data));
+});
 
 // Parts of the app that load when first needed. Their names change with their content.
 registerRoute(
   /\/(_expo|assets)\//,
-  new CacheFirst({ cacheName: 'parts', matchOptions, plugins: [newest(60)] }),
+  new CacheFirst({
+    cacheName: 'parts',
+    matchOptions,
+    plugins: [{ cacheDidUpdate: trimmer('parts', PARTS_KEPT) }],
+  }),
 );

@@ -16,7 +16,7 @@ import { cursorMark, endMark, pinMark, titleControl } from './marks.web';
 
 /** Pins are made a little outside the view, so that a short pan finds them there. */
 const PIN_MARGIN = 0.15;
-const PINS_PER_FRAME = 5;
+const PINS_PER_FRAME = 3;
 /** Up to here the map can end within the view, and the sea is carried on beyond it. */
 const GLOBE_ZOOM = 2;
 /** As far as Leaflet draws lines. */

@@ -1,0 +1,61 @@
+// The service worker's store of pictures. It is filled only while the page is at rest, because
+// writing a picture costs more than showing it, and would make scrolling and zooming stutter.
+
+import pLimit from 'p-limit';
+import type { RouteHandlerCallbackOptions } from 'workbox-core';
+import { PICTURE_CACHE_PREFIX, PICTURE_URL, REST_MS } from './pictureUrls';
+import { matchOptions, trimmer } from './trim.web';
+
+/** About 200 MB in all, at the usual weight of each size. */
+const PICTURES_KEPT = { thumb: 3000, card: 300, image: 100, 'route-picture': 300 };
+
+const trimmers = new Map(
+  Object.entries(PICTURES_KEPT).map(([size, count]) => {
+    const cacheName = PICTURE_CACHE_PREFIX + size;
+    return [cacheName, trimmer(cacheName, count)];
+  }),
+);
+const cacheNameOf = (url: string) => PICTURE_CACHE_PREFIX + PICTURE_URL.exec(url)?.[2];
+
+const inTurn = pLimit(1);
+const waiting = new Set<string>();
+let busyUntil = 0;
+
+export function holdOff(): void {
+  busyUntil = Date.now() + REST_MS;
+}
+
+async function store(url: string) {
+  while (Date.now() < busyUntil) await new Promise((wake) => setTimeout(wake, REST_MS / 4));
+  const cacheName = cacheNameOf(url);
+  const cache = await caches.open(cacheName);
+  if (await cache.match(url, matchOptions)) return;
+  // The browser has the bytes already. The server only says whether they may still be seen.
+  const response = await fetch(url, { priority: 'low' }).catch(() =>
+    fetch(url, { cache: 'force-cache' }),
+  );
+  if (!response.ok) return;
+  // A put fails when the disk is full, and these are the first things that can go.
+  await cache.put(url, response).catch(() => caches.delete(cacheName));
+  await trimmers.get(cacheName)?.();
+}
+
+export async function keepLater(url: string): Promise<void> {
+  if (waiting.has(url)) return;
+  waiting.add(url);
+  await inTurn(store, url).catch(() => undefined);
+  waiting.delete(url);
+}
+
+/** The server's answer, or the kept picture when the server cannot be reached. */
+export async function answerPicture({ request, event }: RouteHandlerCallbackOptions) {
+  const { url } = request;
+  const cacheName = cacheNameOf(url);
+  holdOff();
+  const response = await fetch(request).catch(() => undefined);
+  if (!response)
+    return (await caches.match(url, { cacheName, ...matchOptions })) ?? Response.error();
+  if (response.ok) event.waitUntil(keepLater(url));
+  if (response.status === 404) await (await caches.open(cacheName)).delete(url, matchOptions);
+  return response;
+}
