@@ -5,6 +5,7 @@ import {
   filingApi,
   limits,
   previewMetaOf,
+  proposalPhotoOf,
   type BodyOf,
   type CameraClock,
   type FiledTrail,
@@ -31,10 +32,7 @@ async function preview(picked: Picked[], setting: Setting, signal: AbortSignal) 
     const { photos } = await call(filingApi.previewPhotos, { body }, { signal });
     part.forEach(({ id, meta }, index) => {
       const photo = photos[index];
-      if (!photo) return;
-      const { nameTime, camera, localTime, offsetMinutes } = meta;
-      const takenAt = Date.parse(photo.takenAt);
-      placed.push({ ...photo, id, takenAt, nameTime, camera, localTime, offsetMinutes });
+      if (photo) placed.push(proposalPhotoOf(id, meta, photo));
     });
   }
   return { photos: placed, clocks: setting.clocks };

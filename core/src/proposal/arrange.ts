@@ -8,7 +8,14 @@ import { albumsInPlan, refreshedPlan } from './plan';
 import { shelvesOf, type Shelves } from './shelves';
 import { metresApart, shotsOf, timeBetween, type Shot } from './shots';
 import { NEW_TRAIL } from './types';
-import type { FilingTarget, Grouping, Plan, PlannedSubTrail, ProposalPhoto } from './types';
+import type {
+  FilingTarget,
+  Grouping,
+  Plan,
+  PlannedAlbum,
+  PlannedSubTrail,
+  ProposalPhoto,
+} from './types';
 import { fileUndated } from './undated';
 
 type Options = {
@@ -47,12 +54,11 @@ function enclosingAlbum(shelves: Shelves, group: Filled<Shot>, filed: Shot[]) {
 }
 
 /** An album that was made by hand ahead of its photos, and named after their town. */
-function waitingAlbum(shelves: Shelves, group: Filled<Shot>) {
+function waitingAlbum(shelves: Shelves, group: Filled<Shot>, titled: PlannedAlbum[]) {
   const town = group.find((shot) => shot.spot)?.spot?.place?.name;
   if (!town) return undefined;
-  return albumsInPlan(shelves.plan).find(
-    (album) =>
-      album.title && !isFilled(shelves.photosIn(album)) && foldText(album.title) === foldText(town),
+  return titled.find(
+    (album) => !isFilled(shelves.photosIn(album)) && foldText(album.title ?? '') === foldText(town),
   );
 }
 
@@ -67,6 +73,7 @@ function fileDated(shelves: Shelves, shots: Shot[], grouping: Grouping, target: 
   const soleSubTrail = target.mayAdd === 'albums' ? shelves.plan[0] : sole(shelves.plan, stages);
   const soleAlbum = sole(albumsInPlan(shelves.plan), stages.flat());
   const anyAlbum = albumsInPlan(shelves.plan)[0];
+  const titled = albumsInPlan(shelves.plan).filter(({ title }) => title);
 
   for (const stage of stages) {
     const filedInStage = filed.length > 0 ? stage.flat().filter(isFiled) : [];
@@ -79,7 +86,7 @@ function fileDated(shelves: Shelves, shots: Shot[], grouping: Grouping, target: 
 
     for (const group of stage) {
       const filedInGroup = group.filter(isFiled);
-      let shared = enclosingAlbum(shelves, group, filed) ?? waitingAlbum(shelves, group);
+      let shared = enclosingAlbum(shelves, group, filed) ?? waitingAlbum(shelves, group, titled);
       for (const shot of group.filter((other) => !isFiled(other))) {
         const album =
           closestAlbum(shelves, shot, filedInGroup) ??

@@ -61,7 +61,7 @@ export function describePlan(
   const unnamed = (layer: ProposedLayer, parent: unknown) => ({
     layer,
     parent,
-    shots: layer.photos.flatMap(({ id }) => shotById.get(id) ?? []),
+    shots: layer.photos.map(({ id }) => shotById.get(id)).filter((shot) => !!shot),
   });
 
   const subTrails = plan.map(({ key, saved, title, albums: planned }) => {
@@ -70,7 +70,10 @@ export function describePlan(
       key: album.key,
       saved: album.saved,
       title: album.title ?? '',
-      photos: album.photoIds.flatMap((id) => photoById.get(id) ?? []).sort(byDateKnown),
+      photos: album.photoIds
+        .map((id) => photoById.get(id))
+        .filter((photo) => !!photo)
+        .sort(byDateKnown),
     }));
     const inside = albums.flatMap((album) => album.photos).sort(byDateKnown);
     return { kind: 'subTrail' as const, key, saved, title: title ?? '', photos: inside, albums };

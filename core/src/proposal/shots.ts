@@ -57,17 +57,19 @@ function dayOf(photo: ProposalPhoto, previous: Shot | undefined): number {
   return stillUp ? previous.day : date;
 }
 
+const cell = (degrees: number) => Math.round(degrees * CELLS_PER_DEGREE);
+
 function spotOf(photo: ProposalPhoto & LatLng, anchor: Spot | null): Spot {
   if (anchor && metresBetween(photo, anchor) < SAME_SPOT_METRES) return anchor;
   const { lat, lng, place } = photo;
-  const cell = (degrees: number) => Math.round(degrees * CELLS_PER_DEGREE);
   return { lat, lng, place, town: place ? placeKey(place) : `${cell(lat)} ${cell(lng)}` };
 }
 
+const gapInDay = (shot: Shot, other?: Shot) =>
+  other?.day === shot.day ? timeBetween(shot.photo, other.photo) : Infinity;
+
 function borrowedSpot(shot: Shot, before?: Shot, after?: Shot): Spot | null {
-  const gap = (other?: Shot) =>
-    other?.day === shot.day ? timeBetween(shot.photo, other.photo) : Infinity;
-  const nearest = gap(before) <= gap(after) ? before : after;
+  const nearest = gapInDay(shot, before) <= gapInDay(shot, after) ? before : after;
   if (nearest?.day === shot.day) return nearest.spot;
   return before?.spot?.town === after?.spot?.town ? (before?.spot ?? null) : null;
 }

@@ -19,7 +19,9 @@ function datesOf(first: Moment, last: Moment, year: boolean) {
 const inUtc = (takenAt: number) => ({ takenAt, utcOffsetMinutes: 0 });
 
 export const vocabulary: Vocabulary = {
-  say: (phrase: keyof Phrases, values: object) => t(`filing.names.${phrase}`, { replace: values }),
+  // These names are saved, so they get none of the marks that keep a line's direction on screen.
+  say: (phrase: keyof Phrases, values: object) =>
+    t(`filing.names.${phrase}`, { replace: values, interpolation: { escapeValue: false } }),
   date: (clock, style) => localTime(clock, 0).toFormat(t(`filing.dateFormats.${style}`)),
   dates: (from, to) => datesOf(inUtc(from), inUtc(to), true),
 };
