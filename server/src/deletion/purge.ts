@@ -1,6 +1,7 @@
 // Erases accounts whose time is up. The user's own row goes last, so a purge that was interrupted
 // finds the account again and carries on.
 
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY, limits } from '@travel-memory/core';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -36,11 +37,13 @@ async function withdrawPhotos(ctx: Context, tx: Tx, trailId: string, uploaderId:
 
 async function purge(ctx: Context, userId: string) {
   const { db } = ctx;
+  /** Requests are served between one trail and the next. */
+  const step = (work: (tx: Tx) => Promise<void>) => nextTurn().then(() => transact(db, work));
   // A like or comment that was under way when deletion was asked for must leave the counts too.
-  await transact(db, (tx) => applyHiding(tx, userId));
+  await step((tx) => applyHiding(tx, userId));
 
   const own = await db.selectFrom('trails').select('id').where('ownerId', '=', userId).execute();
-  for (const { id } of own) await transact(db, (tx) => removeTrail(ctx, tx, id));
+  for (const { id } of own) await step((tx) => removeTrail(ctx, tx, id));
 
   const addedTo = await db
     .selectFrom('photos')
@@ -48,8 +51,7 @@ async function purge(ctx: Context, userId: string) {
     .distinct()
     .where('uploaderId', '=', userId)
     .execute();
-  for (const { trailId } of addedTo)
-    await transact(db, (tx) => withdrawPhotos(ctx, tx, trailId, userId));
+  for (const { trailId } of addedTo) await step((tx) => withdrawPhotos(ctx, tx, trailId, userId));
 
   await ctx.files.removeUser(userId);
   await transact(db, async (tx) => {

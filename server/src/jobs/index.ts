@@ -1,6 +1,7 @@
 // Background work: rows in a table, each leased to one node and retried until it succeeds.
 // A crash can make a job run again, so handlers are safe to repeat.
 
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, SECOND } from '@travel-memory/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { afterCommit, transact, type Db, type Engine, type Row, type Tx } from '../db';
@@ -73,7 +74,8 @@ export function createJobs({ db, engine, log, now }: Needs) {
     draining = draining
       .then(async () => {
         waiting = false;
-        for (let job; timer && (job = await claim());) await run(job);
+        // SQLite never waits for anything, so without a pause no request would get in.
+        for (let job; timer && (job = await claim()); await nextTurn()) await run(job);
       })
       .catch((error: unknown) => log.error({ err: error }, 'Jobs could not be read'));
     return draining;

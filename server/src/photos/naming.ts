@@ -95,7 +95,6 @@ export function handleNaming(ctx: Context) {
       .limit(TRAILS_PER_JOB)
       .execute();
     for (const { id } of trails) await nameAgain(ctx, id);
-    await nextTurn();
     const last = trails[TRAILS_PER_JOB - 1];
     if (last) await transact(ctx.db, (tx) => ctx.jobs.enqueue(tx, RENAME_PLACES, last.id));
   });
