@@ -2,7 +2,7 @@ import { formatClock, HOUR, resolveTimes, shownClock } from '@travel-memory/core
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { previewTimes } from '../src/photos';
-import { captureOf } from '../src/photos/times';
+import { timedOf } from '../src/photos/times';
 import { addCoEditor, createLayers, uploadPhoto, type TestUser } from './support';
 import { serverForFile } from './support/suite';
 
@@ -131,7 +131,7 @@ test('after any uploads, corrections and deletions, stored times equal those of 
           .where('trailId', '=', trail.id)
           .orderBy('createdAt')
           .execute();
-        const whole = resolveTimes(rows.map((row) => captureOf(server.ctx, row)));
+        const whole = resolveTimes(rows.map((row) => timedOf(server.ctx, row)));
         expect(rows).toMatchObject(
           whole.map(({ takenAt, utcOffsetMinutes, timeSource, links }) => ({
             takenAt,

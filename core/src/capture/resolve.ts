@@ -48,12 +48,13 @@ function resolveAlone(capture: Capture, zones: ZoneRules): Alone {
   const takenAt = hasClock ? reading.clock - clockOffset * MINUTE : reading.instant;
   const clock = takenAt + clockOffset * MINUTE;
 
-  const local = tag !== null && positionZone?.onLand ? zones.atInstant(zone, takenAt) : clockOffset;
+  const local = tag !== null && positionZone ? zones.atInstant(zone, takenAt) : clockOffset;
   const knowsOffset = tag !== null || ownZone !== undefined;
   const trusted = !isTimeGuessed({ timeSource });
   return {
     takenAt,
-    utcOffsetMinutes: isOnHomeTime(clockOffset, local) ? local : clockOffset,
+    utcOffsetMinutes:
+      isOnHomeTime(clockOffset, local) && positionZone?.onLand ? local : clockOffset,
     timeSource,
     clockOffset,
     hasClock,
@@ -114,6 +115,6 @@ export function resolveTimes<T extends Capture>(photos: readonly T[]): (T & Reso
       const local = zoneOffsetNear(links.borrowsZoneAt, HOME_TIME_REACH);
       if (local !== undefined && isOnHomeTime(clockOffset, local)) utcOffsetMinutes = local;
     }
-    return { ...photo, takenAt, utcOffsetMinutes, timeSource, links };
+    return Object.assign({}, photo, { takenAt, utcOffsetMinutes, timeSource, links });
   });
 }

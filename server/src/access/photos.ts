@@ -1,6 +1,6 @@
 // Rules for photos and their bytes.
 
-import { chunksOf, prepared, type Db, type Row } from '../db';
+import { prepared, type Db, type Row } from '../db';
 import { forbidden, found, notFound } from '../errors';
 import { canSeeContribution, canSeeTrail, canSeeUser } from './conditions';
 import { forOwner, layerRules } from './layers';
@@ -63,11 +63,12 @@ export async function changeablePhotos(
   photoIds: string[],
 ) {
   const ids = [...new Set(photoIds)];
-  const photos: Row<'photos'>[] = [];
-  for (const chunk of chunksOf(ids)) {
-    const query = db.selectFrom('photos').selectAll().where('id', 'in', chunk);
-    photos.push(...(await query.where(canSeeContribution(userId, 'photos')).execute()));
-  }
+  const photos = await db
+    .selectFrom('photos')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where(canSeeContribution(userId, 'photos'))
+    .execute();
   if (photos.length < ids.length || photos.some(({ trailId }) => trailId !== trail.id))
     throw notFound();
   if (!photos.every((photo) => mayChangePhoto(userId, trail, photo))) throw forbidden(NOT_YOURS);

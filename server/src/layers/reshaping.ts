@@ -2,7 +2,7 @@
 
 import { descriptionField, reshapingApi } from '@travel-memory/core';
 import { allow, canSeeContribution } from '../access';
-import { chunksOf, type Row, type Tx } from '../db';
+import type { Row, Tx } from '../db';
 import { forbidden, found, HttpError, invalidField, notFound } from '../errors';
 import type { Feature } from '../http';
 import { copySeats } from '../invites';
@@ -18,17 +18,14 @@ type Movable = Pick<Row<'photos'>, 'id' | 'albumId' | 'uploaderId'>;
 /** All of them, or an error: the owner may move any photo, and a co-editor their own. */
 async function movablePhotos(tx: Tx, userId: string, trail: Row<'trails'>, photoIds: string[]) {
   const ids = [...new Set(photoIds)];
-  const photos: Movable[] = [];
-  for (const chunk of chunksOf(ids)) {
-    // With the trail in the condition, SQLite would walk all of its photos for every chunk.
-    const rows = await tx
-      .selectFrom('photos')
-      .select(['id', 'albumId', 'trailId', 'uploaderId'])
-      .where('id', 'in', chunk)
-      .where(canSeeContribution(userId, 'photos'))
-      .execute();
-    photos.push(...rows.filter(({ trailId }) => trailId === trail.id));
-  }
+  // With the trail in the condition, SQLite would walk all of its photos.
+  const rows = await tx
+    .selectFrom('photos')
+    .select(['id', 'albumId', 'trailId', 'uploaderId'])
+    .where('id', 'in', ids)
+    .where(canSeeContribution(userId, 'photos'))
+    .execute();
+  const photos = rows.filter(({ trailId }) => trailId === trail.id);
   if (photos.length < ids.length) throw notFound();
   if (userId !== trail.ownerId && photos.some(({ uploaderId }) => uploaderId !== userId))
     throw forbidden('A co-editor can move only their own photos.');
@@ -38,7 +35,8 @@ async function movablePhotos(tx: Tx, userId: string, trail: Row<'trails'>, photo
 /** Says whether any of them was elsewhere. */
 async function refile(tx: Tx, photos: Movable[], { id: albumId, trailId }: Row<'albums'>) {
   const moving = photos.filter((photo) => photo.albumId !== albumId);
-  for (const ids of chunksOf(moving.map(({ id }) => id)))
+  const ids = moving.map(({ id }) => id);
+  if (ids.length > 0)
     await tx.updateTable('photos').set({ albumId }).where('id', 'in', ids).execute();
   await summarise(tx, trailId, [albumId, ...moving.map((photo) => photo.albumId)]);
   return moving.length > 0;

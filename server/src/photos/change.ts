@@ -1,12 +1,12 @@
 // The transaction that every edit and deletion of photos runs in, and the writing of edits.
 
 import type { Context } from '../context';
-import type { Db, Row, Tx } from '../db';
+import { updateEach, type Db, type Row, type Tx } from '../db';
 import { changeTrail, summarise } from '../summaries';
 import { keepHomesHidden } from './homes';
 import { retryNaming } from './naming';
 import type { Patch } from './patches';
-import { settleTimes, withTimes } from './times';
+import { settleTimes, timesOf } from './times';
 
 type Photo = Row<'photos'>;
 type InTrail = { trail: Row<'trails'> };
@@ -23,12 +23,13 @@ export function changePhotos<Subject extends InTrail, Result>(
   });
 }
 
-const differences = (before: Photo, after: Photo): Patch =>
-  Object.fromEntries(
-    Object.entries(after).filter(([column, value]) => value !== before[column as keyof Photo]),
-  );
-
-const isEmpty = (patch: Patch) => Object.keys(patch).length === 0;
+/** The part of a patch that the photo does not have already. */
+function news(photo: Photo, patch: Patch): Patch {
+  const changed: Record<string, unknown> = {};
+  for (const column of Object.keys(patch) as (keyof Photo)[])
+    if (patch[column] !== photo[column]) changed[column] = patch[column];
+  return changed;
+}
 
 /** Answers with the ids of the photos that their patch really changed. */
 export async function patchPhotos(
@@ -39,17 +40,17 @@ export async function patchPhotos(
   patchOf: (photo: Photo) => Patch,
 ): Promise<string[]> {
   const edits = photos
-    .map((before) => ({ before, after: { ...before, ...patchOf(before) } }))
-    .filter(({ before, after }) => !isEmpty(differences(before, after)));
+    .map((before) => ({ before, patch: news(before, patchOf(before)) }))
+    .filter(({ patch }) => Object.keys(patch).length > 0)
+    .map(({ before, patch }) => ({ id: before.id, before, patch, after: { ...before, ...patch } }));
   const replaced = edits.map(({ before }) => before);
-  const written = withTimes(
-    ctx,
-    edits.map(({ after }) => after),
-  );
-  for (const [index, before] of replaced.entries()) {
-    const patch = differences(before, written[index] ?? before);
-    await tx.updateTable('photos').set(patch).where('id', '=', before.id).execute();
+  const written = edits.map(({ after }) => after);
+  const times = timesOf(ctx, written);
+  for (const [index, { before, patch, after }] of edits.entries()) {
+    Object.assign(patch, news(before, times[index] ?? {}));
+    Object.assign(after, patch);
   }
+  await updateEach(ctx.engine, tx, 'photos', edits);
   const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
   await retryNaming(ctx, tx, trailId, written);
   await summarise(

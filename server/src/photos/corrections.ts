@@ -19,7 +19,7 @@ import type { Feature } from '../http';
 import { changePhotos, patchPhotos } from './change';
 import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, undoPlace, undoTime, type Patch } from './patches';
-import { captureOf } from './times';
+import { timedOf } from './times';
 
 type Photo = Row<'photos'>;
 type Request = { userId: string; photoIds: string[]; correction: Correction };
@@ -53,10 +53,10 @@ async function patcherFor(
   switch (correction.action) {
     case 'shift':
       return (photo) =>
-        setTime(photo, shiftedReading(captureOf(ctx, photo), correction.milliseconds));
+        setTime(photo, shiftedReading(timedOf(ctx, photo), correction.milliseconds));
     case 'setZone':
       return (photo) =>
-        setTime(photo, rezonedReading(captureOf(ctx, photo), correction.zone, correction.keep));
+        setTime(photo, rezonedReading(timedOf(ctx, photo), correction.zone, correction.keep));
     case 'dateFromNames':
     case 'dateFromAlbum': {
       const clocks = await clocksForUndated(
@@ -67,7 +67,7 @@ async function patcherFor(
       return (photo) => {
         const clock = clocks.get(photo.id);
         return typeof clock === 'number'
-          ? setTime(photo, typedReading(captureOf(ctx, photo), clock))
+          ? setTime(photo, typedReading(timedOf(ctx, photo), clock))
           : {};
       };
     }

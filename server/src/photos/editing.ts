@@ -19,7 +19,7 @@ import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, type Patch } from './patches';
 import { photoDetail } from './reading';
 import { removePhotos } from './removal';
-import { captureOf } from './times';
+import { timedOf } from './times';
 
 function placePatch(ctx: Context, photo: Row<'photos'>, userId: string, edit: PhotoEdit): Patch {
   if (edit.lat === undefined) return {};
@@ -31,8 +31,8 @@ function placePatch(ctx: Context, photo: Row<'photos'>, userId: string, edit: Ph
 
 function timePatch(ctx: Context, photo: Row<'photos'>, { takenAt, localTime }: PhotoEdit): Patch {
   const clock = parseClock(localTime);
-  if (clock !== null) return setTime(photo, typedReading(captureOf(ctx, photo), clock));
-  return takenAt ? setTime(photo, instantReading(captureOf(ctx, photo), takenAt)) : {};
+  if (clock !== null) return setTime(photo, typedReading(timedOf(ctx, photo), clock));
+  return takenAt ? setTime(photo, instantReading(timedOf(ctx, photo), takenAt)) : {};
 }
 
 export const editingRoutes: Feature = (route, ctx) => {

@@ -12,7 +12,7 @@ import {
 } from '@travel-memory/core';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../context';
-import type { Db, Row, Tx } from '../db';
+import { updateEach, type Db, type Row, type Tx } from '../db';
 
 const LINKS = [
   { lends: 'lendsClockAt', borrows: 'borrowsClockAt' },
@@ -45,27 +45,38 @@ type Neighbour = Pick<Row<'photos'>, (typeof NEIGHBOUR)[number]>;
 export const correctionsOf = (photo: Recorded) =>
   JSON.parse(photo.timeCorrections ?? '[]') as Reading[];
 
-export const captureOf = <Photo extends Recorded>(ctx: Context, photo: Photo): Photo & Capture => ({
-  ...photo,
+const captureOf = (ctx: Context, photo: Recorded): Capture => ({
+  localTime: photo.localTime,
+  offsetMinutes: photo.offsetMinutes,
+  fileDate: photo.fileDate,
+  deviceZone: photo.deviceZone,
   uploadedAt: photo.createdAt,
   positionZone: isLocated(photo) ? ctx.places.zoneAt(photo) : null,
   correction: correctionsOf(photo).at(-1),
 });
 
-/** Gives each photo its links, and its time among these photos alone. `settleTimes` does the rest. */
-export function withTimes<Photo extends Recorded>(
-  ctx: Context,
-  photos: Photo[],
-): (Photo & CaptureTime & TimeLinks)[] {
-  return resolveTimes(photos.map((photo) => ({ ...captureOf(ctx, photo), photo }))).map(
-    ({ photo, takenAt, utcOffsetMinutes, timeSource, links }) => ({
-      ...photo,
+/** A stored photo as a correction needs it. */
+export const timedOf = (ctx: Context, photo: Recorded & CaptureTime): Capture & CaptureTime =>
+  Object.assign(captureOf(ctx, photo), {
+    takenAt: photo.takenAt,
+    utcOffsetMinutes: photo.utcOffsetMinutes,
+    timeSource: photo.timeSource,
+  });
+
+/** Each photo's links, and its time among these photos alone. `settleTimes` does the rest. */
+export const timesOf = (ctx: Context, photos: Recorded[]): (CaptureTime & TimeLinks)[] =>
+  resolveTimes(photos.map((photo) => captureOf(ctx, photo))).map(
+    ({ takenAt, utcOffsetMinutes, timeSource, links }) => ({
       takenAt,
       utcOffsetMinutes,
       timeSource,
       ...links,
     }),
   );
+
+export function withTimes<Photo extends Recorded>(ctx: Context, photos: Photo[]) {
+  // On Node 20, a spread that gains keys is many times slower.
+  return timesOf(ctx, photos).map((times, index) => Object.assign({}, photos[index], times));
 }
 
 /** The lenders or borrowers from the last lender before these points to the first one after them. */
@@ -109,7 +120,7 @@ export async function timesInTrail<
         photos.map((photo) => photo[link.borrows]),
       ),
     );
-  return withTimes(ctx, all).slice(0, photos.length);
+  return timesOf(ctx, all).slice(0, photos.length);
 }
 
 /**
@@ -132,17 +143,11 @@ export async function settleTimes(
 
   const photos = [...unsettled.values()];
   const times = await timesInTrail(ctx, tx, trailId, photos);
-  const moved = [];
-  for (const [index, { takenAt, utcOffsetMinutes }] of times.entries()) {
-    const photo = photos[index];
-    if (!photo || (photo.takenAt === takenAt && photo.utcOffsetMinutes === utcOffsetMinutes))
-      continue;
-    await tx
-      .updateTable('photos')
-      .set({ takenAt, utcOffsetMinutes })
-      .where('id', '=', photo.id)
-      .execute();
-    moved.push(photo);
-  }
+  const moved = photos.flatMap((photo, index) => {
+    const { takenAt, utcOffsetMinutes } = times[index] ?? photo;
+    const stays = photo.takenAt === takenAt && photo.utcOffsetMinutes === utcOffsetMinutes;
+    return stays ? [] : { ...photo, patch: { takenAt, utcOffsetMinutes } };
+  });
+  await updateEach(ctx.engine, tx, 'photos', moved);
   return moved;
 }

@@ -91,7 +91,13 @@ export function openPlaces(dir: string): Places {
     search: (text) => searchTowns(text, towns),
     zoneAt(at) {
       const zone = zoneOf(at.lat, at.lng);
-      return { zone, onLand: !zone.startsWith('Etc/') && !isOpenSea(at) };
+      return {
+        zone,
+        // This takes a look-up, and matters only for a camera that seems to be on home time.
+        get onLand() {
+          return !zone.startsWith('Etc/') && !isOpenSea(at);
+        },
+      };
     },
     shapes,
     towns,

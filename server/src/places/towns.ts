@@ -45,6 +45,9 @@ const TOWNS = `
 
 const IN_BOX = 't.lng BETWEEN @west AND @east AND t.lat BETWEEN @south AND @north';
 
+/** No town's extent reaches further than this across the date line. */
+const WIDEST_TOWN_DEGREES = 1;
+
 const LAST_LETTER = '\u{10ffff}';
 /** Every large city has some other name that begins with any three letters. */
 const OTHER_NAME_LETTERS = 4;
@@ -84,7 +87,8 @@ export function openTowns(dir: string) {
     /** The towns, districts left out, whose streets may come within `metres` of a position. */
     around(at: LatLng, metres: number): Town[] {
       const box = boxAround(at, metres);
-      return [0, at.lng > 0 ? -360 : 360].flatMap((turn) =>
+      const nearDateLine = Math.max(box.east, -box.west) > 180 - WIDEST_TOWN_DEGREES;
+      return (nearDateLine ? [0, at.lng > 0 ? -360 : 360] : [0]).flatMap((turn) =>
         file.queries().touching.all({ ...box, west: box.west + turn, east: box.east + turn }),
       );
     },

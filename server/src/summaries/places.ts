@@ -1,6 +1,7 @@
 // The towns that each album passes through, for search and for the feed of a place.
 
 import { foldText, placeKey } from '@travel-memory/core';
+import { sql } from 'kysely';
 import { chunksOf, type Tx } from '../db';
 import { summarisePlaceWords } from './placeWords';
 
@@ -30,11 +31,11 @@ export async function summarisePlaces(tx: Tx, trailId: string, albumIds: string[
       searchText: foldText([town.name, town.region, town.country].join(' ')),
     }));
 
-  for (const row of outdated.values())
-    await tx
-      .deleteFrom('albumPlaces')
-      .where((eb) => eb.and(row))
-      .execute();
+  for (const rows of chunksOf([...outdated.values()])) {
+    const keys = sql.join(rows.map((row) => sql`(${row.albumId}, ${row.placeKey})`));
+    await sql`delete from "albumPlaces" where "albumId" in (${sql.join(albumIds)})
+      and ("albumId", "placeKey") in (values ${keys})`.execute(tx);
+  }
   for (const rows of chunksOf(added)) await tx.insertInto('albumPlaces').values(rows).execute();
   if (added.length + outdated.size > 0) await summarisePlaceWords(tx, trailId);
 }
