@@ -75,7 +75,8 @@ export function Waiting({ state, finishing, onPickMore }: Props) {
   return (
     <EmptyState {...describe()}>
       <View style={styles.thumbs}>
-        {usable.slice(-THUMBS).map((item) => (
+        {/* No picture is made until all are read. */}
+        {usable.slice(0, readCount < count ? 0 : THUMBS).map((item) => (
           <QueuedThumb key={item.id} item={item} size={60} />
         ))}
       </View>

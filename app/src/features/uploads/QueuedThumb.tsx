@@ -5,7 +5,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useColors } from '../../theme';
-import type { QueueItem } from './queue/item';
+import { awaitThumb } from './queue/awaited';
+import { isHeld, type QueueItem } from './queue/item';
 import { addressOf, loadFile } from './queue/store';
 
 type Props = {
@@ -32,6 +33,9 @@ function useThumb({ id, accountId, copy }: QueueItem) {
 export function QueuedThumb({ item, size }: Props) {
   const colors = useColors();
   const source = useThumb(item);
+  // Photos on their way to an album keep their turn, since they show up as they arrive.
+  const awaited = isHeld(item) && item.copy !== 'resized';
+  useEffect(() => (awaited ? awaitThumb(item.id) : undefined), [awaited, item.id]);
   const shape = size ? { width: size, height: size, borderRadius: size / 5 } : styles.fill;
   return (
     <View aria-hidden style={[styles.frame, shape, { backgroundColor: colors.outlineVariant }]}>

@@ -3,14 +3,14 @@
 import type { LayerKind } from '@travel-memory/core';
 import { needsAlbum, type Change, type QueueItem } from './item';
 import { announce, queue, showNow } from './state';
-import { changeItem, deleteItems, loadItems } from './store';
+import { changeItems, deleteItems, loadItems } from './store';
 
-async function changeItems(changeOf: (item: QueueItem) => Change | null): Promise<void> {
+async function changeEach(changeOf: (item: QueueItem) => Change | null): Promise<void> {
   const changes = queue.getState().items.flatMap((item) => {
     const change = changeOf(item);
     return change ? [{ item, change }] : [];
   });
-  await Promise.all(changes.map(({ item, change }) => changeItem(item, change)));
+  await changeItems(changes.map(({ item, change }) => [item, change]));
   announce({ changed: changes.map(({ item, change }) => [item.id, change]) });
   showNow();
 }
@@ -26,7 +26,7 @@ export const fileItems = (
   albumIdByItemId: Record<string, string>,
   covers: Record<string, LayerKind[]> = {},
 ): Promise<void> =>
-  changeItems(({ id, meta }) => {
+  changeEach(({ id, meta }) => {
     const albumId = albumIdByItemId[id];
     return albumId ? { destination: { albumId }, meta: { ...meta, coverOf: covers[id] } } : null;
   });
@@ -34,7 +34,7 @@ export const fileItems = (
 /** Holds photos for a draft, among them any that their album refused. */
 export function holdItems(ids: string[], draftId: string): Promise<void> {
   const chosen = new Set(ids);
-  return changeItems((item) =>
+  return changeEach((item) =>
     chosen.has(item.id)
       ? { destination: { draftId }, ...(needsAlbum(item) && afresh(item)) }
       : null,
@@ -42,7 +42,7 @@ export function holdItems(ids: string[], draftId: string): Promise<void> {
 }
 
 export const retryItems = (ids: string[]): Promise<void> =>
-  changeItems((item) => (ids.includes(item.id) && item.copy !== 'none' ? afresh(item) : null));
+  changeEach((item) => (ids.includes(item.id) && item.copy !== 'none' ? afresh(item) : null));
 
 /** Also stops any of them that is being sent. */
 export async function discardItems(ids: string[]): Promise<void> {

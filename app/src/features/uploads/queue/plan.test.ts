@@ -1,4 +1,4 @@
-import { toSend } from './plan';
+import { toPrepare, toSend } from './plan';
 
 const STAGES = {
   unread: { state: 'reading', copy: 'original' },
@@ -31,4 +31,18 @@ test('nothing overtakes an unread photo of its album, unless reading that has fa
   ];
   expect(sent(items)).toEqual(['a', 'd']);
   expect(sent(items, ['b'])).toEqual(['a', 'c', 'd']);
+});
+
+const asCover = (queued) => ({ ...queued, meta: { ...queued.meta, coverOf: ['trail'] } });
+
+test('a cover is sent first, unless that would break up its burst', () => {
+  const [a, b, c] = [item('a', 'sendable'), item('b', 'sendable'), item('c', 'sendable', 1)];
+  expect(sent([a, b, asCover(c)])).toEqual(['c', 'a']);
+  expect(sent([a, asCover(b), c])).toEqual(['a', 'c']);
+});
+
+test('all reading comes first, and then the resizing of covers and of what is on screen', () => {
+  const [a, b, c] = ['a', 'b', 'c'].map((id) => item(id, 'unsized'));
+  const order = toPrepare([a, b, asCover(c), item('d', 'unread')], (id) => id === 'b');
+  expect(order.map(({ id }) => id)).toEqual(['d', 'b', 'c', 'a']);
 });

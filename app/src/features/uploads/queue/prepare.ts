@@ -4,7 +4,7 @@ import { inspect, resize } from '../images/process';
 import { Refusal, type Content } from '../images/types';
 import type { Part, QueueItem } from './item';
 import { commit } from './state';
-import { changeItem, loadFile } from './store';
+import { changeItems, loadFile } from './store';
 
 /** A photo that takes the app down must not do so at every start. */
 const MOST_BROKEN_RESIZES = 3;
@@ -33,9 +33,9 @@ export async function resizeItem(item: QueueItem): Promise<void> {
   const { encoding, brokenResizes } = item;
   if (!encoding || brokenResizes >= MOST_BROKEN_RESIZES) throw new Refusal('tooHeavy');
   const original = await storedFile(item, 'original');
-  await changeItem(item, { brokenResizes: brokenResizes + 1 });
+  await changeItems([[item, { brokenResizes: brokenResizes + 1 }]]);
   const { image, thumb, ...size } = await resize(original, encoding).catch(async (error) => {
-    await changeItem(item, { brokenResizes });
+    await changeItems([[item, { brokenResizes }]]);
     throw error;
   });
   await commit(item, { ...size, copy: 'resized' }, { image, thumb, original: null }).catch(() => {

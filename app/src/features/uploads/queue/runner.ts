@@ -2,6 +2,7 @@
 
 import { imageSlots } from '../images/process';
 import { Refusal } from '../images/types';
+import { isAwaited } from './awaited';
 import { NOT_KEPT, STORED_FORMAT, type QueueItem } from './item';
 import { backoffMs, stepOf, toPrepare, toSend, type Step } from './plan';
 import { readItem, resizeItem } from './prepare';
@@ -98,7 +99,7 @@ function advance(): void {
     }
   }
   const sending = [...busy.values()].filter(({ step }) => step === 'send').length;
-  start(toPrepare(items), imageSlots - (busy.size - sending));
+  start(toPrepare(items, isAwaited), imageSlots - (busy.size - sending));
   if (online && outage.until <= now)
     start(
       toSend(items, (id) => setbacks.has(id)),

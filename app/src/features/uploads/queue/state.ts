@@ -3,7 +3,7 @@
 import { createStore } from 'zustand';
 import type { Content } from '../images/types';
 import type { Change, Part, QueueItem } from './item';
-import { changeItem } from './store';
+import { changeItems } from './store';
 import { tellOtherTabs } from './tabs';
 import type { Update } from './update';
 
@@ -52,6 +52,6 @@ export async function commit(
   change: Change,
   files?: Partial<Record<Part, Content | null>>,
 ): Promise<void> {
-  await changeItem(item, change, files);
+  await changeItems([[item, change, files]]);
   announce({ changed: [[item.id, change]] });
 }

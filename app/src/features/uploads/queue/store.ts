@@ -63,9 +63,11 @@ export async function saveItems(entries: [QueueItem, Files][]): Promise<void> {
 }
 
 /** Does nothing to an item that is gone. A file given as null is deleted. */
-export async function changeItem(item: Key, change: Change, files: Files = {}): Promise<void> {
-  const stored = readRecord(folderOf(item));
-  if (stored) write({ ...stored, ...change }, files);
+export async function changeItems(changes: [Key, Change, Files?][]): Promise<void> {
+  for (const [item, change, files = {}] of changes) {
+    const stored = readRecord(folderOf(item));
+    if (stored) write({ ...stored, ...change }, files);
+  }
 }
 
 export async function deleteItems(items: Key[]): Promise<void> {

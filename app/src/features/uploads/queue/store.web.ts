@@ -40,14 +40,16 @@ export const saveItems = (entries: [QueueItem, Files][]): Promise<void> =>
   });
 
 /** Does nothing to an item that is gone. A file given as null is deleted. */
-export const changeItem = (item: Key, change: Change, files: Files = {}): Promise<void> =>
+export const changeItems = (changes: [Key, Change, Files?][]): Promise<void> =>
   database('readwrite', (store) => {
-    const request = store.get(itemKey(item));
-    request.onsuccess = () => {
-      if (!request.result) return;
-      store.put({ ...request.result, ...change }, itemKey(item));
-      writeFiles(store, item, files);
-    };
+    for (const [item, change, files = {}] of changes) {
+      const request = store.get(itemKey(item));
+      request.onsuccess = () => {
+        if (!request.result) return;
+        store.put({ ...request.result, ...change }, itemKey(item));
+        writeFiles(store, item, files);
+      };
+    }
     return promisifyRequest(store.transaction);
   });
 
