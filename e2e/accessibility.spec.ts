@@ -1,149 +1,203 @@
 import type { Page } from '@playwright/test';
-import axe from 'axe-core';
 import { randomUUID } from 'node:crypto';
 import {
   addCoEditor,
   befriend,
+  button,
+  cameraJpeg,
   createLayers,
   expect,
+  pickFiles,
+  SMALL,
   test,
   uploadPhoto,
   WIDE,
   type TestServer,
 } from './support';
+import { audit } from './support/audit';
 
-const TOUCH_SIZE = 44;
+const LONG = 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysilio';
+const VERNAZZA = { lat: 44.135, lng: 9.684 };
+const GENOA = { lat: 44.407, lng: 8.934 };
 
-// Each test goes through half of the app's screens.
+test.use({ viewport: SMALL });
+// Each test goes through a dozen screens or more.
 test.setTimeout(240_000);
 
-/** Mara's trail, with something of everything in it and around it. */
+/** Mara's trail, with something of everything in it and around it, and words too long for a line. */
 async function populate(server: TestServer) {
   const [mara, ken, troll] = await Promise.all(
-    ['Mara', 'Ken', 'Troll'].map((name) => server.signUp(name)),
+    ['Mara', LONG, 'Troll'].map((name) => server.signUp(name)),
   );
   const { trail, subTrail, album } = await createLayers(mara, {
     visibility: 'public',
-    description: 'Down the coast.',
+    description: LONG,
   });
+  const words = { title: LONG, description: LONG };
+  const other = await mara.post(`/trails/${trail.id}/sub-trails`, words);
+  const far = await mara.post(`/sub-trails/${other.id}/albums`, words);
   await befriend(mara, ken);
   await addCoEditor(mara, ken, album.id);
-  const photo = await uploadPhoto(mara, album.id, {
-    localTime: '2026-05-05T08:10:00',
-    lat: 44.135,
-    lng: 9.684,
-  });
-  await uploadPhoto(ken, album.id, { localTime: '2026-05-06T11:35:00', lat: 44.407, lng: 8.934 });
-  await uploadPhoto(mara, album.id, { localTime: '2026-05-06T12:00:00' });
+  const at = (time: string, more = {}) => ({ localTime: `2026-05-${time}:00`, ...more });
+  const photo = await uploadPhoto(ken, album.id, at('05T18:10', { ...VERNAZZA, camera: 'Pixel' }));
+  await ken.patch(`/photos/${photo.id}`, { caption: LONG });
+  await uploadPhoto(mara, album.id, at('05T18:20', { ...VERNAZZA, camera: 'Pixel' }));
+  const unplaced = await uploadPhoto(mara, album.id, at('05T18:30', { camera: 'Canon' }));
+  await uploadPhoto(mara, far.id, at('06T11:35', GENOA));
+  await uploadPhoto(mara, far.id, at('07T11:35', GENOA));
   await server.runJobs();
   await ken.put(`/trails/${trail.id}/like`);
-  await ken.post(`/trails/${trail.id}/comments`, { text: 'Lovely' });
+  await ken.post(`/trails/${trail.id}/comments`, { text: LONG });
   const conversation = await ken.post('/conversations', { userId: mara.id });
   await ken.post(`/conversations/${conversation.id}/messages`, {
-    text: 'hi',
+    text: LONG,
     clientId: randomUUID(),
   });
-  const kens = await createLayers(ken, { title: 'Honshu', visibility: 'friends' });
+  const kens = await createLayers(ken, { title: LONG, visibility: 'friends' });
   await ken.post(`/albums/${kens.album.id}/invites`, { toId: mara.id });
   await mara.put(`/users/${troll.id}/block`);
-  return { mara, ken, trail, subTrail, album, photo, conversation };
-}
-
-/** Controls smaller than a thumb. A link inside a sentence is exempt, as in WCAG. */
-const smallTargets = (page: Page) =>
-  page
-    .locator(
-      'input, textarea, button, a[href], [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=menuitem], [role=slider]',
-    )
-    .filter({ visible: true })
-    .evaluateAll(
-      (controls, size) =>
-        controls
-          .filter(
-            (control) =>
-              !control.closest('[aria-hidden=true]') &&
-              getComputedStyle(control).display !== 'inline',
-          )
-          .map((control) => ({ control, box: control.getBoundingClientRect() }))
-          .filter(({ box }) => Math.min(box.width, box.height) < size - 0.5)
-          .map(
-            ({ control, box }) =>
-              `${Math.round(box.width)}×${Math.round(box.height)}: ${control.ariaLabel ?? control.textContent}`,
-          ),
-      TOUCH_SIZE,
-    );
-
-async function violations(page: Page, options: axe.RunOptions) {
-  const found = await page.evaluate(async (given) => {
-    // Colours are judged once they have been drawn and have stopped fading.
-    await new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
-    for (const fade of document.getAnimations()) if (fade instanceof CSSTransition) fade.finish();
-    return (await window.axe.run({ ...given, resultTypes: ['violations'] })).violations;
-  }, options);
-  return found
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(
-        ({ html, any }) =>
-          `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)=".*?"(?=[ >])/g, '')}`,
-      ),
-    );
-}
-
-async function inspect(page: Page, name: string) {
-  await expect(page.getByRole('button').first()).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.evaluate(axe.source);
-  const faults = [...(await violations(page, {})), ...(await smallTargets(page))];
-  await page.emulateMedia({ colorScheme: 'dark' });
-  const dark = await violations(page, { runOnly: ['color-contrast'] });
-  await page.emulateMedia({ colorScheme: 'light' });
-  expect.soft([...faults, ...dark.map((fault) => `dark ${fault}`)], name).toEqual([]);
+  return { mara, ken, trail, subTrail, album, photo, unplaced, conversation };
 }
 
 async function visit(page: Page, paths: string[]) {
   for (const path of paths) {
     await page.goto(path);
-    await inspect(page, path);
+    await audit(page, path);
   }
 }
 
-test('the screens about trails are accessible, in light and dark', async ({ open, server }) => {
-  const { mara, trail, subTrail, album, photo } = await populate(server);
+type Name = string | RegExp;
+
+async function press(page: Page, ...names: Name[]) {
+  for (const name of names)
+    await page.getByRole('menuitem', { name, exact: true }).or(button(page, name)).last().click();
+}
+
+/** Each list of presses opens a sheet, a menu or a question, which is checked and closed. */
+async function peek(page: Page, ...ways: Name[][]) {
+  const layers = page.locator('[aria-modal=true]');
+  for (const names of ways) {
+    await press(page, ...names);
+    await expect(layers.last()).toHaveRole('dialog');
+    await audit(page, names.join(' › '), layers.last());
+    for (let open = await layers.count(); open > 0; open--) {
+      await page.keyboard.press('Escape');
+      await expect(layers).toHaveCount(open - 1);
+    }
+  }
+}
+
+test('a trail, its map and their sheets are accessible', async ({ open, server }) => {
+  const { mara, trail, subTrail } = await populate(server);
   const page = await open(mara);
   await visit(page, [
     '/',
     `/places/${encodeURIComponent('Vernazza|Liguria|Italy')}`,
-    `/trails/${trail.id}?view=map`,
     `/trails/${trail.id}/comments`,
     `/trails/${trail.id}/organise`,
-    `/trails/${trail.id}/visibility`,
     `/sub-trails/${subTrail.id}`,
-    `/albums/${album.id}`,
-    `/photos/${photo.id}?kind=album&id=${album.id}`,
-    `/co-editors/album/${album.id}`,
-    `/edit/trail?id=${trail.id}`,
-    '/create',
-    '/create/from-photos',
-    '/uploads',
-    `/trails/${trail.id}`,
+    `/trails/${trail.id}?view=map`,
   ]);
+  await peek(page, [/^Show on the map/], ['Set place'], ['Full screen'], [/^2 photos, Vernazza/]);
+
+  await visit(page, [`/trails/${trail.id}`]);
+  await peek(page, ['More'], ['More', 'Delete trail']);
+  await page.getByRole('link', { name: `Open album ${LONG}` }).scrollIntoViewIfNeeded();
+  await audit(page, 'further down the timeline');
+  await peek(page, [/Jump to a day$/]);
   await page.setViewportSize(WIDE);
-  await inspect(page, 'a trail on a wide screen');
-  await page.getByRole('button', { name: 'More' }).first().click();
-  await inspect(page, 'a menu');
-  await page.getByRole('menuitem', { name: 'Delete trail' }).click();
-  await inspect(page, 'a question');
+  await visit(page, [`/trails/${trail.id}`]);
 });
 
-test('the screens about people are accessible, in light and dark', async ({
-  page,
+test('an album, sharing and their sheets are accessible', async ({
   open,
+  openElsewhere,
   server,
 }) => {
+  const { mara, ken, trail, album } = await populate(server);
+  const page = await open(mara, `/albums/${album.id}`);
+  await audit(page, 'an album');
+  await peek(page, ['More', 'Move to sub-trail'], ['More', 'Merge into album']);
+  await press(page, 'Select photos');
+  await page
+    .getByRole('checkbox', { name: /^Photo by Mara/ })
+    .first()
+    .click();
+  await audit(page, 'selecting');
+  await peek(page, ['Move'], ['Split'], ['Set as cover']);
+
+  await visit(page, [`/co-editors/album/${album.id}`]);
+  await peek(page, ['Invite co-editors']);
+  await visit(page, [`/edit/trail?id=${trail.id}`]);
+  await peek(page, ['Change cover', 'One of its photos']);
+  await page.goto(`/trails/${trail.id}/visibility`);
+  await page.getByRole('radio', { name: /^Custom/ }).click();
+  await audit(page, 'visibility');
+  await peek(page, ['Choose people']);
+  await peek(await openElsewhere(ken, `/albums/${album.id}`), ['More', 'Leave album']);
+});
+
+test('the viewer and each correction are accessible', async ({ open, server }) => {
+  const { mara, album, photo, unplaced } = await populate(server);
+  const viewer = ({ id }: { id: string }) => `/photos/${id}?kind=album&id=${album.id}`;
+  const page = await open(mara, viewer(photo));
+  await audit(page, 'the viewer');
+  await page.goto(viewer(unplaced));
+  const steps = [
+    [],
+    ['Edit caption'],
+    ['Set date and time'],
+    ['Set date and time', 'Pick from a calendar'],
+    ['Set date and time', 'Pick on a clock'],
+    ['Shift time'],
+    ['Change time zone'],
+    ['Match this camera’s clock'],
+    ['Set place'],
+    ['Suggest a place'],
+  ];
+  await peek(page, ...steps.map((step) => ['Edit photo', ...step]));
+});
+
+test('a proposal, its sheets and waiting uploads are accessible', async ({ open, server }) => {
+  const page = await open(await server.signUp('Mara'), '/create');
+  await audit(page, 'Create');
+  await pickFiles(button(page, /^From photos/), [
+    await cameraJpeg(`${LONG}.jpg`, { ...GENOA, time: '2026-05-03T10:00:00' }),
+    await cameraJpeg('b.jpg', { ...GENOA, time: '2026-05-03T11:00:00' }),
+    await cameraJpeg('c.jpg', { ...VERNAZZA, time: '2026-05-05T10:00:00' }),
+    await cameraJpeg('undated.jpg'),
+    { name: `${LONG}.txt`, mimeType: 'text/plain', buffer: Buffer.from('notes') },
+  ]);
+  await page.getByLabel('Title', { exact: true }).fill(LONG);
+  await audit(page, 'a proposal');
+  const album = 'Change album Genoa';
+  await peek(
+    page,
+    [/^Who can see/],
+    [album, 'Rename'],
+    [album, 'Merge into…'],
+    [album, 'Select photos…'],
+    [album, /cover/],
+  );
+
+  await page.route('**/api/albums/*/photos', (route) => route.fulfill({ status: 413 }));
+  await press(page, 'Create trail and upload');
+  await expect(page.getByText('5 failed')).toBeVisible();
+  await audit(page, 'failed uploads on a trail');
+  await visit(page, ['/uploads']);
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status').getByText('You are offline')).toBeVisible();
+  await audit(page, 'offline');
+});
+
+test('the screens about people are accessible', async ({ page, open, server }) => {
   const { mara, ken, conversation } = await populate(server);
   await visit(page, ['/sign-in', '/sign-up']);
   await open(mara);
+  await page.goto('/search');
+  await page.getByPlaceholder('People, trails and places').fill('llan');
+  await expect(page.getByRole('heading', { name: 'Trails' })).toBeVisible();
+  await audit(page, 'search results');
   await visit(page, [
     '/search',
     '/messages',
@@ -160,5 +214,5 @@ test('the screens about people are accessible, in light and dark', async ({
   ]);
   await mara.delete('/me', { handle: mara.handle });
   await open(mara);
-  await inspect(page, 'pending deletion');
+  await audit(page, 'pending deletion');
 });

@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 import { MINUTE } from '@travel-memory/core';
-import { endSessionsAt, createLayers, expect, PASSWORD, test, uploadPhoto } from './support';
+import {
+  button,
+  createLayers,
+  endSessionsAt,
+  expect,
+  PASSWORD,
+  test,
+  uploadPhoto,
+} from './support';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 test('sign-up explains each mistake beside its field, and keeps what was typed', async ({

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
-import { befriend, createLayers, expect, test, uploadPhoto, WIDE } from './support';
+import { befriend, button, createLayers, expect, test, uploadPhoto, WIDE } from './support';
 
 const card = (page: Page, title: string) => page.getByRole('article', { name: title, exact: true });
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const topOf = async (page: Page, title: string) => (await card(page, title).boundingBox())!.y;
 
 async function publish(server, owner, titles: string[]) {

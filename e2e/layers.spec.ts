@@ -3,6 +3,7 @@
 import type { Page } from '@playwright/test';
 import { addAlbum, shapeOf } from '../server/test/support/reshaping';
 import {
+  button,
   cameraJpeg,
   createLayers,
   endSessionsAt,
@@ -12,8 +13,6 @@ import {
   uploadPhoto,
 } from './support';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 const tiles = (page: Page) => page.getByRole('button', { name: /^Photo by/ });

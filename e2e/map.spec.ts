@@ -5,14 +5,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { writeStreetMap } from '../server/test/support/pmtiles';
-import { createLayers, expect, test, uploadPhoto, WIDE, type TestServer } from './support';
+import { button, createLayers, expect, test, uploadPhoto, WIDE, type TestServer } from './support';
 
 const genoa = { lat: 44.41, lng: 8.93 };
 const vernazza = { lat: 44.135, lng: 9.684 };
 const pisa = { lat: 43.72, lng: 10.4 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const mapOf = (page: Page) => page.getByRole('region', { name: 'Map of the route' });
 const markers = (page: Page) => page.getByTestId('map-marker');
 

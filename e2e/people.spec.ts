@@ -2,10 +2,17 @@
 
 import type { Page } from '@playwright/test';
 import { DAY } from '@travel-memory/core';
-import { createLayers, expect, pickFiles, plainJpeg, signIn, test, uploadPhoto } from './support';
+import {
+  button,
+  createLayers,
+  expect,
+  pickFiles,
+  plainJpeg,
+  signIn,
+  test,
+  uploadPhoto,
+} from './support';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const text = (page: Page, words: string | RegExp) =>
   page.getByText(words, { exact: true }).filter({ visible: true });

@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
-import { cameraJpeg, createLayers, expect, pickFiles, test, uploadPhoto, WIDE } from './support';
+import {
+  button,
+  cameraJpeg,
+  createLayers,
+  expect,
+  pickFiles,
+  SMALL,
+  test,
+  uploadPhoto,
+  WIDE,
+} from './support';
 
 const GENOA = { lat: 44.4056, lng: 8.9463 };
 const VERNAZZA = { lat: 44.135, lng: 9.684 };
 const PISA = { lat: 43.7228, lng: 10.4017 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const photos = (page: Page) =>
   page.getByTestId('timeline').getByRole('button', { name: /^Photo at/ });
 const markers = (page: Page) => page.getByTestId('map-marker');
@@ -81,6 +89,30 @@ test('acceptance 4: Photo without GPS', async ({ server, open, page }) => {
   await expect(markers(page)).toHaveCount(1);
 });
 
+test('on a small phone photos show at once, and the days of an album stick', async ({
+  server,
+  open,
+  page,
+}) => {
+  const mara = await server.signUp('Mara');
+  const { trail } = await coastTrip(mara);
+  await mara.patch(`/trails/${trail.id}`, { description: 'Down the coast by train. '.repeat(80) });
+  await page.setViewportSize(SMALL);
+  await open(mara, `/trails/${trail.id}`);
+  await expect(photos(page).first()).toBeInViewport({ ratio: 0.1 });
+  await button(page, 'Read more').click();
+  await expect(photos(page).first()).not.toBeInViewport();
+  await button(page, 'Show less').click();
+
+  await page.getByRole('link', { name: 'Open album Beach' }).click();
+  await button(page, /^Photo by Mara/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 420);
+  const stuck = () => page.evaluate(() => document.elementFromPoint(30, 82)?.textContent);
+  await expect.poll(stuck).toBe('Mon 11 May');
+});
+
 test('days stick, the scrubber jumps, and map and viewer keep the place', async ({
   server,
   open,
@@ -92,7 +124,7 @@ test('days stick, the scrubber jumps, and map and viewer keep the place', async 
   await photos(page).first().hover();
   await page.mouse.wheel(0, 600);
   await dayBar(page).click();
-  await button(page, 'Day 5 · Thu 14 May').click();
+  await button(page, /^Day 5 · Thu 14 May/).click();
   await expect(dayBar(page)).toContainText('Day 5 · Thu 14 May');
 
   const scrubber = page.getByRole('slider', { name: 'Scroll through the days' });

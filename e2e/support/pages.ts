@@ -3,25 +3,28 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestServer } from '../../server/test/support';
 
+export const SMALL = { width: 360, height: 640 };
 export const PHONE = { width: 390, height: 844 };
 export const WIDE = { width: 1280, height: 800 };
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 /** Opens `url`, and signs in on the form that it asks for. */
 export async function signIn(page: Page, url: string, user: { email: string; password: string }) {
   await page.goto(url);
   await page.getByLabel('Email', { exact: true }).fill(user.email);
   await page.getByLabel('Password', { exact: true }).fill(user.password);
-  const button = page.getByRole('button', { name: 'Sign in', exact: true });
-  await button.click();
-  await expect(button).toBeHidden({ timeout: 30_000 });
+  await button(page, 'Sign in').click();
+  await expect(button(page, 'Sign in')).toBeHidden({ timeout: 30_000 });
 }
 
 type Files = Parameters<Locator['setInputFiles']>[0];
 
 /** Presses a button that opens the picker, and picks these files. */
-export async function pickFiles(button: Locator, files: Files) {
-  const chooser = button.page().waitForEvent('filechooser');
-  await button.click();
+export async function pickFiles(opener: Locator, files: Files) {
+  const chooser = opener.page().waitForEvent('filechooser');
+  await opener.click();
   await (await chooser).setFiles(files);
 }
 

@@ -2,7 +2,7 @@
 
 import { create } from 'zustand';
 
-export type ToastAction = { label: string; onPress: () => unknown };
+type ToastAction = { label: string; onPress: () => unknown };
 
 export type Question = {
   title: string;

@@ -8,8 +8,6 @@ import { refreshContent } from './cache';
 import { queryClient } from './client';
 import { usePaged } from './paging';
 
-export { usePeopleSearch } from './search';
-
 // Under 'content', since a profile counts trails.
 const profileKey = (id: string) => ['content', 'profile', id];
 

@@ -35,7 +35,7 @@ export const landscapes = [
 const light = {
   ...MD3LightTheme.colors,
   ...constant,
-  primary: '#0073a5',
+  primary: '#006e9f',
   onPrimary: '#ffffff',
   primaryContainer: '#c0e2ff',
   onPrimaryContainer: '#001e30',
@@ -128,7 +128,7 @@ const themes = {
   dark: { ...MD3DarkTheme, roundness: 5, fonts, colors: dark },
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 
 /** The smallest side of anything that can be pressed. */
 export const TOUCH_SIZE = 44;

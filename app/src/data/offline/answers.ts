@@ -3,9 +3,9 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { listTexts, readText, removeText, writeText } from '../../services/offline/shelf';
 
-export type SavedAnswer = { userId: string; key: QueryKey; data: unknown; updatedAt: number };
+type SavedAnswer = { userId: string; key: QueryKey; data: unknown; updatedAt: number };
 
-export const MAX_SAVED_BYTES = 24 * 1024 * 1024;
+const MAX_SAVED_BYTES = 24 * 1024 * 1024;
 /** Raise this when a saved answer's shape changes, and older ones are no longer found. */
 const FORMAT = 'v1';
 

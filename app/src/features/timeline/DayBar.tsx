@@ -38,11 +38,12 @@ export function DayBar({ story, outline, position, onPickDay, onTop, onMap }: Pr
 
   const label = dayLabel(day);
   const { album, subTrail } = layers.get(albumId) ?? {};
+  const path = joined([...new Set([subTrail?.title, album?.title])], ' › ');
   return (
     <View
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
       <Tap
-        label={t('timeline.jumpFrom', { day: label })}
+        label={t('timeline.jumpFrom', { day: joined([label, path], ', ') })}
         onPress={() => setPicking(true)}
         style={styles.day}>
         <View style={styles.titleRow}>
@@ -60,7 +61,7 @@ export function DayBar({ story, outline, position, onPickDay, onTop, onMap }: Pr
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
           style={[styles.path, { color: colors.onSurfaceVariant }]}>
-          {joined([...new Set([subTrail?.title, album?.title])], ' › ')}
+          {path}
         </Text>
       </Tap>
       <IconTap icon="arrow-collapse-up" label={t('timeline.toTop')} onPress={onTop} />

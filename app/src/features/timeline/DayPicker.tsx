@@ -26,6 +26,8 @@ const DAYS_ABOVE = 4;
 export function DayPicker({ visible, story, current, onPick, onDismiss }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const detailOf = (day: StoryDay) =>
+    joined([t('common.photos', { count: day.photos.length }), placesOn(day)]);
   return (
     <Sheet tall visible={visible} title={t('timeline.jumpToDay')} onDismiss={onDismiss}>
       <FlashList
@@ -34,7 +36,7 @@ export function DayPicker({ visible, story, current, onPick, onDismiss }: Props)
         initialScrollIndex={Math.max(0, current - DAYS_ABOVE)}
         renderItem={({ item: day, index }) => (
           <Tap
-            label={dayLabel(day)}
+            label={joined([dayLabel(day), detailOf(day)], ', ')}
             aria-current={index === current}
             onPress={() => onPick(index)}
             style={[styles.row, index === current && { backgroundColor: colors.stop }]}>
@@ -49,7 +51,7 @@ export function DayPicker({ visible, story, current, onPick, onDismiss }: Props)
                 variant="bodySmall"
                 numberOfLines={1}
                 style={{ color: colors.onSurfaceVariant }}>
-                {joined([t('common.photos', { count: day.photos.length }), placesOn(day)])}
+                {detailOf(day)}
               </Text>
             </View>
           </Tap>

@@ -94,8 +94,8 @@ test('past the header, the day sticks, and the scrubber and the list of days mov
 
   const scrubber = await screen.findByRole('slider', { name: 'Scroll through the days' });
   fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-  await press('Day 2 · Mon 4 May. Jump to a day');
-  await press('Day 3 · Tue 5 May');
+  await press('Day 2 · Mon 4 May, Day 1 › Beach. Jump to a day');
+  await press('Day 3 · Tue 5 May, 1 photo');
   await waitFor(() => expect(scrubber).toHaveAccessibilityValue({ text: 'Day 3 · Tue 5 May' }));
 });
 

@@ -11,7 +11,7 @@ type State = Tokens & {
   account?: Account;
 };
 
-export type SignOutHook = {
+type SignOutHook = {
   /** What signing out would lose, if anything. The user is asked first. */
   warning?: () => string | undefined;
   /** Removes what the device holds for this user. Not run when a session merely expires. */

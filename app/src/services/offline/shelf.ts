@@ -2,7 +2,7 @@
 
 import { Directory, File, Paths } from 'expo-file-system';
 
-export type ShelfEntry = { name: string; size: number; savedAt: number };
+type ShelfEntry = { name: string; size: number; savedAt: number };
 
 const folder = () => new Directory(Paths.cache, 'answers');
 

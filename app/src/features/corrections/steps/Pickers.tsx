@@ -2,12 +2,8 @@
 
 import { DateTime } from 'luxon';
 import { useTranslation } from 'react-i18next';
-import {
-  DatePickerModal,
-  en,
-  registerTranslation,
-  TimePickerModal,
-} from 'react-native-paper-dates';
+import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { ClockFace } from './ClockFace';
 
 type Props = {
   field: 'date' | 'time';
@@ -22,33 +18,24 @@ registerTranslation('en', en);
 export default function Pickers({ field, from, onPick, onDismiss }: Props) {
   const { t } = useTranslation();
   const reading = DateTime.fromMillis(from, { zone: 'utc' });
-  const shared = {
-    visible: true,
-    locale: 'en',
-    label: t(`corrections.setTime.${field}`),
-    onDismiss,
-  };
+  const label = t(`corrections.setTime.${field}`);
   if (field === 'time') {
     return (
-      <TimePickerModal
-        {...shared}
-        use24HourClock
-        hours={reading.hour}
-        minutes={reading.minute}
-        keyboardIcon="keyboard-outline"
-        clockIcon="clock-outline"
-        cancelLabel={t('common.cancel')}
-        confirmLabel={t('common.done')}
-        onConfirm={({ hours, minutes }) =>
-          onPick(reading.set({ hour: hours, minute: minutes }).toFormat('HH:mm'))
-        }
+      <ClockFace
+        title={label}
+        from={reading}
+        onPick={(time) => onPick(reading.set(time).toFormat('HH:mm'))}
+        onDismiss={onDismiss}
       />
     );
   }
   // The calendar works in the device's own zone, so only the day's name crosses over.
   return (
     <DatePickerModal
-      {...shared}
+      visible
+      locale="en"
+      label={label}
+      onDismiss={onDismiss}
       mode="single"
       allowEditing={false}
       startWeekOnMonday
