@@ -101,12 +101,13 @@ describe('in the town of someone’s home', () => {
   test('a visitor’s photos are hidden, except where the resident shows a photo too', async () => {
     const { add, hidden } = await sharedTrail();
     const visits = [];
-    for (const at of [HOME, OTHER_HOME, CAFE, FLORENCE]) visits.push(...(await add(ines, at)));
+    for (const at of [HOME, OTHER_HOME, CAFE, FLORENCE, { lat: 0, lng: -150 }])
+      visits.push(...(await add(ines, at)));
     const home = await add(ken, HOME, MONTHS);
-    expect(await hidden(visits)).toEqual([true, true, true, false]);
+    expect(await hidden(visits)).toEqual([true, true, true, false, false]);
 
     const outing = await add(ken, CAFE);
-    expect(await hidden(visits)).toEqual([true, true, false, false]);
+    expect(await hidden(visits)).toEqual([true, true, false, false, false]);
     expect(await hidden([home[0], ...outing])).toEqual([true, false]);
   });
 

@@ -30,7 +30,7 @@ export function gpxOf(
       'wpt',
       centre!,
       first,
-      element('name', first.place?.name) + element('desc', captions),
+      element('name', first.district ?? first.place?.name) + element('desc', captions),
     );
   });
   return [

@@ -76,7 +76,7 @@ export const uploadRoute: Feature = (route, ctx) => {
         const insert = (image: StoredImage) =>
           changeTrail(ctx, trail.id, async (tx, held) => {
             await recheck(tx);
-            await markHomes(ctx, tx, held, userId);
+            await markHomes(ctx, tx, held, userId, positionOf(meta));
             return { photo: await insertPhoto(ctx, tx, upload, image) };
           });
         return storeImage(ctx, { table: 'photos', ownerId: userId, parts }, insert).catch(

@@ -18,7 +18,9 @@ export type Places = {
   near(at: LatLng): Place | null;
   /** The same with the district. A `picked` town at this position wins over a larger one nearby. */
   name(at: LatLng, picked?: string | null): Naming;
-  /** Never throws: without the data, any position may adjoin any town. */
+  /** What a house at this position could be named. Null when the data cannot be read. */
+  nextDoor(at: LatLng): (Place | null)[] | null;
+  /** Where `nextDoor` cannot tell, the answer is yes. */
   adjoins: Adjoins;
   /** Towns by the start of their name, the likeliest first. */
   search(text: string): Place[];
@@ -33,6 +35,8 @@ export type Places = {
 const CELLS_PER_DEGREE = 1000;
 /** Two photos of one house can be this far apart, once each is moved to the middle of its cell. */
 const NEXT_DOOR_METRES = 300;
+/** From the centre of a town to the furthest house that can adjoin it. */
+const FURTHEST_METRES = MAX_RADIUS_METRES + TOWN_REACH_METRES + 2 * NEXT_DOOR_METRES;
 
 /** The middle of a cell of about 100 m, so that a name never depends on who asked first. */
 function cellOf(at: LatLng): LatLng & { key: number } {
@@ -65,28 +69,31 @@ export function openPlaces(dir: string): Places {
     }
   }
 
+  function nextDoor(at: LatLng): (Place | null)[] | null {
+    try {
+      return [at, ...cornersAround(at, NEXT_DOOR_METRES)].map(near);
+    } catch {
+      return null;
+    }
+  }
+
   const adjoins: Adjoins = (photo, { townLat, townLng }) => {
     const metresTo = (lat: number | null, lng: number | null) =>
       lat === null || lng === null ? Infinity : metresBetween(photo, { lat, lng });
-    // Only a photo on the outskirts can adjoin a region, whose centre may be anywhere.
-    const isCandidate =
-      metresTo(townLat, townLng) < MAX_RADIUS_METRES + TOWN_REACH_METRES + 2 * NEXT_DOOR_METRES ||
-      metresTo(photo.townLat, photo.townLng) > TOWN_REACH_METRES - 2 * NEXT_DOOR_METRES;
-    try {
-      return (
-        isCandidate &&
-        cornersAround(photo, NEXT_DOOR_METRES)
-          .map(near)
-          .some((place) => place?.lat === townLat && place.lng === townLng)
-      );
-    } catch {
-      return true;
-    }
+    // Only a photo on its town's outskirts can adjoin a region, whose centre may be anywhere.
+    const fromOwn = metresTo(photo.townLat, photo.townLng);
+    const onOutskirts =
+      fromOwn > TOWN_REACH_METRES - 2 * NEXT_DOOR_METRES && fromOwn < FURTHEST_METRES;
+    if (!onOutskirts && metresTo(townLat, townLng) > FURTHEST_METRES) return false;
+    return (
+      nextDoor(photo)?.some((place) => place?.lat === townLat && place.lng === townLng) ?? true
+    );
   };
 
   return {
     near,
     name: (at, picked) => (picked && namingPicked(picked, at, towns)) || nameCell(at),
+    nextDoor,
     adjoins,
     search: (text) => searchTowns(text, towns),
     zoneAt(at) {
