@@ -54,11 +54,13 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
       text === '' ? done(null, undefined) : void parseJson(request, text, done),
   );
 
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
     threshold: 2048,
+    // A page of any list is smaller, and setting up a stream would cost more than compressing it.
+    syncThreshold: 64 * 1024,
   });
   await app.register(multipart, {
     limits: { fileSize: limits.fileBytes, files: 3, fields: 4, fieldSize: 16 * 1024 },

@@ -1,12 +1,13 @@
 // Security headers. The page may load and reach only this server, and Sentry when it is set.
 
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
+export function addSecurityHeaders(app: FastifyInstance, settings: Settings) {
   const sentry = settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [];
-  await app.register(helmet, {
+  // Built once. Fastify's plug-in for it builds the policy anew on every request.
+  const addHeaders = helmet({
     strictTransportSecurity: Boolean(settings.tls ?? settings.proxies) && {
       includeSubDomains: false,
     },
@@ -27,4 +28,7 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    addHeaders(request.raw, reply.raw, () => done()),
+  );
 }
