@@ -1,6 +1,7 @@
 import { get } from 'node:http';
 import { metresBetween, unpackJourney } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
+import { chunksOf } from '../src/db';
 import { loadDigests } from '../src/journeys';
 import { addCoEditor, createLayers, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
@@ -36,6 +37,24 @@ async function lifeAtHome(visibility: string, dates = HOME_DATES) {
 }
 
 describe('a journey', () => {
+  test('of many photos arrives whole, whatever their captions hold', async () => {
+    const { trail, album } = await createLayers(mara);
+    const { id } = await uploadPhoto(mara, album.id, shot('05-07'));
+    const { db } = server.ctx;
+    const [first] = await db.selectFrom('photos').selectAll().where('id', '=', id).execute();
+    const copies = Array.from({ length: 600 }, (_, index) => ({
+      ...first,
+      id: `${id}${index}`,
+      clientId: `${id}${index}`,
+      takenAt: first.takenAt + index + 1,
+      caption: `${Math.floor(index / 3)} 🏔${'"],\n['.repeat(90)}`,
+    }));
+    for (const chunk of chunksOf(copies)) await db.insertInto('photos').values(chunk).execute();
+
+    const brief = (photos) => photos.map((photo) => [photo.id, photo.takenAt, photo.caption]);
+    expect(brief(await journey(mara, `/trails/${trail.id}`))).toEqual(brief([first, ...copies]));
+  });
+
   test('holds each layer’s photos in capture order, and follows every change', async () => {
     const { trail, subTrail, album } = await createLayers(mara);
     const later = await mara.post(`/trails/${trail.id}/sub-trails`, { title: 'Later' });

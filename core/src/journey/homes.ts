@@ -101,16 +101,19 @@ function regularsAmong(photos: (Dated & LatLng)[]): Claims {
  */
 export function homesOf(photos: readonly Dated[], ownerId: string, adjoins: Adjoins): Homes {
   const located = photos.filter(isLocated);
+  // Every search below is of some of the photos, so it finds nothing outside what all of them show.
+  const likely = livedInCells(located);
+  const suspects = likely.size > 0 ? located.filter((photo) => likely.has(cellKey(photo))) : [];
   // The owner can correct anyone's times, and so could make up the days that a hidden photo lacks.
   const counted = byPlacer(
-    located.filter((photo) => photo.timeSource !== 'manual' || photo.uploaderId === ownerId),
+    suspects.filter((photo) => photo.timeSource !== 'manual' || photo.uploaderId === ownerId),
     livedInCells,
   );
   const own = concealing(located, counted, adjoins);
 
-  const open = located.filter((photo) => !isConcealed(photo, own));
+  const open = suspects.filter((photo) => !isConcealed(photo, own));
   const shared = livedInCells(open);
-  const found = shared.size > 0 ? open.filter((photo) => shared.has(cellKey(photo))) : [];
+  const found = open.filter((photo) => shared.has(cellKey(photo)));
   if (found.length === 0) return own;
 
   for (const [person, cells] of regularsAmong(found))
