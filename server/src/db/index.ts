@@ -4,7 +4,7 @@ export { copyRows } from './copy';
 export type { Db, Engine, Tx } from './engine';
 export { openDatabase } from './open';
 export { readCursor, readPage, toPage, type SortKey } from './paging';
-export { prepared } from './prepared';
+export { prepared, preparedForIds } from './prepared';
 export type { LayerRow, Row, Tables } from './tables';
 export { afterCommit, isDuplicate, transact } from './transaction';
 export { holdsWords, mayHoldWords, type Searched } from './text';

@@ -1,5 +1,6 @@
 // Builds a hot query's SQL once. Building and planning it cost more than running it.
 
+import { limits } from '@travel-memory/core';
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Db } from './engine';
 
@@ -31,5 +32,32 @@ export const prepared =
         value instanceof Placeholder ? args[value.name] : value,
       );
       return (await db.executeQuery<Result>({ ...query, parameters })).rows;
+    };
+  };
+
+/** For a query on a list of ids, used as `where('id', 'in', ids)`. It runs once for each page's worth. */
+export const preparedForIds =
+  <Args extends Record<string, string | number>>() =>
+  <Result>(
+    build: (db: Db, ids: RawBuilder<string>[], args: Placeholders<Args>) => Compilable<Result>,
+  ) => {
+    const names = Array.from({ length: limits.pageSize }, (_, index) => `id${index}`);
+    const run = prepared<Record<string, string | number>>()((db, slots) =>
+      build(
+        db,
+        names.map((name) => slots[name] as RawBuilder<string>),
+        slots as Placeholders<Args>,
+      ),
+    );
+
+    return async (db: Db, ids: Iterable<string>, args: Args): Promise<Result[]> => {
+      const distinct = [...new Set(ids)];
+      const rows = [];
+      for (let start = 0; start < distinct.length; start += limits.pageSize) {
+        // No id is empty, so the spare places match nothing.
+        const filled = names.map((name, index) => [name, distinct[start + index] ?? '']);
+        rows.push(...(await run(db, Object.assign(Object.fromEntries(filled), args))));
+      }
+      return rows;
     };
   };

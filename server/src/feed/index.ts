@@ -16,7 +16,7 @@ async function cardsOf(ctx: Context, readerId: string, rows: Row<'trails'>[]): P
     trailViews(ctx.db, readerId, rows),
     loadDigests(ctx, rows, readerId),
   ]);
-  return trails.map((trail) => ({ ...trail, digest: found(digests.get(trail.id)) }));
+  return trails.map((trail) => Object.assign(trail, { digest: found(digests.get(trail.id)) }));
 }
 
 const onlyUnlistedTrails = prepared<{ ownerId: string }>()((db, { ownerId }) =>

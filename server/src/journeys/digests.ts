@@ -12,7 +12,7 @@ import {
   type LatLng,
 } from '@travel-memory/core';
 import type { Context } from '../context';
-import { transact } from '../db';
+import { preparedForIds, transact } from '../db';
 import { blockedAmong } from './blocked';
 import { journeyLoader } from './cache';
 import type { JourneyTrail } from './read';
@@ -71,14 +71,13 @@ async function rebuild(ctx: Context, trails: JourneyTrail[]) {
   return built;
 }
 
+const storedDigests = preparedForIds()((db, ids) =>
+  db.selectFrom('digests').selectAll().where('trailId', 'in', ids),
+);
+
 async function readOrRebuild(ctx: Context, trails: JourneyTrail[]): Promise<Map<string, Stored>> {
-  if (trails.length === 0) return new Map();
   const versions = new Map(trails.map(({ id, version }) => [id, version]));
-  const stored = await ctx.db
-    .selectFrom('digests')
-    .selectAll()
-    .where('trailId', 'in', idsOf(trails))
-    .execute();
+  const stored = await storedDigests(ctx.db, idsOf(trails), {});
   const rows = stored.filter(({ trailId, version }) => versions.get(trailId) === version);
   const stale = trails.filter(({ id }) => !rows.some(({ trailId }) => trailId === id));
   if (stale.length > 0) rows.push(...(await rebuild(ctx, stale)));

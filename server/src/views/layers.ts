@@ -2,7 +2,7 @@
 
 import type { Album, Cover, Layer, SubTrail, Trail } from '@travel-memory/core';
 import { canSeeUser } from '../access';
-import type { Db, LayerRow, Row } from '../db';
+import { preparedForIds, type Db, type LayerRow, type Row } from '../db';
 import { found } from '../errors';
 import { peopleById } from './people';
 import { isoTime, optionalTime } from './time';
@@ -66,7 +66,15 @@ async function customLists(db: Db, viewerId: string, rows: Row<'trails'>[]) {
     .execute();
 }
 
-/** Three queries at most, however many trails. */
+const likedAmong = preparedForIds<{ viewerId: string }>()((db, ids, { viewerId }) =>
+  db
+    .selectFrom('likes')
+    .select('trailId')
+    .where('trailId', 'in', ids)
+    .where('userId', '=', viewerId),
+);
+
+/** Three queries at most for a page of trails. */
 export async function trailViews(
   db: Db,
   viewerId: string,
@@ -78,33 +86,30 @@ export async function trailViews(
       db,
       rows.map((row) => row.ownerId),
     ),
-    db
-      .selectFrom('likes')
-      .select('trailId')
-      .where(
-        'trailId',
-        'in',
-        rows.map((row) => row.id),
-      )
-      .where('userId', '=', viewerId)
-      .execute(),
+    likedAmong(
+      db,
+      rows.map((row) => row.id),
+      { viewerId },
+    ),
     customLists(db, viewerId, rows),
   ]);
 
-  return rows.map((row) => ({
-    ...layerView(row, row.ownerId),
-    owner: found(owners.get(row.ownerId)),
-    visibility: row.visibility,
-    allowedUserIds:
-      row.ownerId === viewerId
-        ? listed.filter(({ trailId }) => trailId === row.id).map(({ userId }) => userId)
-        : undefined,
-    likeCount: row.likeCount,
-    likedByMe: likes.some(({ trailId }) => trailId === row.id),
-    commentCount: row.commentCount,
-    version: row.version,
-    updatedAt: isoTime(row.updatedAt),
-  }));
+  // On Node 20, adding to a spread copy takes ten times as long.
+  return rows.map((row) =>
+    Object.assign(layerView(row, row.ownerId), {
+      owner: found(owners.get(row.ownerId)),
+      visibility: row.visibility,
+      allowedUserIds:
+        row.ownerId === viewerId
+          ? listed.filter(({ trailId }) => trailId === row.id).map(({ userId }) => userId)
+          : undefined,
+      likeCount: row.likeCount,
+      likedByMe: likes.some(({ trailId }) => trailId === row.id),
+      commentCount: row.commentCount,
+      version: row.version,
+      updatedAt: isoTime(row.updatedAt),
+    }),
+  );
 }
 
 export const trailView = async (db: Db, viewerId: string, row: Row<'trails'>): Promise<Trail> =>

@@ -1,7 +1,7 @@
 // Users as the API shows them.
 
 import { foldText, type Account, type Notification, type Person } from '@travel-memory/core';
-import type { Db, Row } from '../db';
+import { preparedForIds, type Db, type Row } from '../db';
 import { found } from '../errors';
 import { isoTime, optionalTime } from './time';
 
@@ -38,14 +38,13 @@ export const accountOf = async (db: Db, userId: string) =>
 export const searchTextOf = ({ handle, displayName }: Pick<Person, 'handle' | 'displayName'>) =>
   foldText(`${handle} ${displayName}`);
 
+const usersWithIds = preparedForIds()((db, ids) =>
+  db.selectFrom('users').select(personColumns).where('id', 'in', ids),
+);
+
 /** Checks no access: the caller already knows that these people may be shown. */
 export async function peopleById(db: Db, ids: string[]): Promise<Map<string, Person>> {
-  if (ids.length === 0) return new Map();
-  const users = await db
-    .selectFrom('users')
-    .select(personColumns)
-    .where('id', 'in', [...new Set(ids)])
-    .execute();
+  const users = await usersWithIds(db, ids, {});
   return new Map(users.map((user) => [user.id, personView(user)]));
 }
 
