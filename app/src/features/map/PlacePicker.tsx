@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { List, Text } from 'react-native-paper';
+import { joined } from '../../components/format';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
@@ -16,7 +17,7 @@ import { MapFrame } from './MapFrame';
 import { plotOf } from './plot';
 import { createCursor } from './replay/useReplay';
 import { useCamera } from './useCamera';
-import { joined, whereIs } from './words';
+import { whereIs } from './words';
 
 type Props = {
   visible: boolean;

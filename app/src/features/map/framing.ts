@@ -20,17 +20,21 @@ export const TOWN_ZOOM = 11;
 export const STREET_ZOOM = 16;
 
 const PADDING = 36;
-/** Room at the top for the pins, which stand above their positions, and for the buttons. */
-const HEADROOM = PIN_SIZE + PIN_LIFT + 28;
+const BUTTON_ROOM = 28;
+/** On a smaller map the margins shrink, or they would leave the route a speck. */
+const ROOMY_HEIGHT = 400;
 
 export const withinZooms = (zoom: number) => Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
 
 function frame(bounds: Bounds, { width, height }: Size, minZoom: number, maxZoom: number): Camera {
-  const fitted = cameraFor(bounds, { width, height: height - HEADROOM }, PADDING, maxZoom);
+  const share = Math.min(1, height / ROOMY_HEIGHT) ** 2;
+  // Pins stand above their positions.
+  const headroom = PIN_SIZE + PIN_LIFT + BUTTON_ROOM * share;
+  const fitted = cameraFor(bounds, { width, height: height - headroom }, PADDING * share, maxZoom);
   // Whole zooms keep the base map sharp. Rounding up a little only eats into the padding.
   const zoom = withinZooms(Math.max(minZoom, Math.floor(fitted.zoom + 0.05)));
   const { x, y } = toMapPoint(fitted.centre);
-  return { centre: fromMapPoint({ x, y: y - HEADROOM / 2 / (WORLD_PIXELS * 2 ** zoom) }), zoom };
+  return { centre: fromMapPoint({ x, y: y - headroom / 2 / (WORLD_PIXELS * 2 ** zoom) }), zoom };
 }
 
 export function frameRoute({ photos, bounds }: Plot, size: Size): Camera | null {

@@ -7,7 +7,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Modal, Platform } from 'react-native';
 import { forgetSession } from '../../services/api';
-import { addPhoto, makeTrail, renderScreen, signIn } from '../../testing';
+import { addPhoto, makeTrail, renderScreen, signIn, press } from '../../testing';
 import { exportGpx, JourneyMap, PlacePicker } from '.';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
@@ -25,7 +25,6 @@ const layOut = () =>
   fireEvent(screen.getByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 440 } },
   });
-const press = (label: string | RegExp) => fireEvent.press(screen.getByLabelText(label));
 const labelsOf = (testId: string) =>
   screen
     .queryAllByTestId(testId)
@@ -67,27 +66,27 @@ test('each located photo has a marker, joined in capture order, and a marker ope
   expect(screen.getByLabelText('End of the route').props.coordinate.latitude).toBe(vernazza.lat);
   expect(within(screen.getByTestId('no-location')).getByLabelText(/10:00/)).toBeTruthy();
 
-  press('Photo, Tue 5 May 2026, 09:00');
+  await press('Photo, Tue 5 May 2026, 09:00');
   expect(navigations).toEqual([{ name: 'Viewer', params: { ...scope, photoId: 'photo1' } }]);
 });
 
 test('a cluster zooms in, and one that cannot split lists its photos', async () => {
   const nextDoor = { lat: 44.138, lng: 9.69 };
   await showJourney([genoa, vernazza, vernazza, nextDoor]);
-  press(/^3 photos/);
+  await press(/^3 photos/);
   expect(region().longitudeDelta).toBeLessThan(0.05);
   expect(labelsOf('map-marker')).toEqual(['Photo, Tue 5 May 2026, 11:00']);
 
-  press(/^2 photos/);
+  await press(/^2 photos/);
   expect(screen.getByRole('heading', { name: '2 photos' })).toBeTruthy();
   expect(screen.getByRole('button', { name: /10:00/ })).toBeTruthy();
 });
 
 test('the list of a spot closes before the full-screen map that it lies on', async () => {
   await showJourney([pisa, pisa], { onShowInTimeline() {} });
-  press('Full screen');
+  await press('Full screen');
   layOut();
-  press(/^2 photos/);
+  await press(/^2 photos/);
   const modals = () => screen.UNSAFE_queryAllByType(Modal);
   expect(modals()).toHaveLength(2);
 
@@ -135,15 +134,15 @@ test('replay moves along the route, pauses, and ends at the last photo', async (
   const wait = (milliseconds: number) => act(() => jest.advanceTimersByTime(milliseconds));
   const cursorLng = () => screen.getByLabelText('Current position').props.coordinate.longitude;
   try {
-    press('Replay the route');
+    await press('Replay the route');
     wait(1000);
     expect(cursorLng()).toBeGreaterThan(genoa.lng);
     expect(cursorLng()).toBeLessThan(vernazza.lng);
     wait(300);
-    press('Pause the replay');
+    await press('Pause the replay');
     wait(5000);
     expect(cursorLng()).toBe(vernazza.lng);
-    press('Replay the route');
+    await press('Replay the route');
     wait(1300);
     expect(cursorLng()).toBe(pisa.lng);
     expect(screen.getByLabelText('Replay the route')).toBeTruthy();
@@ -157,7 +156,7 @@ test('without a Maps key, Android draws the route on a plain background', async 
   await showJourney([genoa, vernazza, { lat: 44.138, lng: 9.69 }]);
   expect(screen.UNSAFE_queryAllByType('MapView')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
   expect(screen.getByTestId('map-route')).toBeTruthy();
-  press(/^2 photos/);
+  await press(/^2 photos/);
   expect(labelsOf('map-marker')).toHaveLength(2);
 });
 

@@ -1,11 +1,14 @@
 // How the map names photos, days and places.
 
 import type { Day, JourneyPhoto, PlaceName } from '@travel-memory/core';
-import { formatCount, formatDate, formatDateTime, formatDay } from '../../components/format';
+import {
+  formatCount,
+  formatDate,
+  formatDateTime,
+  formatDay,
+  joined,
+} from '../../components/format';
 import { t } from '../../i18n';
-
-export const joined = (parts: unknown[], separator = ' · ') =>
-  parts.filter(Boolean).join(separator);
 
 /** Like "Tuscany, Italy", without repeating the town's own name. */
 export const whereIs = ({ name, region, country }: PlaceName) =>

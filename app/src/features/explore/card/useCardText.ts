@@ -2,10 +2,8 @@
 
 import type { FeedCard } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { formatDateRange, formatDistance } from '../../../components/format';
+import { formatDateRange, formatDistance, joined } from '../../../components/format';
 import { useUnits } from '../../../services/units';
-
-const dotted = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 
 export function useCardText(card: FeedCard) {
   const { t } = useTranslation();
@@ -16,10 +14,10 @@ export function useCardText(card: FeedCard) {
     figures:
       card.photoCount === 0
         ? t('explore.noPhotos')
-        : dotted(
+        : joined([
             days > 0 && t('explore.days', { count: days }),
             distanceMetres > 0 && formatDistance(distanceMetres, units),
             t('common.photos', { count: card.photoCount }),
-          ),
+          ]),
   };
 }

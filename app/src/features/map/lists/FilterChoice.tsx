@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { joined } from '../../../components/format';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { useColors } from '../../../theme';
 import type { MapFilter } from '../filters';
-import { joined } from '../words';
 
 type Props = { filters: MapFilter[]; value?: MapFilter; onChange: (filter?: MapFilter) => void };
 

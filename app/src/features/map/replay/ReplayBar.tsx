@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconButton } from '../../../components/Button';
-import { formatDate, formatTime } from '../../../components/format';
+import { formatDate, formatTime, joined } from '../../../components/format';
 import { useColors } from '../../../theme';
 import type { MapPhoto } from '../plot';
-import { joined } from '../words';
 import { Slider } from './Slider';
 import type { Replay } from './useReplay';
 

@@ -34,6 +34,7 @@ export function PinMarker({ coordinate, photo, count, onPress }: Props) {
     <Marker
       ref={marker}
       testID={count > 1 ? 'map-cluster' : 'map-marker'}
+      accessible
       accessibilityLabel={photoLabel(photo, count)}
       accessibilityRole="button"
       coordinate={coordinate}
