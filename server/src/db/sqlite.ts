@@ -1,14 +1,10 @@
 // SQLite, for one machine.
 
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SNAPSHOT_BATCH, type Engine } from './engine';
-import { scrubberFor } from './scrub';
 import { REINDEX_SQLITE_TEXT } from './text';
-
-const SCRUB_BYTES = 2 * 2 ** 20;
 
 /** SQLite can roll a schema change back, but Kysely assumes otherwise and would leave half of one. */
 class AtomicMigrationsDialect extends SqliteDialect {
@@ -47,16 +43,10 @@ export function sqliteEngine(file: string): Engine {
     return statements.memo(text);
   }
 
-  const scrubber = scrubberFor(database);
-  function close() {
-    database.close();
-    scrubber.close();
-  }
-
   return {
     name: 'sqlite',
     dialect: new AtomicMigrationsDialect({
-      database: { prepare, close },
+      database: { prepare, close: () => database.close() },
     }),
     idType: 'text',
     // A transaction already has the whole database to itself.
@@ -75,17 +65,13 @@ export function sqliteEngine(file: string): Engine {
           if (batch.length > 0) yield batch;
         }).finally(() => sql`rollback`.execute(reader));
       }),
-    async eraseDeleted(db) {
-      /** Between transactions, and once the requests that are waiting have had their turn. */
-      const step = <Result>(work: () => Result) =>
-        nextTurn().then(() => db.connection().execute(async () => work()));
-
-      for (const statements of REINDEX_SQLITE_TEXT)
-        await step(database.transaction(() => database.exec(statements)).immediate);
-      let from = 0;
-      while (await step(() => scrubber.scrub(from, from + SCRUB_BYTES))) from += SCRUB_BYTES;
-      // A write in between can move a page behind the sweep. This pass has little to do but read.
-      if (from > 0) await step(() => scrubber.scrub());
-    },
+    eraseDeleted: (db) =>
+      db.connection().execute(async () => {
+        // Even with secure_delete, a page that was split keeps copies of the rows that it gave up.
+        database.exec('vacuum');
+        database.transaction(() => database.exec(REINDEX_SQLITE_TEXT))();
+        if (database.pragma('wal_checkpoint(truncate)', { simple: true }))
+          throw new Error('A reader kept the write-ahead log from being emptied');
+      }),
   };
 }

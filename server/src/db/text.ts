@@ -7,11 +7,13 @@ import type { Engine } from './engine';
 const TEXTS = { users: '"searchText"', trails: `"searchText" || ' ' || "placeWords"` };
 export type Searched = keyof typeof TEXTS;
 
-/** These indexes keep the terms of a deleted row until they are built again. */
-export const REINDEX_SQLITE_TEXT = Object.entries(TEXTS).map(
-  ([table, text]) => `insert into "${table}_text" ("${table}_text") values ('delete-all');
+/** These indexes name rows by rowid, which a vacuum is allowed to change. */
+export const REINDEX_SQLITE_TEXT = Object.entries(TEXTS)
+  .map(
+    ([table, text]) => `insert into "${table}_text" ("${table}_text") values ('delete-all');
       insert into "${table}_text" (rowid, text) select rowid, ${text} || ' ' from "${table}";`,
-);
+  )
+  .join('');
 
 /** `%`, `_` and the backslash count as themselves. */
 export function holdsWords(table: Searched, words: string[]) {
