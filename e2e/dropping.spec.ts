@@ -1,12 +1,10 @@
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { cameraJpeg, createLayers, expect, pickFiles, test, uploadPhoto } from './support';
+import { button, cameraJpeg, createLayers, expect, pickFiles, test, uploadPhoto } from './support';
 
 const GENOA = { lat: 44.4095, lng: 8.9265 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shot = async (name: string) =>
   (await cameraJpeg(name, { ...GENOA, time: '2026-05-03T10:00:00', width: 40, height: 30 })).buffer;
 

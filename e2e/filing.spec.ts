@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   addCoEditor,
+  button,
   cameraJpeg,
   createLayers,
   expect,
@@ -21,8 +22,6 @@ const shots = (at: object, day: string, count: number) =>
     ),
   );
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const album = (page: Page, title: string, count: number) =>
   button(page, new RegExp(`^${title}, .* ${count} photos?$`));
 
@@ -90,6 +89,7 @@ test('edits outlast another batch and a reload, and a lost answer makes no secon
   });
   await button(page, 'Create trail and upload').click();
   await expect(page.getByText('The server did not confirm this')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeHidden();
   await page.reload();
   await button(page, 'Try again').click();
 
@@ -178,6 +178,12 @@ test('a camera left on home time is matched, and covers are chosen, before anyth
   await page.getByRole('dialog').getByLabel('Title', { exact: true }).fill('Cliff path');
   await button(page, 'Save').click();
   await button(page, 'Match this camera’s clock').click();
+  // However long the two rows are, each is one stop for the Tab key, with a step to either side.
+  await button(page, 'Photo after: From Nikon').click();
+  await expect(page.getByRole('radio', { name: /Nikon: .* 11:40/ })).toBeChecked();
+  await expect(page.locator('[role=radio][tabindex="0"]')).toHaveCount(2);
+  await expect(button(page, 'Match 4 photos')).toBeDisabled();
+  await page.getByRole('radio', { name: /right time: .* 20:40/ }).click();
   await button(page, 'Match 4 photos').click();
   await expect(album(page, 'Cliff path', 4)).toBeVisible();
 

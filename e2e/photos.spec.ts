@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
-import { createLayers, expect, plainJpeg, test, uploadPhoto, WIDE, type TestUser } from './support';
+import {
+  button,
+  createLayers,
+  expect,
+  plainJpeg,
+  test,
+  uploadPhoto,
+  WIDE,
+  type TestUser,
+} from './support';
 
 const AREZZO = { lat: 43.4674, lng: 11.8851 };
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const viewerOf = (page: Page) => page.getByRole('dialog', { name: 'Photo viewer' });
 
 async function walk(owner: TestUser) {
@@ -103,8 +111,12 @@ test('a date is picked from the calendar and a place by name, then the photo is 
   await button(page, 'Pick from a calendar').click();
   await page.getByTestId('react-native-paper-dates-day-2026-4-7').click();
   await button(page, 'Done').click();
+  await button(page, 'Pick on a clock').click();
+  const face = page.getByRole('dialog', { name: 'Time', exact: true });
+  await face.getByText('9', { exact: true }).click({ force: true });
+  await button(page, 'Done').click();
   await button(page, 'Save').click();
-  await expect(viewer).toContainText('Thu 7 May 2026, 10:00');
+  await expect(viewer).toContainText('Thu 7 May 2026, 09:00');
   await expect(viewer).toContainText('4 of 4');
 
   await button(page, 'Edit photo').click();

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { FilterButton, OutlinedButton } from '../../components/FilterButton';
+import { useShort } from '../../components/layout';
+import { Tap } from '../../components/Tap';
 import { useColors } from '../../theme';
 import { ClockHints } from './cards/ClockHints';
 import { TripBanner } from './cards/TripBanner';
@@ -13,6 +15,7 @@ import type { Draft } from './draft';
 import type { Edits } from './edits';
 import { AudienceButton } from './sheets/AudienceButton';
 import type { Editing } from './sheets/EditSheet';
+import { CoverThumb } from './thumbs';
 import { TitleInput } from './TitleInput';
 import type { ProposalState, ShownProposal } from './useProposal';
 import { countOf, momentOf } from './words';
@@ -30,28 +33,38 @@ type Props = {
 export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const short = useShort();
   const { change } = state.choices;
   const isNew = !state.trail;
   const { photos } = proposal;
   const latest = photos.findLast(isDated);
   const title = draft.title?.trim() || proposal.title;
   const trail = { kind: 'trail', title, photos, saved: false } as const;
+  const chooseCover = onEdit && (() => onEdit({ type: 'cover', layer: trail }));
 
   return (
     <View style={styles.head}>
+      {isNew && !short && <TripBanner trail={trail} onChooseCover={chooseCover} />}
       {isNew && (
-        <TripBanner
-          trail={trail}
-          onChooseCover={onEdit && (() => onEdit({ type: 'cover', layer: trail }))}
-        />
-      )}
-      {isNew && (
-        <TitleInput
-          value={draft.title ?? proposal.title}
-          placeholder={proposal.title}
-          editable={!!onEdit}
-          onChange={(typed) => change({ title: typed })}
-        />
+        <View style={styles.naming}>
+          {short && (
+            <Tap
+              label={t('filing.cover.trail')}
+              disabled={!chooseCover}
+              onPress={chooseCover}
+              style={styles.cover}>
+              <CoverThumb layer={trail} size={56} />
+            </Tap>
+          )}
+          <View style={styles.title}>
+            <TitleInput
+              value={draft.title ?? proposal.title}
+              placeholder={proposal.title}
+              editable={!!onEdit}
+              onChange={(typed) => change({ title: typed })}
+            />
+          </View>
+        </View>
       )}
       {onEdit && (
         <View style={styles.choices}>
@@ -93,5 +106,8 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
 
 const styles = StyleSheet.create({
   head: { gap: 12 },
+  naming: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  cover: { borderRadius: 11 },
+  title: { flex: 1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

@@ -36,16 +36,17 @@ function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Att
 export function useFinish({ proposal, choices, items, trail }: ProposalState, subTrailId?: string) {
   const go = useGo();
 
-  async function makeLayers(attempt: Attempt): Promise<FiledTrail> {
+  /** Null when no answer came. The screen then offers the one way to try again. */
+  async function makeLayers(attempt: Attempt): Promise<FiledTrail | null> {
     await choices.change({ attempt });
     try {
       return await saveLayers(attempt.request);
     } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (error.temporary || hasStatus(error, 401)) return null;
       // After a refusal nothing was made, so the proposal can be changed again.
-      if (error instanceof ApiError && !error.temporary && !hasStatus(error, 401)) {
-        await choices.change({ attempt: null });
-        void refreshContent();
-      }
+      await choices.change({ attempt: null });
+      void refreshContent();
       throw error;
     }
   }
@@ -54,7 +55,9 @@ export function useFinish({ proposal, choices, items, trail }: ProposalState, su
     const draft = choices.current();
     const attempt = draft.attempt ?? (proposal && attemptOf(proposal, draft, trail?.id));
     if (!attempt) return;
-    const { trailId, albumIds } = await makeLayers(attempt);
+    const made = await makeLayers(attempt);
+    if (!made) return;
+    const { trailId, albumIds } = made;
 
     const albums = albumIds.flat();
     const photosByAlbum = attempt.photoIds.flat();

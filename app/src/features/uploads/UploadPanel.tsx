@@ -1,11 +1,11 @@
 // The panel at the foot of a trail or an album that shows its uploads.
 
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/Button';
 import { OutlinedButton } from '../../components/FilterButton';
-import { useWide } from '../../components/layout';
+import { useShort, useWide } from '../../components/layout';
 import { useGo } from '../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { useShowsQueue } from './inView';
@@ -21,7 +21,6 @@ type Props = {
 };
 
 const MOST_ROWS = 3;
-const SHORT_SCREEN = 600;
 
 /** What is moving, then what went wrong. Failures come last, where they stay put under a thumb. */
 function rowsOf(items: QueueItem[], most: number): QueueItem[] {
@@ -40,7 +39,7 @@ export function UploadPanel({ albumIds, onAddPhotos }: Props) {
   const headline = useHeadline(items);
   useShowsQueue(items.length > 0);
   const wide = useWide();
-  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const short = useShort();
   const rows = rowsOf(items, short && !wide ? 1 : MOST_ROWS);
 
   if (items.length === 0) {

@@ -54,7 +54,7 @@ export function ClockSheet<Photo extends Timed>(props: Props<Photo>) {
       <PhotoStrip
         title={t('corrections.match.camera', { camera })}
         photos={photos}
-        around={start.takenAt}
+        around={photo.takenAt}
         picked={photo}
         picture={picture}
         onPick={(next) => setPicked({ ...picked, photo: next })}
@@ -62,7 +62,7 @@ export function ClockSheet<Photo extends Timed>(props: Props<Photo>) {
       <PhotoStrip
         title={t('corrections.match.reference')}
         photos={references}
-        around={reference?.takenAt ?? photo.takenAt + (guess?.shift ?? 0)}
+        around={photo.takenAt + (guess?.shift ?? 0)}
         picked={reference}
         picture={picture}
         onPick={(next) => setPicked({ ...picked, reference: next })}

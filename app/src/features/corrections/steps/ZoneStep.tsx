@@ -27,6 +27,9 @@ export function ZoneStep({ trailId, photos, onClose }: StepProps) {
   const { correct } = useCorrect(trailId, onClose);
   const [{ takenAt, utcOffsetMinutes }] = photos;
   const towns = useZoneSearch(text.trim(), new Date(takenAt).toISOString());
+  // Most corrections are of a few hours, so the list begins near the present zone and wraps.
+  const from = Math.max(0, OFFSETS.findIndex((offset) => offset >= utcOffsetMinutes) - 3);
+  const offsets = [...OFFSETS.slice(from), ...OFFSETS.slice(0, from)];
 
   function row(offset: number, zone = fixedZone(offset), town?: string) {
     const shown = formatDateTime(takenAt, keep === 'clock' ? utcOffsetMinutes : offset);
@@ -56,7 +59,7 @@ export function ZoneStep({ trailId, photos, onClose }: StepProps) {
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.list}>
         {text.trim().length < limits.searchMin ? (
-          OFFSETS.map((offset) => row(offset))
+          offsets.map((offset) => row(offset))
         ) : (
           <QueryState query={towns}>
             {({ items }) =>

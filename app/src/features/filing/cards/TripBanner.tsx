@@ -8,7 +8,7 @@ import { Icon, Text } from 'react-native-paper';
 import { formatDistance, joined } from '../../../components/format';
 import { Tap } from '../../../components/Tap';
 import { useUnits } from '../../../services/units';
-import { TOUCH_SIZE, useColors } from '../../../theme';
+import { useColors } from '../../../theme';
 import { CoverThumb } from '../thumbs';
 
 type Props = { trail: CoveredLayer; onChooseCover?: () => void };
@@ -82,8 +82,8 @@ const styles = StyleSheet.create({
   main: { flex: 2 },
   side: { flex: 1, gap: 3 },
   fill: { flex: 1 },
-  choose: { position: 'absolute', top: 0, left: 0, minHeight: TOUCH_SIZE, padding: 8 },
-  figures: { position: 'absolute', left: 8, bottom: 8 },
+  choose: { position: 'absolute', inset: 0, alignItems: 'flex-start', padding: 8 },
+  figures: { position: 'absolute', left: 8, bottom: 8, pointerEvents: 'none' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
