@@ -1,11 +1,17 @@
 import sharp from 'sharp';
-import { createLayers, expect, test, uploadPhoto } from './support';
+import { button, createLayers, expect, test, uploadPhoto } from './support';
 
 test('menus, choices and tabs work with the keyboard alone', async ({ open, server }) => {
   const page = await open(await server.signUp('Mara'), '/edit/trail');
   const friends = page.getByRole('radio', { name: /^Friends/ });
   await friends.press('Space');
   await expect(friends).toBeChecked();
+  await page.keyboard.press('ArrowUp');
+  await expect(page.getByRole('radio', { name: /^Custom/ })).toBeChecked();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Choose people')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.getByRole('radio', { name: /^Custom/ })).toBeFocused();
 
   await page.getByRole('tab', { name: 'Explore' }).press('Space');
   const filter = page.getByRole('button', { name: /^Show trails from/ });
@@ -56,6 +62,40 @@ test('Tab reaches every photo of a long timeline, in order', async ({ open, serv
     await page.keyboard.press('Tab');
     await expect(next).toBeFocused();
   }
+});
+
+test('arrows move in an album, Tab leaves it, and the focus outlives a deletion', async ({
+  open,
+  server,
+}) => {
+  const mara = await server.signUp('Mara');
+  const { trail, album } = await createLayers(mara);
+  for (let minute = 10; minute < 20; minute++)
+    await uploadPhoto(mara, album.id, { localTime: `2026-05-05T08:${minute}:00` });
+  const page = await open(mara, `/trails/${trail.id}`);
+  await page.getByRole('link', { name: 'Open album Beach' }).press('Enter');
+  const photo = (minute: number) => page.getByLabel(`Photo by Mara, 08:${minute}`);
+  await button(page, 'Select photos').click();
+  await photo(10).focus();
+  for (const [key, minute] of [
+    ['Right', 11],
+    ['Down', 14],
+    ['Down', 17],
+    ['Down', 19],
+    ['Left', 18],
+    ['Up', 15],
+  ] as const) {
+    await page.keyboard.press(`Arrow${key}`);
+    await expect(photo(minute)).toBeFocused();
+  }
+  await page.keyboard.press('Space');
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Split')).toBeFocused();
+
+  await button(page, 'Delete').press('Enter');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).press('Enter');
+  await expect(photo(15)).toBeHidden();
+  await expect(page.locator('[role]:focus')).toBeVisible();
 });
 
 test('the focus shows on a photo', async ({ open, server }) => {

@@ -60,6 +60,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Clear of a heading that sticks to the top. */
+[data-grid-item] {
+  scroll-margin-top: 48px;
+}
+
 /* A screen at rest keeps its layout, and so its scroll position. */
 [data-resting] * {
   visibility: hidden !important;

@@ -9,6 +9,7 @@ import { formatTime } from '../../components/format';
 import { photoPath, Picture } from '../../components/Picture';
 import { Tap } from '../../components/Tap';
 import { t } from '../../i18n';
+import { gridItem } from '../../services/keyboard';
 import { useColors } from '../../theme';
 
 type Props = {
@@ -37,6 +38,7 @@ export const PhotoTile = memo(function PhotoTile({
   return (
     <Tap
       label={photo.caption ? `${label}: ${photo.caption}` : label}
+      {...gridItem}
       {...(state && { role: 'checkbox', 'aria-checked': selected })}
       disabled={state === 'locked'}
       onPress={(event) => {

@@ -10,6 +10,7 @@ import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
 import { Tap } from '../../components/Tap';
 import { useJourney } from '../../data/journey';
+import { gridItem } from '../../services/keyboard';
 
 type Props = { scope: Scope; onPick: (photoId: string) => void; onDismiss: () => void };
 
@@ -26,6 +27,7 @@ export function CoverPhotoSheet({ scope, onPick, onDismiss }: Props) {
             renderItem={({ item: { id, color, takenAt, utcOffsetMinutes } }) => (
               <Tap
                 label={t('layers.cover.photo', { time: formatDateTime(takenAt, utcOffsetMinutes) })}
+                {...gridItem}
                 style={styles.tile}
                 onPress={() => {
                   onDismiss();

@@ -24,7 +24,7 @@ function Fact({ icon, text, note }: { icon: ReactNode; text: string; note?: stri
   return (
     <View style={styles.fact}>
       {typeof icon === 'string' ? <Icon source={icon} size={20} color={color} /> : icon}
-      <Text variant="bodyMedium" style={[styles.words, { color }]}>
+      <Text variant="bodyMedium" numberOfLines={2} style={[styles.words, { color }]}>
         {text}
         {!!note && <Text variant="bodySmall" style={[styles.note, { color }]}>{`  ${note}`}</Text>}
       </Text>
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   facts: { gap: 6 },
   caption: { flexGrow: 0, marginBottom: 4 },
   fact: { flexDirection: 'row', gap: 10 },
-  words: { flex: 1, minWidth: 0 },
+  words: { flex: 1 },
   note: { opacity: 0.85 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginLeft: -7 },
 });

@@ -1,4 +1,5 @@
-// Hands the focus to a screen or pane that comes to the front: where it last was, or its first control.
+// Hands the focus to a screen or pane that comes to the front, or whose focused control has gone:
+// where it last was, or its first control.
 
 import { useEffect, useRef } from 'react';
 
@@ -6,19 +7,7 @@ const REMEMBERED = 100;
 
 /** Newest first. Empty while a pointer is in use. */
 let visited: HTMLElement[] = [];
-
-export function trackFocus() {
-  addEventListener('pointerdown', () => (visited = []), true);
-  addEventListener(
-    'keydown',
-    ({ target }) => {
-      if (!(target instanceof HTMLElement)) return;
-      const others = visited.filter((other) => other !== target && other.isConnected);
-      visited = [target, ...others].slice(0, REMEMBERED);
-    },
-    true,
-  );
-}
+const partsInFront = new Set<HTMLElement>();
 
 const isHidden = (element: Element) => element.closest('[inert], [aria-hidden=true]') !== null;
 
@@ -30,10 +19,44 @@ function returnFocus(part: HTMLElement) {
   controls.find((each) => part.contains(each) && !isHidden(each))?.focus({ preventScroll: true });
 }
 
+/** A modal looks after its own focus. */
+function recoverFocus() {
+  if (document.activeElement !== document.body || visited[0]?.isConnected) return;
+  const part = [...partsInFront].findLast((each) => !isHidden(each));
+  if (part && !document.querySelector('[aria-modal=true]')) returnFocus(part);
+}
+
+export function trackFocus() {
+  // No event tells that the focused element was removed.
+  const changes = new MutationObserver(() => setTimeout(recoverFocus));
+  addEventListener(
+    'pointerdown',
+    () => {
+      visited = [];
+      changes.disconnect();
+    },
+    true,
+  );
+  addEventListener(
+    'keydown',
+    ({ target }) => {
+      if (!(target instanceof HTMLElement)) return;
+      const others = visited.filter((other) => other !== target && other.isConnected);
+      visited = [target, ...others].slice(0, REMEMBERED);
+      changes.observe(document.body, { childList: true, subtree: true });
+    },
+    true,
+  );
+}
+
 export function useFocusReturn<Part>(inFront: boolean) {
   const part = useRef<Part>(null);
   useEffect(() => {
-    if (inFront && part.current instanceof HTMLElement) returnFocus(part.current);
+    const element = part.current;
+    if (!inFront || !(element instanceof HTMLElement)) return;
+    partsInFront.add(element);
+    returnFocus(element);
+    return () => void partsInFront.delete(element);
   }, [inFront]);
   return part;
 }

@@ -1,19 +1,26 @@
 // The keys that react-native-web leaves out: Enter on a link, Space to choose, arrows in a menu,
-// and Tab through a long list.
+// a grid or a group, and Tab through a long list.
 
 import { trackFocus } from './focus.web';
+import { onKeyInGroup } from './groups.web';
 import { sortListRows } from './rowOrder.web';
 
 export { useFocusReturn } from './focus.web';
+export { gridItem } from './groups.web';
 
 const CHOICES = '[role=checkbox], [role=radio], [role=switch], [role=tab], [role=menuitem]';
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 function onKeyDown(event: KeyboardEvent) {
   const { target, key } = event;
-  if (key === 'Tab') return sortListRows();
+  if (key === 'Tab') sortListRows();
   if (!(target instanceof HTMLElement)) return;
-  if (key === 'Enter' && !event.repeat && target.matches('[role=link]:not(a)')) target.click();
+  onKeyInGroup(event, target);
+  if (key === 'Enter' && target.matches('[role=link]:not(a)')) {
+    // Or the same stroke would go on to press the new screen's Back, which has the focus by then.
+    event.preventDefault();
+    if (!event.repeat) target.click();
+  }
   if (!(target instanceof HTMLDivElement) || !target.matches(CHOICES)) return;
   const step = STEPS[key];
   const items = [...(target.closest('[role=menu]')?.querySelectorAll<HTMLElement>(CHOICES) ?? [])];
