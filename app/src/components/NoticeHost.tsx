@@ -1,30 +1,28 @@
 // Draws the app's one snackbar and one question.
 
-import { SECOND } from '@travel-memory/core';
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Snackbar, Text } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '../theme';
 import { Button } from './Button';
 import { TAB_BAR_HEIGHT, useWide } from './layout';
-import { useNotices } from './notices';
+import { useNotices, type Toast } from './notices';
 import { Overlay } from './Overlay';
 
-function Toast() {
-  const toast = useNotices((state) => state.toast);
+function ToastBar({ toast }: { toast: Toast }) {
+  // A sheet that opens or closes draws the toast anew, which must not give it more time.
+  const [remaining] = useState(() => Math.max(0, toast.endsAt - Date.now()));
   const bottom = useNotices((state) => state.footerHeight) + (useWide() ? 0 : TAB_BAR_HEIGHT);
-  if (!toast) return null;
   const dismiss = () => {
     // The action may have put up the next message already.
     if (useNotices.getState().toast === toast) useNotices.setState({ toast: undefined });
   };
   return (
     <Snackbar
-      key={toast.id}
       visible
       role="alert"
-      duration={(toast.action ? 10 : 5) * SECOND}
+      duration={remaining}
       action={toast.action && { ...toast.action, contentStyle: styles.toastAction }}
       onDismiss={dismiss}
       wrapperStyle={[styles.toastArea, { bottom }]}
@@ -67,6 +65,7 @@ function QuestionDialog() {
 
 export function NoticeHost() {
   const id = useId();
+  const toast = useNotices((state) => state.toast);
   const onTop = useNotices((state) => state.hosts[state.hosts.length - 1] === id);
 
   useEffect(() => {
@@ -78,7 +77,7 @@ export function NoticeHost() {
   return (
     onTop && (
       <>
-        <Toast />
+        {toast && <ToastBar key={toast.id} toast={toast} />}
         <QuestionDialog />
       </>
     )

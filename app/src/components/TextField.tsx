@@ -95,7 +95,8 @@ export function TextField<Values extends FormikValues>({
 const styles = StyleSheet.create({
   outline: { borderRadius: 10 },
   beforeToggle: { paddingRight: 52 },
-  multiline: { minHeight: 104, maxHeight: 280 },
+  // Text scrolls through padding, so a margin keeps it clear of the label and the outline.
+  multiline: { minHeight: 88, maxHeight: 264, marginVertical: 8, paddingTop: 6, paddingBottom: 6 },
   toggle: { position: 'absolute', top: 9, right: 4 },
   // The room is kept, so that an error never moves the button from under a finger.
   notes: {

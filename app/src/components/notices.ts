@@ -1,5 +1,6 @@
 // Tells or asks the user something, from anywhere. NoticeHost draws it.
 
+import { SECOND } from '@travel-memory/core';
 import { create } from 'zustand';
 
 type ToastAction = { label: string; onPress: () => unknown };
@@ -12,8 +13,10 @@ export type Question = {
   destructive?: boolean;
 };
 
+export type Toast = { id: number; message: string; action?: ToastAction; endsAt: number };
+
 type State = {
-  toast?: { id: number; message: string; action?: ToastAction };
+  toast?: Toast;
   question?: Question & { answer: (confirmed: boolean) => void };
   /** Only the last host draws, since a sheet covers whatever is beneath it. */
   hosts: string[];
@@ -25,7 +28,8 @@ export const useNotices = create<State>(() => ({ hosts: [], footerHeight: 0 }));
 let toasts = 0;
 
 export function toast(message: string, action?: ToastAction) {
-  useNotices.setState({ toast: { id: ++toasts, message, action } });
+  const endsAt = Date.now() + (action ? 10 : 5) * SECOND;
+  useNotices.setState({ toast: { id: ++toasts, message, action, endsAt } });
 }
 
 export function confirm(question: Question): Promise<boolean> {

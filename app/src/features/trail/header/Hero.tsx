@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   large: { fontSize: 22, lineHeight: 27 },
   inStrip: { marginTop: 6 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
-  target: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  target: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', borderRadius: 12 },
   byline: { flexShrink: 1, gap: 8 },
   names: { flexShrink: 1 },
   dates: { letterSpacing: 0.1 },
