@@ -54,11 +54,15 @@ test('a folder dropped on Create is taken whole after one question, and can be d
   await expect(page.getByText('There were no photos in what you dropped.')).toBeVisible();
 
   const folder = { 'Trip/.DS_Store': 'litter', 'Trip/Day 0/0.xmp': 'edits', 'Trip/plan.txt': 'Go' };
-  for (let n = 0; n < 105; n++) folder[`Trip/Day ${n % 2}/${n}.jpg`] = await shot(`${n}`);
+  for (let n = 0; n < 55; n++) folder[`Trip/Day ${n % 2}/${n}.jpg`] = await shot(`${n}`);
   await drop(page, folder);
-  await expect(page.getByText('The first 50 were taken, and 56 are left over.')).toBeVisible();
-  await button(page, 'Add 56 more').click();
-  await expect(button(page, /, .* 105 photos$/)).toBeVisible();
+  await expect(page.getByText('The first 50 were taken, and 6 are left over.')).toBeVisible();
+  // A drop that comes while the question is open must not answer it.
+  const more = {};
+  for (let n = 0; n < 51; n++) more[`More/${n}.jpg`] = await shot(`more ${n}`);
+  await drop(page, more);
+  await button(page, 'Add 7 more').click();
+  await expect(button(page, /, .* 106 photos$/)).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveText([/plan\.txt.*not an image/]);
 
   await page.getByLabel('Title', { exact: true }).fill('Never made');

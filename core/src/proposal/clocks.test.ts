@@ -36,9 +36,11 @@ test.each([
   expect(doubtedCameras(photos)).toEqual([]);
 });
 
-test('nothing is guessed from one burst, or from a phone that was out all day', () => {
+test('nothing is guessed from one burst, a phone that was out all day, or photos on the hour', () => {
   expect(guessClock(taken(null, '2026-05-03T01:12', 40, 0.1), phone)).toBeNull();
   expect(guessClock(canon(-3 * HOUR), taken('Tokyo', '2026-05-02T00:00', 600))).toBeNull();
+  const hourly = (at: string) => taken(null, at, 4, 60);
+  expect(guessClock(hourly('2026-05-03T10:25'), hourly('2026-05-03T10:00'))).toBeNull();
 });
 
 test('a guess is the true shift, whatever the zone and a few minutes of drift', () => {

@@ -47,7 +47,7 @@ export function guessClock<Photo extends Timed>(
   const best = cheapest(scored, ({ score }) => -score);
   if (!best || best.score < Math.max(FEWEST_OCCASIONS, occasions.length / 3)) return null;
   const rivals = scored.filter(({ shift }) => Math.abs(shift - best.shift) >= HOUR);
-  if (rivals.some(({ score }) => score * CLEAR_LEAD >= best.score)) return null;
+  if (rivals.some(({ score }) => score * CLEAR_LEAD + 1 >= best.score)) return null;
 
   const pairs = photos.flatMap((photo) => pairOf(photo, best.shift));
   const closest = cheapest(pairs, ({ gap }) => gap);

@@ -3,7 +3,7 @@
 import { groupings, isDated } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { FilterButton, OutlinedButton } from '../../components/FilterButton';
 import { useShort } from '../../components/layout';
 import { Tap } from '../../components/Tap';
@@ -54,6 +54,9 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
               onPress={chooseCover}
               style={styles.cover}>
               <CoverThumb layer={trail} size={56} />
+              <View style={[styles.pencil, { backgroundColor: colors.overlay }]}>
+                <Icon source="pencil-outline" size={14} color={colors.onOverlay} />
+              </View>
             </Tap>
           )}
           <View style={styles.title}>
@@ -108,6 +111,7 @@ const styles = StyleSheet.create({
   head: { gap: 12 },
   naming: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   cover: { borderRadius: 11 },
+  pencil: { position: 'absolute', right: 2, bottom: 2, padding: 3, borderRadius: 10 },
   title: { flex: 1 },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

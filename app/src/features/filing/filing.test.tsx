@@ -13,6 +13,7 @@ import {
   signIn,
 } from '../../testing';
 import { saveDraft } from '../../services/drafts';
+import { CorrectionHints } from '../corrections';
 import { UploadsHost } from '../uploads';
 import { pickFiles } from '../uploads/pick/picker';
 import { FilingHost, UnfiledNotice, useAddPhotos } from '.';
@@ -230,6 +231,22 @@ test('a camera is matched against the trail’s own photos, and that can be undo
   await expectAlbums(me, trail.id, { Beach: 2 });
   const { items } = await me.call(photosApi.listTrailPhotos, { params: { id: trail.id } });
   expect(items.map(({ takenAt }) => takenAt)).toEqual(Array(2).fill('2026-05-03T08:00:00.000Z'));
+});
+
+test('a camera that was vouched for in the proposal is not asked about on the trail', async () => {
+  const me = await signIn();
+  const unzoned = ['Canon', 'Nikon'].map((camera, n) => taken({ camera }, '05-03', 12 + n));
+  const { navigations, unmount } = await propose([TRIP[0], ...unzoned]);
+  await screen.findByText(/^Canon records no time zone/);
+  await press('Dismiss');
+  await press('Create trail and upload');
+  await waitFor(() => expect(navigations).toHaveLength(1));
+  const { id } = navigations[0].params;
+  await expectAlbums(me, id, { Sunday: 3 });
+
+  unmount();
+  renderScreen(() => <CorrectionHints scope={{ kind: 'trail', id }} />);
+  await screen.findByText(/^Nikon records no time zone/);
 });
 
 test('a draft that version 0.1.0 left unfinished opens with its choices', async () => {

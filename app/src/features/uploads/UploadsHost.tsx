@@ -12,7 +12,7 @@ import { onSignOut, useAccount, useOnline } from '../../services/api';
 import { AccessExplainer } from './AccessExplainer';
 import { isQueueInView } from './inView';
 import { discardItems, wipeQueue } from './queue/actions';
-import { tally } from './queue/item';
+import { albumOf, tally } from './queue/item';
 import { resume, runQueue } from './queue/runner';
 import { queue, shown } from './queue/state';
 
@@ -38,7 +38,8 @@ export function UploadsHost() {
   const go = useGo();
   const { underWay, ready, duplicates, failed, needAlbum, progress } = useStore(
     shown,
-    useShallow(({ items }) => tally(items)),
+    // A proposal lists the files that it refused, so they are not announced at every start.
+    useShallow(({ items }) => tally(items.filter(albumOf))),
   );
   const idle = underWay === 0;
 
