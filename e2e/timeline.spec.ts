@@ -159,7 +159,7 @@ test('on a wide screen, timeline and map follow each other', async ({ server, op
   await photos(page).first().hover();
   await page.mouse.wheel(0, 600);
   await dayBar(page).click();
-  await button(page, 'Day 9 · Mon 18 May').click();
+  await button(page, /^Day 9 · Mon 18 May/).click();
   await expect(page.getByText(/^Day 9 · 10:18/)).toBeVisible();
 
   await button(page, 'Replay the route').click();
