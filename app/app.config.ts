@@ -9,7 +9,7 @@ const mapsKey = process.env.ANDROID_MAPS_KEY;
 const config: ExpoConfig = {
   name: 'Travel Memory',
   slug: 'travel-memory',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'travelmemory',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
