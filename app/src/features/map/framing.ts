@@ -26,13 +26,20 @@ const ROOMY_HEIGHT = 400;
 
 export const withinZooms = (zoom: number) => Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
 
+/** Between whole zooms a browser scales its tiles. At these steps their labels stay easy to read. */
+const ZOOM_STEPS = [0, 0.2, 0.4, 0.8];
+
+function legibleZoom(most: number): number {
+  const whole = Math.floor(most);
+  return whole + (ZOOM_STEPS.findLast((step) => whole + step <= most) ?? 0);
+}
+
 function frame(bounds: Bounds, { width, height }: Size, minZoom: number, maxZoom: number): Camera {
   const share = Math.min(1, height / ROOMY_HEIGHT) ** 2;
   // Pins stand above their positions.
   const headroom = PIN_SIZE + PIN_LIFT + BUTTON_ROOM * share;
   const fitted = cameraFor(bounds, { width, height: height - headroom }, PADDING * share, maxZoom);
-  // Whole zooms keep the base map sharp. Rounding up a little only eats into the padding.
-  const zoom = withinZooms(Math.max(minZoom, Math.floor(fitted.zoom + 0.05)));
+  const zoom = withinZooms(Math.max(minZoom, legibleZoom(fitted.zoom)));
   const { x, y } = toMapPoint(fitted.centre);
   return { centre: fromMapPoint({ x, y: y - headroom / 2 / (WORLD_PIXELS * 2 ** zoom) }), zoom };
 }

@@ -2,7 +2,7 @@
 
 import 'leaflet/dist/leaflet.css';
 import './map.css';
-import { lngNear, mapColors, middleLng } from '@travel-memory/core';
+import { lngNear, mapColors, middleLng, type LatLng } from '@travel-memory/core';
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStreetMap } from '../../../../data/maps';
@@ -17,6 +17,13 @@ import { onCopy, showCursor, showPins, showRoute } from './overlays.web';
 function shownOn(map: L.Map, item: L.Layer | L.Control) {
   item.addTo(map);
   return () => void item.remove();
+}
+
+/** A route is fitted between whole zooms. Zooming by hand ends on one, where tiles are sharpest. */
+function lookAt(map: L.Map, centre: LatLng, zoom: number) {
+  map.options.zoomSnap = 0;
+  map.setView(centre, zoom);
+  map.options.zoomSnap = 1;
 }
 
 function Contents({ map, plot, size, target, cursor, ...on }: SurfaceProps & { map: L.Map }) {
@@ -35,7 +42,7 @@ function Contents({ map, plot, size, target, cursor, ...on }: SurfaceProps & { m
 
   useEffect(() => void map.invalidateSize({ animate: false }), [map, size]);
   useEffect(() => {
-    const go = () => map.setView(onCopy(target.centre, copy), target.zoom);
+    const go = () => lookAt(map, onCopy(target.centre, copy), target.zoom);
     // Leaflet drops a move that is asked for while it zooms.
     if (!map.getPane('mapPane')?.classList.contains('leaflet-zoom-anim')) return void go();
     map.once('moveend', go);
@@ -74,8 +81,6 @@ export default function LeafletMap(props: SurfaceProps) {
   useEffect(() => {
     const animated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
     const made = L.map(element.current!, {
-      center: first.target.centre,
-      zoom: first.target.zoom,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       zoomControl: false,
@@ -86,6 +91,7 @@ export default function LeafletMap(props: SurfaceProps) {
       // With no route there is no copy of the world to prefer, so the map keeps to the first.
       worldCopyJump: !first.plot.bounds,
     });
+    lookAt(made, first.target.centre, first.target.zoom);
     made.attributionControl.setPrefix(false);
     setMap(made);
     // After the contents have taken themselves off it.

@@ -14,6 +14,12 @@
   mix-blend-mode: normal;
 }
 
+/* Scaled tiles would show hairlines between them, so they overlap a little. */
+.map .leaflet-tile-container:not([style*='scale(1)']) .leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+}
+
 .map .leaflet-container[data-globe] {
   background: var(--map-water);
 }
