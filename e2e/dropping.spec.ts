@@ -72,7 +72,7 @@ test('a folder dropped on Create is taken whole after one question, and can be d
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(button(page, /^From photos/)).toContainText('Nothing to sort');
 
-  await page.reload();
+  await page.goto('/create');
   await expect(button(page, /^From photos/)).toBeVisible();
   await drop(page, { 'one.jpg': await shot('one') });
   await expect(button(page, /, .* 1 photo$/)).toBeVisible();
