@@ -86,3 +86,10 @@ jest.mock('../components/modalTurns', () => ({
   noteModalClosing() {},
   whenModalsAllow: (action) => action(),
 }));
+
+// Under Jest the phone's socket is Node's, whose closing handshake would keep a worker from ending.
+jest.mock('ws', () => {
+  const ws = jest.requireActual('ws');
+  ws.prototype.close = ws.prototype.terminate;
+  return ws;
+});

@@ -13,6 +13,7 @@ const PAGES_SAVED = 5;
 const KINDS_SAVED: unknown[] = ['content', 'people', 'basemap', 'chat', 'notifications'];
 
 const unsaved = new Set<Query>();
+let saveTimer: ReturnType<typeof setTimeout> | undefined;
 const currentUserId = () => signedInUserId(useSession.getState());
 
 function firstPages(data: unknown) {
@@ -22,6 +23,7 @@ function firstPages(data: unknown) {
 }
 
 function saveNow() {
+  clearTimeout(saveTimer);
   const userId = currentUserId();
   const queries = [...unsaved].filter(({ state }) => state.data !== undefined);
   unsaved.clear();
@@ -38,7 +40,7 @@ function saveNow() {
 
 function saveSoon(query: Query) {
   if (!KINDS_SAVED.includes(query.queryKey[0])) return;
-  if (unsaved.size === 0) setTimeout(saveNow, SAVE_DELAY_MS);
+  if (unsaved.size === 0) saveTimer = setTimeout(saveNow, SAVE_DELAY_MS);
   unsaved.add(query);
 }
 
@@ -87,6 +89,7 @@ function onContact(made: boolean) {
 export function enableOfflineReading() {
   const stops = [
     watchAnswers(),
+    saveNow,
     onlineManager.subscribe(onContact),
     focusManager.subscribe(onContact),
     useSession.subscribe((now, before) => {
