@@ -2,7 +2,7 @@
 
 import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto, Person } from '@travel-memory/core';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { contentWidths, useWide } from '../../components/layout';
 import { refreshContent } from '../../data/cache';
@@ -38,10 +38,7 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   const columns = Math.max(3, Math.floor(width / TILE_SIDE));
   const pending = usePendingPhotos(albumId, photos);
   const days = useMemo(() => dayRowsOf(photos), [photos]);
-  const latest = useMemo(() => gridRowsOf(days, pending, columns), [days, pending, columns]);
-  // Uploads change a screenful of tiles at once while the cores are busy, so that is drawn in slices.
-  const deferred = useDeferredValue(latest);
-  const rows = pending.length > 0 ? deferred : latest;
+  const rows = useMemo(() => gridRowsOf(days, pending, columns), [days, pending, columns]);
   const headings = useMemo(
     () => rows.flatMap(({ kind }, index) => (kind === 'day' ? index : [])),
     [rows],
