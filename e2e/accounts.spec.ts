@@ -142,3 +142,14 @@ test('signing out offline holds in every tab, and reaches the server at the next
   await expect.poll(() => context.cookies()).toEqual([]);
   expect(await sessions()).toHaveLength(1);
 });
+
+test('cookies alone let nobody in once the browser has cleared its storage', async ({
+  open,
+  server,
+}) => {
+  const page = await open(await server.signUp('Mara'), '/profile');
+  await expect(tab(page, 'Profile')).toBeVisible();
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await expect(button(page, 'Sign in')).toBeVisible();
+});

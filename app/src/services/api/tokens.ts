@@ -3,7 +3,6 @@
 import { accountsApi, MINUTE, SECOND } from '@travel-memory/core';
 import { jwtDecode } from 'jwt-decode';
 import { t } from '../../i18n';
-import { isOnline } from './connection';
 import { loadAbandoned, loadTokens, usesCookies } from './credentials';
 import { ApiError, hasStatus } from './error';
 import { beginSession, expireSession, forgetSession, storedAccount, useSession } from './session';
@@ -51,7 +50,10 @@ export async function freshAccessToken(refused?: string): Promise<string> {
   return refreshing;
 }
 
-/** At start. A known user is let in without waiting for the network. */
+/**
+ * At start. A known user is let in without waiting for the network. Cookies alone let nobody in: a browser
+ * that has cleared its storage may also have forgotten a sign-out that was made offline.
+ */
 export async function restoreSession() {
   const [account, tokens] = await Promise.all([storedAccount(), loadTokens()]);
   if (await loadAbandoned()) {
@@ -60,8 +62,5 @@ export async function restoreSession() {
     if (account) await forgetSession();
   } else if (account && (usesCookies || tokens.refreshToken)) {
     useSession.setState({ status: 'signedIn', account, ...tokens });
-  } else if (usesCookies && isOnline()) {
-    // Browsers clear a site's storage sooner than its cookies.
-    await exchange();
   }
 }
