@@ -2,12 +2,12 @@
 
 import type { JourneyPhoto, Person } from '@travel-memory/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { formatTime } from '../../components/format';
 import { photoPath, Picture } from '../../components/Picture';
 import { Tap } from '../../components/Tap';
+import { Tick } from '../../components/Tick';
 import { t } from '../../i18n';
 import { gridItem } from '../../services/keyboard';
 import { useColors } from '../../theme';
@@ -66,18 +66,7 @@ export const PhotoTile = memo(function PhotoTile({
           style={styles.badge}
         />
       )}
-      {state && state !== 'locked' && (
-        <View
-          style={[
-            styles.tick,
-            {
-              borderColor: colors.onOverlay,
-              backgroundColor: selected ? colors.primary : colors.overlay,
-            },
-          ]}>
-          {selected && <Icon source="check" size={16} color={colors.onPrimary} />}
-        </View>
-      )}
+      {state && state !== 'locked' && <Tick checked={selected} />}
     </Tap>
   );
 });
@@ -88,15 +77,4 @@ const styles = StyleSheet.create({
   selected: { padding: 10 },
   inset: { borderRadius: 10 },
   badge: { position: 'absolute', right: 5, bottom: 5 },
-  tick: {
-    position: 'absolute',
-    left: 5,
-    top: 5,
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    borderWidth: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

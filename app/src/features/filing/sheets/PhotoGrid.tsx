@@ -2,8 +2,7 @@
 
 import { isDated, type ProposalPhoto } from '@travel-memory/core';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
-import { useColors } from '../../../theme';
+import { Tick } from '../../../components/Tick';
 import { QueuedThumb } from '../../uploads';
 import { useQueueItem } from '../thumbs';
 import { momentOf } from '../words';
@@ -17,10 +16,8 @@ type Props = {
 type TileProps = Pick<Props, 'role' | 'onPress'> & { photo: ProposalPhoto; checked: boolean };
 
 function Tile({ photo, role, checked, onPress }: TileProps) {
-  const colors = useColors();
   const item = useQueueItem(photo.id);
   if (!item) return null;
-  const backgroundColor = checked ? colors.brand : colors.overlay;
   return (
     <Pressable
       role={role}
@@ -31,11 +28,7 @@ function Tile({ photo, role, checked, onPress }: TileProps) {
       <View style={styles.picture}>
         <QueuedThumb item={item} />
       </View>
-      {(checked || role === 'checkbox') && (
-        <View style={[styles.mark, { backgroundColor, borderColor: colors.onOverlay }]}>
-          {checked && <Icon source="check" size={16} color={colors.onBrand} />}
-        </View>
-      )}
+      {(checked || role === 'checkbox') && <Tick checked={checked} />}
     </Pressable>
   );
 }
@@ -58,15 +51,4 @@ const styles = StyleSheet.create({
   tile: { flex: 1 / 3, aspectRatio: 1 },
   chosen: { transform: [{ scale: 0.9 }] },
   picture: { position: 'absolute', inset: 2, borderRadius: 8, overflow: 'hidden' },
-  mark: {
-    position: 'absolute',
-    top: 7,
-    left: 7,
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    borderWidth: 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });
