@@ -2,6 +2,7 @@
 
 import { limits } from '@travel-memory/core';
 import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { chunksOf } from './chunks';
 import type { Db } from './engine';
 
 /** A name for the SQL of each hot query, under which PostgreSQL keeps its plan. */
@@ -51,11 +52,10 @@ export const preparedForIds =
     );
 
     return async (db: Db, ids: Iterable<string>, args: Args): Promise<Result[]> => {
-      const distinct = [...new Set(ids)];
       const rows = [];
-      for (let start = 0; start < distinct.length; start += limits.pageSize) {
+      for (const page of chunksOf([...new Set(ids)], limits.pageSize)) {
         // No id is empty, so the spare places match nothing.
-        const filled = names.map((name, index) => [name, distinct[start + index] ?? '']);
+        const filled = names.map((name, index) => [name, page[index] ?? '']);
         rows.push(...(await run(db, Object.assign(Object.fromEntries(filled), args))));
       }
       return rows;
