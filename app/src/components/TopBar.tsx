@@ -34,6 +34,7 @@ function ProgressLine({ loading }: { loading?: boolean }) {
           indeterminate={uploaded === null}
           // Easing each small step would keep the page drawing frames all through an upload.
           animatedValue={uploaded ?? undefined}
+          aria-valuenow={uploaded === null ? undefined : Math.round(uploaded * 100)}
           style={[styles.line, { backgroundColor: colors.primaryContainer }]}
         />
       )}
