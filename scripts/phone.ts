@@ -8,8 +8,8 @@ import { createRequire } from 'node:module';
 import { networkInterfaces, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { exitOnOperatorError, OperatorError } from '../server/src/errors';
-import { readSettings } from '../server/src/settings';
+import { exitOnOperatorError, OperatorError } from '../server/src/foundation/errors';
+import { readSettings } from '../server/src/foundation/settings';
 import { startServer } from '../server/src/start';
 
 async function run(dataDir: string) {

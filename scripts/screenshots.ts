@@ -9,7 +9,7 @@ import sharp from 'sharp';
 import { launchOptions } from '../e2e/support/chromium';
 import { cameraJpeg } from '../e2e/support/images';
 import { PHONE, pickFiles, signIn } from '../e2e/support/pages';
-import { readSettings } from '../server/src/settings';
+import { readSettings } from '../server/src/foundation/settings';
 import { startServer } from '../server/src/start';
 import { fillDemo } from './demo';
 import { paint } from './demo/paint';

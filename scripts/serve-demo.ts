@@ -2,8 +2,8 @@
 
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { serve } from '../server/src/commands/serve';
-import { exitOnOperatorError } from '../server/src/errors';
-import { readSettings, type Settings } from '../server/src/settings';
+import { exitOnOperatorError } from '../server/src/foundation/errors';
+import { readSettings, type Settings } from '../server/src/foundation/settings';
 import { startServer } from '../server/src/start';
 import { fillDemo } from './demo';
 import { emailOf, SAMPLE_PASSWORD } from './demo/people';

@@ -4,7 +4,7 @@ import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
-import { GEODATA_FILES } from '../../server/src/places/files';
+import { GEODATA_FILES } from '../../server/src/foundation/places/files';
 
 const require = createRequire(import.meta.url);
 

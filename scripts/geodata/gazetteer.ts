@@ -2,7 +2,7 @@
 
 import { foldText, metresBetween, toMapPoint, type LatLng } from '@travel-memory/core';
 import KDBush from 'kdbush';
-import { boxAround, radiusOf } from '../../server/src/places/towns';
+import { boxAround, radiusOf } from '../../server/src/foundation/places/towns';
 import { readPackage, readPackageText } from './files';
 import { everydayName, isNumberedPartOf, isWrittenByPeople, nameWithin } from './names';
 

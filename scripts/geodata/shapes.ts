@@ -6,8 +6,8 @@ import type { Feature, Geometry, Position } from 'geojson';
 import GeoJsonVt from 'geojson-vt';
 import { feature, merge, mesh } from 'topojson-client';
 import type { GeometryCollection, MultiPolygon, Topology } from 'topojson-specification';
-import { emptyTile, SHAPES_MAX_ZOOM, TILE_EXTENT } from '../../server/src/places/shapes';
-import type { Outlines, Path, Shapes } from '../../server/src/places/shapes';
+import { emptyTile, SHAPES_MAX_ZOOM, TILE_EXTENT } from '../../server/src/foundation/places/shapes';
+import type { Outlines, Path, Shapes } from '../../server/src/foundation/places/shapes';
 import { readPackage, writeGeodata } from './files';
 
 type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection>>;

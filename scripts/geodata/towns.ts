@@ -1,8 +1,8 @@
 // Writes the gazetteer: towns, with the regions and countries that they lie in.
 
 import { lngNear, type LatLng } from '@travel-memory/core';
-import { openShapes } from '../../server/src/places/shapes';
-import { boxAround, radiusOf, searchKey } from '../../server/src/places/towns';
+import { openShapes } from '../../server/src/foundation/places/shapes';
+import { boxAround, radiusOf, searchKey } from '../../server/src/foundation/places/towns';
 import { readPackage, writeGeodata } from './files';
 import { readGazetteer, type Entry } from './gazetteer';
 

@@ -10,7 +10,7 @@ const parts = [
   {
     name: 'geodata',
     what: 'the place names and the base map',
-    inputs: ['scripts/geodata', 'server/src/places'],
+    inputs: ['scripts/geodata', 'server/src/foundation/places'],
   },
   { name: 'web', what: 'the browser app (a minute or two)', inputs: ['app', 'scripts/web'] },
 ];

@@ -2,8 +2,8 @@
 // The `travel-memory` command. Each action loads only its own code.
 
 import { program } from 'commander';
-import { exitOnOperatorError } from './errors';
-import { readSettings, SETTINGS_HELP } from './settings';
+import { exitOnOperatorError } from './foundation/errors';
+import { readSettings, SETTINGS_HELP } from './foundation/settings';
 
 const settings = () => readSettings(process.env);
 

@@ -2,20 +2,24 @@
 
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
-import type { Context } from './context';
-import { errorCode, errorText, OperatorError } from './errors';
+import type { Context } from './foundation/context';
+import { errorCode, errorText, OperatorError } from './foundation/errors';
 import { features } from './features';
-import { handleFileRemoval } from './files';
-import { createApp } from './http/app';
-import { routeFor } from './http/route';
-import { createJobs } from './jobs';
-import { createLive } from './live/server';
-import { openPlaces } from './places';
-import { createTokens } from './sessions/tokens';
-import type { Settings } from './settings';
-import { openStorage } from './storage';
-import { createThrottle } from './throttle';
+import { handleFileRemoval } from './foundation/files';
+import { createApp } from './foundation/http/app';
+import { routeFor } from './foundation/http/route';
+import { createJobs } from './foundation/jobs';
+import { createLive } from './foundation/live/server';
+import { openPlaces } from './foundation/places';
+import { createTokens } from './foundation/sessions/tokens';
+import type { Settings } from './foundation/settings';
+import { openStorage } from './foundation/storage';
+import { createThrottle } from './foundation/throttle';
+
+/** This file's source and its bundle both sit two folders below the package. */
+const DIST_DIR = fileURLToPath(new URL('../../dist', import.meta.url));
 
 export type StartOptions = { now?: () => number; inMemory?: boolean };
 
@@ -35,13 +39,13 @@ export async function startServer(
   settings: Settings,
   { now = Date.now, inMemory }: StartOptions = {},
 ) {
-  const app = await createApp(settings);
+  const app = await createApp(settings, DIST_DIR);
   const { log } = app;
   const { db, engine, files, close: closeStorage } = await openStorage(settings, { inMemory });
   const tokens = await createTokens(db, now);
   const jobs = createJobs({ db, engine, log, now });
   const live = await createLive(app.server, { db, engine, tokens, log });
-  const places = openPlaces(join(settings.distDir, 'geodata'));
+  const places = openPlaces(join(DIST_DIR, 'geodata'));
   const throttle = createThrottle(settings.rateLimits);
   const ctx: Context = {
     settings,

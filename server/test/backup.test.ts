@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { tableNames } from '../src/db/tables';
+import { tableNames } from '../src/foundation/db/tables';
 import {
   callerFor,
   createDatabase,

@@ -2,7 +2,7 @@
 
 import { MINUTE } from '@travel-memory/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { rateLimits } from '../src/throttle';
+import { rateLimits } from '../src/foundation/throttle';
 import { connectSocket, PASSWORD, startTestServer, type TestUser } from './support';
 import { serverForFile } from './support/suite';
 

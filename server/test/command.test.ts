@@ -9,8 +9,8 @@ import { COOKIE_SESSION_HEADER } from '@travel-memory/core';
 import Database from 'better-sqlite3';
 import { generate } from 'selfsigned';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { readSettings } from '../src/settings';
-import { DATABASE_FILE } from '../src/storage';
+import { readSettings } from '../src/foundation/settings';
+import { DATABASE_FILE } from '../src/foundation/storage';
 import { createLayers, PASSWORD, runCommand, uploadPhoto } from './support';
 import { scratchFolder, scratchProcess, scratchServer, scratchSocket } from './support/scratch';
 

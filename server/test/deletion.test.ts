@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DAY } from '@travel-memory/core';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { newId } from '../src/ids';
+import { newId } from '../src/foundation/ids';
 import {
   addCoEditor,
   befriend,

@@ -1,7 +1,7 @@
 // Puts another user's ids into each id field of each request body, one field at a time.
 
 import { expect, test } from 'vitest';
-import { tableNames } from '../src/db/tables';
+import { tableNames } from '../src/foundation/db/tables';
 import { buildWorld, members } from './support/roles';
 import { roleTable } from './support/roleTable';
 import { serverForFile } from './support/suite';

@@ -2,7 +2,7 @@
 
 import { limits } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
-import { allow } from '../src/access';
+import { allow } from '../src/foundation/access';
 import { addCoEditor, createLayers, uploadForm, uploadPhoto } from './support';
 import { addAlbum, filesOf, notificationsOf, statusOf } from './support/reshaping';
 import { serverForFile } from './support/suite';

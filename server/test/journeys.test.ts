@@ -1,8 +1,8 @@
 import { get } from 'node:http';
 import { metresBetween, unpackJourney } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
-import { chunksOf } from '../src/db';
-import { loadDigests } from '../src/journeys';
+import { chunksOf } from '../src/foundation/db';
+import { loadDigests } from '../src/features/journeys';
 import { addCoEditor, createLayers, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
 

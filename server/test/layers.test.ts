@@ -2,8 +2,8 @@
 
 import { limits } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
-import { insertAlbums, insertSubTrails } from '../src/layers';
-import { changeTrail } from '../src/summaries';
+import { insertAlbums, insertSubTrails } from '../src/features/layers';
+import { changeTrail } from '../src/foundation/summaries';
 import { addCoEditor, befriend, createLayers, uploadPhoto } from './support';
 import {
   addAlbum,

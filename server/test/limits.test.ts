@@ -1,6 +1,6 @@
 import { limits } from '@travel-memory/core';
 import { expect, test } from 'vitest';
-import { rateLimits } from '../src/throttle';
+import { rateLimits } from '../src/foundation/throttle';
 import { createLayers, PASSWORD, uploadForm, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
 

@@ -1,8 +1,8 @@
 import { formatClock, HOUR, resolveTimes, shownClock } from '@travel-memory/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { previewTimes } from '../src/photos';
-import { timedOf } from '../src/photos/times';
+import { previewTimes } from '../src/features/photos';
+import { timedOf } from '../src/features/photos/times';
 import { addCoEditor, createLayers, uploadPhoto, type TestUser } from './support';
 import { serverForFile } from './support/suite';
 

@@ -2,7 +2,7 @@
 
 import { metresBetween, placeKey, unpackJourney } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
-import { openPlaces } from '../src/places';
+import { openPlaces } from '../src/foundation/places';
 import { createLayers, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
 

@@ -3,8 +3,8 @@
 import { foldText } from '@travel-memory/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { chunksOf } from '../src/db';
-import { newId } from '../src/ids';
+import { chunksOf } from '../src/foundation/db';
+import { newId } from '../src/foundation/ids';
 import { befriend, createLayers, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
 

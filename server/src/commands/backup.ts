@@ -6,11 +6,11 @@ import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import pLimit from 'p-limit';
-import { copyRows } from '../db';
-import { errorText, OperatorError } from '../errors';
-import { diskStore, type FileStore } from '../files';
-import type { Settings } from '../settings';
-import { DATABASE_FILE, FILES_FOLDER, type Storage } from '../storage';
+import { copyRows } from '../foundation/db';
+import { errorText, OperatorError } from '../foundation/errors';
+import { diskStore, type FileStore } from '../foundation/files';
+import type { Settings } from '../foundation/settings';
+import { DATABASE_FILE, FILES_FOLDER, type Storage } from '../foundation/storage';
 import { keysInUse, withExistingStorage, withStorage } from './stored';
 
 const asDataFolder = (settings: Settings, dataDir: string): Settings => ({

@@ -1,7 +1,7 @@
 // Compares the database with the stored files. It changes nothing.
 
-import { cardKeyOf } from '../pictures';
-import type { Settings } from '../settings';
+import { cardKeyOf } from '../features/pictures';
+import type { Settings } from '../foundation/settings';
 import { keysInUse, withExistingStorage } from './stored';
 
 export const check = (settings: Settings) =>

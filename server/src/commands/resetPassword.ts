@@ -1,11 +1,11 @@
 // There is no mail service, so a forgotten password is reset by the operator.
 
 import { randomBytes } from 'node:crypto';
-import { transact } from '../db';
-import { OperatorError } from '../errors';
-import { insertJob } from '../jobs';
-import { CLOSE_SOCKETS, hashPassword } from '../sessions';
-import type { Settings } from '../settings';
+import { transact } from '../foundation/db';
+import { OperatorError } from '../foundation/errors';
+import { insertJob } from '../foundation/jobs';
+import { CLOSE_SOCKETS, hashPassword } from '../foundation/sessions';
+import type { Settings } from '../foundation/settings';
 import { withExistingStorage } from './stored';
 
 export const resetPassword = (settings: Settings, typed: string) =>

@@ -1,7 +1,7 @@
 // Serves until a signal, then lets the requests under way finish.
 
 import { SECOND } from '@travel-memory/core';
-import type { Settings } from '../settings';
+import type { Settings } from '../foundation/settings';
 import { startServer } from '../start';
 
 const GRACE = 10 * SECOND;

@@ -2,10 +2,10 @@
 
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Db } from '../db';
-import { OperatorError } from '../errors';
-import type { Settings } from '../settings';
-import { DATABASE_FILE, openStorage, type Storage } from '../storage';
+import type { Db } from '../foundation/db';
+import { OperatorError } from '../foundation/errors';
+import type { Settings } from '../foundation/settings';
+import { DATABASE_FILE, openStorage, type Storage } from '../foundation/storage';
 
 export async function withStorage<Result>(
   settings: Settings,

@@ -10,7 +10,7 @@ import { promisify } from 'node:util';
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import { DAY } from '@travel-memory/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { transact } from '../../src/db';
+import { transact } from '../../src/foundation/db';
 import {
   callerFor,
   createDatabase,

@@ -1,7 +1,7 @@
 // The cast of the route-by-role test, and the usual patterns of who gets what answer.
 
-import { newId } from '../../src/ids';
-import { hashPassword } from '../../src/sessions';
+import { newId } from '../../src/foundation/ids';
+import { hashPassword } from '../../src/foundation/sessions';
 import { callerFor, PASSWORD, type Client } from './client';
 import { createLayers, uploadPhoto } from './factories';
 import type { TestServer } from './server';

@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/foundation/settings';
 import { startServer } from '../../src/start';
 import { clientFor } from './client';
 

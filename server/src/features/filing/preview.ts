@@ -1,0 +1,36 @@
+// The time and place that each photo of a batch would get.
+
+import { positionOf, type BodyOf, type filingApi, type LatLng } from '@travel-memory/core';
+import type { Context } from '../../foundation/context';
+import { previewTimes, type Origin } from '../photos';
+import { isoTime } from '../../foundation/views';
+
+type Metas = BodyOf<typeof filingApi.previewPhotos>['photos'];
+
+export async function previewPhotos(ctx: Context, origin: Origin, metas: Metas) {
+  const times = await previewTimes(ctx, origin, metas);
+  let failure: unknown;
+  function placeAt(at: LatLng) {
+    try {
+      return ctx.places.near(at);
+    } catch (error) {
+      // Without names the photos are still grouped by position, and named by their dates.
+      failure = error;
+      return null;
+    }
+  }
+
+  const photos = times.map(({ takenAt, utcOffsetMinutes, timeSource }, index) => {
+    const at = positionOf(metas[index] ?? {});
+    return {
+      takenAt: isoTime(takenAt),
+      utcOffsetMinutes,
+      timeSource,
+      lat: at?.lat ?? null,
+      lng: at?.lng ?? null,
+      place: at && placeAt(at),
+    };
+  });
+  if (failure) ctx.log.warn({ err: failure }, 'The places of a proposal could not be named');
+  return photos;
+}

@@ -1,0 +1,95 @@
+// Inviting, answering, revoking and leaving. Who co-edits is no news for the feed.
+
+import { sharingApi } from '@travel-memory/core';
+import { allow, type Checked } from '../../foundation/access';
+import { chunksOf, type Row, type Tx } from '../../foundation/db';
+import { HttpError } from '../../foundation/errors';
+import type { Feature } from '../../foundation/http';
+import { keepHomesHidden, removePhotos } from '../photos';
+import { changeTrail, claimTrail } from '../../foundation/summaries';
+import { unseat } from './editors';
+import { sendInvite } from './send';
+import { readCoEditors, readInvite, visiblePeople } from './views';
+
+type Shared = { trail: Row<'trails'>; album?: Row<'albums'> };
+
+export const invites: Feature = (route, ctx) => {
+  const { db } = ctx;
+  const quietly = <Result>(trailId: string, work: (tx: Tx) => Promise<Result>) =>
+    changeTrail(ctx, trailId, work, { quiet: true });
+
+  route(sharingApi.listPeople, allow.member, async ({ userId, body }) => ({
+    people: await visiblePeople(db, userId, body.userIds),
+  }));
+
+  route(sharingApi.listCoEditors, allow.ownTrail, async ({ subject }) => ({
+    coEditors: await readCoEditors(db, subject.trail),
+  }));
+
+  route(sharingApi.inviteToAlbum, allow.ownAlbum, ({ subject, recheck, body }) =>
+    quietly(subject.trail.id, async (tx) => {
+      const { trail, album } = await recheck(tx);
+      return readInvite(tx, await sendInvite(ctx, tx, trail, [album], body.toId));
+    }),
+  );
+
+  route(sharingApi.inviteToTrail, allow.ownTrail, ({ subject, recheck, body }) =>
+    quietly(subject.trail.id, async (tx) => {
+      const { trail } = await recheck(tx);
+      const albums = await tx
+        .selectFrom('albums')
+        .select(['id', 'title'])
+        .where('trailId', '=', trail.id)
+        .orderBy('createdAt')
+        .execute();
+      if (albums.length === 0)
+        throw new HttpError(409, 'no_albums', 'Add an album first, then invite people to it.');
+      const sent = [];
+      for (const toId of new Set(body.toIds))
+        sent.push(await readInvite(tx, await sendInvite(ctx, tx, trail, albums, toId)));
+      return { invites: sent };
+    }),
+  );
+
+  route(sharingApi.getInvite, allow.viewInvite, ({ params }) => readInvite(db, params.id));
+
+  const answer =
+    (status: 'accepted' | 'declined') =>
+    ({ subject, recheck }: Checked<{ invite: Row<'invites'> }>) =>
+      quietly(subject.invite.trailId, async (tx) => {
+        const { id, trailId, toId: userId, status: before } = (await recheck(tx)).invite;
+        if (before === status) return readInvite(tx, id);
+        if (before !== 'pending')
+          throw new HttpError(409, 'invite_closed', 'This invite is no longer open.');
+        await tx.updateTable('invites').set({ status }).where('id', '=', id).execute();
+        const invite = await readInvite(tx, id);
+        for (const ids of chunksOf(invite.albumIds))
+          await tx
+            .insertInto('albumEditors')
+            .values(ids.map((albumId) => ({ albumId, userId, trailId })))
+            .execute();
+        return invite;
+      });
+  route(sharingApi.acceptInvite, allow.answerInvite, answer('accepted'));
+  route(sharingApi.declineInvite, allow.answerInvite, answer('declined'));
+
+  const revoke = (call: { subject: Shared; params: { userId: string } }) => {
+    const { trail, album } = call.subject;
+    return quietly(trail.id, (tx) => unseat(tx, trail.id, call.params.userId, album?.id));
+  };
+  route(sharingApi.revokeAlbumEditor, allow.ownAlbum, revoke);
+  route(sharingApi.revokeTrailEditor, allow.ownTrail, revoke);
+
+  const leave = (call: Checked<Shared> & { userId: string; body: { removePhotos: boolean } }) =>
+    quietly(call.subject.trail.id, async (tx) => {
+      const { trail, album } = await call.recheck(tx);
+      await unseat(tx, trail.id, call.userId, album?.id);
+      if (!call.body.removePhotos) return;
+      await keepHomesHidden(ctx, tx, trail, call.userId);
+      const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };
+      if ((await removePhotos(ctx, tx, theirs)).length > 0)
+        await claimTrail(tx, trail.id, ctx.now());
+    });
+  route(sharingApi.leaveAlbum, allow.coEditAlbum, leave);
+  route(sharingApi.leaveTrail, allow.coEditTrail, leave);
+};

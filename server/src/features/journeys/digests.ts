@@ -1,0 +1,115 @@
+// Each trail's journey in brief. Every feed page needs twenty, so they are stored, and built again
+// on the first read after a change.
+
+import {
+  figuresOf,
+  highlightsOf,
+  isLocated,
+  simplifyRoute,
+  type Digest,
+  type Figures,
+  type JourneyPhoto,
+  type LatLng,
+} from '@travel-memory/core';
+import type { Context } from '../../foundation/context';
+import { preparedForIds, transact } from '../../foundation/db';
+import { blockedAmong } from './blocked';
+import { journeyLoader } from './cache';
+import type { JourneyTrail } from './read';
+
+export type RoutedDigest = Digest & { route: LatLng[] };
+
+type Stored = Figures & {
+  highlights: Pick<JourneyPhoto, 'id' | 'color' | 'uploaderId'>[];
+  route: LatLng[];
+};
+
+/** About a metre, which keeps the stored text short. */
+const rounded = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
+
+const digestOf = (photos: JourneyPhoto[]): Stored => ({
+  ...figuresOf(photos),
+  highlights: highlightsOf(photos).map(({ id, color, uploaderId }) => ({ id, color, uploaderId })),
+  route: simplifyRoute(photos.filter(isLocated)).map(({ lat, lng }) => ({
+    lat: rounded(lat),
+    lng: rounded(lng),
+  })),
+});
+
+const idsOf = (trails: JourneyTrail[]) => trails.map(({ id }) => id);
+
+async function rebuild(ctx: Context, trails: JourneyTrail[]) {
+  const load = journeyLoader(ctx, trails);
+  const built = await Promise.all(
+    trails.map(async (trail) => ({
+      trailId: trail.id,
+      version: trail.version,
+      json: JSON.stringify(digestOf((await load(trail)).photos)),
+    })),
+  );
+  await transact(ctx.db, async (tx) => {
+    // A trail that was changed or deleted meanwhile, or is being so now, gets nothing stored.
+    const query = tx
+      .selectFrom('trails')
+      .select(['id', 'version'])
+      .where('id', 'in', idsOf(trails));
+    const held = await ctx.engine.lockRows(query, { skipLocked: true }).execute();
+    const versions = new Map(held.map(({ id, version }) => [id, version]));
+    const current = built.filter(({ trailId, version }) => versions.get(trailId) === version);
+    if (current.length === 0) return;
+    await tx
+      .insertInto('digests')
+      .values(current)
+      .onConflict((conflict) =>
+        conflict.column('trailId').doUpdateSet((eb) => ({
+          version: eb.ref('excluded.version'),
+          json: eb.ref('excluded.json'),
+        })),
+      )
+      .execute();
+  });
+  return built;
+}
+
+const storedDigests = preparedForIds()((db, ids) =>
+  db.selectFrom('digests').selectAll().where('trailId', 'in', ids),
+);
+
+async function readOrRebuild(ctx: Context, trails: JourneyTrail[]): Promise<Map<string, Stored>> {
+  const versions = new Map(trails.map(({ id, version }) => [id, version]));
+  const stored = await storedDigests(ctx.db, idsOf(trails), {});
+  const rows = stored.filter(({ trailId, version }) => versions.get(trailId) === version);
+  const stale = trails.filter(({ id }) => !rows.some(({ trailId }) => trailId === id));
+  if (stale.length > 0) rows.push(...(await rebuild(ctx, stale)));
+  return new Map(rows.map(({ trailId, json }) => [trailId, JSON.parse(json) as Stored]));
+}
+
+/**
+ * A digest for each of the trails, in a fixed number of queries. With `viewerId`, highlights by
+ * anyone in a block with them are left out. Not for use inside a transaction.
+ */
+export async function loadDigests(
+  ctx: Context,
+  trails: JourneyTrail[],
+  viewerId?: string,
+): Promise<Map<string, RoutedDigest>> {
+  const stored = await readOrRebuild(
+    ctx,
+    trails.filter((trail) => trail.photoCount > 0),
+  );
+  const guestIds = trails.flatMap(({ id, ownerId }) =>
+    (stored.get(id)?.highlights ?? [])
+      .map(({ uploaderId }) => uploaderId)
+      .filter((uploaderId) => uploaderId !== ownerId),
+  );
+  const blocked = viewerId ? await blockedAmong(ctx.db, viewerId, guestIds) : [];
+  return new Map(
+    trails.map(({ id }) => {
+      const digest = stored.get(id) ?? digestOf([]);
+      const highlights = digest.highlights
+        .filter(({ uploaderId }) => !blocked.includes(uploaderId))
+        .map((photo) => ({ id: photo.id, color: photo.color }));
+      return [id, { ...digest, highlights }];
+    }),
+  );
+}

@@ -1,0 +1,62 @@
+// The transaction that every edit and deletion of photos runs in, and the writing of edits.
+
+import type { Context } from '../../foundation/context';
+import { updateEach, type Db, type Row, type Tx } from '../../foundation/db';
+import { changeTrail, summarise } from '../../foundation/summaries';
+import { keepHomesHidden } from './homes';
+import { retryNaming } from './naming';
+import type { Patch } from './patches';
+import { settleTimes, timesOf } from './times';
+
+type Photo = Row<'photos'>;
+type InTrail = { trail: Row<'trails'> };
+
+/** `work` gets the route's subject as it is once the trail is held and access has been checked again. */
+export function changePhotos<Subject extends InTrail, Result>(
+  ctx: Context,
+  call: { userId: string; subject: Subject; recheck: (tx: Db) => Promise<Subject> },
+  work: (tx: Tx, subject: Subject) => Promise<Result>,
+): Promise<Result> {
+  return changeTrail(ctx, call.subject.trail.id, async (tx, trail) => {
+    await keepHomesHidden(ctx, tx, trail, call.userId);
+    return work(tx, await call.recheck(tx));
+  });
+}
+
+/** The part of a patch that the photo does not have already. */
+function news(photo: Photo, patch: Patch): Patch {
+  const changed: Record<string, unknown> = {};
+  for (const column of Object.keys(patch) as (keyof Photo)[])
+    if (patch[column] !== photo[column]) changed[column] = patch[column];
+  return changed;
+}
+
+/** Answers with the ids of the photos that their patch really changed. */
+export async function patchPhotos(
+  ctx: Context,
+  tx: Tx,
+  trailId: string,
+  photos: Photo[],
+  patchOf: (photo: Photo) => Patch,
+): Promise<string[]> {
+  const edits = photos
+    .map((before) => ({ before, patch: news(before, patchOf(before)) }))
+    .filter(({ patch }) => Object.keys(patch).length > 0)
+    .map(({ before, patch }) => ({ id: before.id, before, patch, after: { ...before, ...patch } }));
+  const replaced = edits.map(({ before }) => before);
+  const written = edits.map(({ after }) => after);
+  const times = timesOf(ctx, written);
+  for (const [index, { before, patch, after }] of edits.entries()) {
+    Object.assign(patch, news(before, times[index] ?? {}));
+    Object.assign(after, patch);
+  }
+  await updateEach(ctx.engine, tx, 'photos', edits);
+  const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
+  await retryNaming(ctx, tx, trailId, written);
+  await summarise(
+    tx,
+    trailId,
+    [...written, ...moved].map(({ albumId }) => albumId),
+  );
+  return written.map(({ id }) => id);
+}

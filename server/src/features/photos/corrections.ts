@@ -1,0 +1,117 @@
+// One correction for a whole selection of photos.
+
+import {
+  correctionsApi,
+  datesForUndated,
+  isLocated,
+  isTimeGuessed,
+  rezonedReading,
+  shiftedReading,
+  typedReading,
+  zoneRules,
+  type Correction,
+} from '@travel-memory/core';
+import { allow, changeablePhotos } from '../../foundation/access';
+import type { Context } from '../../foundation/context';
+import type { Row, Tx } from '../../foundation/db';
+import { forbidden } from '../../foundation/errors';
+import type { Feature } from '../../foundation/http';
+import { changePhotos, patchPhotos } from './change';
+import { placeColumns } from './naming';
+import { removePlace, setPlace, setTime, undoPlace, undoTime, type Patch } from './patches';
+import { timedOf } from './times';
+
+type Photo = Row<'photos'>;
+type Request = { userId: string; photoIds: string[]; correction: Correction };
+
+async function clocksForUndated(tx: Tx, photos: Photo[], from: 'names' | 'album') {
+  const guessed = photos
+    .filter(isTimeGuessed)
+    .sort((a, b) => a.takenAt - b.takenAt || a.createdAt - b.createdAt);
+  const clocks = new Map<string, number | null | undefined>();
+  for (const albumId of new Set(guessed.map((photo) => photo.albumId))) {
+    const undated = guessed.filter((photo) => photo.albumId === albumId);
+    const dated = await tx
+      .selectFrom('photos')
+      .select(['takenAt', 'utcOffsetMinutes'])
+      .where('albumId', '=', albumId)
+      .where('hidden', '=', 0)
+      .where('timeSource', 'in', ['exif', 'manual'])
+      .execute();
+    const dates = datesForUndated(undated, dated, from);
+    undated.forEach(({ id }, index) => clocks.set(id, dates[index]));
+  }
+  return clocks;
+}
+
+async function patcherFor(
+  ctx: Context,
+  tx: Tx,
+  photos: Photo[],
+  { userId, photoIds, correction }: Request,
+): Promise<(photo: Photo) => Patch> {
+  switch (correction.action) {
+    case 'shift':
+      return (photo) =>
+        setTime(photo, shiftedReading(timedOf(ctx, photo), correction.milliseconds));
+    case 'setZone':
+      return (photo) =>
+        setTime(photo, rezonedReading(timedOf(ctx, photo), correction.zone, correction.keep));
+    case 'dateFromNames':
+    case 'dateFromAlbum': {
+      const clocks = await clocksForUndated(
+        tx,
+        photos,
+        correction.action === 'dateFromNames' ? 'names' : 'album',
+      );
+      return (photo) => {
+        const clock = clocks.get(photo.id);
+        return typeof clock === 'number'
+          ? setTime(photo, typedReading(timedOf(ctx, photo), clock))
+          : {};
+      };
+    }
+    case 'undoTime':
+      return undoTime;
+    case 'setPlace': {
+      const place = placeColumns(ctx, correction, correction.name);
+      return (photo) => setPlace(photo, userId, place);
+    }
+    case 'setEachPlace': {
+      const positions = new Map(photoIds.map((id, index) => [id, correction.positions[index]]));
+      return (photo) => setPlace(photo, userId, placeColumns(ctx, positions.get(photo.id) ?? null));
+    }
+    case 'removePlace':
+      return () => removePlace(ctx);
+    case 'undoPlace':
+      return (photo) => undoPlace(ctx, photo, userId);
+    case 'hidePlace':
+    case 'revealPlace': {
+      if (photos.some((photo) => photo.uploaderId !== userId))
+        throw forbidden('Only the person who added a photo can hide or reveal its place.');
+      const placePrivacy = correction.action === 'hidePlace' ? 'hidden' : 'shown';
+      return (photo) => (isLocated(photo) ? { placePrivacy } : {});
+    }
+  }
+}
+
+export const correctionRoutes: Feature = (route, ctx) => {
+  route(correctionsApi.correctPhotos, allow.viewTrail, (call) =>
+    changePhotos(ctx, call, async (tx, { trail }) => {
+      const { userId, body } = call;
+      const photos = await changeablePhotos(tx, userId, trail, body.photoIds);
+      const patchOf = await patcherFor(ctx, tx, photos, { userId, ...body });
+      return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf) };
+    }),
+  );
+
+  route(correctionsApi.findZones, allow.member, async ({ userId, query }) => {
+    await ctx.throttle('search', userId);
+    const zones = zoneRules();
+    const items = ctx.places.search(query.q).map((town) => {
+      const { zone } = ctx.places.zoneAt(town);
+      return { ...town, zone, offsetMinutes: zones.atInstant(zone, Date.parse(query.at)) };
+    });
+    return { items, nextCursor: null };
+  });
+};

@@ -1,0 +1,71 @@
+// Editing one photo, and deleting one or many.
+
+import {
+  instantReading,
+  parseClock,
+  photosApi,
+  positionOf,
+  typedReading,
+  type PhotoEdit,
+} from '@travel-memory/core';
+import { allow, changeablePhotos } from '../../foundation/access';
+import type { Context } from '../../foundation/context';
+import type { Row, Tx } from '../../foundation/db';
+import { invalidField } from '../../foundation/errors';
+import type { Feature } from '../../foundation/http';
+import { notify } from '../../foundation/live';
+import { changePhotos, patchPhotos } from './change';
+import { placeColumns } from './naming';
+import { removePlace, setPlace, setTime, type Patch } from './patches';
+import { photoDetail } from './reading';
+import { removePhotos } from './removal';
+import { timedOf } from './times';
+
+function placePatch(ctx: Context, photo: Row<'photos'>, userId: string, edit: PhotoEdit): Patch {
+  if (edit.lat === undefined) return {};
+  if (edit.lat === null) return removePlace(ctx);
+  const at = positionOf(edit);
+  if (!at) throw invalidField('lat', '0,0 is not a place. Send null to remove the place.');
+  return setPlace(photo, userId, placeColumns(ctx, at));
+}
+
+function timePatch(ctx: Context, photo: Row<'photos'>, { takenAt, localTime }: PhotoEdit): Patch {
+  const clock = parseClock(localTime);
+  if (clock !== null) return setTime(photo, typedReading(timedOf(ctx, photo), clock));
+  return takenAt ? setTime(photo, instantReading(timedOf(ctx, photo), takenAt)) : {};
+}
+
+export const editingRoutes: Feature = (route, ctx) => {
+  async function remove(tx: Tx, trail: Row<'trails'>, actorId: string, ids: string[]) {
+    const losers = await removePhotos(ctx, tx, { trailId: trail.id, ids });
+    await notify(ctx, tx, losers, {
+      type: 'photosDeleted',
+      actorId,
+      targetId: trail.id,
+      title: trail.title,
+    });
+  }
+
+  route(photosApi.editPhoto, allow.changePhoto, async (call) => {
+    const { userId, body } = call;
+    const edited = await changePhotos(ctx, call, async (tx, { trail, photo }) => {
+      const place = placePatch(ctx, photo, userId, body);
+      const time = timePatch(ctx, { ...photo, ...place }, body);
+      const caption = body.caption ?? photo.caption;
+      await patchPhotos(ctx, tx, trail.id, [photo], () => ({ ...place, ...time, caption }));
+      return call.recheck(tx);
+    });
+    return photoDetail(ctx, userId, edited);
+  });
+
+  route(photosApi.deletePhoto, allow.changePhoto, (call) =>
+    changePhotos(ctx, call, (tx, { trail, photo }) => remove(tx, trail, call.userId, [photo.id])),
+  );
+
+  route(photosApi.deletePhotos, allow.viewTrail, (call) =>
+    changePhotos(ctx, call, async (tx, { trail }) => {
+      await changeablePhotos(tx, call.userId, trail, call.body.photoIds);
+      await remove(tx, trail, call.userId, call.body.photoIds);
+    }),
+  );
+};

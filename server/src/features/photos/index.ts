@@ -1,0 +1,30 @@
+// Photos: uploading, listing, correcting and deleting them.
+
+import type { Feature } from '../../foundation/http';
+import { cameraRoutes } from './cameras';
+import { correctionRoutes } from './corrections';
+import { editingRoutes } from './editing';
+import { hintRoute } from './hints';
+import { handleNaming } from './naming';
+import { readingRoutes } from './reading';
+import { uploadRoute } from './upload';
+
+export { setCameraClock } from './cameras';
+export { changePhotos } from './change';
+export { keepHomesHidden } from './homes';
+export { previewTimes, type Origin } from './recorded';
+export { removePhotos } from './removal';
+
+const parts = [
+  uploadRoute,
+  readingRoutes,
+  editingRoutes,
+  correctionRoutes,
+  cameraRoutes,
+  hintRoute,
+];
+
+export const photos: Feature = (route, ctx) => {
+  handleNaming(ctx);
+  for (const part of parts) part(route, ctx);
+};

@@ -1,0 +1,101 @@
+// Names a photo's place from the gazetteer. A failed look-up leaves it unnamed, for a job to retry.
+
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isLocated, MINUTE, type LatLng } from '@travel-memory/core';
+import type { Context } from '../../foundation/context';
+import { chunksOf, transact, updateEach, type Db, type Tx } from '../../foundation/db';
+import type { Naming } from '../../foundation/places';
+import { claimTrail, summarise } from '../../foundation/summaries';
+
+const NAME_PLACES = 'name-places';
+/** A migration asks for this when the gazetteer's names have changed. */
+const RENAME_PLACES = 'rename-places';
+const TRAILS_PER_JOB = 100;
+const LOOK_UPS_PER_TURN = 100;
+
+const UNNAMED: Naming = { place: null, district: null };
+
+const nameColumns = ({ place, district }: Naming) => ({
+  placeName: place?.name ?? null,
+  district,
+  region: place?.region ?? null,
+  country: place?.country ?? null,
+  townLat: place?.lat ?? null,
+  townLng: place?.lng ?? null,
+  placePending: 0,
+});
+const NAME_COLUMNS = Object.keys(nameColumns(UNNAMED)) as (keyof ReturnType<typeof nameColumns>)[];
+
+/** With `name`, the town of that name at this position wins over a larger one nearby. */
+export function placeColumns(ctx: Context, at: LatLng | null, name?: string | null) {
+  if (!at) return { lat: null, lng: null, ...nameColumns(UNNAMED) };
+  const position = { lat: at.lat, lng: at.lng };
+  try {
+    return { ...position, ...nameColumns(ctx.places.name(at, name)) };
+  } catch (error) {
+    ctx.log.warn({ err: error }, 'A place could not be named, and will be tried again');
+    return { ...position, ...nameColumns(UNNAMED), placePending: 1 };
+  }
+}
+
+export async function retryNaming(
+  ctx: Context,
+  tx: Tx,
+  trailId: string,
+  photos: { placePending: number }[],
+) {
+  if (photos.some((photo) => photo.placePending))
+    await ctx.jobs.enqueue(tx, NAME_PLACES, trailId, MINUTE);
+}
+
+/** The trail's photos whose names are not those that the gazetteer gives now, with the new ones. */
+async function misnamed(ctx: Context, db: Db, trailId: string, pause?: () => Promise<void>) {
+  const photos = await db
+    .selectFrom('photos')
+    .select(['id', 'albumId', 'lat', 'lng', 'placedBy', ...NAME_COLUMNS])
+    .where('trailId', '=', trailId)
+    .execute();
+  const found = [];
+  for (const chunk of chunksOf(photos.filter(isLocated), LOOK_UPS_PER_TURN)) {
+    for (const photo of chunk) {
+      const picked = photo.placedBy && (photo.district ?? photo.placeName);
+      const patch = nameColumns(ctx.places.name(photo, picked));
+      if (NAME_COLUMNS.some((column) => patch[column] !== photo[column]))
+        found.push({ ...photo, patch });
+    }
+    await pause?.();
+  }
+  return found;
+}
+
+async function nameAgain(ctx: Context, trailId: string) {
+  // This first pass lets requests through, and leaves its look-ups cached for the transaction.
+  if ((await misnamed(ctx, ctx.db, trailId, nextTurn)).length === 0) return;
+  await transact(ctx.db, async (tx) => {
+    await claimTrail(tx, trailId);
+    const photos = await misnamed(ctx, tx, trailId);
+    await updateEach(ctx.engine, tx, 'photos', photos);
+    await summarise(
+      tx,
+      trailId,
+      photos.map(({ albumId }) => albumId),
+    );
+  });
+}
+
+export function handleNaming(ctx: Context) {
+  ctx.jobs.handle<string>(NAME_PLACES, (trailId) => nameAgain(ctx, trailId));
+
+  ctx.jobs.handle<string>(RENAME_PLACES, async (afterId) => {
+    const trails = await ctx.db
+      .selectFrom('trails')
+      .select('id')
+      .where('id', '>', afterId)
+      .orderBy('id')
+      .limit(TRAILS_PER_JOB)
+      .execute();
+    for (const { id } of trails) await nameAgain(ctx, id);
+    const last = trails[TRAILS_PER_JOB - 1];
+    if (last) await transact(ctx.db, (tx) => ctx.jobs.enqueue(tx, RENAME_PLACES, last.id));
+  });
+}

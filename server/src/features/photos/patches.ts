@@ -1,0 +1,77 @@
+// What each edit changes in a photo's row. Corrections pile up, so that each can be undone.
+
+import { isCaptureTime, isLocated, type LatLng, type Reading } from '@travel-memory/core';
+import type { Context } from '../../foundation/context';
+import type { Row } from '../../foundation/db';
+import { invalidField } from '../../foundation/errors';
+import { placeColumns } from './naming';
+import { correctionsOf } from './times';
+
+type Photo = Row<'photos'>;
+export type Patch = Partial<Photo>;
+
+/** A place that `by` replaced. */
+type EarlierPlace = Pick<Photo, 'lat' | 'lng' | 'placeName' | 'placePrivacy'> & { by: string };
+
+const UNDO_STEPS = 20;
+
+const listText = (list: unknown[]) => (list.length > 0 ? JSON.stringify(list) : null);
+const earlierPlacesOf = (photo: Photo) => JSON.parse(photo.earlierPlaces ?? '[]') as EarlierPlace[];
+const history = (earlier: EarlierPlace[]): Patch => ({
+  earlierPlaces: listText(earlier),
+  placedBy: earlier.at(-1)?.by ?? null,
+});
+
+export function setTime(photo: Photo, reading: Reading): Patch {
+  if (!isCaptureTime('clock' in reading ? reading.clock : reading.instant))
+    throw invalidField('correction', 'This would date a photo before 1826 or after 2199.');
+  return { timeCorrections: listText([...correctionsOf(photo), reading].slice(-UNDO_STEPS)) };
+}
+
+export const undoTime = (photo: Photo): Patch => ({
+  timeCorrections: listText(correctionsOf(photo).slice(0, -1)),
+});
+
+export const unmatchTime = (photo: Photo): Patch => ({
+  timeCorrections: listText(correctionsOf(photo).filter((reading) => !reading.matchedZone)),
+});
+
+export function setPlace(photo: Photo, by: string, place: ReturnType<typeof placeColumns>): Patch {
+  const { lat, lng, placePrivacy } = photo;
+  const placeName = photo.district ?? photo.placeName;
+  const earlier = [...earlierPlacesOf(photo), { lat, lng, placeName, placePrivacy, by }];
+  // The first is the camera's own, and is kept however many follow.
+  earlier.splice(1, earlier.length - UNDO_STEPS);
+  return {
+    ...place,
+    placeBlanked: 0,
+    // The home was at the old position.
+    placePrivacy: placePrivacy === 'home' ? 'auto' : placePrivacy,
+    ...history(earlier),
+  };
+}
+
+export const removePlace = (ctx: Context): Patch => ({
+  ...placeColumns(ctx, null),
+  placeBlanked: 0,
+  placePrivacy: 'auto',
+  ...history([]),
+});
+
+/** An uploader may have moved a photo to keep its place secret, so only they can take that back. */
+export function undoablePlace(photo: Photo, userId: string): EarlierPlace | undefined {
+  const last = earlierPlacesOf(photo).at(-1);
+  return photo.uploaderId === userId || last?.by === userId ? last : undefined;
+}
+
+export function undoPlace(ctx: Context, photo: Photo, userId: string): Patch {
+  const earlier = undoablePlace(photo, userId);
+  if (!earlier) return {};
+  const at: LatLng | null = isLocated(earlier) ? earlier : null;
+  return {
+    ...placeColumns(ctx, at, earlier.placeName),
+    // Revealing the newer place did not reveal this one.
+    placePrivacy: photo.placePrivacy === 'hidden' ? 'hidden' : earlier.placePrivacy,
+    ...history(earlierPlacesOf(photo).slice(0, -1)),
+  };
+}

@@ -1,0 +1,95 @@
+// Adding a photo: files first, then one transaction for the row, its neighbours and the summaries.
+
+import {
+  noHomes,
+  positionOf,
+  uploadMetaSchema,
+  uploadsApi,
+  type UploadMeta,
+} from '@travel-memory/core';
+import { allow } from '../../foundation/access';
+import type { Context } from '../../foundation/context';
+import type { Db, Row, Tx } from '../../foundation/db';
+import { invalidInput, type Feature } from '../../foundation/http';
+import { chargeStorage, storeImage, withParts, type StoredImage } from '../pictures';
+import { changeTrail, summarise } from '../../foundation/summaries';
+import { markHomes } from './homes';
+import { offerAsCover } from './covers';
+import { placeColumns, retryNaming } from './naming';
+import { recorderFor } from './recorded';
+import { settleTimes, withTimes } from './times';
+import { photoView } from './view';
+
+type Upload = { trailId: string; albumId: string; uploaderId: string; meta: UploadMeta };
+
+async function findRepeat(db: Db, { trailId, uploaderId, meta: { clientId, sha256 } }: Upload) {
+  const own = db.selectFrom('photos').selectAll().where('uploaderId', '=', uploaderId);
+  const retried = await own.where('clientId', '=', clientId).executeTakeFirst();
+  if (retried) return { photo: retried, repeat: 'retry' as const };
+  const same =
+    sha256 &&
+    (await own.where('trailId', '=', trailId).where('sha256', '=', sha256).executeTakeFirst());
+  return same ? { photo: same, repeat: 'duplicate' as const } : undefined;
+}
+
+async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, image: StoredImage) {
+  const { trailId, albumId, uploaderId } = layers;
+  await chargeStorage(ctx, tx, uploaderId, image.bytes);
+  const record = await recorderFor(ctx, tx, layers);
+  const position = positionOf(meta);
+  const fields = {
+    ...image,
+    ...layers,
+    ...record(meta),
+    ...placeColumns(ctx, position),
+    placeBlanked: Number(!position && !!meta.placeBlanked),
+    clientId: meta.clientId,
+    sha256: meta.sha256,
+    caption: '',
+  };
+  const written = await tx
+    .insertInto('photos')
+    .values(withTimes(ctx, [fields]))
+    .returningAll()
+    .execute();
+  const moved = await settleTimes(ctx, tx, trailId, { written });
+  await retryNaming(ctx, tx, trailId, written);
+  await offerAsCover(tx, { ...layers, id: image.id }, meta.coverOf);
+  await summarise(tx, trailId, [albumId, ...moved.map((photo) => photo.albumId)]);
+  return tx.selectFrom('photos').selectAll().where('id', '=', image.id).executeTakeFirstOrThrow();
+}
+
+export const uploadRoute: Feature = (route, ctx) => {
+  route(uploadsApi.uploadPhoto, allow.editAlbum, async ({ userId, subject, recheck, request }) => {
+    await ctx.throttle('upload', userId);
+    const { trail, album } = subject;
+
+    const result: { photo: Row<'photos'>; repeat?: 'retry' | 'duplicate' } = await withParts(
+      request,
+      async (parts) => {
+        const { data: meta, error } = uploadMetaSchema.safeParse(parts.meta ?? {});
+        if (error) throw invalidInput(error.issues);
+        const upload = { trailId: trail.id, albumId: album.id, uploaderId: userId, meta };
+        const known = await findRepeat(ctx.db, upload);
+        if (known) return known;
+
+        const insert = (image: StoredImage) =>
+          changeTrail(ctx, trail.id, async (tx, held) => {
+            await recheck(tx);
+            await markHomes(ctx, tx, held, userId, positionOf(meta));
+            return { photo: await insertPhoto(ctx, tx, upload, image) };
+          });
+        return storeImage(ctx, { table: 'photos', ownerId: userId, parts }, insert).catch(
+          async (failure: unknown) => {
+            // Of two repeats that race, a unique index stops the second.
+            const winner = await findRepeat(ctx.db, upload);
+            if (!winner) throw failure;
+            return winner;
+          },
+        );
+      },
+    );
+    // Finding homes would read the whole trail, and the uploader is shown the true position anyway.
+    return { ...photoView(result.photo, userId, noHomes), repeat: result.repeat };
+  });
+};

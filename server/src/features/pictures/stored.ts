@@ -1,0 +1,91 @@
+// The files of a photo or picture: making them, counting them against an account, removing them.
+
+import { limits } from '@travel-memory/core';
+import pLimit from 'p-limit';
+import type { Context } from '../../foundation/context';
+import type { Tx } from '../../foundation/db';
+import { removeFilesAfterCommit } from '../../foundation/files';
+import { newId } from '../../foundation/ids';
+import { cleanImage } from './clean';
+import type { Parts } from './parts';
+import { refusal } from './refusals';
+
+export type FileKeys = { storageKey: string; thumbKey: string };
+export type StoredImage = Awaited<ReturnType<typeof writeImage>>;
+type Table = 'photos' | 'pictures';
+
+/** Bounds the memory for decoding, and leaves threads free for reading files. */
+export const imageWork = pLimit(2);
+/** A thumbnail larger than this is cheaper to make again than to shrink. */
+const THUMB_BYTES = 256 * 1024;
+
+/** A card is made from the image when first asked for, so this file may not exist. */
+export const cardKeyOf = ({ storageKey }: FileKeys) => `${storageKey}.card`;
+
+const allKeysOf = (row: FileKeys) => [row.storageKey, row.thumbKey, cardKeyOf(row)];
+
+async function cleanParts({ image, thumb }: Parts) {
+  const full = await cleanImage(await image.read(), limits.imageSide);
+  const source = thumb && thumb.size <= THUMB_BYTES ? await thumb.read() : full.bytes;
+  const small = await cleanImage(source, limits.thumbSide);
+  return { full, small };
+}
+
+async function writeImage(ctx: Context, ownerId: string, parts: Parts) {
+  const { full, small } = await imageWork(cleanParts, parts);
+
+  const id = newId();
+  const keys = { storageKey: `${ownerId}/${id}.jpg`, thumbKey: `${ownerId}/${id}.thumb.jpg` };
+  const writes = [
+    ctx.files.put(keys.storageKey, full.bytes),
+    ctx.files.put(keys.thumbKey, small.bytes),
+  ];
+  const failed = (await Promise.allSettled(writes)).find((write) => write.status === 'rejected');
+  if (failed) {
+    await ctx.files.remove(allKeysOf(keys));
+    throw failed.reason;
+  }
+  return { ...full, ...keys, id, bytes: full.bytes.length + small.bytes.length };
+}
+
+/** Stores the files, then has `insert` commit their row. Without a row, the files go again. */
+export async function storeImage<Result>(
+  ctx: Context,
+  { table, ownerId, parts }: { table: Table; ownerId: string; parts: Parts },
+  insert: (image: StoredImage) => Promise<Result>,
+): Promise<Result> {
+  const image = await writeImage(ctx, ownerId, parts);
+  try {
+    return await insert(image);
+  } catch (error) {
+    // A commit can succeed although its answer was lost, so only the database can say.
+    const row = await ctx.db.selectFrom(table).select('id').where('id', '=', image.id).execute();
+    if (row.length === 0) await ctx.files.remove(allKeysOf(image));
+    throw error;
+  }
+}
+
+const addBytes = (tx: Tx, userId: string, bytes: number) =>
+  tx
+    .updateTable('users')
+    .set((eb) => ({ storedBytes: eb('storedBytes', '+', bytes) }))
+    .where('id', '=', userId)
+    .returning('storedBytes')
+    .executeTakeFirstOrThrow();
+
+export async function chargeStorage(ctx: Context, tx: Tx, userId: string, bytes: number) {
+  const { storedBytes } = await addBytes(tx, userId, bytes);
+  if (storedBytes > ctx.settings.accountQuotaBytes) throw refusal('storage_full');
+}
+
+/** For rows that this transaction deletes. */
+export async function releaseImages(
+  ctx: Context,
+  tx: Tx,
+  rows: (FileKeys & { ownerId: string; bytes: number })[],
+) {
+  const freed = new Map<string, number>();
+  for (const { ownerId, bytes } of rows) freed.set(ownerId, (freed.get(ownerId) ?? 0) + bytes);
+  for (const [ownerId, bytes] of freed) await addBytes(tx, ownerId, -bytes);
+  await removeFilesAfterCommit(ctx, tx, rows.flatMap(allKeysOf));
+}
