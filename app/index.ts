@@ -2,6 +2,6 @@
 
 import './src/services/validation';
 import { registerRootComponent } from 'expo';
-import { App } from './src/App';
+import { App } from './src/shell/App';
 
 registerRootComponent(App);

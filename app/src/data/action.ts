@@ -2,7 +2,7 @@
 
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { toast } from '../components/notices';
+import { toast } from '../services/notices';
 import { t } from '../i18n';
 import { ApiError, hasStatus, isOnline, messageOf } from '../services/api';
 

@@ -1,4 +1,4 @@
-import { joined } from '../components/format';
+import { joined } from '../services/format';
 import { t } from '.';
 
 const SALMA = 'سلمى';

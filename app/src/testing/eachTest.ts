@@ -3,7 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { useNotices } from '../components/notices';
+import { useNotices } from '../services/notices';
 import { queryClient } from '../data/client';
 import { forgetSession, useSession } from '../services/api';
 import { resetNetwork } from './network';

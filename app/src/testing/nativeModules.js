@@ -82,7 +82,7 @@ jest.mock('react-native-maps', () => {
 });
 
 // No native modal is closing here, so there is nothing to wait for.
-jest.mock('../components/modalTurns', () => ({
+jest.mock('../components/overlays/modalTurns', () => ({
   noteModalClosing() {},
   whenModalsAllow: (action) => action(),
 }));

@@ -5,8 +5,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import type { Routes } from '../navigation/routes';
-import { stackOptions } from '../navigation/stackOptions';
-import { Providers } from '../Providers';
+import { stackOptions } from '../shell/stackOptions';
+import { Providers } from '../shell/Providers';
 
 const Stack = createStackNavigator();
 const Start = () => null;

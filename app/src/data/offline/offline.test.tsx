@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Text } from 'react-native';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { QueryState } from '../../components/states/QueryState';
+import { Screen } from '../../components/frame/Screen';
 import { forgetSession } from '../../services/api';
 import { makeTrail, renderScreen, setOffline, signIn, signUp } from '../../testing';
 import { queryClient } from '../client';

@@ -1,7 +1,7 @@
 // Keeps the thumbnails of an opened trail, so that offline it shows more than what was scrolled to.
 
 import { useEffect } from 'react';
-import { photoPath } from '../../components/Picture';
+import { photoPath } from '../pictures';
 import { useOnline } from '../../services/api';
 import { keepPicture } from '../../services/offline/pictures';
 

@@ -1,6 +1,6 @@
 // Signing out: asks first if something would be lost, then wipes the device and ends the session.
 
-import { confirm } from '../../components/notices';
+import { confirm } from '../../services/notices';
 import { t } from '../../i18n';
 import { leaveSession, signOutWarnings } from '../../services/api';
 

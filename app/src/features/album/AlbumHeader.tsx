@@ -5,13 +5,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Avatar } from '../../components/Avatar';
-import { Cover } from '../../components/Cover';
-import { Description } from '../../components/Description';
-import { formatDateRange } from '../../components/format';
+import { Avatar } from '../../components/pictures/Avatar';
+import { Cover } from '../../components/pictures/Cover';
+import { formatDateRange } from '../../services/format';
 import { useColors } from '../../theme';
 import { CorrectionHints } from '../corrections';
-import { Breadcrumb, listOf, summaryOf } from '../layers';
+import { Breadcrumb, listOf, summaryOf , Description } from '../layers';
 
 type Props = { album: Album; outline: Outline; photos: JourneyPhoto[] };
 

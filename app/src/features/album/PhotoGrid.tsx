@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto, Person } from '@travel-memory/core';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { contentWidths, useWide } from '../../components/layout';
+import { contentWidths, useWide } from '../../components/frame/layout';
 import { refreshContent } from '../../data/cache';
 import { useGo } from '../../navigation/routes';
 import { isOnline } from '../../services/api';

@@ -3,11 +3,12 @@
 import type { JourneyPhoto, Person } from '@travel-memory/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { formatTime } from '../../components/format';
-import { photoPath, Picture } from '../../components/Picture';
-import { Tap } from '../../components/Tap';
-import { Tick } from '../../components/Tick';
+import { Avatar } from '../../components/pictures/Avatar';
+import { formatTime } from '../../services/format';
+import { Picture } from '../../components/pictures/Picture';
+import { photoPath } from '../../data/pictures';
+import { Tap } from '../../components/controls/Tap';
+import { Tick } from '../../components/controls/Tick';
 import { t } from '../../i18n';
 import { gridItem } from '../../services/keyboard';
 import { useColors } from '../../theme';

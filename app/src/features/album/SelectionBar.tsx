@@ -4,8 +4,8 @@ import { limits, type Album, type Outline, type Scope } from '@travel-memory/cor
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { toast } from '../../components/notices';
-import { PopupMenu } from '../../components/PopupMenu';
+import { toast } from '../../services/notices';
+import { PopupMenu } from '../../components/controls/PopupMenu';
 import { useAction } from '../../data/action';
 import { editLayer, movePhotos } from '../../data/layers';
 import { mayAddTo } from '../../data/outline';

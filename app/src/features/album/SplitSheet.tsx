@@ -2,12 +2,12 @@
 
 import { limits, newLayerSchema, type Album, type JourneyPhoto } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { formatDay } from '../../components/format';
-import { toast } from '../../components/notices';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
-import { useForm } from '../../components/useForm';
+import { Button } from '../../components/controls/Button';
+import { formatDay } from '../../services/format';
+import { toast } from '../../services/notices';
+import { Sheet } from '../../components/overlays/Sheet';
+import { TextField } from '../../components/forms/TextField';
+import { useForm } from '../../components/forms/useForm';
 import { splitAlbum } from '../../data/layers';
 import { useGo } from '../../navigation/routes';
 import { placesOf } from './rows';

@@ -4,8 +4,8 @@ import type { Conversation } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar as PaperAvatar, Text, TouchableRipple } from 'react-native-paper';
-import { Avatar } from '../../components/Avatar';
-import { formatAge } from '../../components/format';
+import { Avatar } from '../../components/pictures/Avatar';
+import { formatAge } from '../../services/format';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
 

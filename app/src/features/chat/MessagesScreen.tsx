@@ -1,9 +1,9 @@
 // The Messages tab: every conversation, latest first.
 
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/frame/Screen';
 import { useConversations } from '../../data/chat';
 import { useGo } from '../../navigation/routes';
 import { ConversationRow } from './ConversationRow';

@@ -4,7 +4,7 @@
 import { chatApi, SECOND, type Message, type OutgoingMessage } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { toast } from '../../components/notices';
+import { toast } from '../../services/notices';
 import { reportFailure, requireOnline } from '../../data/action';
 import { addMessage, refreshChat, refreshConversations } from '../../data/chat';
 import { call } from '../../services/api';

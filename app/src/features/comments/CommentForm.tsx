@@ -4,8 +4,8 @@ import { limits } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Composer } from '../../components/Composer';
-import { useDraft } from '../../components/useDraft';
+import { Composer } from '../../components/forms/Composer';
+import { useDraft } from '../../components/forms/useDraft';
 import { usePostComment } from '../../data/comments';
 
 type Props = { trailId: string; onPosted: () => void };

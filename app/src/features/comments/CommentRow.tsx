@@ -4,9 +4,9 @@ import type { Comment } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/Button';
-import { formatAge } from '../../components/format';
+import { Avatar } from '../../components/pictures/Avatar';
+import { IconButton } from '../../components/controls/Button';
+import { formatAge } from '../../services/format';
 import { useGo } from '../../navigation/routes';
 import { ownDirection, TOUCH_SIZE, useColors } from '../../theme';
 

@@ -3,8 +3,8 @@
 import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { QueryState } from '../../components/QueryState';
-import { Sheet } from '../../components/Sheet';
+import { QueryState } from '../../components/states/QueryState';
+import { Sheet } from '../../components/overlays/Sheet';
 import { useJourney } from '../../data/journey';
 import { useOutline } from '../../data/outline';
 import { useAccount } from '../../services/api';

@@ -4,7 +4,7 @@ import type { Scope } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDraft } from '../../components/useDraft';
+import { useDraft } from '../../components/forms/useDraft';
 import { useOutline } from '../../data/outline';
 import { usePhotoHints } from '../../data/photos';
 import { useAccount } from '../../services/api';

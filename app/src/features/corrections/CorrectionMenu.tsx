@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/overlays/Sheet';
 import { useCamera } from '../../data/photos';
 import { useColors } from '../../theme';
-import { ChoiceRow, type Choice } from '../../components/ChoiceRow';
+import { ChoiceRow, type Choice } from '../../components/controls/ChoiceRow';
 import type { Step, StepProps } from './selection';
 import { useMenuChoices } from './useMenuChoices';
 

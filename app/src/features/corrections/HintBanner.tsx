@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { Button, IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import { useColors } from '../../theme';
 
 export type Hint = { icon: string; text: string; remedy: string; onPress: () => unknown };

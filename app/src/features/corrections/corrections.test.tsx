@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { formatClock, layersApi, photosApi, shownClock } from '@travel-memory/core';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { addPhoto, makeTrail, press, renderScreen, signIn } from '../../testing';
 import { CorrectionHints, useCorrections } from '.';
 

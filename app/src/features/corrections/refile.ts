@@ -1,7 +1,7 @@
 // After a wrong clock is put right, offers to move its photos to the albums that they now fall in.
 
 import { movesOf, straysAmong, type Stray } from '@travel-memory/core';
-import { confirm } from '../../components/notices';
+import { confirm } from '../../services/notices';
 import { reportFailure } from '../../data/action';
 import { queryClient } from '../../data/client';
 import { cachedJourney } from '../../data/journey';

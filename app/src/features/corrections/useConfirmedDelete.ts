@@ -1,7 +1,7 @@
 // Deletes photos after saying how many go, and whose.
 
 import type { Outline } from '@travel-memory/core';
-import { confirm, toast } from '../../components/notices';
+import { confirm, toast } from '../../services/notices';
 import { requireOnline } from '../../data/action';
 import { useDeletePhotos } from '../../data/photos';
 import { t } from '../../i18n';

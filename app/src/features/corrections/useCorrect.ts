@@ -1,7 +1,7 @@
 // Makes a correction, says what it did, and offers to take it back.
 
 import type { Correction } from '@travel-memory/core';
-import { toast } from '../../components/notices';
+import { toast } from '../../services/notices';
 import { reportFailure, requireOnline, useAction } from '../../data/action';
 import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';

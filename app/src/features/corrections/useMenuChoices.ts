@@ -2,11 +2,11 @@
 
 import { isLocated, isTimeGuessed, type CameraPhotos } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../components/notices';
+import { confirm, toast } from '../../services/notices';
 import { useAction } from '../../data/action';
 import { unmatchCameraClock, usePhoto } from '../../data/photos';
 import { useAccount } from '../../services/api';
-import type { Choice } from '../../components/ChoiceRow';
+import type { Choice } from '../../components/controls/ChoiceRow';
 import { idsOf, type Step, type StepProps } from './selection';
 import { useCorrect } from './useCorrect';
 

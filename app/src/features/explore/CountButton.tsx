@@ -2,7 +2,7 @@
 
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { formatCount } from '../../components/format';
+import { formatCount } from '../../services/format';
 import { TOUCH_SIZE, useColors } from '../../theme';
 
 type Props = { icon: string; count: number; label: string; color?: string; onPress: () => void };

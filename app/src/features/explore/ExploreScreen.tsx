@@ -3,10 +3,10 @@
 import { feedFilters, type FeedFilter } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { FilterButton } from '../../components/FilterButton';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/Button';
+import { EmptyState } from '../../components/states/EmptyState';
+import { FilterButton } from '../../components/controls/FilterButton';
+import { Screen } from '../../components/frame/Screen';
 import { useGo } from '../../navigation/routes';
 import { NotificationBell } from '../notifications';
 import { FeedList } from './FeedList';

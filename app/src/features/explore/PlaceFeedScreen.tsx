@@ -1,9 +1,9 @@
 // The trails that pass through one town.
 
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/Button';
+import { EmptyState } from '../../components/states/EmptyState';
+import { Screen } from '../../components/frame/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { FeedList } from './FeedList';
 import { useFeed } from './useFeed';

@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { InlineNotice } from '../../components/InlineNotice';
+import { InlineNotice } from '../../components/states/InlineNotice';
 import { useGo } from '../../navigation/routes';
 import { CARD_GAP } from './card/size';
 

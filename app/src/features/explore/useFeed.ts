@@ -4,7 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { FeedCard, FeedChoice } from '@travel-memory/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { coverPath, prefetchPictures } from '../../components/Picture';
+import { coverPath, prefetchPictures } from '../../data/pictures';
 import { useAction } from '../../data/action';
 import { restartFeed, useFeedCheck, useFeedPages } from '../../data/feed';
 import { useAccount } from '../../services/api';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
 import { canDrop, DropZone, NEW_TRAIL_DRAFT, usePhotoPicker } from '../uploads';

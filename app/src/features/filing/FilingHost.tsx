@@ -1,7 +1,7 @@
 // When the connection returns, offers the proposal for photos that were picked without one.
 
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { toast } from '../../components/notices';
+import { toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { useOnline } from '../../services/api';

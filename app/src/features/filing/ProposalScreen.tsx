@@ -2,10 +2,10 @@
 
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components/Button';
-import { joined } from '../../components/format';
-import { confirm } from '../../components/notices';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/Button';
+import { joined } from '../../services/format';
+import { confirm } from '../../services/notices';
+import { Screen } from '../../components/frame/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 
 import { discardItems, DropZone, usePhotoPicker, useShowsQueue } from '../uploads';

@@ -3,8 +3,8 @@
 import { limits } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { Loading } from '../../components/QueryState';
+import { EmptyState } from '../../components/states/EmptyState';
+import { Loading } from '../../components/states/QueryState';
 import { useGo } from '../../navigation/routes';
 import { messageOf, useOnline } from '../../services/api';
 import { holdItems, NEW_TRAIL_DRAFT, QueuedThumb } from '../uploads';

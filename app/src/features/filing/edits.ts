@@ -2,7 +2,7 @@
 
 import { chooseCover, editPlan } from '@travel-memory/core';
 import type { CameraClock, CoveredLayer, Grouping, PlanEdit } from '@travel-memory/core';
-import { confirm } from '../../components/notices';
+import { confirm } from '../../services/notices';
 import { t } from '../../i18n';
 import type { Draft, Undoable } from './draft';
 import type { ShownProposal } from './useProposal';

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { filingApi, layersApi, peopleApi, photosApi } from '@travel-memory/core';
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import {
   addPhoto,
   failNext,

@@ -9,7 +9,7 @@ import {
   NEW_TRAIL,
 } from '@travel-memory/core';
 import { useEffect, useMemo } from 'react';
-import { toast } from '../../components/notices';
+import { toast } from '../../services/notices';
 import { usePlacedPhotos } from '../../data/filing';
 import { journeyQuery } from '../../data/journey';
 import { outlineQuery } from '../../data/outline';

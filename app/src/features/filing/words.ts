@@ -1,7 +1,7 @@
 // The words of suggested names, and the lines that describe a set of photos.
 
 import { isDated, type Phrases, type ProposalPhoto, type Vocabulary } from '@travel-memory/core';
-import { formatDateRange, formatDay, formatTime, localTime } from '../../components/format';
+import { formatDateRange, formatDay, formatTime, localTime } from '../../services/format';
 import { t } from '../../i18n';
 
 type Moment = Pick<ProposalPhoto, 'takenAt' | 'utcOffsetMinutes'>;

@@ -4,11 +4,12 @@ import { FlashList } from '@shopify/flash-list';
 import type { Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDateTime } from '../../components/format';
-import { photoPath, Picture } from '../../components/Picture';
-import { QueryState } from '../../components/QueryState';
-import { Sheet } from '../../components/Sheet';
-import { Tap } from '../../components/Tap';
+import { formatDateTime } from '../../services/format';
+import { Picture } from '../../components/pictures/Picture';
+import { photoPath } from '../../data/pictures';
+import { QueryState } from '../../components/states/QueryState';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Tap } from '../../components/controls/Tap';
 import { useJourney } from '../../data/journey';
 import { gridItem } from '../../services/keyboard';
 

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Album, SubTrail } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/overlays/Sheet';
 import { useColors } from '../../theme';
 import { LayerLine } from './LayerLine';
 

@@ -2,8 +2,8 @@
 
 import type { Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { NotAvailable } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { NotAvailable } from '../../components/states/QueryState';
+import { Screen } from '../../components/frame/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { OwnerGate } from '../sharing';
 import { LayerForm } from './LayerForm';

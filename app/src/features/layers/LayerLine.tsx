@@ -3,7 +3,7 @@
 import type { Layer } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Cover } from '../../components/Cover';
+import { Cover } from '../../components/pictures/Cover';
 import { useColors } from '../../theme';
 import { summaryOf } from './words';
 

@@ -3,11 +3,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { IconButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { OutlinedButton } from '../../components/FilterButton';
-import { confirm } from '../../components/notices';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/Button';
+import { EmptyState } from '../../components/states/EmptyState';
+import { OutlinedButton } from '../../components/controls/FilterButton';
+import { confirm } from '../../services/notices';
+import { Screen } from '../../components/frame/Screen';
 import { useAction } from '../../data/action';
 import { sortTrail } from '../../data/layers';
 import { useGo, type ScreenProps } from '../../navigation/routes';

@@ -1,7 +1,7 @@
 // What is asked before a layer is deleted or merged away.
 
 import type { Album, Contents, Outline } from '@travel-memory/core';
-import type { Question } from '../../components/notices';
+import type { Question } from '../../services/notices';
 import { t } from '../../i18n';
 import { listOf } from './words';
 

@@ -2,8 +2,8 @@
 
 import { newLayerSchema, type Layer, type Scope, type Trail } from '@travel-memory/core';
 import { useState } from 'react';
-import { toast } from '../../components/notices';
-import { useForm } from '../../components/useForm';
+import { toast } from '../../services/notices';
+import { useForm } from '../../components/forms/useForm';
 import { createLayer, editLayer, setCoverPicture } from '../../data/layers';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';

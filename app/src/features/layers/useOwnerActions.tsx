@@ -3,8 +3,8 @@
 import type { Album, Outline, Scope, SubTrail } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../components/notices';
-import type { MenuItem } from '../../components/PopupMenu';
+import { confirm, toast } from '../../services/notices';
+import type { MenuItem } from '../../components/controls/PopupMenu';
 import { useAction } from '../../data/action';
 import { deleteLayer, editLayer, fetchContents, mergeAlbum } from '../../data/layers';
 import { layerOf } from '../../data/outline';

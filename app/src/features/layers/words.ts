@@ -1,7 +1,7 @@
 // How layers are described and addressed.
 
 import type { Layer, Scope } from '@travel-memory/core';
-import { formatDateRange, joined } from '../../components/format';
+import { formatDateRange, joined } from '../../services/format';
 import { t } from '../../i18n';
 
 export const screenOf = { trail: 'Trail', subTrail: 'SubTrail', album: 'Album' } as const;

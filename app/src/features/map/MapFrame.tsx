@@ -3,8 +3,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { useWide } from '../../components/layout';
+import { IconButton } from '../../components/controls/Button';
+import { useWide } from '../../components/frame/layout';
 import { useColors } from '../../theme';
 import { canPinch, MapSurface } from './surface/MapSurface';
 import type { SurfaceProps } from './surface/types';

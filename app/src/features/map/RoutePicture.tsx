@@ -2,7 +2,7 @@
 
 import { mapColors, mapsApi, pathOf, type Trail } from '@travel-memory/core';
 import { StyleSheet, type ImageStyle, type StyleProp } from 'react-native';
-import { Picture } from '../../components/Picture';
+import { Picture } from '../../components/pictures/Picture';
 import { useMapTheme } from './useMapTheme';
 
 type Props = { trail: Pick<Trail, 'id' | 'version'>; style?: StyleProp<ImageStyle> };

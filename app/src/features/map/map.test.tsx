@@ -90,7 +90,7 @@ test('the list of a spot closes before the full-screen map that it lies on', asy
   const modals = () => screen.UNSAFE_queryAllByType(Modal);
   expect(modals()).toHaveLength(2);
 
-  const modalTurns = jest.requireMock('../../components/modalTurns');
+  const modalTurns = jest.requireMock('../../components/overlays/modalTurns');
   const turn = jest.spyOn(modalTurns, 'whenModalsAllow').mockImplementationOnce(() => {});
   fireEvent.press(screen.getByText('Show in timeline'));
   expect(modals()).toHaveLength(1);

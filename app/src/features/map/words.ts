@@ -7,7 +7,7 @@ import {
   formatDateTime,
   formatDay,
   joined,
-} from '../../components/format';
+} from '../../services/format';
 import { t } from '../../i18n';
 
 /** Like "Tuscany, Italy", without repeating the town's own name. */

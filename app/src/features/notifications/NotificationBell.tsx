@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { IconButton } from '../../components/Button';
+import { IconButton } from '../../components/controls/Button';
 import { useUnread } from '../../data/notifications';
 import { useGo } from '../../navigation/routes';
 

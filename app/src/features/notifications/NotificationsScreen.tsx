@@ -3,9 +3,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/lists/PagedList';
+import { Screen } from '../../components/frame/Screen';
 import { markNotificationsRead, useNotifications } from '../../data/notifications';
 import { NotificationRow } from './NotificationRow';
 

@@ -1,10 +1,10 @@
 // Who follows someone, or whom they follow.
 
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { PersonRow } from '../../components/PersonRow';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { PagedList } from '../../components/lists/PagedList';
+import { PersonRow } from '../../components/lists/PersonRow';
+import { Screen } from '../../components/frame/Screen';
 import { useFollows, useProfile } from '../../data/people';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 

@@ -2,11 +2,11 @@
 
 import type { Profile } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/Button';
-import { confirm, toast } from '../../components/notices';
-import { PopupMenu } from '../../components/PopupMenu';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { IconButton } from '../../components/controls/Button';
+import { confirm, toast } from '../../services/notices';
+import { PopupMenu } from '../../components/controls/PopupMenu';
+import { QueryState } from '../../components/states/QueryState';
+import { Screen } from '../../components/frame/Screen';
 import { useProfile, useSetBlocked } from '../../data/people';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import { useAccount } from '../../services/api';

@@ -4,8 +4,8 @@ import { limits } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { List } from 'react-native-paper';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/states/EmptyState';
 import { useClearSearches, useRecentSearches } from '../../data/search';
 
 type Props = { onPick: (query: string) => void };

@@ -3,8 +3,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { Screen } from '../../components/frame/Screen';
+import { SearchField } from '../../components/forms/SearchField';
 import { isSearchable, rememberSearch } from '../../data/search';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';

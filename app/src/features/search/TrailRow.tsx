@@ -4,8 +4,8 @@ import type { Trail } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
-import { Cover } from '../../components/Cover';
-import { formatDateRange, joined } from '../../components/format';
+import { Cover } from '../../components/pictures/Cover';
+import { formatDateRange, joined } from '../../services/format';
 import { useColors } from '../../theme';
 
 type Props = { trail: Trail; onPress: () => void };

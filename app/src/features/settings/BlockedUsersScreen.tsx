@@ -2,12 +2,12 @@
 
 import type { Person } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { toast } from '../../components/notices';
-import { PagedList } from '../../components/PagedList';
-import { PersonRow } from '../../components/PersonRow';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/states/EmptyState';
+import { toast } from '../../services/notices';
+import { PagedList } from '../../components/lists/PagedList';
+import { PersonRow } from '../../components/lists/PersonRow';
+import { Screen } from '../../components/frame/Screen';
 import { useBlocked, useSetBlocked } from '../../data/people';
 
 export function BlockedUsersScreen() {

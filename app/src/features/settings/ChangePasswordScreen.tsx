@@ -3,10 +3,10 @@
 import { limits, settingsApi } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { toast } from '../../components/notices';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useForm } from '../../components/useForm';
+import { toast } from '../../services/notices';
+import { Screen } from '../../components/frame/Screen';
+import { TextField } from '../../components/forms/TextField';
+import { useForm } from '../../components/forms/useForm';
 import { useGo } from '../../navigation/routes';
 import { call } from '../../services/api';
 import { SubmitButton } from './SubmitButton';

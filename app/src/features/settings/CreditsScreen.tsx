@@ -2,7 +2,7 @@
 
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { Row } from './Row';
 
 const sources = [

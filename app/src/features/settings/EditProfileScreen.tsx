@@ -3,12 +3,12 @@
 import { limits, profileEditSchema, settingsApi } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { toast } from '../../components/notices';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useForm } from '../../components/useForm';
+import { Avatar } from '../../components/pictures/Avatar';
+import { Button } from '../../components/controls/Button';
+import { toast } from '../../services/notices';
+import { Screen } from '../../components/frame/Screen';
+import { TextField } from '../../components/forms/TextField';
+import { useForm } from '../../components/forms/useForm';
 import { showAccount, useSetAvatar } from '../../data/account';
 import { requireOnline } from '../../data/action';
 import { useGo } from '../../navigation/routes';

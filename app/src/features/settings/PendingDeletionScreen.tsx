@@ -2,9 +2,9 @@
 
 import { DAY, limits } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { formatDate } from '../../components/format';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { formatDate } from '../../services/format';
+import { Screen } from '../../components/frame/Screen';
 import { useCancelDeletion } from '../../data/account';
 import { useAccount } from '../../services/api';
 import { signOut } from '../account';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider, List } from 'react-native-paper';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 import { setUnits, useUnits } from '../../services/units';

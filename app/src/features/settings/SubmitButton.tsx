@@ -1,7 +1,7 @@
 // The button that sends a form, and waits for the answer.
 
 import type { ButtonProps } from 'react-native-paper';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 
 type Props = ButtonProps & { form: { isSubmitting: boolean; submitForm: () => unknown } };
 

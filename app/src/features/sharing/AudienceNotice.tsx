@@ -2,7 +2,7 @@
 
 import type { Trail } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { InlineNotice } from '../../components/InlineNotice';
+import { InlineNotice } from '../../components/states/InlineNotice';
 import { useOutline } from '../../data/outline';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';

@@ -1,7 +1,7 @@
 // A screen's main button, which stays in reach at its foot.
 
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 
 type Props = { children: string; icon?: string; busy?: boolean; onPress: () => unknown };
 

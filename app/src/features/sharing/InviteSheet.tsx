@@ -3,8 +3,8 @@
 import { limits } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { toast } from '../../components/notices';
+import { Button } from '../../components/controls/Button';
+import { toast } from '../../services/notices';
 import { useAction } from '../../data/action';
 import { invite, type SharedScope } from '../../data/invites';
 import { PeopleSheet } from './PeopleSheet';

@@ -3,9 +3,9 @@
 import type { Layer, Outline, Scope } from '@travel-memory/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { QueryState } from '../../components/states/QueryState';
+import { Screen } from '../../components/frame/Screen';
 import { layerOf, useOutline } from '../../data/outline';
 import { hasStatus, useAccount } from '../../services/api';
 

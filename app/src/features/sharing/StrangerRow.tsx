@@ -2,8 +2,8 @@
 
 import type { Person } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { PersonRow } from '../../components/PersonRow';
+import { Button } from '../../components/controls/Button';
+import { PersonRow } from '../../components/lists/PersonRow';
 import { useSetFollowing } from '../../data/people';
 
 type Props = { person: Person };

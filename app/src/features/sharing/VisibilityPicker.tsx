@@ -4,7 +4,7 @@ import { visibilities } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { ChoiceRow } from '../../components/controls/ChoiceRow';
 import { useColors } from '../../theme';
 import { CustomList } from './CustomList';
 import { levelIcons, type Audience } from './levels';

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/frame/Screen';
 import { useAction } from '../../data/action';
 import { editLayer } from '../../data/layers';
 import { useGo, type ScreenProps } from '../../navigation/routes';

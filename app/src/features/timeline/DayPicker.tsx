@@ -5,10 +5,11 @@ import type { StoryDay } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { joined } from '../../components/format';
-import { photoPath, Picture } from '../../components/Picture';
-import { Sheet } from '../../components/Sheet';
-import { Tap } from '../../components/Tap';
+import { joined } from '../../services/format';
+import { Picture } from '../../components/pictures/Picture';
+import { photoPath } from '../../data/pictures';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Tap } from '../../components/controls/Tap';
 import { useColors } from '../../theme';
 import { dayLabel, placesOn } from './labels';
 

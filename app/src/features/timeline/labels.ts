@@ -17,7 +17,7 @@ import {
   formatTime,
   joined,
   localTime,
-} from '../../components/format';
+} from '../../services/format';
 import { t } from '../../i18n';
 import type { Units } from '../../services/units';
 import { hasMoved, type RowOf } from './rows';

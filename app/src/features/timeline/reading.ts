@@ -2,7 +2,7 @@
 
 import type { JourneyPhoto, Person, StoryStop } from '@travel-memory/core';
 import { createContext, useContext } from 'react';
-import type { MenuItem } from '../../components/PopupMenu';
+import type { MenuItem } from '../../components/controls/PopupMenu';
 
 export type Reading = {
   /** The room for photos inside a card. */

@@ -2,8 +2,8 @@
 
 import type { Outline, StoryStop } from '@travel-memory/core';
 import { useCallback } from 'react';
-import { confirm } from '../../components/notices';
-import type { MenuItem } from '../../components/PopupMenu';
+import { confirm } from '../../services/notices';
+import type { MenuItem } from '../../components/controls/PopupMenu';
 import { useAction } from '../../data/action';
 import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';

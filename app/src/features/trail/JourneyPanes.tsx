@@ -11,8 +11,8 @@ import {
 import { useState, type ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useWide } from '../../components/layout';
-import { QueryState } from '../../components/QueryState';
+import { useWide } from '../../components/frame/layout';
+import { QueryState } from '../../components/states/QueryState';
 import { useAccount } from '../../services/api';
 import { useFocusReturn } from '../../services/keyboard';
 import { useColors } from '../../theme';

@@ -3,8 +3,8 @@
 import type { Scope } from '@travel-memory/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { QueryState } from '../../components/states/QueryState';
+import { Screen } from '../../components/frame/Screen';
 import { cachedTrail } from '../../data/cache';
 import { albumsIn, useJourney } from '../../data/journey';
 import { useKeptThumbnails } from '../../data/offline/thumbnails';

@@ -4,7 +4,7 @@ import type { Outline, Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { albumsIn } from '../../data/journey';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';

@@ -3,8 +3,8 @@
 import type { Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { Toggle } from '../../components/Toggle';
+import { IconButton } from '../../components/controls/Button';
+import { Toggle } from '../../components/controls/Toggle';
 import { useColors } from '../../theme';
 import { useAddPhotos } from '../filing';
 import type { JourneyView } from './useLink';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { create } from 'zustand';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Button } from '../../components/controls/Button';
+import { Sheet } from '../../components/overlays/Sheet';
 import { useColors } from '../../theme';
 import type { Denial } from './pick/types';
 

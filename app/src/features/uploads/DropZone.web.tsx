@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Portal, Text } from 'react-native-paper';
-import { toast } from '../../components/notices';
+import { toast } from '../../services/notices';
 import { useColors } from '../../theme';
 import type { Props } from './DropZone';
 import { pickedFile } from './pick/browserFile';

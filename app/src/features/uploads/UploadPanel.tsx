@@ -3,9 +3,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../components/Button';
-import { OutlinedButton } from '../../components/FilterButton';
-import { useShort, useWide } from '../../components/layout';
+import { Button } from '../../components/controls/Button';
+import { OutlinedButton } from '../../components/controls/FilterButton';
+import { useShort, useWide } from '../../components/frame/layout';
 import { useGo } from '../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { useShowsQueue } from './inView';

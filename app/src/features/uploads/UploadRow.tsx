@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { Button, IconButton } from '../../components/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { discardItems, retryItems } from './queue/actions';
 import { isHeld, type QueueItem } from './queue/item';

@@ -1,6 +1,6 @@
 // One picked and resized image that is not a photo of a trail: a cover or an avatar.
 
-import { toast } from '../../components/notices';
+import { toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { appendImage, inspect, resize } from './images/process';
 import { Refusal } from './images/types';

@@ -1,7 +1,7 @@
 // Where a set of uploads stands, in a few words.
 
 import { useTranslation } from 'react-i18next';
-import { joined } from '../../components/format';
+import { joined } from '../../services/format';
 import { useOnline } from '../../services/api';
 import { tally, type QueueItem } from './queue/item';
 

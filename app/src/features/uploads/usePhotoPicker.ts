@@ -1,7 +1,7 @@
 // From a press on "Add photos", or a drop on the page, to items in the queue.
 
 import { limits } from '@travel-memory/core';
-import { confirm, toast } from '../../components/notices';
+import { confirm, toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { explainDenial } from './AccessExplainer';
 import { pickFiles } from './pick/picker';

@@ -1,7 +1,7 @@
 // The groups of the Uploads screen, each with what can be done to all of it.
 
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components/notices';
+import { confirm } from '../../services/notices';
 import { useGo } from '../../navigation/routes';
 import { discardItems, holdItems, retryItems } from './queue/actions';
 import { isHeld, isUnderWay, needsAlbum, NEW_TRAIL_DRAFT, type QueueItem } from './queue/item';

@@ -2,7 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { photoPath, Picture } from '../../components/Picture';
+import { Picture } from '../../components/pictures/Picture';
+import { photoPath } from '../../data/pictures';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import type { Position } from './usePosition';
 

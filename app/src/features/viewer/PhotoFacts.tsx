@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { formatDateTime, joined } from '../../components/format';
+import { Avatar } from '../../components/pictures/Avatar';
+import { Button } from '../../components/controls/Button';
+import { formatDateTime, joined } from '../../services/format';
 import { ownDirection, useColors } from '../../theme';
 
 type Props = {

@@ -3,8 +3,9 @@
 import type { JourneyPhoto } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet } from 'react-native';
-import { formatDateTime } from '../../components/format';
-import { photoPath, Picture } from '../../components/Picture';
+import { formatDateTime } from '../../services/format';
+import { Picture } from '../../components/pictures/Picture';
+import { photoPath } from '../../data/pictures';
 import type { Motion } from './motion';
 import { fitted, type Size } from './zoom';
 

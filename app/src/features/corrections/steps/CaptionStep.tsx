@@ -3,8 +3,8 @@
 import { captionField, limits } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { TextField } from '../../../components/TextField';
-import { useForm } from '../../../components/useForm';
+import { TextField } from '../../../components/forms/TextField';
+import { useForm } from '../../../components/forms/useForm';
 import { editPhoto } from '../../../data/photos';
 import type { StepProps } from '../selection';
 import { StepSheet } from './StepSheet';

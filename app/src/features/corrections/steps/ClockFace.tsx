@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TimePicker } from 'react-native-paper-dates';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
 
 type Time = { hour: number; minute: number };
 type Props = { title: string; from: Time; onPick: (time: Time) => void; onDismiss: () => void };

@@ -4,7 +4,7 @@ import { guessClock } from '@travel-memory/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { formatDateTime } from '../../../components/format';
+import { formatDateTime } from '../../../services/format';
 import { PhotoStrip, type Timed } from './PhotoStrip';
 import { Preview, StepSheet } from './StepSheet';
 

@@ -5,8 +5,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { IconButton } from '../../../components/Button';
-import { formatDay, formatTime } from '../../../components/format';
+import { IconButton } from '../../../components/controls/Button';
+import { formatDay, formatTime } from '../../../services/format';
 import { useColors } from '../../../theme';
 
 export type Timed = Pick<JourneyPhoto, 'id' | 'takenAt' | 'utcOffsetMinutes'>;

@@ -6,9 +6,10 @@ import type { FeedCard } from '@travel-memory/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { Cover } from '../../../components/Cover';
-import { photoPath, Picture } from '../../../components/Picture';
+import { IconButton } from '../../../components/controls/Button';
+import { Cover } from '../../../components/pictures/Cover';
+import { Picture } from '../../../components/pictures/Picture';
+import { photoPath } from '../../../data/pictures';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { CARD_RADIUS } from './size';
 

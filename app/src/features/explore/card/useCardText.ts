@@ -2,7 +2,7 @@
 
 import type { FeedCard } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { formatDateRange, formatDistance, joined } from '../../../components/format';
+import { formatDateRange, formatDistance, joined } from '../../../services/format';
 import { useUnits } from '../../../services/units';
 
 export function useCardText(card: FeedCard) {

@@ -2,7 +2,7 @@
 
 import type { DoubtedCamera } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { formatDuration } from '../../../components/format';
+import { formatDuration } from '../../../services/format';
 import { requireOnline } from '../../../data/action';
 import { HintBanner } from '../../corrections';
 import type { Draft } from '../draft';

@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { useColors } from '../../../theme';
 import { QueuedThumb, type QueueItem } from '../../uploads';
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
-import { joined } from '../../../components/format';
+import { joined } from '../../../services/format';
 import { useColors } from '../../../theme';
 import { CoverThumb } from '../thumbs';
 import { countOf, periodOf } from '../words';

@@ -3,7 +3,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import { useGo } from '../../../navigation/routes';
 import { UploadRow, type QueueItem } from '../../uploads';
 

@@ -2,9 +2,9 @@
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { OutlinedButton } from '../../../components/FilterButton';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { OutlinedButton } from '../../../components/controls/FilterButton';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { levelIcons, VisibilityPicker, type Audience } from '../../sharing';
 
 type Props = { value: Audience; onChange: (value: Audience) => void };

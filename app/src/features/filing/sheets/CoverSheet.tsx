@@ -2,8 +2,8 @@
 
 import type { CoveredLayer } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { useChosenCover } from '../thumbs';
 import { PhotoGrid } from './PhotoGrid';
 

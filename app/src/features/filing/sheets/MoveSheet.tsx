@@ -4,7 +4,7 @@ import type { ProposedAlbum } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { LayerRow, NewLayerRow } from '../cards/LayerRow';
 
 type Group = { title?: string; layers: ProposedAlbum[] };

@@ -2,7 +2,7 @@
 
 import { isDated, type ProposalPhoto } from '@travel-memory/core';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
-import { Tick } from '../../../components/Tick';
+import { Tick } from '../../../components/controls/Tick';
 import { QueuedThumb } from '../../uploads';
 import { useQueueItem } from '../thumbs';
 import { momentOf } from '../words';

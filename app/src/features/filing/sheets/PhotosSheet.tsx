@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { discardItems } from '../../uploads';
 import { PhotoGrid } from './PhotoGrid';
 

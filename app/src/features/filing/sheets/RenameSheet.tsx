@@ -3,8 +3,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { titleError, TitleInput } from '../TitleInput';
 
 type Props = { title: string; onSave: (title: string) => void; onDismiss: () => void };

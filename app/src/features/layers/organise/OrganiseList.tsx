@@ -4,7 +4,7 @@ import type { Outline } from '@travel-memory/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, FlatList, StyleSheet, View } from 'react-native';
-import { PopupMenu, type MenuItem } from '../../../components/PopupMenu';
+import { PopupMenu, type MenuItem } from '../../../components/controls/PopupMenu';
 import { useAction } from '../../../data/action';
 import { queryClient } from '../../../data/client';
 import { editLayer } from '../../../data/layers';

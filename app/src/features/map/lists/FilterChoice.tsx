@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
-import { joined } from '../../../components/format';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { joined } from '../../../services/format';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { useColors } from '../../../theme';
 import type { MapFilter } from '../filters';
 

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto } from '@travel-memory/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet } from '../../../components/overlays/Sheet';
 import { PhotoTile } from './PhotoTile';
 
 type Props = PropsWithChildren<{

@@ -3,7 +3,8 @@
 import type { JourneyPhoto } from '@travel-memory/core';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { photoPath, Picture } from '../../../components/Picture';
+import { Picture } from '../../../components/pictures/Picture';
+import { photoPath } from '../../../data/pictures';
 import { useColors } from '../../../theme';
 import { photoLabel } from '../words';
 

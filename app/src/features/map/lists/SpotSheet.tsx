@@ -3,8 +3,8 @@
 import type { JourneyPhoto } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { joined } from '../../../components/format';
-import { Button } from '../../../components/Button';
+import { joined } from '../../../services/format';
+import { Button } from '../../../components/controls/Button';
 import { PhotoSheet } from './PhotoSheet';
 
 type Props = {

@@ -4,8 +4,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Surface, Text, TouchableRipple } from 'react-native-paper';
-import { photoPath, Picture, prefetchPictures } from '../../../components/Picture';
-import { useWide } from '../../../components/layout';
+import { Picture } from '../../../components/pictures/Picture';
+import { photoPath, prefetchPictures } from '../../../data/pictures';
+import { useWide } from '../../../components/frame/layout';
 import type { MapPhoto } from '../plot';
 
 type Props = {

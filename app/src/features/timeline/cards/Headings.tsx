@@ -3,8 +3,8 @@
 import type { Layer, StoryDay } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { Description } from '../../../components/Description';
-import { Tap } from '../../../components/Tap';
+import { Description } from '../../layers';
+import { Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { useGo } from '../../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../../theme';

@@ -3,10 +3,11 @@
 import { limits, type JourneyPhoto } from '@travel-memory/core';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Avatar } from '../../../components/Avatar';
-import { joined } from '../../../components/format';
-import { photoPath, Picture } from '../../../components/Picture';
-import { Tap } from '../../../components/Tap';
+import { Avatar } from '../../../components/pictures/Avatar';
+import { joined } from '../../../services/format';
+import { Picture } from '../../../components/pictures/Picture';
+import { photoPath } from '../../../data/pictures';
+import { Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { useColors } from '../../../theme';
 import { timeLabel } from '../labels';

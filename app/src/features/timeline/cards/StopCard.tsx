@@ -3,8 +3,8 @@
 import type { StoryStop } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { PopupMenu } from '../../../components/PopupMenu';
-import { IconTap, Tap } from '../../../components/Tap';
+import { PopupMenu } from '../../../components/controls/PopupMenu';
+import { IconTap, Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { ownDirection, TOUCH_SIZE, useColors } from '../../../theme';
 import { stopDetail, stopTitle, timeLabel } from '../labels';

@@ -4,7 +4,7 @@ import type { Figures } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { formatCount, formatDistance } from '../../../components/format';
+import { formatCount, formatDistance } from '../../../services/format';
 import { useUnits } from '../../../services/units';
 import { useColors } from '../../../theme';
 

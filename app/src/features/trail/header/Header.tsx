@@ -13,9 +13,8 @@ import {
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Description } from '../../../components/Description';
 import { UnfiledNotice } from '../../filing';
-import { Breadcrumb } from '../../layers';
+import { Breadcrumb , Description } from '../../layers';
 import { AudienceNotice } from '../../sharing';
 import { FigureBar } from './FigureBar';
 import { Hero } from './Hero';

@@ -2,8 +2,8 @@
 
 import { routeEndGlyphs, type LatLng } from '@travel-memory/core';
 import L from 'leaflet';
-import { formatTime } from '../../../../components/format';
-import { photoPath } from '../../../../components/Picture';
+import { formatTime } from '../../../../services/format';
+import { photoPath } from '../../../../data/pictures';
 import { t } from '../../../../i18n';
 import { imageSource } from '../../../../services/api';
 import { END_SIZE, PIN_LIFT, PIN_SIZE } from '../../plot';

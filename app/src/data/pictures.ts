@@ -1,0 +1,19 @@
+// Where the server's pictures are, and fetching them before they are shown.
+
+import type { PictureSize } from '@travel-memory/core';
+import { Image } from 'expo-image';
+import { imageSource } from '../services/api';
+
+export const photoPath = (id: string, size: PictureSize) => `/api/photos/${id}/${size}`;
+
+export const coverPath = (cover: { kind: 'photo' | 'picture'; id: string }, size: PictureSize) =>
+  `/api/${cover.kind}s/${cover.id}/${size}`;
+
+export function prefetchPictures(paths: string[]) {
+  const sources = paths.map(imageSource);
+  if (!sources[0]) return;
+  void Image.prefetch(
+    sources.map(({ uri }) => uri),
+    { headers: sources[0].headers, cachePolicy: 'disk' },
+  );
+}
