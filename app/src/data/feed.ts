@@ -12,7 +12,7 @@ import {
 } from '@travel-memory/core';
 import { call } from '../services/api';
 import { queryClient } from './client';
-import { forgetHiddenTrails } from './offline/hiddenTrails';
+import { forgetUnavailableTrails } from './offline/unavailableTrails';
 
 /** `headId` is the card that a page began with when it was fetched, even if that has gone since. */
 type Pages = InfiniteData<FeedPage & { headId?: string }, string | null>;
@@ -98,7 +98,7 @@ async function checkFeed(choice: FeedChoice, signal: AbortSignal) {
       { signal },
     );
     // Started first: the saved cards say which pictures go with them.
-    if (goneIds.length > 0) void forgetHiddenTrails();
+    if (goneIds.length > 0) void forgetUnavailableTrails();
     if (goneIds.length + changed.length > 0) applyChanges(choice, goneIds, changed);
     if (start >= cards.length) return { newest };
   }

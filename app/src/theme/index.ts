@@ -7,7 +7,7 @@ import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-nat
 const constant = {
   overlay: 'rgba(8, 14, 20, 0.62)',
   onOverlay: '#ffffff',
-  theatre: '#000000',
+  viewerBackground: '#000000',
   brand: '#0077aa',
   onBrand: '#ffffff',
 };

@@ -2,13 +2,13 @@
 
 import { DateTime } from 'luxon';
 import { fixedZone, shownClock, validOffset } from './clock';
-import { readingOf, type Capture, type Reading } from './reading';
+import { readingOf, type Capture, type ClockReading } from './clockReading';
 import type { CaptureTime } from './resolve';
 
 /** A photo as it stands before the correction. */
 type Timed = Capture & CaptureTime;
 
-export function shiftedReading(photo: Capture, milliseconds: number): Reading {
+export function shiftedReading(photo: Capture, milliseconds: number): ClockReading {
   const { reading } = readingOf(photo);
   return 'clock' in reading
     ? { ...reading, clock: reading.clock + milliseconds }
@@ -16,7 +16,7 @@ export function shiftedReading(photo: Capture, milliseconds: number): Reading {
 }
 
 /** `clock` says the time shown was right and in another zone; `instant` shows that moment there. */
-export function rezonedReading(photo: Timed, zone: string, keep: 'clock' | 'instant'): Reading {
+export function rezonedReading(photo: Timed, zone: string, keep: 'clock' | 'instant'): ClockReading {
   return keep === 'clock'
     ? { clock: shownClock(photo), offsetMinutes: null, chosenZone: zone }
     : { instant: photo.takenAt, chosenZone: zone };
@@ -31,12 +31,12 @@ function keptZone(photo: Timed): string | undefined {
 }
 
 /** A local time that a person typed. It is shown as typed, whatever the neighbours say. */
-export function typedReading(photo: Timed, clock: number): Reading {
+export function typedReading(photo: Timed, clock: number): ClockReading {
   return { clock, offsetMinutes: null, chosenZone: keptZone(photo) };
 }
 
 /** An ISO 8601 instant. An offset written in it is the one to show; `Z` says nothing about that. */
-export function instantReading(photo: Timed, iso: string): Reading {
+export function instantReading(photo: Timed, iso: string): ClockReading {
   const offset = validOffset(DateTime.fromISO(iso, { setZone: true }).offset);
   const chosenZone = offset === null || iso.endsWith('Z') ? keptZone(photo) : fixedZone(offset);
   return { instant: Date.parse(iso), chosenZone };
@@ -51,7 +51,7 @@ export function matchClock(cameraClock: number, reference: CaptureTime): ClockMa
 }
 
 /** An instant, not a shifted clock, so that it stays right when the trip moves on to another zone. */
-export function matchedReading(cameraClock: number, match: ClockMatch): Reading {
+export function matchedReading(cameraClock: number, match: ClockMatch): ClockReading {
   return {
     instant: cameraClock - match.aheadOfUtc,
     matchedZone: fixedZone(match.utcOffsetMinutes),

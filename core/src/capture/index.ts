@@ -2,7 +2,7 @@
 
 export * from './clock';
 export * from './correct';
-export * from './reading';
+export * from './clockReading';
 export * from './resolve';
 export * from './suggest';
 export * from './undated';

@@ -10,7 +10,7 @@ import {
   shiftedReading,
   typedReading,
 } from './correct';
-import type { Capture } from './reading';
+import type { Capture } from './clockReading';
 import { resolveTimes, type CaptureTime } from './resolve';
 
 const UPLOADED = Date.parse('2026-09-01T12:00:00Z');

@@ -4,7 +4,7 @@ import type { TimeSource } from '../api/models';
 import { isTimeGuessed } from '../journey/photo';
 import { DAY, HOUR, MINUTE } from '../units';
 import { zoneRules, type ZoneRules } from './clock';
-import { readingOf, type Capture } from './reading';
+import { readingOf, type Capture } from './clockReading';
 
 /** The furthest that a neighbour can be and still lend its offset. */
 export const NEIGHBOUR_REACH = 2 * DAY;

@@ -5,7 +5,7 @@ import { HOUR } from '../units';
 import { chooseGrouping, groupShots } from './grouping';
 import { cheapest, firstFrom, isFilled, lastOf, type Filled } from './lists';
 import { albumsInPlan, refreshedPlan } from './plan';
-import { shelvesOf, type Shelves } from './shelves';
+import { buildPlan, type PlanBuilder } from './planBuilder';
 import { metresApart, shotsOf, timeBetween, type Shot } from './shots';
 import { NEW_TRAIL } from './types';
 import type {
@@ -36,64 +36,64 @@ function neighboursOf({ photo }: Shot, filed: Shot[]): Shot[] {
   return filed.slice(Math.max(0, next - 1), next + 1);
 }
 
-function closestAlbum(shelves: Shelves, shot: Shot, filed: Shot[]) {
+function closestAlbum(builder: PlanBuilder, shot: Shot, filed: Shot[]) {
   const closest = cheapest(
     neighboursOf(shot, filed),
     (other) => timeBetween(shot.photo, other.photo) + metresApart(shot, other) * TIME_PER_METRE,
   );
-  return closest && shelves.albumOf(closest.photo);
+  return closest && builder.albumOf(closest.photo);
 }
 
 /** An album with photos from before and after, in the same area, holds those between too. */
-function enclosingAlbum(shelves: Shelves, group: Filled<Shot>, filed: Shot[]) {
+function enclosingAlbum(builder: PlanBuilder, group: Filled<Shot>, filed: Shot[]) {
   const [before, after] = neighboursOf(group[0], filed);
   if (!before || !after || after.photo.takenAt < lastOf(group).photo.takenAt) return undefined;
-  const album = shelves.albumOf(before.photo);
+  const album = builder.albumOf(before.photo);
   const inArea = Math.min(metresApart(group[0], before), metresApart(group[0], after));
-  return album === shelves.albumOf(after.photo) && inArea < SAME_AREA_METRES ? album : undefined;
+  return album === builder.albumOf(after.photo) && inArea < SAME_AREA_METRES ? album : undefined;
 }
 
 /** An album that was made by hand ahead of its photos, and named after their town. */
-function waitingAlbum(shelves: Shelves, group: Filled<Shot>, titled: PlannedAlbum[]) {
+function waitingAlbum(builder: PlanBuilder, group: Filled<Shot>, titled: PlannedAlbum[]) {
   const town = group.find((shot) => shot.spot)?.spot?.place?.name;
   if (!town) return undefined;
   return titled.find(
-    (album) => !isFilled(shelves.photosIn(album)) && foldText(album.title ?? '') === foldText(town),
+    (album) => !isFilled(builder.photosIn(album)) && foldText(album.title ?? '') === foldText(town),
   );
 }
 
-function fileDated(shelves: Shelves, shots: Shot[], grouping: Grouping, target: FilingTarget) {
-  const isFiled = (shot: Shot) => shelves.albumOf(shot.photo) !== undefined;
+function fileDated(builder: PlanBuilder, shots: Shot[], grouping: Grouping, target: FilingTarget) {
+  const isFiled = (shot: Shot) => builder.albumOf(shot.photo) !== undefined;
   const filed = shots.filter(isFiled);
   const stages = groupShots(shots, grouping);
 
   // A trail made by hand and still empty takes photos that fit its only sub-trail or album.
   const sole = <T>(layers: T[], groups: unknown[] = []) =>
     filed.length === 0 && layers.length === 1 && groups.length === 1 ? layers[0] : undefined;
-  const soleSubTrail = target.mayAdd === 'albums' ? shelves.plan[0] : sole(shelves.plan, stages);
-  const soleAlbum = sole(albumsInPlan(shelves.plan), stages.flat());
-  const anyAlbum = albumsInPlan(shelves.plan)[0];
-  const titled = albumsInPlan(shelves.plan).filter(({ title }) => title);
+  const soleSubTrail = target.mayAdd === 'albums' ? builder.plan[0] : sole(builder.plan, stages);
+  const soleAlbum = sole(albumsInPlan(builder.plan), stages.flat());
+  const anyAlbum = albumsInPlan(builder.plan)[0];
+  const titled = albumsInPlan(builder.plan).filter(({ title }) => title);
 
   for (const stage of stages) {
     const filedInStage = filed.length > 0 ? stage.flat().filter(isFiled) : [];
     filedInStage.sort((a, b) => a.photo.takenAt - b.photo.takenAt);
     let added: PlannedSubTrail | undefined;
     const parentFor = (shot: Shot) =>
-      shelves.parentOf(closestAlbum(shelves, shot, filedInStage)) ??
+      builder.parentOf(closestAlbum(builder, shot, filedInStage)) ??
       soleSubTrail ??
-      (added ??= shelves.addSubTrail(shot.photo));
+      (added ??= builder.addSubTrail(shot.photo));
 
     for (const group of stage) {
       const filedInGroup = group.filter(isFiled);
-      let shared = enclosingAlbum(shelves, group, filed) ?? waitingAlbum(shelves, group, titled);
+      let shared = enclosingAlbum(builder, group, filed) ?? waitingAlbum(builder, group, titled);
       for (const shot of group.filter((other) => !isFiled(other))) {
         const album =
-          closestAlbum(shelves, shot, filedInGroup) ??
+          closestAlbum(builder, shot, filedInGroup) ??
           (shared ??= soleAlbum) ??
-          (target.mayAdd === 'nothing' ? (closestAlbum(shelves, shot, filed) ?? anyAlbum) : null) ??
-          (shared = shelves.addAlbum(parentFor(shot), shot.photo));
-        shelves.put(album, shot.photo);
+          (target.mayAdd === 'nothing' ? (closestAlbum(builder, shot, filed) ?? anyAlbum) : null) ??
+          (shared = builder.addAlbum(parentFor(shot), shot.photo));
+        builder.put(album, shot.photo);
       }
     }
   }
@@ -104,11 +104,11 @@ export function arrangePhotos(
   { grouping, kept, target = NEW_TRAIL }: Options = {},
 ): { plan: Plan; grouping: Grouping } {
   const plan = refreshedPlan(kept ?? [], target, new Set(photos.map((photo) => photo.id)));
-  const shelves = shelvesOf(plan, target, photos);
+  const builder = buildPlan(plan, target, photos);
   // The trail's photos outside the target's albums have no say.
-  const shots = shotsOf([...target.photos.filter(shelves.albumOf), ...photos]);
+  const shots = shotsOf([...target.photos.filter(builder.albumOf), ...photos]);
   const chosen = grouping ?? chooseGrouping(shots);
-  fileDated(shelves, shots, chosen, target);
-  fileUndated(shelves, photos, target);
+  fileDated(builder, shots, chosen, target);
+  fileUndated(builder, photos, target);
   return { plan, grouping: chosen };
 }

@@ -15,7 +15,7 @@ const EVENING_METRES = 40_000;
 const LONGEST_STAY_DAYS = 45;
 /** More albums than this, with hardly a photo in each, are too thin. */
 const THIN_DAYS = 14;
-/** More stray days than this, each with a photo or two, are not a series of trips. */
+/** More lone days than this, each with a photo or two, are not a series of trips. */
 const SCATTERED_DAYS = 4;
 
 export function isOneEvening(shots: Filled<Shot>): boolean {

@@ -8,6 +8,6 @@ export * from './edits';
 export * from './requests';
 export { weave } from './plan';
 export { byDateKnown, isDated } from './shots';
-export * from './strays';
+export * from './misfiled';
 export * from './types';
 export * from './vocabulary';

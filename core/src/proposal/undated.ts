@@ -5,19 +5,19 @@ import { isLocated, metresBetween } from '../geo/sphere';
 import { DAY, HOUR } from '../units';
 import { bucketsOf, cheapest } from './lists';
 import { albumsInPlan } from './plan';
-import type { Shelves } from './shelves';
+import type { PlanBuilder } from './planBuilder';
 import { byCaptureTime, isDated } from './shots';
 import type { FilingTarget, PlannedAlbum, ProposalPhoto } from './types';
 
 const SAME_PLACE_METRES = 5000;
 
 /** Matches a photo to an album by its position, the date in its name or its file's date. */
-function matcherFor(shelves: Shelves) {
-  const dated = albumsInPlan(shelves.plan).flatMap(shelves.photosIn).filter(isDated);
+function matcherFor(builder: PlanBuilder) {
+  const dated = albumsInPlan(builder.plan).flatMap(builder.photosIn).filter(isDated);
   const located = dated.filter(isLocated);
   const albumBy = (unit: number, timeOf: (photo: ProposalPhoto) => number) => {
     const spans = bucketsOf(dated, (photo) => Math.floor(timeOf(photo) / unit)).map((photos) => {
-      const fullest = cheapest(bucketsOf(photos, shelves.albumOf), (album) => -album.length);
+      const fullest = cheapest(bucketsOf(photos, builder.albumOf), (album) => -album.length);
       return [Math.floor(timeOf(photos[0]) / unit), (fullest ?? photos)[0]] as const;
     });
     const bySpan = new Map(spans);
@@ -37,29 +37,29 @@ function matcherFor(shelves: Shelves) {
       nearby ??
       onDay(Date.parse(photo.nameTime?.slice(0, 10) ?? '')) ??
       (photo.timeSource === 'file' ? inHour(photo.takenAt) : undefined);
-    return match && shelves.albumOf(match);
+    return match && builder.albumOf(match);
   };
 }
 
 export function fileUndated(
-  shelves: Shelves,
+  builder: PlanBuilder,
   photos: readonly ProposalPhoto[],
   { mayAdd }: FilingTarget,
 ) {
-  const waiting = photos.filter((photo) => !shelves.albumOf(photo)).sort(byCaptureTime);
+  const waiting = photos.filter((photo) => !builder.albumOf(photo)).sort(byCaptureTime);
   if (waiting.length === 0) return;
 
-  const match = matcherFor(shelves);
-  const albums = albumsInPlan(shelves.plan);
+  const match = matcherFor(builder);
+  const albums = albumsInPlan(builder.plan);
   const isForUndated = (album: PlannedAlbum) =>
-    shelves.photosIn(album).length > 0 && !shelves.photosIn(album).some(isDated);
+    builder.photosIn(album).length > 0 && !builder.photosIn(album).some(isDated);
   let rest = albums.find(isForUndated);
   if (albums.length === 1 || mayAdd === 'nothing') rest ??= albums.at(-1);
-  const parent = mayAdd === 'albums' || albums.length === 0 ? shelves.plan[0] : undefined;
+  const parent = mayAdd === 'albums' || albums.length === 0 ? builder.plan[0] : undefined;
 
   for (const photo of waiting) {
     const album =
-      match(photo) ?? (rest ??= shelves.addAlbum(parent ?? shelves.addSubTrail(photo), photo));
-    shelves.put(album, photo);
+      match(photo) ?? (rest ??= builder.addAlbum(parent ?? builder.addSubTrail(photo), photo));
+    builder.put(album, photo);
   }
 }

@@ -1,4 +1,4 @@
-// A line of news within a screen, with the one thing to do about it.
+// A short notice within a screen, with the one thing to do about it.
 
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';

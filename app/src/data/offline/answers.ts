@@ -1,7 +1,7 @@
 // The server's answers on the device, one entry per query, within a size limit.
 
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import { listTexts, readText, removeText, writeText } from '../../services/offline/shelf';
+import { listTexts, readText, removeText, writeText } from '../../services/offline/textStore';
 
 type SavedAnswer = { userId: string; key: QueryKey; data: unknown; updatedAt: number };
 

@@ -5,7 +5,7 @@ import { hasStatus, signedInUserId, useSession } from '../../services/api';
 import { forgetPictures, keepPictures } from '../../services/offline/pictures';
 import { queryClient } from '../client';
 import { loadAnswer, removeAllAnswers, removeAnswer, saveAnswers } from './answers';
-import { forgetHiddenTrails } from './hiddenTrails';
+import { forgetUnavailableTrails } from './unavailableTrails';
 
 const SAVE_DELAY_MS = 300;
 const PAGES_SAVED = 5;
@@ -74,7 +74,7 @@ function watchAnswers() {
       if (hasStatus(action.error, 0)) void restore(query);
       if (hasStatus(action.error, 404)) {
         // In this order: the saved answer says which other answers and pictures belong to its trail.
-        void forgetHiddenTrails().then(() => removeAnswer(query.queryKey));
+        void forgetUnavailableTrails().then(() => removeAnswer(query.queryKey));
         query.setState({ data: undefined });
       }
     }
@@ -82,7 +82,7 @@ function watchAnswers() {
 }
 
 function onContact(made: boolean) {
-  if (made && currentUserId()) void forgetHiddenTrails();
+  if (made && currentUserId()) void forgetUnavailableTrails();
 }
 
 /** Call once, before the session is restored. Returns the function that undoes it. */
@@ -101,7 +101,7 @@ export function enableOfflineReading() {
       }
       if (comer) {
         keepPictures();
-        void forgetHiddenTrails();
+        void forgetUnavailableTrails();
       }
     }),
   ];

@@ -1,6 +1,6 @@
 // After a wrong clock is put right, offers to move its photos to the albums that they now fall in.
 
-import { movesOf, straysAmong, type Stray } from '@travel-memory/core';
+import { movesOf, misfiledAmong, type MisfiledPhoto } from '@travel-memory/core';
 import { confirm } from '../../services/notices';
 import { reportFailure } from '../../data/action';
 import { queryClient } from '../../data/client';
@@ -10,20 +10,20 @@ import { mayAddTo, outlineQuery } from '../../data/outline';
 import { t } from '../../i18n';
 import { currentAccount } from '../../services/api';
 
-export async function moveStrays(strays: Stray[], end: 'from' | 'to') {
-  for (const { albumId, photoIds } of movesOf(strays, end)) await movePhotos(albumId, photoIds);
+export async function moveMisfiled(misfiled: MisfiledPhoto[], end: 'from' | 'to') {
+  for (const { albumId, photoIds } of movesOf(misfiled, end)) await movePhotos(albumId, photoIds);
 }
 
 /** Answers with the photos that the user chose to move, or null when moving them failed. */
-export async function offerRefiling(trailId: string, photoIds: string[]): Promise<Stray[] | null> {
+export async function offerRefiling(trailId: string, photoIds: string[]): Promise<MisfiledPhoto[] | null> {
   const scope = { kind: 'trail', id: trailId } as const;
   const albums = queryClient.getQueryData(outlineQuery(scope).queryKey)?.albums ?? [];
   const userId = currentAccount()?.id ?? '';
   const open = new Set(albums.filter((album) => mayAddTo(album, userId)).map(({ id }) => id));
-  const strays = straysAmong(cachedJourney(scope) ?? [], photoIds).filter(
+  const misfiled = misfiledAmong(cachedJourney(scope) ?? [], photoIds).filter(
     ({ from, to }) => open.has(from) && open.has(to),
   );
-  const count = strays.length;
+  const count = misfiled.length;
   const wanted =
     count > 0 &&
     (await confirm({
@@ -34,9 +34,9 @@ export async function offerRefiling(trailId: string, photoIds: string[]): Promis
     }));
   if (!wanted) return [];
 
-  const move = (): Promise<Stray[] | null> =>
-    moveStrays(strays, 'to').then(
-      () => strays,
+  const move = (): Promise<MisfiledPhoto[] | null> =>
+    moveMisfiled(misfiled, 'to').then(
+      () => misfiled,
       (error: unknown) => {
         reportFailure(error, move);
         return null;

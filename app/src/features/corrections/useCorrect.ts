@@ -5,7 +5,7 @@ import { toast } from '../../services/notices';
 import { reportFailure, requireOnline, useAction } from '../../data/action';
 import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';
-import { moveStrays, offerRefiling } from './refile';
+import { moveMisfiled, offerRefiling } from './refile';
 
 const timeChange = { message: 'timeChanged', undo: 'undoTime' } as const;
 const placeChange = { message: 'placeChanged', undo: 'undoPlace' } as const;
@@ -43,7 +43,7 @@ export async function announceClock(
   const moved = await offerRefiling(trailId, photoIds);
   if (!moved) return;
   const message = t('corrections.timeChanged', { count: photoIds.length });
-  offerUndo(message, () => moveStrays(moved, 'from').then(undo));
+  offerUndo(message, () => moveMisfiled(moved, 'from').then(undo));
 }
 
 export function announce(trailId: string, photoIds: string[], action: Correction['action']) {

@@ -1,4 +1,4 @@
-// A feed as its screen needs it: the cards, the next page ahead of time, and news of newer trails.
+// A feed as its screen needs it: the cards, the next page ahead of time, and whether there are newer trails.
 
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';

@@ -15,7 +15,7 @@ import { ProfileHeader } from './ProfileHeader';
 import { TrailTile } from './TrailTile';
 
 type Props = { profile: Profile; own: boolean; onRefresh: () => unknown };
-type Shelf = 'own' | 'shared';
+type TrailList = 'own' | 'shared';
 
 const THREE_COLUMNS_FROM = 600;
 
@@ -23,13 +23,13 @@ export function ProfileTrails({ profile, own, onRefresh }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const columns = useWindowDimensions().width < THREE_COLUMNS_FROM ? 2 : 3;
-  const [shelf, setShelf] = useState<Shelf>('own');
-  const query = { own: useTrailsOf(profile.id), shared: useSharedTrails({ enabled: own }) }[shelf];
+  const [list, setList] = useState<TrailList>('own');
+  const query = { own: useTrailsOf(profile.id), shared: useSharedTrails({ enabled: own }) }[list];
   const refetch = () => {
     onRefresh();
     return query.refetch();
   };
-  const hint = own ? shelf : 'other';
+  const hint = own ? list : 'other';
   const create = { label: t('people.createTrail'), onPress: () => go.navigate('Create') };
 
   return (
@@ -38,17 +38,17 @@ export function ProfileTrails({ profile, own, onRefresh }: Props) {
       query={{ ...query, data: query.data ?? [], refetch } as Paged<Trail>}
       numColumns={columns}
       contentContainerStyle={styles.grid}
-      renderItem={({ item }) => <TrailTile trail={item} withOwner={shelf === 'shared'} />}
+      renderItem={({ item }) => <TrailTile trail={item} withOwner={list === 'shared'} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <ProfileHeader profile={profile} own={own} />
           {own && (
             <Toggle
-              value={shelf}
-              onChange={setShelf}
+              value={list}
+              onChange={setList}
               options={[
-                { value: 'own', label: t('people.shelves.own') },
-                { value: 'shared', label: t('people.shelves.shared') },
+                { value: 'own', label: t('people.lists.own') },
+                { value: 'shared', label: t('people.lists.shared') },
               ]}
             />
           )}

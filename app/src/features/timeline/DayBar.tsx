@@ -12,7 +12,7 @@ import { IconTap, Tap } from '../../components/controls/Tap';
 import { useColors } from '../../theme';
 import { DayPicker } from './DayPicker';
 import { dayLabel } from './labels';
-import { CARD_MARGIN, DAY_BAR_HEIGHT } from './reading';
+import { CARD_MARGIN, DAY_BAR_HEIGHT } from './rowContext';
 import { layersByAlbum } from './rows';
 import type { Position } from './usePosition';
 

@@ -8,7 +8,7 @@ import { Icon, Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { dayLabel } from './labels';
-import { DAY_BAR_HEIGHT } from './reading';
+import { DAY_BAR_HEIGHT } from './rowContext';
 import { handleStyle, stepping } from './handle';
 import type { Position } from './usePosition';
 

@@ -19,7 +19,7 @@ import { Chapter, DayHeading } from './cards/Headings';
 import { Passage } from './cards/Passage';
 import { StopCard, StopEnd, StopLine } from './cards/StopCard';
 import { DayBar } from './DayBar';
-import { CARD_MARGIN, CARD_PADDING, ReadingContext, type Reading } from './reading';
+import { CARD_MARGIN, CARD_PADDING, RowContext, type RowTools } from './rowContext';
 import { MOSAIC_TILES, rowsOf, type Row } from './rows';
 import { Scrubber } from './Scrubber';
 import { usePosition } from './usePosition';
@@ -98,7 +98,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
     destination.current = undefined;
   }, [toPhoto]);
 
-  const setOpen = useLatestCallback<Reading['setOpen']>(({ first }, open) => {
+  const setOpen = useLatestCallback<RowTools['setOpen']>(({ first }, open) => {
     if (!open && position.getState().row?.stop.first === first) destination.current = first.id;
     const others = [...opened].filter((id) => id !== first.id);
     setOpened(new Set(open ? [...others, first.id] : others));
@@ -118,7 +118,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
 
   const menuOf = useStopMenu(outline, on.onCorrect);
   const onShowOnMap = useLatestCallback(on.onShowOnMap);
-  const reading = useMemo((): Reading => {
+  const rowTools = useMemo((): RowTools => {
     const guests = outline?.people.filter(({ id }) => id !== outline.trail.ownerId);
     return {
       photosWidth,
@@ -133,7 +133,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
   }, [outline, photosWidth, columns, setOpen, menuOf, go, scope, onShowOnMap]);
 
   return (
-    <ReadingContext value={reading}>
+    <RowContext value={rowTools}>
       <View testID="timeline" style={styles.fill}>
         <FlashList
           ref={list}
@@ -165,7 +165,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
           <Scrubber story={story} position={position} onDay={toDay} />
         )}
       </View>
-    </ReadingContext>
+    </RowContext>
   );
 }
 

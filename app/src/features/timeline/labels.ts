@@ -80,7 +80,7 @@ export function passageLabels({ stop: from, to, daysSkipped }: RowOf<'passage'>,
   const rough = from.placeHidden || to.placeHidden;
   const distance = exact && rough ? t('timeline.roughDistance', { distance: exact }) : exact || '';
   const isGap = leg !== null && daysSkipped > 0;
-  // Weeks later, an hour's difference is summer time and no news.
+  // Weeks later, an hour's difference is summer time, and not worth a line.
   const isSeasonal = daysSkipped > SEASONAL_GAP_DAYS && Math.abs(change) <= 60 && isGap;
   const duration = leg && leg.milliseconds >= MINUTE && formatDuration(leg.milliseconds);
   return {

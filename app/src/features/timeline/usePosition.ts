@@ -5,7 +5,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { isLocated } from '@travel-memory/core';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import { DAY_BAR_HEIGHT } from './reading';
+import { DAY_BAR_HEIGHT } from './rowContext';
 import { rowIndexOfPhoto, type Row } from './rows';
 
 /** Null while the header is in view. */

@@ -22,7 +22,7 @@ import { Timeline } from '../timeline';
 import { Header } from './header/Header';
 import { mayAddPhotos } from './mayAddPhotos';
 import { NoPhotos } from './NoPhotos';
-import { offstage } from './offstage';
+import { invisible } from './invisible';
 import { PartStrip } from './Parts';
 import { Skeleton } from './Skeleton';
 import { useLink, type JourneyView, type MapFocus } from './useLink';
@@ -98,7 +98,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
       <View
         ref={timelinePane}
         aria-hidden={onMap}
-        style={[styles.pane, split ? styles.left : styles.centre, onMap && offstage]}>
+        style={[styles.pane, split ? styles.left : styles.centre, onMap && invisible]}>
         <Timeline
           ref={timeline}
           scope={scope}
@@ -121,7 +121,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
             styles.pane,
             split && !onMap ? styles.right : styles.whole,
             { borderColor: colors.outlineVariant },
-            !mapInView && offstage,
+            !mapInView && invisible,
           ]}>
           {(onMap || !split) && toggle}
           {ready ? (

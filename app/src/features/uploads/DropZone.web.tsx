@@ -10,7 +10,7 @@ import { toast } from '../../services/notices';
 import { useColors } from '../../theme';
 import type { Props } from './DropZone';
 import { pickedFile } from './pick/browserFile';
-import { withoutLitter } from './pick/litter';
+import { withoutSideFiles } from './pick/sideFiles';
 import { takeBatch } from './usePhotoPicker';
 
 export const canDrop = matchMedia('(pointer: fine)').matches;
@@ -35,7 +35,7 @@ export function DropZone({ destination, onDrop, children }: Props) {
     const found = await fromEvent(event).catch(() => toast(t('uploads.pickerFailed')));
     setListing(false);
     if (!found) return;
-    const files = withoutLitter(found as FileWithPath[]).map(pickedFile);
+    const files = withoutSideFiles(found as FileWithPath[]).map(pickedFile);
     if (takeBatch(files, destination) > 0) onDrop?.();
     else toast(t('uploads.nothingDropped'));
   });

@@ -12,7 +12,7 @@ import { useOutline } from '../../data/outline';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { hasStatus } from '../../services/api';
 import { useColors } from '../../theme';
-import { Theatre } from './Theatre';
+import { PhotoPager } from './PhotoPager';
 import { usePosition } from './usePosition';
 
 /** Safari stops a page that rewrites its address too often. */
@@ -67,9 +67,9 @@ export function ViewerScreen({ route: { params }, navigation }: ScreenProps<'Vie
       role="dialog"
       aria-label={t('viewer.title')}
       onAccessibilityEscape={close}
-      style={[styles.fill, { backgroundColor: colors.theatre }]}>
+      style={[styles.fill, { backgroundColor: colors.viewerBackground }]}>
       <StatusBar style="light" />
-      <Theatre
+      <PhotoPager
         outline={outline.data}
         position={position}
         onShowOnMap={() =>

@@ -1,4 +1,4 @@
-// Inviting, answering, revoking and leaving. Who co-edits is no news for the feed.
+// Inviting, answering, revoking and leaving. None of it moves a trail up the feed.
 
 import { sharingApi } from '@travel-memory/core';
 import { allow, type Checked } from '../../foundation/access';

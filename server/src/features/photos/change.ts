@@ -24,7 +24,7 @@ export function changePhotos<Subject extends InTrail, Result>(
 }
 
 /** The part of a patch that the photo does not have already. */
-function news(photo: Photo, patch: Patch): Patch {
+function changedFields(photo: Photo, patch: Patch): Patch {
   const changed: Record<string, unknown> = {};
   for (const column of Object.keys(patch) as (keyof Photo)[])
     if (patch[column] !== photo[column]) changed[column] = patch[column];
@@ -40,14 +40,14 @@ export async function patchPhotos(
   patchOf: (photo: Photo) => Patch,
 ): Promise<string[]> {
   const edits = photos
-    .map((before) => ({ before, patch: news(before, patchOf(before)) }))
+    .map((before) => ({ before, patch: changedFields(before, patchOf(before)) }))
     .filter(({ patch }) => Object.keys(patch).length > 0)
     .map(({ before, patch }) => ({ id: before.id, before, patch, after: { ...before, ...patch } }));
   const replaced = edits.map(({ before }) => before);
   const written = edits.map(({ after }) => after);
   const times = timesOf(ctx, written);
   for (const [index, { before, patch, after }] of edits.entries()) {
-    Object.assign(patch, news(before, times[index] ?? {}));
+    Object.assign(patch, changedFields(before, times[index] ?? {}));
     Object.assign(after, patch);
   }
   await updateEach(ctx.engine, tx, 'photos', edits);

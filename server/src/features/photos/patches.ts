@@ -1,6 +1,6 @@
 // What each edit changes in a photo's row. Corrections pile up, so that each can be undone.
 
-import { isCaptureTime, isLocated, type LatLng, type Reading } from '@travel-memory/core';
+import { isCaptureTime, isLocated, type LatLng, type ClockReading } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import type { Row } from '../../foundation/db';
 import { invalidField } from '../../foundation/errors';
@@ -22,7 +22,7 @@ const history = (earlier: EarlierPlace[]): Patch => ({
   placedBy: earlier.at(-1)?.by ?? null,
 });
 
-export function setTime(photo: Photo, reading: Reading): Patch {
+export function setTime(photo: Photo, reading: ClockReading): Patch {
   if (!isCaptureTime('clock' in reading ? reading.clock : reading.instant))
     throw invalidField('correction', 'This would date a photo before 1826 or after 2199.');
   return { timeCorrections: listText([...correctionsOf(photo), reading].slice(-UNDO_STEPS)) };

@@ -23,7 +23,7 @@ export type Origin = { trailId: string | null; uploaderId: string; clocks?: Came
 const clockText = (text?: string | null) => (text && parseClock(text) !== null ? text : null);
 
 /** Reads the uploader's matched cameras once, and then turns any `meta` into columns. */
-export async function recorderFor(ctx: Context, db: Db, origin: Origin) {
+export async function metaToColumns(ctx: Context, db: Db, origin: Origin) {
   const { trailId, uploaderId, clocks = [] } = origin;
   const stored = trailId
     ? await db
@@ -62,7 +62,7 @@ export async function previewTimes(
   origin: Origin,
   metas: Meta[],
 ): Promise<CaptureTime[]> {
-  const photos = withTimes(ctx, metas.map(await recorderFor(ctx, ctx.db, origin)));
+  const photos = withTimes(ctx, metas.map(await metaToColumns(ctx, ctx.db, origin)));
   const times = origin.trailId ? await timesInTrail(ctx, ctx.db, origin.trailId, photos) : photos;
   return times.map(({ takenAt, utcOffsetMinutes, timeSource }) => ({
     takenAt,

@@ -7,7 +7,7 @@ import {
   resolveTimes,
   type Capture,
   type CaptureTime,
-  type Reading,
+  type ClockReading,
   type TimeLinks,
 } from '@travel-memory/core';
 import { sql, type SqlBool } from 'kysely';
@@ -43,7 +43,7 @@ export type Recorded = Pick<Row<'photos'>, (typeof RECORDED)[number]>;
 type Neighbour = Pick<Row<'photos'>, (typeof NEIGHBOUR)[number]>;
 
 export const correctionsOf = (photo: Recorded) =>
-  JSON.parse(photo.timeCorrections ?? '[]') as Reading[];
+  JSON.parse(photo.timeCorrections ?? '[]') as ClockReading[];
 
 const captureOf = (ctx: Context, photo: Recorded): Capture => ({
   localTime: photo.localTime,

@@ -16,7 +16,7 @@ import { changeTrail, summarise } from '../../foundation/summaries';
 import { markHomes } from './homes';
 import { offerAsCover } from './covers';
 import { placeColumns, retryNaming } from './naming';
-import { recorderFor } from './recorded';
+import { metaToColumns } from './recorded';
 import { settleTimes, withTimes } from './times';
 import { photoView } from './view';
 
@@ -35,12 +35,12 @@ async function findRepeat(db: Db, { trailId, uploaderId, meta: { clientId, sha25
 async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, image: StoredImage) {
   const { trailId, albumId, uploaderId } = layers;
   await chargeStorage(ctx, tx, uploaderId, image.bytes);
-  const record = await recorderFor(ctx, tx, layers);
+  const columnsOf = await metaToColumns(ctx, tx, layers);
   const position = positionOf(meta);
   const fields = {
     ...image,
     ...layers,
-    ...record(meta),
+    ...columnsOf(meta),
     ...placeColumns(ctx, position),
     placeBlanked: Number(!position && !!meta.placeBlanked),
     clientId: meta.clientId,

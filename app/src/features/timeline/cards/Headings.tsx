@@ -9,7 +9,7 @@ import { t } from '../../../i18n';
 import { useGo } from '../../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { dayLabel, placesOn } from '../labels';
-import { CARD_MARGIN, DAY_BAR_HEIGHT } from '../reading';
+import { CARD_MARGIN, DAY_BAR_HEIGHT } from '../rowContext';
 import type { RowOf } from '../rows';
 
 export function DayHeading({ day }: { day: StoryDay }) {

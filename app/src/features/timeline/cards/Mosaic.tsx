@@ -9,7 +9,7 @@ import { photoPath } from '../../../data/pictures';
 import { Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { ownDirection, TOUCH_SIZE, useColors } from '../../../theme';
-import { useReading } from '../reading';
+import { useRowContext } from '../rowContext';
 import { MOSAIC_TILES } from '../rows';
 import { mosaicLayout } from './mosaicLayout';
 import { PhotoTile } from './PhotoTile';
@@ -18,7 +18,7 @@ type Props = { stop: StoryStop };
 
 export function Mosaic({ stop }: Props) {
   const colors = useColors();
-  const { photosWidth, setOpen } = useReading();
+  const { photosWidth, setOpen } = useRowContext();
   const { photos } = stop;
   const [shown, captioned] = useMemo(
     () => [highlightsOf(photos, MOSAIC_TILES), photos.filter((photo) => photo.caption)],

@@ -5,7 +5,7 @@ import { Icon, Text } from 'react-native-paper';
 import { useUnits } from '../../../services/units';
 import { useColors } from '../../../theme';
 import { passageLabels } from '../labels';
-import { CARD_MARGIN } from '../reading';
+import { CARD_MARGIN } from '../rowContext';
 import type { RowOf } from '../rows';
 
 type Props = { row: RowOf<'passage'> };

@@ -11,7 +11,7 @@ import { Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { useColors } from '../../../theme';
 import { timeLabel } from '../labels';
-import { useReading } from '../reading';
+import { useRowContext } from '../rowContext';
 import type { Frame } from './mosaicLayout';
 
 type Props = {
@@ -33,7 +33,7 @@ function sizeFor({ width, height }: JourneyPhoto, frame: Frame) {
 
 export function PhotoTile({ photo, frame, showTime, more }: Props) {
   const colors = useColors();
-  const { openPhoto, creditOf } = useReading();
+  const { openPhoto, creditOf } = useRowContext();
   const time = timeLabel(photo);
   const uploader = creditOf(photo);
   const overlay = { backgroundColor: colors.overlay, color: colors.onOverlay };

@@ -8,7 +8,7 @@ import { IconTap, Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { ownDirection, TOUCH_SIZE, useColors } from '../../../theme';
 import { stopDetail, stopTitle, timeLabel } from '../labels';
-import { CARD_MARGIN, CARD_PADDING, PHOTO_GAP, useReading } from '../reading';
+import { CARD_MARGIN, CARD_PADDING, PHOTO_GAP, useRowContext } from '../rowContext';
 import type { RowOf } from '../rows';
 import { Mosaic } from './Mosaic';
 import { PhotoTile } from './PhotoTile';
@@ -25,7 +25,7 @@ function iconOf({ placeHidden, centre }: StoryStop) {
 
 export function StopCard({ stop, open }: Props) {
   const colors = useColors();
-  const { showOnMap, setOpen, menuOf } = useReading();
+  const { showOnMap, setOpen, menuOf } = useRowContext();
   const title = stopTitle(stop);
   const [arrival, departure] = [timeLabel(stop.first), timeLabel(stop.last)];
   const stayed = !open && departure !== arrival;
@@ -82,7 +82,7 @@ export function StopCard({ stop, open }: Props) {
 /** A line of an opened stop: square photos, or one photo beside its caption. */
 export function StopLine({ photos }: Pick<RowOf<'photos'>, 'photos'>) {
   const colors = useColors();
-  const { photosWidth, columns } = useReading();
+  const { photosWidth, columns } = useRowContext();
   const pitch = Math.floor((photosWidth + PHOTO_GAP) / columns);
   const side = pitch - PHOTO_GAP;
   const caption = photos[0]?.caption;
@@ -109,7 +109,7 @@ export function StopLine({ photos }: Pick<RowOf<'photos'>, 'photos'>) {
 
 export function StopEnd({ stop }: Pick<Props, 'stop'>) {
   const colors = useColors();
-  const { setOpen } = useReading();
+  const { setOpen } = useRowContext();
   const label = t('timeline.showFewer');
   return (
     <View style={[styles.card, styles.bottom, styles.abovePill, { backgroundColor: colors.stop }]}>

@@ -1,6 +1,6 @@
 // Where each photo of a mosaic goes. It is known before any image loads, so nothing shifts.
 
-import { PHOTO_GAP } from '../reading';
+import { PHOTO_GAP } from '../rowContext';
 
 type Size = { width: number; height: number };
 export type Frame = Size & { left: number; top: number };

@@ -15,18 +15,18 @@ export const imageSlots = 2 * WORKERS;
 const IDLE_MS = 5_000;
 const STUCK_MS = 120_000;
 
-type Hand = { worker: Worker; decodesHeic: boolean; retirement?: ReturnType<typeof setTimeout> };
+type PooledWorker = { worker: Worker; decodesHeic: boolean; idleTimer?: ReturnType<typeof setTimeout> };
 
-const idle = new Set<Hand>();
+const idle = new Set<PooledWorker>();
 /** Safari decodes HEIC itself. Elsewhere the first such file shows that the decoder is needed. */
 let needsHeicDecoder = false;
 
-function hire(decodesHeic: boolean): Hand {
-  const hand = [...idle].find((each) => each.decodesHeic || !decodesHeic);
-  if (hand) {
-    idle.delete(hand);
-    clearTimeout(hand.retirement);
-    return hand;
+function takeWorker(decodesHeic: boolean): PooledWorker {
+  const pooled = [...idle].find((each) => each.decodesHeic || !decodesHeic);
+  if (pooled) {
+    idle.delete(pooled);
+    clearTimeout(pooled.idleTimer);
+    return pooled;
   }
   const worker = decodesHeic
     ? new Worker(new URL('./worker/heic', window.location.href))
@@ -34,30 +34,30 @@ function hire(decodesHeic: boolean): Hand {
   return { worker, decodesHeic };
 }
 
-function release(hand: Hand): void {
-  idle.add(hand);
-  hand.retirement = setTimeout(() => {
-    idle.delete(hand);
-    hand.worker.terminate();
+function release(pooled: PooledWorker): void {
+  idle.add(pooled);
+  pooled.idleTimer = setTimeout(() => {
+    idle.delete(pooled);
+    pooled.worker.terminate();
   }, IDLE_MS);
 }
 
 function ask(job: Job, decodesHeic: boolean): Promise<Answer> {
-  const hand = hire(decodesHeic);
+  const pooled = takeWorker(decodesHeic);
   return new Promise((resolve, reject) => {
     const giveUp = (error: Error) => {
       clearTimeout(watchdog);
-      hand.worker.terminate();
+      pooled.worker.terminate();
       reject(error);
     };
     const watchdog = setTimeout(() => giveUp(new Refusal('tooHeavy')), STUCK_MS);
-    hand.worker.onerror = () => giveUp(new Error('The image worker could not be loaded'));
-    hand.worker.onmessage = ({ data }: MessageEvent<Answer>) => {
+    pooled.worker.onerror = () => giveUp(new Error('The image worker could not be loaded'));
+    pooled.worker.onmessage = ({ data }: MessageEvent<Answer>) => {
       clearTimeout(watchdog);
-      release(hand);
+      release(pooled);
       resolve(data);
     };
-    hand.worker.postMessage(job);
+    pooled.worker.postMessage(job);
   });
 }
 

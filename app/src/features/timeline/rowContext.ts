@@ -4,7 +4,7 @@ import type { JourneyPhoto, Person, StoryStop } from '@travel-memory/core';
 import { createContext, useContext } from 'react';
 import type { MenuItem } from '../../components/controls/PopupMenu';
 
-export type Reading = {
+export type RowTools = {
   /** The room for photos inside a card. */
   photosWidth: number;
   columns: number;
@@ -22,10 +22,10 @@ export const CARD_PADDING = 10;
 export const PHOTO_GAP = 2;
 export const DAY_BAR_HEIGHT = 46;
 
-export const ReadingContext = createContext<Reading | null>(null);
+export const RowContext = createContext<RowTools | null>(null);
 
-export function useReading(): Reading {
-  const reading = useContext(ReadingContext);
-  if (!reading) throw new Error('A timeline row was drawn outside a timeline');
-  return reading;
+export function useRowContext(): RowTools {
+  const rowTools = useContext(RowContext);
+  if (!rowTools) throw new Error('A timeline row was drawn outside a timeline');
+  return rowTools;
 }

@@ -2,7 +2,7 @@
 
 import { Directory, File, Paths } from 'expo-file-system';
 
-type ShelfEntry = { name: string; size: number; savedAt: number };
+type TextEntry = { name: string; size: number; savedAt: number };
 
 const folder = () => new Directory(Paths.cache, 'answers');
 
@@ -21,7 +21,7 @@ export async function removeText(name: string) {
   if (file.exists) file.delete();
 }
 
-export async function listTexts(): Promise<ShelfEntry[]> {
+export async function listTexts(): Promise<TextEntry[]> {
   const entries = folder().exists ? folder().list() : [];
   return entries
     .filter((entry) => entry instanceof File)

@@ -4,10 +4,10 @@ import { albumsInPlan, newPlannedAlbum, newPlannedSubTrail } from './plan';
 import { isDated } from './shots';
 import type { FilingTarget, Plan, PlannedAlbum, PlannedSubTrail, ProposalPhoto } from './types';
 
-export type Shelves = ReturnType<typeof shelvesOf>;
+export type PlanBuilder = ReturnType<typeof buildPlan>;
 
 /** Fills `plan` in place. */
-export function shelvesOf(plan: Plan, target: FilingTarget, photos: readonly ProposalPhoto[]) {
+export function buildPlan(plan: Plan, target: FilingTarget, photos: readonly ProposalPhoto[]) {
   const albumByPhoto = new Map<string, PlannedAlbum>();
   const contents = new Map<PlannedAlbum, ProposalPhoto[]>();
   const starts = new Map<PlannedAlbum, number>();

@@ -11,7 +11,7 @@ const TWIN = /\.(arw|cr[23]|dng|mov|mp4?|nef|nrw|orf|pef|raf|rw2|srw)$/i;
 const stemOf = (path: string) => path.replace(/\.\w+$/, '').toLowerCase();
 
 /** Whatever else is not a photo stays, so that the queue can say why it was not added. */
-export function withoutLitter<File extends { path: string }>(files: File[]): File[] {
+export function withoutSideFiles<File extends { path: string }>(files: File[]): File[] {
   const photos = new Set(files.flatMap(({ path }) => (PHOTO.test(path) ? stemOf(path) : [])));
   return files.filter(({ path }) => {
     // The first name is what was dropped. A folder was then chosen, whatever it is called.

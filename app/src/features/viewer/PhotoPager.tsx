@@ -56,7 +56,7 @@ function Arrows({
     ));
 }
 
-export function Theatre({ outline, position, onShowOnMap, onClose }: Props) {
+export function PhotoPager({ outline, position, onShowOnMap, onClose }: Props) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();

@@ -1,3 +1,3 @@
 // Puts a pane out of sight and of the keyboard's reach while it keeps its size and scroll position.
 
-export const offstage = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' };
+export const invisible = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' };

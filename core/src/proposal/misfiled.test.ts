@@ -1,22 +1,22 @@
 import { expect, test } from 'vitest';
 import { HOUR } from '../units';
-import { movesOf, straysAmong } from './strays';
+import { movesOf, misfiledAmong } from './misfiled';
 
 /** Photos as `id album hour`. Those whose id starts with c were corrected, and with g are guesses. */
-function strays(...lines: string[]) {
+function misfiled(...lines: string[]) {
   const photos = lines.map((line) => {
     const [id, albumId, hour] = line.split(' ');
     const timeSource = id.startsWith('g') ? 'file' : 'exif';
     return { id, albumId, takenAt: Number(hour) * HOUR, timeSource };
   });
-  return straysAmong(
+  return misfiledAmong(
     photos,
     photos.map(({ id }) => id).filter((id) => id.startsWith('c')),
   );
 }
 
 test('a corrected photo follows the photos that it was taken with', () => {
-  const found = strays('p1 a 9', 'c1 a 9.5', 'c2 a 16', 'p2 b 16.2', 'c3 a 16.9', 'p3 d 17');
+  const found = misfiled('p1 a 9', 'c1 a 9.5', 'c2 a 16', 'p2 b 16.2', 'c3 a 16.9', 'p3 d 17');
   expect(movesOf(found, 'to')).toEqual([
     { albumId: 'b', photoIds: ['c2'] },
     { albumId: 'd', photoIds: ['c3'] },
@@ -30,5 +30,5 @@ test.each([
   ['nothing was taken near it', ['p1 a 9', 'c1 a 13', 'p2 b 16']],
   ['its neighbour’s time is a guess', ['p1 a 9', 'c1 a 16', 'g1 b 16']],
 ])('it stays when %s', (_, lines) => {
-  expect(strays(...lines)).toEqual([]);
+  expect(misfiled(...lines)).toEqual([]);
 });

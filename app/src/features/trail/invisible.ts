@@ -2,4 +2,4 @@
 
 import type { ViewStyle } from 'react-native';
 
-export const offstage: ViewStyle = { opacity: 0, pointerEvents: 'none' };
+export const invisible: ViewStyle = { opacity: 0, pointerEvents: 'none' };

@@ -1,7 +1,7 @@
-import { withoutLitter } from './litter';
+import { withoutSideFiles } from './sideFiles';
 
 const kept = (...paths: string[]) =>
-  withoutLitter(paths.map((path) => ({ path }))).map(({ path }) => path);
+  withoutSideFiles(paths.map((path) => ({ path }))).map(({ path }) => path);
 
 test('system files, thumbnail stores and sidecars are left behind', () => {
   expect(

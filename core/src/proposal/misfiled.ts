@@ -6,7 +6,7 @@ import { bucketsOf, cheapest } from './lists';
 
 type Filed = Pick<JourneyPhoto, 'id' | 'albumId' | 'takenAt' | 'timeSource'>;
 
-export type Stray = { id: string; from: string; to: string };
+export type MisfiledPhoto = { id: string; from: string; to: string };
 
 const TOGETHER = 90 * MINUTE;
 
@@ -14,7 +14,7 @@ const TOGETHER = 90 * MINUTE;
  * `photos` are in capture order. A corrected photo stays if its album has another photo from about
  * that time, or only corrected ones: then the album may be a theme, and not a stretch of time.
  */
-export function straysAmong(photos: readonly Filed[], correctedIds: readonly string[]): Stray[] {
+export function misfiledAmong(photos: readonly Filed[], correctedIds: readonly string[]): MisfiledPhoto[] {
   const corrected = new Set(correctedIds);
   const settled = photos.filter((photo) => !corrected.has(photo.id) && !isTimeGuessed(photo));
   const mixedAlbums = new Set(settled.map(({ albumId }) => albumId));
@@ -32,9 +32,9 @@ export function straysAmong(photos: readonly Filed[], correctedIds: readonly str
   });
 }
 
-/** One move for each album that the strays go `to`, or came `from`. */
-export const movesOf = (strays: readonly Stray[], end: 'from' | 'to') =>
-  bucketsOf(strays, (stray) => stray[end]).map((group) => ({
+/** One move for each album that the photos go `to`, or came `from`. */
+export const movesOf = (misfiled: readonly MisfiledPhoto[], end: 'from' | 'to') =>
+  bucketsOf(misfiled, (photo) => photo[end]).map((group) => ({
     albumId: group[0][end],
     photoIds: group.map(({ id }) => id),
   }));

@@ -7,7 +7,7 @@ import { parseClock, parseInstant, validOffset } from './clock';
 export type PositionZone = { zone: string; onLand: boolean };
 
 /** A clock reading with the offset recorded beside it, or an instant. */
-export type Reading = ({ clock: number; offsetMinutes: number | null } | { instant: number }) & {
+export type ClockReading = ({ clock: number; offsetMinutes: number | null } | { instant: number }) & {
   /** A zone that a person chose. Nothing overrules it. */
   chosenZone?: string;
   /** Stands in for the device's zone. Only a matched camera's readings have it. */
@@ -24,10 +24,10 @@ export type Capture = {
   uploadedAt: number;
   /** Null when the photo has no position. */
   positionZone: PositionZone | null;
-  correction?: Reading | null;
+  correction?: ClockReading | null;
 };
 
-export function readingOf(capture: Capture): { reading: Reading; timeSource: TimeSource } {
+export function readingOf(capture: Capture): { reading: ClockReading; timeSource: TimeSource } {
   if (capture.correction) return { reading: capture.correction, timeSource: 'manual' };
   const clock = parseClock(capture.localTime);
   if (clock !== null) {

@@ -74,7 +74,7 @@ async function check() {
 let lastCheck: Promise<unknown> = Promise.resolve();
 
 /** A check that fails is made again at the next contact with the server. */
-export function forgetHiddenTrails() {
+export function forgetUnavailableTrails() {
   lastCheck = lastCheck.then(check).catch(() => undefined);
   return lastCheck;
 }
