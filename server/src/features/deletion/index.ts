@@ -9,7 +9,7 @@ import type { Feature } from '../../foundation/http';
 import { notify } from '../../foundation/live';
 import { holdUser } from '../people';
 import { endSessions, writeCookie } from '../../foundation/sessions';
-import { applyHiding } from '../../foundation/summaries';
+import { applyWithholding } from '../../foundation/summaries';
 import { accountOf } from '../../foundation/views';
 import { isDue, schedulePurge } from './purge';
 
@@ -37,7 +37,7 @@ async function setLeaving(tx: Tx, userId: string, deletionRequestedAt: number | 
     .set({ status, deletionRequestedAt })
     .where('id', '=', userId)
     .execute();
-  await applyHiding(tx, userId);
+  await applyWithholding(tx, userId);
 }
 
 export const deletion: Feature = (route, ctx) => {

@@ -9,7 +9,7 @@ import { transact, type Tx } from '../../foundation/db';
 import { removeTrail } from '../layers';
 import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';
-import { applyHiding, claimTrail } from '../../foundation/summaries';
+import { applyWithholding, claimTrail } from '../../foundation/summaries';
 
 const ERASE_DELETED = 'erase-deleted';
 
@@ -40,7 +40,7 @@ async function purge(ctx: Context, userId: string) {
   /** Requests are served between one trail and the next. */
   const step = (work: (tx: Tx) => Promise<void>) => nextTurn().then(() => transact(db, work));
   // A like or comment that was under way when deletion was asked for must leave the counts too.
-  await step((tx) => applyHiding(tx, userId));
+  await step((tx) => applyWithholding(tx, userId));
 
   const own = await db.selectFrom('trails').select('id').where('ownerId', '=', userId).execute();
   for (const { id } of own) await step((tx) => removeTrail(ctx, tx, id));

@@ -24,7 +24,7 @@ const followed = (readerId: Slots['readerId'], who: 'following' | 'friends') =>
 
 function fromEveryone(slots: Slots) {
   const { readerId } = slots;
-  const open = sql`"trails" where "visibility" = 'public' and "hidden" = 0
+  const open = sql`"trails" where "visibility" = 'public' and "withheld" = 0
     and ${notBlocked(readerId, sql.ref<string>('trails.ownerId'))}`;
   // Nothing older than a full page of public trails can be on this page.
   const forFriends = sql`"trails"."visibility" = 'friends' and "trails"."updatedAt" >= (

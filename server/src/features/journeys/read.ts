@@ -40,7 +40,7 @@ const COLUMNS = [
   'height',
   'color',
   'caption',
-  'hidden',
+  'withheld',
 ] as const;
 
 type PhotoRow = Pick<Row<'photos'>, (typeof COLUMNS)[number]>;
@@ -51,7 +51,7 @@ export async function readRows(ctx: Context, trailIds: string[]): Promise<Map<st
     .select(COLUMNS)
     .where('trailId', 'in', trailIds)
     .orderBy('trailId')
-    .orderBy('hidden')
+    .orderBy('withheld')
     .orderBy('takenAt')
     .orderBy('createdAt')
     .orderBy('id');
@@ -74,7 +74,7 @@ export function toJourney(ctx: Context, trail: JourneyTrail, rows: PhotoRow[]): 
   };
 
   const photos = rows
-    .filter((row) => !row.hidden)
+    .filter((row) => !row.withheld)
     .map((row): JourneyPhoto => {
       const { lat, lng, placeHidden } = shownPosition(row, homes);
       return {

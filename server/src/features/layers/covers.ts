@@ -18,7 +18,7 @@ export async function chooseCover(ctx: Context, tx: Tx, subject: Subject, choice
         .selectFrom('photos')
         .select('id')
         .where('id', '=', pickedPhotoId)
-        .where('hidden', '=', 0)
+        .where('withheld', '=', 0)
         .where(photosIn(subject))
         .executeTakeFirst(),
     );

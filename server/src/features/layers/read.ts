@@ -11,7 +11,7 @@ export async function readOutline(db: Db, userId: string, trail: Row<'trails'>):
   const involved = sql<string>`(
     select "ownerId" from "trails" where "id" = ${trail.id}
     union select "userId" from "albumEditors" where "trailId" = ${trail.id}
-    union select "uploaderId" from "photos" where "trailId" = ${trail.id} and "hidden" = 0)`;
+    union select "uploaderId" from "photos" where "trailId" = ${trail.id} and "withheld" = 0)`;
   const [subTrails, albums, people] = await Promise.all([
     db
       .selectFrom('subTrails')
@@ -43,7 +43,7 @@ export async function readOutline(db: Db, userId: string, trail: Row<'trails'>):
   };
 }
 
-/** For the owner, who sees every photo that is not hidden from all. */
+/** For the owner, who sees every photo that is not withheld. */
 export async function readContents(db: Db, subject: Subject): Promise<Contents> {
   const uploaders = await db
     .selectFrom('photos')
@@ -51,7 +51,7 @@ export async function readContents(db: Db, subject: Subject): Promise<Contents> 
     .select(personColumns)
     .select((eb) => eb.fn.countAll<number>().as('photoCount'))
     .where(photosIn(subject))
-    .where('photos.hidden', '=', 0)
+    .where('photos.withheld', '=', 0)
     .groupBy(personColumns)
     .orderBy('photoCount', 'desc')
     .orderBy('users.handle')

@@ -4,7 +4,7 @@ import type { Context } from '../../foundation/context';
 import type { Tx } from '../../foundation/db';
 import { endCoEditing } from '../invites';
 import { notify } from '../../foundation/live';
-import { applyHiding } from '../../foundation/summaries';
+import { applyWithholding } from '../../foundation/summaries';
 
 /** Changes between the same two people wait for each other, so each sees what the other did. */
 export async function holdPair({ engine }: Context, tx: Tx, a: string, b: string) {
@@ -44,8 +44,8 @@ export async function unfollow(tx: Tx, followerId: string, followeeId: string) {
 }
 
 async function hideBothWays(tx: Tx, a: string, b: string) {
-  await applyHiding(tx, a, b);
-  await applyHiding(tx, b, a);
+  await applyWithholding(tx, a, b);
+  await applyWithholding(tx, b, a);
 }
 
 export async function block(ctx: Context, tx: Tx, blockerId: string, blockedId: string) {

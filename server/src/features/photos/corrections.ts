@@ -35,7 +35,7 @@ async function clocksForUndated(tx: Tx, photos: Photo[], from: 'names' | 'album'
       .selectFrom('photos')
       .select(['takenAt', 'utcOffsetMinutes'])
       .where('albumId', '=', albumId)
-      .where('hidden', '=', 0)
+      .where('withheld', '=', 0)
       .where('timeSource', 'in', ['exif', 'manual'])
       .execute();
     const dates = datesForUndated(undated, dated, from);

@@ -72,7 +72,7 @@ const isShort = ({ startAt, endAt }: Pick<Row<'trails'>, 'startAt' | 'endAt'>) =
 /** Judged by towns and dates alone: were it by positions, an upload's speed would give a home away. */
 async function mayBeNearHome(ctx: Context, tx: Tx, trail: Row<'trails'>, at: LatLng) {
   // Photos that are left out still count, and are in no summary.
-  if (await photosOf(tx, trail).select('id').where('hidden', '=', 1).limit(1).executeTakeFirst())
+  if (await photosOf(tx, trail).select('id').where('withheld', '=', 1).limit(1).executeTakeFirst())
     return true;
   if (isShort(trail)) return false;
   const towns = ctx.places.nextDoor(at);

@@ -20,7 +20,7 @@ const isCoEditor = (viewer: UserId, trailId: Expression<string>) => sql<SqlBool>
 /** `trails` is the name of that table in the query. */
 export function canSeeTrail(viewer: UserId, trails = 'trails') {
   const column = (name: string) => sql.ref<string>(`${trails}.${name}`);
-  return sql<SqlBool>`(${column('hidden')} = 0 and (
+  return sql<SqlBool>`(${column('withheld')} = 0 and (
     ${column('ownerId')} = ${viewer}
     or (${notBlocked(viewer, column('ownerId'))} and (
       ${column('visibility')} = 'public'
@@ -43,4 +43,4 @@ export const contributors = {
 
 /** For a photo or comment in a trail that the viewer can see. */
 export const canSeeContribution = (viewer: UserId, table: keyof typeof contributors) =>
-  sql<SqlBool>`(${sql.id(table, 'hidden')} = 0 and ${notBlocked(viewer, sql.ref<string>(`${table}.${contributors[table]}`))})`;
+  sql<SqlBool>`(${sql.id(table, 'withheld')} = 0 and ${notBlocked(viewer, sql.ref<string>(`${table}.${contributors[table]}`))})`;

@@ -5,7 +5,7 @@ import { sql, type SqlBool } from 'kysely';
 import { canSeeTrail, type UserId } from './conditions';
 
 /** Spelled as in the partial index, and with no parameter, so that both engines use the index. */
-export const isListable = sql<SqlBool>`"trails"."visibility" in ('public', 'friends') and "trails"."hidden" = 0`;
+export const isListable = sql<SqlBool>`"trails"."visibility" in ('public', 'friends') and "trails"."withheld" = 0`;
 
 /** Joins `follows` to the trails of the people whom the reader follows, or only of friends. */
 export const followsOwner = (readerId: UserId, who: 'following' | 'friends') =>

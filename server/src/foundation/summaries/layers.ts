@@ -22,7 +22,7 @@ const ENDS = [
 }));
 
 async function summariseAlbums(tx: Tx, which: RawBuilder<unknown>) {
-  const photos = sql`from "photos" where "albumId" = "albums"."id" and "hidden" = 0`;
+  const photos = sql`from "photos" where "albumId" = "albums"."id" and "withheld" = 0`;
   const dates = ENDS.map(
     ({ columns, among, order }) => sql`(${columns}) = (select "takenAt", "utcOffsetMinutes"
       ${photos} ${among} order by "takenAt" ${order}, "createdAt" ${order}, "id" ${order} limit 1)`,
@@ -65,7 +65,7 @@ async function resolveCovers(
 ) {
   const own = (column: string) => sql.id(table, column);
   const photoId = sql`coalesce(
-    (select "id" from "photos" where "id" = ${own('pickedPhotoId')} and "hidden" = 0 and ${inLayer}),
+    (select "id" from "photos" where "id" = ${own('pickedPhotoId')} and "withheld" = 0 and ${inLayer}),
     ${own('bestPhotoId')})`;
   await sql`update ${sql.id(table)} set
     "coverPhotoId" = case when "pictureId" is null then ${photoId} end,

@@ -11,7 +11,7 @@ export async function summarisePlaces(tx: Tx, trailId: string, albumIds: string[
     .select(['albumId', 'placeName as name', 'region', 'country'])
     .distinct()
     .where('albumId', 'in', albumIds)
-    .where('hidden', '=', 0)
+    .where('withheld', '=', 0)
     .where('placeName', 'is not', null)
     .$narrowType<{ name: string }>()
     .execute();

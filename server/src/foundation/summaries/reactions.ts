@@ -6,7 +6,7 @@ import type { Tx } from '../db';
 /** The transaction must already hold the trail's row, or it could miss a concurrent like. */
 export async function recountReactions(tx: Tx, trailId: string) {
   const shown = (table: 'likes' | 'comments') =>
-    sql<number>`(select count(*) from ${sql.id(table)} where "trailId" = ${trailId} and "hidden" = 0)`;
+    sql<number>`(select count(*) from ${sql.id(table)} where "trailId" = ${trailId} and "withheld" = 0)`;
   return tx
     .updateTable('trails')
     .set({ likeCount: shown('likes'), commentCount: shown('comments') })

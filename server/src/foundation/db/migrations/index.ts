@@ -13,6 +13,7 @@ import { feed } from './0010-feed';
 import { homes } from './0011-homes';
 import { districts } from './0012-districts';
 import { knownDates } from './0013-known-dates';
+import { withheld } from './0014-withheld';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -29,4 +30,5 @@ export const migrations: Record<string, Migration> = {
   '0011-homes': homes,
   '0012-districts': districts,
   '0013-known-dates': knownDates,
+  '0014-withheld': withheld,
 };

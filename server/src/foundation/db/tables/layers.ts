@@ -38,7 +38,7 @@ export type LayerTables = {
     searchText: string;
     visibility: Visibility;
     /** 1 while the owner's account is pending deletion. */
-    hidden: Generated<number>;
+    withheld: Generated<number>;
     likeCount: Generated<number>;
     commentCount: Generated<number>;
     version: Generated<number>;

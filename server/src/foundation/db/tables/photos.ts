@@ -57,7 +57,7 @@ export type PhotoTables = {
       camera: string | null;
       caption: string;
       /** 1 while the uploader is pending deletion, or in a block with the trail's owner. */
-      hidden: Generated<number>;
+      withheld: Generated<number>;
     };
   /** Applies to what this person uploads to this trail from this camera. */
   cameraClocks: ClockMatch & { trailId: string; uploaderId: string; camera: string };

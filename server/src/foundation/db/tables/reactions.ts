@@ -1,8 +1,8 @@
-// Likes and comments. `hidden` means what it does on a photo.
+// Likes and comments. `withheld` means what it does on a photo.
 
 import type { Generated } from 'kysely';
 
-type Reaction = { trailId: string; hidden: Generated<number>; createdAt: number };
+type Reaction = { trailId: string; withheld: Generated<number>; createdAt: number };
 
 export type ReactionTables = {
   likes: Reaction & { userId: string };

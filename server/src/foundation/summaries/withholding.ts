@@ -1,4 +1,4 @@
-// What a user made is hidden from everyone while their account is pending deletion, and in the
+// What a user made is withheld from everyone while their account is pending deletion, and in the
 // trails of anyone whom they are in a block with. Counts, dates and covers follow.
 
 import { sql } from 'kysely';
@@ -27,21 +27,21 @@ function trailsAddedTo(tx: Tx, userId: string, ownerId?: string) {
  * Call after a user's status has changed, or, with `ownerId` and once each way, after a block
  * between the two was made or undone and before their co-editing is ended.
  */
-export async function applyHiding(tx: Tx, userId: string, ownerId?: string) {
-  const hiddenFrom = (viewerId: string) =>
+export async function applyWithholding(tx: Tx, userId: string, ownerId?: string) {
+  const withheldFrom = (viewerId: string) =>
     sql<number>`(select case when ${canSeeUser(viewerId)} then 0 else 1 end from "users" where "id" = ${userId})`;
 
   if (!ownerId)
     await tx
       .updateTable('trails')
-      .set({ hidden: hiddenFrom(userId) })
+      .set({ withheld: withheldFrom(userId) })
       .where('ownerId', '=', userId)
       .execute();
 
   for (const trail of await trailsAddedTo(tx, userId, ownerId)) {
     if (!(await claimTrail(tx, trail.id))) continue;
     for (const [table, column] of Object.entries(contributors))
-      await sql`update ${sql.id(table)} set "hidden" = ${hiddenFrom(trail.ownerId)}
+      await sql`update ${sql.id(table)} set "withheld" = ${withheldFrom(trail.ownerId)}
         where "trailId" = ${trail.id} and ${sql.id(column)} = ${userId}`.execute(tx);
     await summarise(tx, trail.id);
     await recountReactions(tx, trail.id);
