@@ -1,23 +1,27 @@
 // Homes are now found person by person. Whatever the earlier rule concealed must stay concealed.
 
-import { cellKey, isLocated, livedInCells } from '@travel-memory/core';
-import { sql } from 'kysely';
-import { chunksOf } from '../chunks';
-import type { Db } from '../engine';
+import { sql, type Kysely } from 'kysely';
+import { cellKey, livedInCells } from './0011-spots';
 import type { Migration } from './builder';
 
+type Photo = {
+  id: string;
+  takenAt: number;
+  utcOffsetMinutes: number;
+  lat: number;
+  lng: number;
+  placePrivacy: string;
+};
+
 /** The earlier rule counted everyone's photos together, those hidden by hand among them. */
-async function markHomes(db: Db, trailId: string) {
-  const rows = await db
-    .selectFrom('photos')
-    .select(['id', 'takenAt', 'utcOffsetMinutes', 'lat', 'lng', 'placePrivacy'])
-    .where('trailId', '=', trailId)
-    .execute();
-  const photos = rows.filter(isLocated);
-  const cells = livedInCells(photos);
-  const atHome = photos.filter((each) => each.placePrivacy === 'auto' && cells.has(cellKey(each)));
-  for (const ids of chunksOf(atHome.map(({ id }) => id)))
-    await db.updateTable('photos').set({ placePrivacy: 'home' }).where('id', 'in', ids).execute();
+async function markHomes(db: Kysely<unknown>, trailId: string) {
+  const { rows } = await sql<Photo>`
+    select "id", "takenAt", "utcOffsetMinutes", "lat", "lng", "placePrivacy" from "photos"
+    where "trailId" = ${trailId} and "lat" is not null and "lng" is not null`.execute(db);
+  const cells = livedInCells(rows);
+  for (const photo of rows)
+    if (photo.placePrivacy === 'auto' && cells.has(cellKey(photo)))
+      await sql`update "photos" set "placePrivacy" = 'home' where "id" = ${photo.id}`.execute(db);
 }
 
 export const homes: Migration = async ({ db, engine, type }) => {
@@ -36,5 +40,5 @@ export const homes: Migration = async ({ db, engine, type }) => {
   const { rows } = await sql<{ trailId: string }>`select distinct "trailId" from "photos"
     join "trails" on "trails"."id" = "trailId"
     where "visibility" = 'public' and "placePrivacy" = 'hidden'`.execute(db);
-  for (const { trailId } of rows) await markHomes(db as Db, trailId);
+  for (const { trailId } of rows) await markHomes(db, trailId);
 };
