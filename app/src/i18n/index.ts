@@ -1,9 +1,9 @@
-// Every string of the app is in en.json, and the keys are typed from that file.
+// Every string of the app is under `en/`, and the keys are typed from those files.
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { isolated } from './direction';
-import translation from './en.json';
+import { translation } from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
