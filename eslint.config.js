@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -6,6 +7,43 @@ const TESTS = ['**/*.test.{ts,tsx}', 'server/test/**', 'app/src/testing/**', 'e2
 
 const restrict = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 const notFrom = (side) => ({ regex: `/${side}/src/`, message: 'App and server share only core.' });
+
+/** Nothing imports a folder that is listed before its own. */
+const layers = (root, names) =>
+  names.slice(1).map((name, index) => ({
+    target: `${root}/${name}`,
+    from: names.slice(0, index + 1).map((above) => `${root}/${above}`),
+    message: `The order in ${root} is: ${names.join(', ')}.`,
+  }));
+
+/** A feature uses another only through its entry file. */
+function entriesOnly(root) {
+  const features = readdirSync(`${import.meta.dirname}/${root}`).filter(
+    (name) => !name.includes('.'),
+  );
+  return features.map((name) => ({
+    target: `${root}/${name}`,
+    from: root,
+    except: [name, ...features.map((other) => `${other}/index.ts`)],
+    message: 'Use another feature through its index.ts.',
+  }));
+}
+
+const zones = [
+  ...layers('app/src', [
+    'shell',
+    'features',
+    'components',
+    'data',
+    'navigation',
+    'services',
+    'theme',
+    'i18n',
+  ]),
+  ...layers('server/src', ['cli.ts', 'commands', 'start.ts', 'features', 'foundation']),
+  ...entriesOnly('app/src/features'),
+  ...entriesOnly('server/src/features'),
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/.cache', '**/test-results', 'app/ios', 'app/android']),
@@ -22,6 +60,7 @@ export default defineConfig(
     },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       eqeqeq: ['error', 'always', { null: 'ignore' }],
     },
   },
@@ -45,6 +84,13 @@ export default defineConfig(
     rules: restrict({ regex: '^node:', message: 'core runs on phones too, and does no I/O.' }),
   },
   { files: ['server/src/**'], rules: restrict(notFrom('app')) },
+  {
+    files: ['server/src/foundation/db/migrations/0*'],
+    rules: restrict({
+      regex: '^(\\.\\./|@travel-memory/)',
+      message: 'A migration must do the same for ever, so it uses no code that may change.',
+    }),
+  },
   { files: ['app/src/**'], ignores: TESTS, rules: restrict(notFrom('server')) },
   {
     files: ['app/src/**'],
