@@ -53,7 +53,11 @@ test('a folder dropped on Create is taken whole after one question, and can be d
   await drop(page, { 'Empty/.DS_Store': 'system file' });
   await expect(page.getByText('There were no photos in what you dropped.')).toBeVisible();
 
-  const folder = { 'Trip/.DS_Store': 'system file', 'Trip/Day 0/0.xmp': 'edits', 'Trip/plan.txt': 'Go' };
+  const folder = {
+    'Trip/.DS_Store': 'system file',
+    'Trip/Day 0/0.xmp': 'edits',
+    'Trip/plan.txt': 'Go',
+  };
   for (let n = 0; n < 55; n++) folder[`Trip/Day ${n % 2}/${n}.jpg`] = await shot(`${n}`);
   await drop(page, folder);
   await expect(page.getByText('The first 50 were taken, and 6 are left over.')).toBeVisible();

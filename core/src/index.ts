@@ -39,6 +39,7 @@ export * from './journey/stops';
 export * from './journey/story';
 export * from './journey/wire';
 export * from './limits';
+export * from './permissions';
 export * from './proposal';
 export * from './text';
 export * from './units';

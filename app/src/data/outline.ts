@@ -1,7 +1,7 @@
 // The whole trail around any trail, sub-trail or album.
 
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { layersApi, type Album, type Layer, type Outline, type Scope } from '@travel-memory/core';
+import { layersApi, type Layer, type Outline, type Scope } from '@travel-memory/core';
 import { t } from '../i18n';
 import { ApiError, call } from '../services/api';
 import { queryClient } from './client';
@@ -12,10 +12,6 @@ export function layerOf(outline: Outline, { kind, id }: Scope): Layer | undefine
   const layers = { trail: [outline.trail], subTrail: outline.subTrails, album: outline.albums };
   return layers[kind].find((layer) => layer.id === id);
 }
-
-/** The server decides again for every upload and move. */
-export const mayAddTo = (album: Album, userId: string) =>
-  album.ownerId === userId || album.editorIds.includes(userId);
 
 /** The newest outline that holds this layer, whichever screen asked for it. */
 function knownOutline(scope: Scope) {

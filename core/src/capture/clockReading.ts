@@ -7,7 +7,9 @@ import { parseClock, parseInstant, validOffset } from './clock';
 export type PositionZone = { zone: string; onLand: boolean };
 
 /** A clock reading with the offset recorded beside it, or an instant. */
-export type ClockReading = ({ clock: number; offsetMinutes: number | null } | { instant: number }) & {
+export type ClockReading = (
+  { clock: number; offsetMinutes: number | null } | { instant: number }
+) & {
   /** A zone that a person chose. Nothing overrules it. */
   chosenZone?: string;
   /** Stands in for the device's zone. Only a matched camera's readings have it. */

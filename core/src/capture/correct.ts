@@ -16,7 +16,11 @@ export function shiftedReading(photo: Capture, milliseconds: number): ClockReadi
 }
 
 /** `clock` says the time shown was right and in another zone; `instant` shows that moment there. */
-export function rezonedReading(photo: Timed, zone: string, keep: 'clock' | 'instant'): ClockReading {
+export function rezonedReading(
+  photo: Timed,
+  zone: string,
+  keep: 'clock' | 'instant',
+): ClockReading {
   return keep === 'clock'
     ? { clock: shownClock(photo), offsetMinutes: null, chosenZone: zone }
     : { instant: photo.takenAt, chosenZone: zone };

@@ -14,7 +14,10 @@ const TOGETHER = 90 * MINUTE;
  * `photos` are in capture order. A corrected photo stays if its album has another photo from about
  * that time, or only corrected ones: then the album may be a theme, and not a stretch of time.
  */
-export function misfiledAmong(photos: readonly Filed[], correctedIds: readonly string[]): MisfiledPhoto[] {
+export function misfiledAmong(
+  photos: readonly Filed[],
+  correctedIds: readonly string[],
+): MisfiledPhoto[] {
   const corrected = new Set(correctedIds);
   const settled = photos.filter((photo) => !corrected.has(photo.id) && !isTimeGuessed(photo));
   const mixedAlbums = new Set(settled.map(({ albumId }) => albumId));

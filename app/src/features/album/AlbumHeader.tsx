@@ -10,7 +10,7 @@ import { Cover } from '../../components/pictures/Cover';
 import { formatDateRange } from '../../services/format';
 import { useColors } from '../../theme';
 import { CorrectionHints } from '../corrections';
-import { Breadcrumb, listOf, summaryOf , Description } from '../layers';
+import { Breadcrumb, listOf, summaryOf, Description } from '../layers';
 
 type Props = { album: Album; outline: Outline; photos: JourneyPhoto[] };
 

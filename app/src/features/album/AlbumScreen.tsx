@@ -1,7 +1,13 @@
 // An album: its photos by day, adding more, and selecting some to move, correct or delete.
 
 import { useFocusEffect } from '@react-navigation/native';
-import type { Album, JourneyPhoto, Outline } from '@travel-memory/core';
+import {
+  mayAddPhotos,
+  mayEditPhoto,
+  type Album,
+  type JourneyPhoto,
+  type Outline,
+} from '@travel-memory/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/controls/Button';
@@ -9,7 +15,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { QueryState } from '../../components/states/QueryState';
 import { Screen } from '../../components/frame/Screen';
 import { useJourney } from '../../data/journey';
-import { mayAddTo, useOutline } from '../../data/outline';
+import { useOutline } from '../../data/outline';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import { hasStatus, useAccount } from '../../services/api';
 import { LayerMenu } from '../layers';
@@ -32,10 +38,13 @@ function AlbumView({ album, outline, journey }: Props) {
   const scope = { kind: 'album', id: album.id } as const;
   const photos = journey.data ?? NO_PHOTOS;
   const owns = album.ownerId === userId;
-  const destination = mayAddTo(album, userId) ? { albumId: album.id } : null;
+  const destination = mayAddPhotos(userId, outline.trail, [album]) ? { albumId: album.id } : null;
   const selection = useSelection(
     photos,
-    useCallback((photo: JourneyPhoto) => owns || photo.uploaderId === userId, [owns, userId]),
+    useCallback(
+      (photo: JourneyPhoto) => mayEditPhoto(userId, outline.trail, photo),
+      [userId, outline.trail],
+    ),
   );
   const { active, chosen, eligible, end } = selection;
   useFocusEffect(useCallback(() => (active ? onBackKey(end) : undefined), [active, end]));

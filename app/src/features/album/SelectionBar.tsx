@@ -1,6 +1,6 @@
 // What can be done with the selected photos. A co-editor gets only what a co-editor may do.
 
-import { limits, type Album, type Outline, type Scope } from '@travel-memory/core';
+import { limits, mayAddPhotos, type Album, type Outline, type Scope } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,6 @@ import { toast } from '../../services/notices';
 import { PopupMenu } from '../../components/controls/PopupMenu';
 import { useAction } from '../../data/action';
 import { editLayer, movePhotos } from '../../data/layers';
-import { mayAddTo } from '../../data/outline';
 import { useAccount } from '../../services/api';
 import { useColors } from '../../theme';
 import { useConfirmedDelete, useCorrections } from '../corrections';
@@ -28,7 +27,7 @@ export function SelectionBar({ album, outline, selection: { chosen, end } }: Pro
   const confirmedDelete = useConfirmedDelete(outline);
   const owns = album.ownerId === me.id;
   const destinations = outline.albums.filter(
-    (each) => each.id !== album.id && mayAddTo(each, me.id),
+    (each) => each.id !== album.id && mayAddPhotos(me.id, outline.trail, [each]),
   );
   const photoIds = chosen.map(({ id }) => id);
   const count = chosen.length;
@@ -42,7 +41,7 @@ export function SelectionBar({ album, outline, selection: { chosen, end } }: Pro
       const back = { label: t('album.move.undo'), onPress: () => undo.run(ids) };
       toast(
         t('album.move.done', { count: ids.length, title }),
-        mayAddTo(album, me.id) ? back : undefined,
+        mayAddPhotos(me.id, outline.trail, [album]) ? back : undefined,
       );
     },
   });

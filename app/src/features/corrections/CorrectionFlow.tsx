@@ -1,5 +1,6 @@
 // From a selection of photos to the menu of corrections, and on to the chosen one.
 
+import { mayEditPhoto } from '@travel-memory/core';
 import { useMemo, useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
@@ -9,7 +10,7 @@ import { useJourney } from '../../data/journey';
 import { useOutline } from '../../data/outline';
 import { useAccount } from '../../services/api';
 import { CorrectionMenu } from './CorrectionMenu';
-import { canEditPhoto, type Step, type StepProps } from './selection';
+import type { Step, StepProps } from './selection';
 import { CaptionStep } from './steps/CaptionStep';
 import { MatchClockStep } from './steps/MatchClockStep';
 import { PlaceStep } from './steps/PlaceStep';
@@ -41,7 +42,8 @@ export function CorrectionFlow({ trailId, photoIds, step: firstStep, onClose }: 
   const [first, ...rest] = useMemo(() => {
     const chosen = new Set(wholeCamera ?? photoIds);
     return (journey.data ?? []).filter(
-      (photo) => chosen.has(photo.id) && outline.data && canEditPhoto(outline.data, photo, userId),
+      (photo) =>
+        chosen.has(photo.id) && outline.data && mayEditPhoto(userId, outline.data.trail, photo),
     );
   }, [journey.data, outline.data, photoIds, wholeCamera, userId]);
 

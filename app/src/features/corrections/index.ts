@@ -3,7 +3,6 @@
 export { CorrectionHints } from './CorrectionHints';
 export { trustCameras } from './dismissals';
 export { HintBanner } from './HintBanner';
-export { canEditPhoto } from './selection';
 export { ClockSheet } from './steps/ClockSheet';
 export { storedPicture } from './steps/MatchClockStep';
 export { useConfirmedDelete } from './useConfirmedDelete';

@@ -1,12 +1,12 @@
 // After a wrong clock is put right, offers to move its photos to the albums that they now fall in.
 
-import { movesOf, misfiledAmong, type MisfiledPhoto } from '@travel-memory/core';
+import { mayAddPhotos, misfiledAmong, movesOf, type MisfiledPhoto } from '@travel-memory/core';
 import { confirm } from '../../services/notices';
 import { reportFailure } from '../../data/action';
 import { queryClient } from '../../data/client';
 import { cachedJourney } from '../../data/journey';
 import { movePhotos } from '../../data/layers';
-import { mayAddTo, outlineQuery } from '../../data/outline';
+import { outlineQuery } from '../../data/outline';
 import { t } from '../../i18n';
 import { currentAccount } from '../../services/api';
 
@@ -15,11 +15,19 @@ export async function moveMisfiled(misfiled: MisfiledPhoto[], end: 'from' | 'to'
 }
 
 /** Answers with the photos that the user chose to move, or null when moving them failed. */
-export async function offerRefiling(trailId: string, photoIds: string[]): Promise<MisfiledPhoto[] | null> {
+export async function offerRefiling(
+  trailId: string,
+  photoIds: string[],
+): Promise<MisfiledPhoto[] | null> {
   const scope = { kind: 'trail', id: trailId } as const;
-  const albums = queryClient.getQueryData(outlineQuery(scope).queryKey)?.albums ?? [];
+  const outline = queryClient.getQueryData(outlineQuery(scope).queryKey);
+  const albums = outline?.albums ?? [];
   const userId = currentAccount()?.id ?? '';
-  const open = new Set(albums.filter((album) => mayAddTo(album, userId)).map(({ id }) => id));
+  const open = new Set(
+    albums
+      .filter((album) => outline && mayAddPhotos(userId, outline.trail, [album]))
+      .map(({ id }) => id),
+  );
   const misfiled = misfiledAmong(cachedJourney(scope) ?? [], photoIds).filter(
     ({ from, to }) => open.has(from) && open.has(to),
   );

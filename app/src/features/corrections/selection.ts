@@ -1,6 +1,6 @@
 // The photos being corrected, as every step of a correction receives them.
 
-import type { JourneyPhoto, Outline } from '@travel-memory/core';
+import type { JourneyPhoto } from '@travel-memory/core';
 
 export type Step =
   'caption' | 'setTime' | 'shift' | 'zone' | 'matchClock' | 'setPlace' | 'suggestPlaces';
@@ -15,6 +15,3 @@ export type StepProps = {
 };
 
 export const idsOf = (photos: readonly { id: string }[]) => photos.map(({ id }) => id);
-
-export const canEditPhoto = (outline: Outline, photo: { uploaderId: string }, userId: string) =>
-  outline.trail.ownerId === userId || photo.uploaderId === userId;

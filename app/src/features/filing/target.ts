@@ -1,6 +1,11 @@
 // The part of a trail that someone may file photos into.
 
-import type { FilingTarget, JourneyPhoto, Outline } from '@travel-memory/core';
+import {
+  mayAddPhotos,
+  type FilingTarget,
+  type JourneyPhoto,
+  type Outline,
+} from '@travel-memory/core';
 
 /** A co-editor gets the albums that they edit and no new ones. Null when there is nowhere to file. */
 export function targetIn(
@@ -10,7 +15,7 @@ export function targetIn(
   photos: JourneyPhoto[] = [],
 ): FilingTarget | null {
   const owns = trail.ownerId === userId;
-  const open = albums.filter((album) => owns || album.editorIds.includes(userId));
+  const open = albums.filter((album) => mayAddPhotos(userId, trail, [album]));
   const whole = subTrails
     .map(({ id, title }) => ({
       id,

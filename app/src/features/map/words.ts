@@ -1,13 +1,7 @@
 // How the map names photos, days and places.
 
 import type { Day, JourneyPhoto, PlaceName } from '@travel-memory/core';
-import {
-  formatCount,
-  formatDate,
-  formatDateTime,
-  formatDay,
-  joined,
-} from '../../services/format';
+import { formatCount, formatDate, formatDateTime, formatDay, joined } from '../../services/format';
 import { t } from '../../i18n';
 
 /** Like "Tuscany, Italy", without repeating the town's own name. */

@@ -47,8 +47,8 @@ export function ProfileTrails({ profile, own, onRefresh }: Props) {
               value={list}
               onChange={setList}
               options={[
-                { value: 'own', label: t('people.lists.own') },
-                { value: 'shared', label: t('people.lists.shared') },
+                { value: 'own', label: t('people.trailLists.own') },
+                { value: 'shared', label: t('people.trailLists.shared') },
               ]}
             />
           )}

@@ -1,6 +1,6 @@
 // What the owner and the uploader can change about a stop.
 
-import type { Outline, StoryStop } from '@travel-memory/core';
+import { mayEditPhoto, type Outline, type StoryStop } from '@travel-memory/core';
 import { useCallback } from 'react';
 import { confirm } from '../../services/notices';
 import type { MenuItem } from '../../components/controls/PopupMenu';
@@ -8,7 +8,6 @@ import { useAction } from '../../data/action';
 import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';
 import { useAccount } from '../../services/api';
-import { canEditPhoto } from '../corrections';
 
 const idsOf = (photos: { id: string }[]) => photos.map(({ id }) => id);
 
@@ -21,7 +20,7 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
   return useCallback(
     ({ photos, placeHidden }: StoryStop): MenuItem[] => {
       if (!outline) return [];
-      const editable = photos.filter((photo) => canEditPhoto(outline, photo, userId));
+      const editable = photos.filter((photo) => mayEditPhoto(userId, outline.trail, photo));
       if (editable.length === 0) return [];
       // Only its uploader knows whether a photo's place is anyone's business.
       const placed = editable.filter(

@@ -2,6 +2,7 @@
 
 import {
   isLocated,
+  mayAddPhotos,
   type JourneyPhoto,
   type Layer,
   type Outline,
@@ -13,6 +14,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useWide } from '../../components/frame/layout';
 import { QueryState } from '../../components/states/QueryState';
+import { albumsIn } from '../../data/journey';
 import { useAccount } from '../../services/api';
 import { useFocusReturn } from '../../services/keyboard';
 import { useColors } from '../../theme';
@@ -20,7 +22,6 @@ import { CorrectionHints, useCorrections } from '../corrections';
 import { JourneyMap } from '../map';
 import { Timeline } from '../timeline';
 import { Header } from './header/Header';
-import { mayAddPhotos } from './mayAddPhotos';
 import { NoPhotos } from './NoPhotos';
 import { invisible } from './invisible';
 import { PartStrip } from './Parts';
@@ -73,7 +74,11 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
       view={view}
       onView={link.setView}
       // Without photos, the empty state leads with this button.
-      adding={!!outline && !!photos?.length && mayAddPhotos(outline, scope, userId)}
+      adding={
+        !!outline &&
+        !!photos?.length &&
+        mayAddPhotos(userId, outline.trail, albumsIn(outline, scope))
+      }
       style={styles.column}
     />
   );

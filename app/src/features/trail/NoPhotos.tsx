@@ -1,6 +1,6 @@
 // A trail or sub-trail before its first photo: what to do next, and the layers that it has so far.
 
-import type { Outline, Scope } from '@travel-memory/core';
+import { mayAddPhotos, type Outline, type Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -11,7 +11,6 @@ import { useAccount } from '../../services/api';
 import { useColors } from '../../theme';
 import { useAddPhotos } from '../filing';
 import { useQueue } from '../uploads';
-import { mayAddPhotos } from './mayAddPhotos';
 import { PartTree } from './Parts';
 
 type Props = { scope: Scope; outline: Outline };
@@ -25,7 +24,7 @@ export function NoPhotos({ scope, outline }: Props) {
   const queue = useQueue({ albumIds: albumsIn(outline, scope).map((album) => album.id) });
   const uploading = queue.some(({ state }) => state !== 'failed');
   const { owner } = outline.trail;
-  const mayAdd = mayAddPhotos(outline, scope, userId);
+  const mayAdd = mayAddPhotos(userId, outline.trail, albumsIn(outline, scope));
   const kind = scope.kind === 'trail' ? 'subTrail' : 'album';
   const hint = mayAdd
     ? t('trail.empty.editor')

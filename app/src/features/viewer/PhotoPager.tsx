@@ -1,6 +1,6 @@
 // The viewer's layout. On a phone the controls lie over the photo; on a wide screen, beside it.
 
-import type { Outline } from '@travel-memory/core';
+import { mayEditPhoto, type Outline } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +9,7 @@ import { IconButton } from '../../components/controls/Button';
 import { useWide } from '../../components/frame/layout';
 import { useAccount } from '../../services/api';
 import { TOUCH_SIZE, useColors } from '../../theme';
-import { canEditPhoto, useCorrections } from '../corrections';
+import { useCorrections } from '../corrections';
 import { Filmstrip } from './Filmstrip';
 import { PhotoFacts } from './PhotoFacts';
 import { Stage } from './Stage';
@@ -66,7 +66,7 @@ export function PhotoPager({ outline, position, onShowOnMap, onClose }: Props) {
   const beside = useWide() || width > height;
 
   const { photo } = position;
-  const editable = canEditPhoto(outline, photo, userId);
+  const editable = mayEditPhoto(userId, outline.trail, photo);
   const panelWidth = Math.min(PANEL.width, width * PANEL.share);
   const stageWidth = beside && controls ? width - panelWidth - right : width;
   const ground = { backgroundColor: colors.overlay, paddingRight: right };

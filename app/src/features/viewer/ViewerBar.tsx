@@ -1,6 +1,6 @@
 // The viewer's top bar: close, the count, and what this person may do with the photo.
 
-import type { Outline } from '@travel-memory/core';
+import { mayAddPhotos, type Outline } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -34,7 +34,7 @@ export function ViewerBar({ outline, position: { photo, photos, index }, onEdit,
       await savePhoto(photoPath(id, 'image'), name);
     },
   });
-  const maySave = !!onEdit || outline.albums.some(({ editorIds }) => editorIds.includes(userId));
+  const maySave = !!onEdit || mayAddPhotos(userId, outline.trail, outline.albums);
 
   async function remove() {
     if ((await deletePhotos([photo])) && photos.length === 1) onClose();

@@ -1,7 +1,7 @@
 // Starting a conversation, writing in it and marking it as read.
 
 import type { Message, OutgoingMessage } from '@travel-memory/core';
-import { allow } from '../../foundation/access';
+import { allow, memberViewer } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import { afterCommit, transact } from '../../foundation/db';
 import { forbidden, found } from '../../foundation/errors';
@@ -14,7 +14,7 @@ import { messageView } from './read';
 export const openConversation = (ctx: Context, userId: string, otherId: string) =>
   transact(ctx.db, async (tx) => {
     await holdPair(ctx, tx, userId, otherId);
-    await allow.viewUser.check(tx, userId, otherId);
+    await allow.viewUser.check(tx, memberViewer(userId), otherId);
     const existing = await tx
       .selectFrom('conversations')
       .select('id')
@@ -40,7 +40,7 @@ export async function sendMessage(
 ): Promise<Message> {
   await ctx.throttle('message', senderId);
   return transact(ctx.db, async (tx) => {
-    const check = () => allow.inConversation.check(tx, senderId, conversationId);
+    const check = () => allow.inConversation.check(tx, memberViewer(senderId), conversationId);
     await holdPair(ctx, tx, senderId, (await check()).otherId ?? senderId);
     const { otherId, lastMessageAt } = await check();
     if (!otherId) throw forbidden('This account was deleted, and gets no more messages.');

@@ -16,9 +16,9 @@ export const filing: Feature = (route, ctx) => {
       await setCameraClock(ctx, tx, { trailId, uploaderId, camera }, match);
   }
 
-  route(filingApi.previewPhotos, allow.member, async ({ userId, body }) => {
+  route(filingApi.previewPhotos, allow.member, async ({ userId, viewer, body }) => {
     const { trailId = null, photos, clocks } = body;
-    if (trailId) await allow.editTrail.check(ctx.db, userId, trailId);
+    if (trailId) await allow.editTrail.check(ctx.db, viewer, trailId);
     return { photos: await previewPhotos(ctx, { trailId, uploaderId: userId, clocks }, photos) };
   });
 

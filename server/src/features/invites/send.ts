@@ -1,7 +1,7 @@
 // Inviting someone to albums. The trail is held, so the limit on co-editors survives any race.
 
 import { limits } from '@travel-memory/core';
-import { allow } from '../../foundation/access';
+import { allow, memberViewer } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import { chunksOf, type Row, type Tx } from '../../foundation/db';
 import { found, HttpError } from '../../foundation/errors';
@@ -12,7 +12,7 @@ import { revokeEmptyInvites, seatsIn } from './editors';
 type Album = Pick<Row<'albums'>, 'id' | 'title'>;
 
 async function followedUser(tx: Tx, ownerId: string, userId: string) {
-  const { user } = await allow.viewUser.check(tx, ownerId, userId);
+  const { user } = await allow.viewUser.check(tx, memberViewer(ownerId), userId);
   const follow = await tx
     .selectFrom('follows')
     .select('createdAt')

@@ -4,7 +4,13 @@ import type { Contents, Outline } from '@travel-memory/core';
 import { sql } from 'kysely';
 import { canSeeUser } from '../../foundation/access';
 import type { Db, Row } from '../../foundation/db';
-import { albumViews, personColumns, personView, subTrailView, trailView } from '../../foundation/views';
+import {
+  albumViews,
+  personColumns,
+  personView,
+  subTrailView,
+  trailView,
+} from '../../foundation/views';
 import { photosIn, type Subject } from './subject';
 
 export async function readOutline(db: Db, userId: string, trail: Row<'trails'>): Promise<Outline> {

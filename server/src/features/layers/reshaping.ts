@@ -1,7 +1,7 @@
 // Sorting, moving photos, splitting and merging. All of it stays within one trail.
 
 import { descriptionField, reshapingApi } from '@travel-memory/core';
-import { allow, canSeeContribution } from '../../foundation/access';
+import { allow, canSeeContribution, memberViewer } from '../../foundation/access';
 import type { Row, Tx } from '../../foundation/db';
 import { forbidden, found, HttpError, invalidField, notFound } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
@@ -23,7 +23,7 @@ async function movablePhotos(tx: Tx, userId: string, trail: Row<'trails'>, photo
     .selectFrom('photos')
     .select(['id', 'albumId', 'trailId', 'uploaderId'])
     .where('id', 'in', ids)
-    .where(canSeeContribution(userId, 'photos'))
+    .where(canSeeContribution(memberViewer(userId), 'photos'))
     .execute();
   const photos = rows.filter(({ trailId }) => trailId === trail.id);
   if (photos.length < ids.length) throw notFound();
@@ -57,7 +57,7 @@ function merged(from: Row<'albums'>, into: Row<'albums'>) {
 
 export const reshapingRoutes: Feature = (route, ctx) => {
   const albumNow = async (tx: Tx, userId: string, id: string) => {
-    const { trail, album } = await allow.viewAlbum.check(tx, userId, id);
+    const { trail, album } = await allow.viewAlbum.check(tx, memberViewer(userId), id);
     return albumView(tx, userId, trail, album);
   };
 
@@ -86,10 +86,10 @@ export const reshapingRoutes: Feature = (route, ctx) => {
     }),
   );
 
-  route(reshapingApi.mergeAlbum, allow.ownAlbum, ({ userId, subject, recheck, body }) =>
+  route(reshapingApi.mergeAlbum, allow.ownAlbum, ({ userId, viewer, subject, recheck, body }) =>
     changeTrail(ctx, subject.trail.id, async (tx, trail) => {
       const from = (await recheck(tx)).album;
-      const into = (await allow.viewAlbum.check(tx, userId, body.intoId)).album;
+      const into = (await allow.viewAlbum.check(tx, viewer, body.intoId)).album;
       if (into.trailId !== trail.id) throw notFound();
       if (into.id === from.id) throw invalidField('intoId', 'Choose a different album.');
 

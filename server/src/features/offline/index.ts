@@ -5,13 +5,13 @@ import { allow, canSeeTrail } from '../../foundation/access';
 import type { Feature } from '../../foundation/http';
 
 export const offline: Feature = (route, { db }) => {
-  route(offlineApi.hiddenTrails, allow.member, async ({ userId, body: { ids } }) => {
+  route(offlineApi.hiddenTrails, allow.member, async ({ viewer, body: { ids } }) => {
     if (ids.length === 0) return { ids };
     const rows = await db
       .selectFrom('trails')
       .select('id')
       .where('id', 'in', ids)
-      .where(canSeeTrail(userId))
+      .where(canSeeTrail(viewer))
       .execute();
     const visible = new Set(rows.map(({ id }) => id));
     return { ids: ids.filter((id) => !visible.has(id)) };

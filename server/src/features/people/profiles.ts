@@ -2,7 +2,7 @@
 
 import { foldText, type FollowList, type Page, type Profile } from '@travel-memory/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { canSeeTrail, canSeeUser } from '../../foundation/access';
+import { canSeeTrail, canSeeUser, memberViewer } from '../../foundation/access';
 import { holdsWords, readPage, type Db, type Row, type Tables } from '../../foundation/db';
 import { personColumns, personView, trailViews } from '../../foundation/views';
 
@@ -22,7 +22,10 @@ function follows(db: Db, viewerId: string, userId: string, list: FollowList) {
 }
 
 export const trailsOf = (db: Db, viewerId: string, userId: string) =>
-  db.selectFrom('trails').where('ownerId', '=', userId).where(canSeeTrail(viewerId));
+  db
+    .selectFrom('trails')
+    .where('ownerId', '=', userId)
+    .where(canSeeTrail(memberViewer(viewerId)));
 
 export function trailsSharedWith(db: Db, userId: string) {
   const listed = db
@@ -36,7 +39,7 @@ export function trailsSharedWith(db: Db, userId: string) {
     .selectFrom('trails')
     .where('id', 'in', listed.union(edited))
     .where('ownerId', '!=', userId)
-    .where(canSeeTrail(userId));
+    .where(canSeeTrail(memberViewer(userId)));
 }
 
 export async function profileOf(db: Db, viewerId: string, user: Row<'users'>): Promise<Profile> {

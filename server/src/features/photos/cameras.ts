@@ -63,7 +63,7 @@ export const cameraRoutes: Feature = (route, ctx) => {
     changePhotos(ctx, call, async (tx, { trail, photo }) => {
       const { photo: reference } = await allow.viewPhoto.check(
         tx,
-        call.userId,
+        call.viewer,
         call.body.referenceId,
       );
       if (reference.trailId !== trail.id) throw notFound();

@@ -64,7 +64,7 @@ export const editingRoutes: Feature = (route, ctx) => {
 
   route(photosApi.deletePhotos, allow.viewTrail, (call) =>
     changePhotos(ctx, call, async (tx, { trail }) => {
-      await changeablePhotos(tx, call.userId, trail, call.body.photoIds);
+      await changeablePhotos(tx, call.viewer, trail, call.body.photoIds);
       await remove(tx, trail, call.userId, call.body.photoIds);
     }),
   );

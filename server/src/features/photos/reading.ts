@@ -1,7 +1,7 @@
 // Reading a photo, and the paged photos of a layer.
 
-import { photosApi, type PhotoDetail } from '@travel-memory/core';
-import { allow, canSeeContribution, mayChangePhoto } from '../../foundation/access';
+import { mayEditPhoto, photosApi, type PhotoDetail } from '@travel-memory/core';
+import { allow, canSeeContribution, memberViewer } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import { readPage, type Row } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
@@ -18,7 +18,7 @@ export async function photoDetail(
   userId: string,
   { trail, photo }: { trail: Row<'trails'>; photo: Row<'photos'> },
 ): Promise<PhotoDetail> {
-  const editable = mayChangePhoto(userId, trail, photo);
+  const editable = mayEditPhoto(userId, trail, photo);
   return {
     ...photoView(photo, userId, await loadHomes(ctx, trail)),
     canUndoPlace: editable && undoablePlace(photo, userId) !== undefined,
@@ -33,7 +33,7 @@ export function visiblePhotos(
   within: { subTrailId?: string; albumId?: string },
 ) {
   const { subTrailId, albumId } = within;
-  const photos = db.selectFrom('photos').where(canSeeContribution(userId, 'photos'));
+  const photos = db.selectFrom('photos').where(canSeeContribution(memberViewer(userId), 'photos'));
   const albums = db.selectFrom('albums').select('id').where('trailId', '=', trailId);
   if (albumId) return photos.where('albumId', '=', albums.where('id', '=', albumId));
   const inTrail = photos.where('trailId', '=', trailId);

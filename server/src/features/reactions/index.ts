@@ -63,13 +63,13 @@ export const reactions: Feature = (route, ctx) => {
     return { likeCount, likedByMe: false };
   });
 
-  route(reactionsApi.listComments, allow.viewTrail, async ({ userId, subject, query }) => {
+  route(reactionsApi.listComments, allow.viewTrail, async ({ viewer, subject, query }) => {
     const { items, nextCursor } = await readPage(
       db
         .selectFrom('comments')
         .selectAll()
         .where('trailId', '=', subject.trail.id)
-        .where(canSeeContribution(userId, 'comments')),
+        .where(canSeeContribution(viewer, 'comments')),
       {
         by: ['createdAt', 'id'],
         keyOf: (row) => [row.createdAt, row.id],

@@ -3,9 +3,16 @@
 
 import { foldText, limits, type Page, type Person, type Trail } from '@travel-memory/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { canSeeTrail, canSeeUser } from '../../foundation/access';
+import { canSeeTrail, canSeeUser, memberViewer } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
-import { holdsWords, mayHoldWords, readCursor, readPage, toPage, type Searched } from '../../foundation/db';
+import {
+  holdsWords,
+  mayHoldWords,
+  readCursor,
+  readPage,
+  toPage,
+  type Searched,
+} from '../../foundation/db';
 import { personColumns, personView, trailViews } from '../../foundation/views';
 
 type Search = { viewerId: string; q: string; cursor?: string };
@@ -61,7 +68,7 @@ export async function findTrails(
       .selectFrom(matches.as('found'))
       .innerJoin('trails', 'trails.id', 'found.id')
       .selectAll('trails')
-      .where(canSeeTrail(viewerId));
+      .where(canSeeTrail(memberViewer(viewerId)));
     return readPage(visible, {
       by: ['found.updatedAt', 'found.id'],
       keyOf: (trail) => [trail.updatedAt, trail.id],

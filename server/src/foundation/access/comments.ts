@@ -5,22 +5,22 @@ import { canSeeContribution } from './conditions';
 import { forOwner, layerRules } from './layers';
 import { memberRule } from './rule';
 
-const viewComment = memberRule(async (db, userId, id) => {
+const viewComment = memberRule(async (db, viewer, id) => {
   const comment = found(
     await db
       .selectFrom('comments')
       .select(['id', 'trailId', 'authorId'])
       .where('id', '=', id)
-      .where(canSeeContribution(userId, 'comments'))
+      .where(canSeeContribution(viewer, 'comments'))
       .executeTakeFirst(),
   );
-  return { comment, ...(await layerRules.viewTrail.check(db, userId, comment.trailId)) };
+  return { comment, ...(await layerRules.viewTrail.check(db, viewer, comment.trailId)) };
 });
 
 export const commentRules = {
   deleteComment: forOwner(
     viewComment,
     'Only its author or the owner of the trail can delete a comment.',
-    (_, userId, { comment }) => comment.authorId === userId,
+    (_, viewer, { comment }) => comment.authorId === viewer.userId,
   ),
 };

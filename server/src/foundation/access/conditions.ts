@@ -1,37 +1,35 @@
 // Who sees what, as SQL conditions. Single reads and lists use the same ones.
 
 import { sql, type Expression, type SqlBool } from 'kysely';
-
-/** A user's id, or a column or placeholder that holds one. */
-export type UserId = string | Expression<string>;
+import type { UserId, Viewer } from './viewer';
 
 export const notBlocked = (a: UserId, b: UserId) => sql<SqlBool>`(
   not exists (select 1 from "blocks" where "blockerId" = ${a} and "blockedId" = ${b})
   and not exists (select 1 from "blocks" where "blockerId" = ${b} and "blockedId" = ${a}))`;
 
 /** `users` is the name of that table in the query. */
-export const canSeeUser = (viewer: UserId, users = 'users') =>
-  sql<SqlBool>`(${sql.id(users, 'status')} = 'active' and ${notBlocked(viewer, sql.ref<string>(`${users}.id`))})`;
+export const canSeeUser = (userId: UserId, users = 'users') =>
+  sql<SqlBool>`(${sql.id(users, 'status')} = 'active' and ${notBlocked(userId, sql.ref<string>(`${users}.id`))})`;
 
-const isCoEditor = (viewer: UserId, trailId: Expression<string>) => sql<SqlBool>`exists (
+const isCoEditor = (userId: UserId, trailId: Expression<string>) => sql<SqlBool>`exists (
   select 1 from "albumEditors" as "editor"
-  where "editor"."trailId" = ${trailId} and "editor"."userId" = ${viewer})`;
+  where "editor"."trailId" = ${trailId} and "editor"."userId" = ${userId})`;
 
 /** `trails` is the name of that table in the query. */
-export function canSeeTrail(viewer: UserId, trails = 'trails') {
+export function canSeeTrail({ userId }: Viewer<UserId>, trails = 'trails') {
   const column = (name: string) => sql.ref<string>(`${trails}.${name}`);
   return sql<SqlBool>`(${column('withheld')} = 0 and (
-    ${column('ownerId')} = ${viewer}
-    or (${notBlocked(viewer, column('ownerId'))} and (
+    ${column('ownerId')} = ${userId}
+    or (${notBlocked(userId, column('ownerId'))} and (
       ${column('visibility')} = 'public'
       or (${column('visibility')} = 'friends' and exists (
         select 1 from "follows" as "friend"
-        where "friend"."followerId" = ${viewer} and "friend"."followeeId" = ${column('ownerId')}
+        where "friend"."followerId" = ${userId} and "friend"."followeeId" = ${column('ownerId')}
           and "friend"."mutual" = 1))
       or (${column('visibility')} = 'custom' and exists (
         select 1 from "trailViewers" as "listed"
-        where "listed"."trailId" = ${column('id')} and "listed"."userId" = ${viewer}))
-      or ${isCoEditor(viewer, column('id'))}))))`;
+        where "listed"."trailId" = ${column('id')} and "listed"."userId" = ${userId}))
+      or ${isCoEditor(userId, column('id'))}))))`;
 }
 
 /** The column that names who added a row to a trail. */
@@ -42,5 +40,5 @@ export const contributors = {
 } as const;
 
 /** For a photo or comment in a trail that the viewer can see. */
-export const canSeeContribution = (viewer: UserId, table: keyof typeof contributors) =>
-  sql<SqlBool>`(${sql.id(table, 'withheld')} = 0 and ${notBlocked(viewer, sql.ref<string>(`${table}.${contributors[table]}`))})`;
+export const canSeeContribution = ({ userId }: Viewer<UserId>, table: keyof typeof contributors) =>
+  sql<SqlBool>`(${sql.id(table, 'withheld')} = 0 and ${notBlocked(userId, sql.ref<string>(`${table}.${contributors[table]}`))})`;

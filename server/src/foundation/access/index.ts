@@ -1,4 +1,4 @@
-// The one place that answers "may this user see or change this?". Nothing here is cached.
+// The one place that answers "may this viewer see or change this?". Nothing here is cached.
 
 import { commentRules } from './comments';
 import { layerRules } from './layers';
@@ -21,8 +21,9 @@ export {
   contributors,
   notBlocked,
 } from './conditions';
-export { changeablePhotos, mayChangePhoto } from './photos';
+export { changeablePhotos } from './photos';
 export { followsOwner, isInFeed, isListable } from './feed';
 export type { Checked } from './layers';
 export { conversationsOf, notificationsOf } from './people';
 export type { Rule } from './rule';
+export { memberViewer, type Viewer } from './viewer';

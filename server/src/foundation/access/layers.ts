@@ -1,30 +1,32 @@
 // Rules for trails, sub-trails and albums. Visibility is the trail's; the layers beneath inherit it.
 
+import { mayAddPhotos } from '@travel-memory/core';
 import { prepared, type Db, type Row } from '../db';
 import { forbidden, found } from '../errors';
 import { canSeeTrail, canSeeUser } from './conditions';
 import { memberRule, type Rule } from './rule';
+import type { Viewer } from './viewer';
 
-const visibleTrail = prepared<{ userId: string; id: string }>()((db, { userId, id }) =>
-  db.selectFrom('trails').selectAll().where('id', '=', id).where(canSeeTrail(userId)),
+const visibleTrail = prepared<Viewer & { id: string }>()((db, { id, ...viewer }) =>
+  db.selectFrom('trails').selectAll().where('id', '=', id).where(canSeeTrail(viewer)),
 );
 
-const viewTrail = memberRule(async (db, userId, id) => ({
-  trail: found((await visibleTrail(db, { userId, id }))[0]),
+const viewTrail = memberRule(async (db, viewer, id) => ({
+  trail: found((await visibleTrail(db, { id, ...viewer }))[0]),
 }));
 
-const viewSubTrail = memberRule(async (db, userId, id) => {
+const viewSubTrail = memberRule(async (db, viewer, id) => {
   const subTrail = found(
     await db.selectFrom('subTrails').selectAll().where('id', '=', id).executeTakeFirst(),
   );
-  return { subTrail, ...(await viewTrail.check(db, userId, subTrail.trailId)) };
+  return { subTrail, ...(await viewTrail.check(db, viewer, subTrail.trailId)) };
 });
 
-const viewAlbum = memberRule(async (db, userId, id) => {
+const viewAlbum = memberRule(async (db, viewer, id) => {
   const album = found(
     await db.selectFrom('albums').selectAll().where('id', '=', id).executeTakeFirst(),
   );
-  return { album, ...(await viewTrail.check(db, userId, album.trailId)) };
+  return { album, ...(await viewTrail.check(db, viewer, album.trailId)) };
 });
 
 /** What a rule loaded, and the way to run it again once the trail is held. */
@@ -36,31 +38,36 @@ type InTrail = { trail: Row<'trails'> };
 export function forOwner<Subject extends InTrail>(
   view: Rule<Subject>,
   refusal: string,
-  alsoIf?: (db: Db, userId: string, subject: Subject) => boolean | Promise<boolean>,
+  alsoIf?: (db: Db, viewer: Viewer, subject: Subject) => boolean | Promise<boolean>,
 ) {
-  return memberRule(async (db, userId, id) => {
-    const subject = await view.check(db, userId, id);
-    if (subject.trail.ownerId === userId || (await alsoIf?.(db, userId, subject))) return subject;
+  return memberRule(async (db, viewer, id) => {
+    const subject = await view.check(db, viewer, id);
+    if (subject.trail.ownerId === viewer.userId || (await alsoIf?.(db, viewer, subject)))
+      return subject;
     throw forbidden(refusal);
   });
 }
 
-async function edits(
+/** Whether the viewer may add to an album, or to any album of the trail. */
+async function mayAdd(
   db: Db,
-  where: { userId: string } & ({ albumId: string } | { trailId: string }),
+  { userId }: Viewer,
+  { trail, album }: InTrail & { album?: Row<'albums'> },
 ) {
-  const editor = db
+  const seats = await db
     .selectFrom('albumEditors')
     .innerJoin('users', 'users.id', 'albumEditors.userId')
     .select('userId')
-    .where((eb) => eb.and(where))
-    // An upload that began before its account asked for deletion must not land, unhidden, after.
-    .where('users.status', '=', 'active');
-  return (await editor.limit(1).executeTakeFirst()) !== undefined;
+    .where((eb) => eb.and(album ? { userId, albumId: album.id } : { userId, trailId: trail.id }))
+    // An upload that began before its account asked for deletion must not land, not withheld, after.
+    .where('users.status', '=', 'active')
+    .limit(1)
+    .execute();
+  return mayAddPhotos(userId, trail, [{ editorIds: seats.map((seat) => seat.userId) }]);
 }
 
 /** An invitee sees the invite before they may see its trail. */
-const viewInvite = memberRule(async (db, userId, id) => ({
+const viewInvite = memberRule(async (db, viewer, id) => ({
   invite: found(
     await db
       .selectFrom('invites')
@@ -68,23 +75,23 @@ const viewInvite = memberRule(async (db, userId, id) => ({
       .innerJoin('users as invitee', 'invitee.id', 'invites.toId')
       .selectAll('invites')
       .where('invites.id', '=', id)
-      .where((eb) => eb.or({ fromId: userId, toId: userId }))
-      .where(canSeeUser(userId, 'sender'))
-      .where(canSeeUser(userId, 'invitee'))
+      .where((eb) => eb.or({ fromId: viewer.userId, toId: viewer.userId }))
+      .where(canSeeUser(viewer.userId, 'sender'))
+      .where(canSeeUser(viewer.userId, 'invitee'))
       .executeTakeFirst(),
   ),
 }));
 
-const answerInvite = memberRule(async (db, userId, id) => {
-  const subject = await viewInvite.check(db, userId, id);
-  if (subject.invite.toId !== userId) throw forbidden('Only the invited person can answer.');
+const answerInvite = memberRule(async (db, viewer, id) => {
+  const subject = await viewInvite.check(db, viewer, id);
+  if (subject.invite.toId !== viewer.userId) throw forbidden('Only the invited person can answer.');
   return subject;
 });
 
 const notOwner = <Subject extends InTrail>(edit: Rule<Subject>) =>
-  memberRule(async (db, userId, id) => {
-    const subject = await edit.check(db, userId, id);
-    if (subject.trail.ownerId === userId)
+  memberRule(async (db, viewer, id) => {
+    const subject = await edit.check(db, viewer, id);
+    if (subject.trail.ownerId === viewer.userId)
       throw forbidden('The owner cannot leave their own trail.');
     return subject;
   });
@@ -93,14 +100,10 @@ const ONLY_OWNER = 'Only the owner of this trail can do that.';
 const ONLY_EDITORS = 'Only the owner and co-editors can do that.';
 
 /** The owner, or a co-editor of any of its albums. */
-const editTrail = forOwner(viewTrail, ONLY_EDITORS, (db, userId, { trail }) =>
-  edits(db, { userId, trailId: trail.id }),
-);
+const editTrail = forOwner(viewTrail, ONLY_EDITORS, mayAdd);
 
 /** The owner, or one of its co-editors. */
-const editAlbum = forOwner(viewAlbum, ONLY_EDITORS, (db, userId, { album }) =>
-  edits(db, { userId, albumId: album.id }),
-);
+const editAlbum = forOwner(viewAlbum, ONLY_EDITORS, mayAdd);
 
 export const layerRules = {
   viewTrail,

@@ -40,9 +40,9 @@ export const notificationsOf = (db: Db, userId: string) =>
     .where(sql<SqlBool>`("users"."status" = 'active' or "type" = 'ownerLeaving')`);
 
 export const peopleRules = {
-  viewUser: memberRule((db, userId, id) => userWhere(db, id, canSeeUser(userId))),
+  viewUser: memberRule((db, { userId }, id) => userWhere(db, id, canSeeUser(userId))),
   /** Blocking someone again changes nothing, and is no error. */
-  blockUser: memberRule((db, userId, id) =>
+  blockUser: memberRule((db, { userId }, id) =>
     userWhere(
       db,
       id,
@@ -51,7 +51,7 @@ export const peopleRules = {
     ),
   ),
   /** `otherId` is null for a deleted user, whose messages are hidden and who gets no more. */
-  inConversation: memberRule(async (db, userId, id) =>
+  inConversation: memberRule(async (db, { userId }, id) =>
     found(
       await conversationsOf(db, userId)
         .select(['users.id as otherId', 'lastMessageAt'])

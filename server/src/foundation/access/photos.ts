@@ -1,42 +1,44 @@
 // Rules for photos and their bytes.
 
+import { mayEditPhoto } from '@travel-memory/core';
 import { prepared, type Db, type Row } from '../db';
 import { forbidden, found, notFound } from '../errors';
 import { canSeeContribution, canSeeTrail, canSeeUser } from './conditions';
 import { forOwner, layerRules } from './layers';
 import { memberRule, type Rule } from './rule';
+import type { Viewer } from './viewer';
 
-const viewPhoto = memberRule(async (db, userId, id) => {
+const viewPhoto = memberRule(async (db, viewer, id) => {
   const photo = found(
     await db
       .selectFrom('photos')
       .selectAll()
       .where('id', '=', id)
-      .where(canSeeContribution(userId, 'photos'))
+      .where(canSeeContribution(viewer, 'photos'))
       .executeTakeFirst(),
   );
-  return { photo, ...(await layerRules.viewTrail.check(db, userId, photo.trailId)) };
+  return { photo, ...(await layerRules.viewTrail.check(db, viewer, photo.trailId)) };
 });
 
-const visiblePhotoKeys = prepared<{ userId: string; id: string }>()((db, { userId, id }) =>
+const visiblePhotoKeys = prepared<Viewer & { id: string }>()((db, { id, ...viewer }) =>
   db
     .selectFrom('photos')
     .innerJoin('trails', 'trails.id', 'photos.trailId')
     .select(['photos.storageKey', 'photos.thumbKey'])
     .where('photos.id', '=', id)
-    .where(canSeeContribution(userId, 'photos'))
-    .where(canSeeTrail(userId)),
+    .where(canSeeContribution(viewer, 'photos'))
+    .where(canSeeTrail(viewer)),
 );
 
 const viewPhotoBytes: Rule<{ storageKey: string; thumbKey: string }> = {
   caller: 'media',
-  check: async (db, userId, id) => found((await visiblePhotoKeys(db, { userId, id }))[0]),
+  check: async (db, viewer, id) => found((await visiblePhotoKeys(db, { id, ...viewer }))[0]),
 };
 
 /** A picked cover is seen with its trail, and an avatar with its owner's profile. */
 const viewPictureBytes: typeof viewPhotoBytes = {
   caller: 'media',
-  check: async (db, userId, id) =>
+  check: async (db, viewer, id) =>
     found(
       await db
         .selectFrom('pictures')
@@ -44,21 +46,18 @@ const viewPictureBytes: typeof viewPhotoBytes = {
         .leftJoin('trails', 'trails.id', 'pictures.trailId')
         .select(['pictures.storageKey', 'pictures.thumbKey'])
         .where('pictures.id', '=', id)
-        .where(canSeeUser(userId))
-        .where((eb) => eb.or([eb('pictures.trailId', 'is', null), canSeeTrail(userId)]))
+        .where(canSeeUser(viewer.userId))
+        .where((eb) => eb.or([eb('pictures.trailId', 'is', null), canSeeTrail(viewer)]))
         .executeTakeFirst(),
     ),
 };
 
 const NOT_YOURS = 'Only the uploader or the owner of the trail can change this photo.';
 
-export const mayChangePhoto = (userId: string, trail: Row<'trails'>, photo: Row<'photos'>) =>
-  trail.ownerId === userId || photo.uploaderId === userId;
-
 /** The photos that a request's body names, in a trail that the user can see. All or none. */
 export async function changeablePhotos(
   db: Db,
-  userId: string,
+  viewer: Viewer,
   trail: Row<'trails'>,
   photoIds: string[],
 ) {
@@ -67,11 +66,12 @@ export async function changeablePhotos(
     .selectFrom('photos')
     .selectAll()
     .where('id', 'in', ids)
-    .where(canSeeContribution(userId, 'photos'))
+    .where(canSeeContribution(viewer, 'photos'))
     .execute();
   if (photos.length < ids.length || photos.some(({ trailId }) => trailId !== trail.id))
     throw notFound();
-  if (!photos.every((photo) => mayChangePhoto(userId, trail, photo))) throw forbidden(NOT_YOURS);
+  if (!photos.every((photo) => mayEditPhoto(viewer.userId, trail, photo)))
+    throw forbidden(NOT_YOURS);
   return photos;
 }
 
@@ -79,7 +79,7 @@ export const photoRules = {
   viewPhoto,
   viewPhotoBytes,
   viewPictureBytes,
-  changePhoto: forOwner(viewPhoto, NOT_YOURS, (_, userId, { trail, photo }) =>
-    mayChangePhoto(userId, trail, photo),
+  changePhoto: forOwner(viewPhoto, NOT_YOURS, (_, viewer, { trail, photo }) =>
+    mayEditPhoto(viewer.userId, trail, photo),
   ),
 };

@@ -1,6 +1,7 @@
 // Every route names a rule. The rule says who may call, and loads what the route's `:id` stands for.
 
 import type { Db } from '../db';
+import type { Viewer } from './viewer';
 
 export type Rule<Subject> = {
   /**
@@ -8,8 +9,8 @@ export type Rule<Subject> = {
    * `media` is a member who may also be known by the browser's picture cookie.
    */
   caller: 'anyone' | 'account' | 'member' | 'media';
-  /** Throws 404 for what the user cannot see, and 403 for what they can see and may not change. */
-  check: (db: Db, userId: string, id: string) => Promise<Subject>;
+  /** Throws 404 for what the viewer cannot see, and 403 for what they can see and may not change. */
+  check: (db: Db, viewer: Viewer, id: string) => Promise<Subject>;
 };
 
 export const memberRule = <Subject>(check: Rule<Subject>['check']): Rule<Subject> => ({

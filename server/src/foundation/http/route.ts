@@ -10,7 +10,7 @@ import {
 } from '@travel-memory/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
-import type { Rule } from '../access';
+import { memberViewer, type Rule, type Viewer } from '../access';
 import type { Context } from '../context';
 import type { Db } from '../db';
 import { notFound } from '../errors';
@@ -27,6 +27,7 @@ declare module 'fastify' {
 
 /** On a route open to anyone, the two ids of `Caller` are empty. */
 export type Call<E extends Endpoint, Subject> = Caller & {
+  viewer: Viewer;
   /** What the rule loaded for `:id`. */
   subject: Subject;
   /** Runs the rule again, for fresh rows and a fresh decision inside a transaction. */
@@ -98,9 +99,21 @@ export const routeFor =
       async handler(request, reply) {
         const { userId, sessionId } = request.caller ?? NOBODY;
         const { params, query, body } = request;
-        const recheck = (db: Db) => rule.check(db, userId, params.id ?? '');
+        const viewer = memberViewer(userId);
+        const recheck = (db: Db) => rule.check(db, viewer, params.id ?? '');
         const subject = await recheck(ctx.db);
-        const call = { userId, sessionId, subject, recheck, params, query, body, request, reply };
+        const call = {
+          userId,
+          sessionId,
+          viewer,
+          subject,
+          recheck,
+          params,
+          query,
+          body,
+          request,
+          reply,
+        };
         reply.header('cache-control', 'private, no-store');
         const answer = await handler(call as Parameters<typeof handler>[0]);
         if (endpoint.response) return answer;

@@ -2,7 +2,7 @@
 
 import type { NotificationType } from '@travel-memory/core';
 import { sql } from 'kysely';
-import { canSeeTrail, canSeeUser } from '../access';
+import { canSeeTrail, canSeeUser, memberViewer } from '../access';
 import type { Context } from '../context';
 import { afterCommit, type Tx } from '../db';
 import { newId } from '../ids';
@@ -40,7 +40,7 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
     .select('id')
     .select(
       sql`exists (select 1 from "trails"
-        where "id" = ${targetId} and not ${canSeeTrail(sql.ref<string>('users.id'))})`.as(
+        where "id" = ${targetId} and not ${canSeeTrail(memberViewer(sql.ref<string>('users.id')))})`.as(
         'shutOut',
       ),
     )

@@ -14,7 +14,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UnfiledNotice } from '../../filing';
-import { Breadcrumb , Description } from '../../layers';
+import { Breadcrumb, Description } from '../../layers';
 import { AudienceNotice } from '../../sharing';
 import { FigureBar } from './FigureBar';
 import { Hero } from './Hero';

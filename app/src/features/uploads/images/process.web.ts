@@ -15,7 +15,11 @@ export const imageSlots = 2 * WORKERS;
 const IDLE_MS = 5_000;
 const STUCK_MS = 120_000;
 
-type PooledWorker = { worker: Worker; decodesHeic: boolean; idleTimer?: ReturnType<typeof setTimeout> };
+type PooledWorker = {
+  worker: Worker;
+  decodesHeic: boolean;
+  idleTimer?: ReturnType<typeof setTimeout>;
+};
 
 const idle = new Set<PooledWorker>();
 /** Safari decodes HEIC itself. Elsewhere the first such file shows that the decoder is needed. */
