@@ -6,6 +6,9 @@ import { addCoEditor, createLayers, uploadPhoto } from './support';
 import { scratchServer } from './support/scratch';
 
 const UNDO_MIGRATIONS = [
+  ...['trails', 'photos', 'comments', 'likes'].map(
+    (table) => `alter table "${table}" rename column "withheld" to "hidden"`,
+  ),
   'alter table "photos" drop column "placedBy"',
   'alter table "photos" drop column "district"',
   ...['trails', 'subTrails', 'albums'].flatMap((table) =>
