@@ -13,6 +13,8 @@ const UNCOMPILED = [
   'color',
   'supercluster',
   'kdbush',
+  'd3-array',
+  'internmap',
   'react-error-boundary',
 ];
 

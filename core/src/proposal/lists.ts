@@ -1,4 +1,6 @@
-// List operations that grouping needs, and that Hermes and Node 20 lack.
+// List operations that grouping needs.
+
+import { group } from 'd3-array';
 
 export type Filled<T> = [T, ...T[]];
 
@@ -7,16 +9,8 @@ export const isFilled = <T>(items: T[]): items is Filled<T> => items.length > 0;
 export const lastOf = <T>(items: Filled<T>): T => items[items.length - 1] ?? items[0];
 
 /** Groups in the order of their first members. */
-export function bucketsOf<T>(items: readonly T[], keyOf: (item: T) => unknown): Filled<T>[] {
-  const buckets = new Map<unknown, Filled<T>>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const bucket = buckets.get(key);
-    if (bucket) bucket.push(item);
-    else buckets.set(key, [item]);
-  }
-  return [...buckets.values()];
-}
+export const bucketsOf = <T>(items: readonly T[], keyOf: (item: T) => unknown) =>
+  [...group(items, keyOf).values()] as Filled<T>[];
 
 /** The item with the lowest cost, the earliest on a tie. An infinite cost rules an item out. */
 export function cheapest<T>(items: readonly T[], costOf: (item: T) => number): T | undefined {

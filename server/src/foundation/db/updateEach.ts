@@ -1,5 +1,6 @@
 // Gives each of many rows values of its own, in one statement for all that change the same columns.
 
+import { group } from 'd3-array';
 import { sql } from 'kysely';
 import type { Engine, Tx } from './engine';
 import type { Row } from './tables';
@@ -26,11 +27,6 @@ export async function updateEach(engine: Engine, tx: Tx, table: Table, patches: 
     await tx.updateTable(table).set(only.patch).where('id', '=', only.id).execute();
     return;
   }
-  const byColumns = new Map<string, RowPatch[]>();
-  for (const each of patches) {
-    const key = Object.keys(each.patch).join();
-    if (!byColumns.get(key)?.push(each)) byColumns.set(key, [each]);
-  }
-  for (const [key, alike] of byColumns)
+  for (const [key, alike] of group(patches, ({ patch }) => Object.keys(patch).join()))
     await statement(engine, table, key.split(','), alike).execute(tx);
 }
