@@ -2,6 +2,7 @@ export { readBulk } from './bulk';
 export { chunksOf } from './chunks';
 export { copyRows } from './copy';
 export type { Db, Engine, Tx } from './engine';
+export { hold } from './locks';
 export { openDatabase } from './open';
 export { readCursor, readPage, toPage, type SortKey } from './paging';
 export { prepared, preparedForIds } from './prepared';
