@@ -27,6 +27,8 @@ export const uploadMetaSchema = z.object({
   nameTime: z.string().max(64).nullish(),
   /** The file has GPS tags, but their values were wiped. */
   placeBlanked: z.boolean().nullish(),
+  /** The exact place is hidden from the start, as by `hidePlace`. */
+  hidePlace: z.boolean().nullish(),
   /** Makes the owner's photo the cover of these layers around it, where none has been chosen. */
   coverOf: z.array(z.enum(scopeKinds)).max(scopeKinds.length).nullish(),
 });
