@@ -71,6 +71,7 @@ export const chatApi = {
     method: 'POST',
     path: '/conversations/:id/messages',
     summary: 'Send a message without a socket',
+    keyed: true,
     body: newMessageSchema,
     response: messageSchema,
   }),

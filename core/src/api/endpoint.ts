@@ -1,12 +1,15 @@
 // The shape of one API route. The server validates and documents from it; the app calls through it.
 
 import * as z from 'zod';
+import { DAY } from '../units';
 
 export type Endpoint = {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Under `/api`, with `:name` parameters. */
   path: string;
   summary: string;
+  /** Sent twice it would act twice, or fail, so it takes an `Idempotency-Key`. */
+  keyed?: true;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** The file parts of a multipart request, and the JSON of its `meta` part. */
@@ -16,6 +19,10 @@ export type Endpoint = {
   /** The media type of an answer that is not JSON. */
   produces?: string;
 };
+
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+/** How long a key is remembered, by the server and by the app. */
+export const KEY_LIFETIME = 7 * DAY;
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
 

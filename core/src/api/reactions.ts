@@ -44,6 +44,7 @@ export const reactionsApi = {
     method: 'POST',
     path: '/trails/:id/comments',
     summary: 'Comment on a trail',
+    keyed: true,
     body: z.object({
       text: textField(limits.commentMax, { required: true }),
       clientId: clientIdField.optional(),

@@ -4,6 +4,9 @@ import { errorSchema } from '@travel-memory/core';
 import { isAxiosError, isCancel } from 'axios';
 import { t } from '../../i18n';
 
+/** Without our error body, these come from a proxy that speaks for a silent server. */
+const PROXY_STATUSES = [502, 503, 504];
+
 export class ApiError extends Error {
   constructor(
     /** 0 when no answer came. */
@@ -35,8 +38,9 @@ export const messageOf = (error: unknown) =>
 export function toApiError(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError(error)) return error;
   const { response } = error;
-  if (!response?.status) return new ApiError(0, 'offline', t('common.errors.unreachable'));
-  const body = errorSchema.safeParse(response.data).data?.error;
+  const body = errorSchema.safeParse(response?.data).data?.error;
+  if (!response?.status || (!body && PROXY_STATUSES.includes(response.status)))
+    return new ApiError(0, 'offline', t('common.errors.unreachable'));
   return body
     ? new ApiError(response.status, body.code, body.message, body.fields)
     : new ApiError(response.status, 'unknown', t('common.errors.unknown'));

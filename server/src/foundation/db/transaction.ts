@@ -1,25 +1,54 @@
-// Transactions, and work that must wait until one has committed.
+// Transactions, what a request adds to each of its own, and work that must wait for the commit.
 
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { errorCode } from '../errors';
 import type { Db, Tx } from './engine';
+import { inLockOrder } from './locks';
 
-const followUps = new WeakMap<Tx, (() => void)[]>();
+type FollowUp = (db: Db) => void;
+/** Runs inside a transaction, and calls the transaction's own `work`. */
+export type Wrapper = <Result>(tx: Tx, work: () => Promise<Result>) => Promise<Result>;
+
+const followUps = new WeakMap<Tx, FollowUp[]>();
+const scopes = new AsyncLocalStorage<{ wrapper?: Wrapper }>();
+let openScopes = 0;
+
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
+/** Until `run` ends, every transaction that it begins, however deep, goes through `wrapper`. */
+export async function wrapTransactions<Result>(
+  wrapper: Wrapper | undefined,
+  run: () => Result | Promise<Result>,
+): Promise<Result> {
+  const scope = { wrapper };
+  openScopes++;
+  try {
+    return await scopes.run(scope, run);
+  } finally {
+    scope.wrapper = undefined;
+    // Before Node 24, carrying a scope slows every promise in the process, those of reads too.
+    if (--openScopes === 0) scopes.disable();
+  }
+}
+
 /**
  * Inside `work`, use only `tx`: with SQLite's one connection, the outer handle waits forever.
- * `work` runs again if PostgreSQL picks it to break a deadlock.
+ * On PostgreSQL `work` may run again, to keep locks in order or to break a deadlock.
  */
 export async function transact<Result>(db: Db, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  const wrapper = scopes.getStore()?.wrapper;
   for (let attempt = 1; ; attempt++) {
-    const actions: (() => void)[] = [];
+    let actions: FollowUp[] = [];
     try {
-      const result = await db.transaction().execute((tx) => {
-        followUps.set(tx, actions);
-        return work(tx);
+      const result = await inLockOrder(db, (tx) => {
+        followUps.set(tx, (actions = []));
+        return wrapper ? wrapper(tx, () => work(tx)) : work(tx);
       });
-      for (const action of actions) action();
+      const followUp = () => actions.forEach((action) => action(db));
+      // What these set off, such as jobs, is no part of the request.
+      if (wrapper) await wrapTransactions(undefined, followUp);
+      else followUp();
       return result;
     } catch (error) {
       if (errorCode(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
@@ -27,7 +56,7 @@ export async function transact<Result>(db: Db, work: (tx: Tx) => Promise<Result>
   }
 }
 
-export function afterCommit(tx: Tx, action: () => void): void {
+export function afterCommit(tx: Tx, action: FollowUp): void {
   const actions = followUps.get(tx);
   if (!actions) throw new Error('afterCommit needs a transaction made by transact');
   actions.push(action);
