@@ -14,7 +14,6 @@ const UNCOMPILED = [
   'supercluster',
   'kdbush',
   'd3-array',
-  'internmap',
   'react-error-boundary',
 ];
 
@@ -24,6 +23,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/src/testing/environment.js',
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   setupFiles: [
     '<rootDir>/src/testing/hermes.js',
