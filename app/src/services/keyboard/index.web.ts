@@ -3,7 +3,7 @@
 
 import { trackFocus } from './focus.web';
 import { onKeyInGroup } from './groups.web';
-import { sortListRows } from './rowOrder.web';
+import { tabInSeenOrder } from './listOrder.web';
 
 export { useFocusReturn } from './focus.web';
 export { gridItem } from './groups.web';
@@ -13,9 +13,9 @@ const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 function onKeyDown(event: KeyboardEvent) {
   const { target, key } = event;
-  if (key === 'Tab') sortListRows();
   if (!(target instanceof HTMLElement)) return;
   onKeyInGroup(event, target);
+  if (key === 'Tab') tabInSeenOrder(event, target);
   if (key === 'Enter' && target.matches('[role=link]:not(a)')) {
     // Or the same stroke would go on to press the new screen's Back, which has the focus by then.
     event.preventDefault();
