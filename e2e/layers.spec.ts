@@ -157,9 +157,17 @@ test('a day is split off, dragged to another sub-trail and merged back', async (
   await expect(tiles(page)).toHaveCount(1);
 
   await page.goto(`/trails/${trail.id}/organise`);
-  await page
-    .getByTestId('handle Pier')
-    .dragTo(page.getByTestId('handle Harbour'), { targetPosition: { x: 20, y: 55 } });
+  const dragPier = () =>
+    page.getByTestId('handle Pier').dragTo(page.getByTestId('handle Harbour'), { steps: 20 });
+  const topOf = async (title: string) =>
+    (await page.getByTestId(`handle ${title}`).boundingBox()).y;
+  // A move that could not be saved does not stay on the screen.
+  await page.route('**/api/albums/*', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await dragPier();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await expect.poll(async () => (await topOf('Pier')) < (await topOf('Day 2'))).toBe(true);
+  await page.reload();
+  await dragPier();
   await expect
     .poll(() => shapeOf(mara, trail.id))
     .toEqual([

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { dropAt, ROW_HEIGHT, rowsOf, stepsOf, withMove } from './arrangement';
+import { dropAt, rowsOf, stepsOf, withMove } from './arrangement';
 
 /** From lists like ['A', 'a1', 'a2']: a sub-trail, then its albums. */
 const outlineOf = (shape: string[][]) => ({
@@ -12,21 +12,22 @@ const idsOf = (outline) =>
   rowsOf(outline)
     .map(({ layer }) => layer.id)
     .join(' ');
-const rowOf = (outline, id: string) => rowsOf(outline).find(({ layer }) => layer.id === id);
+const indexOf = (outline, id: string) => rowsOf(outline).findIndex(({ layer }) => layer.id === id);
 
 test.each([
-  ['a1', 0.4, 'A a1 a2 B C c1'],
-  ['a1', 1.2, 'A a2 a1 B C c1'],
-  ['a1', 2.6, 'A a2 B a1 C c1'],
+  ['a1', 0, 'A a1 a2 B C c1'],
+  ['a1', 1, 'A a2 a1 B C c1'],
+  ['a1', 2, 'A a2 B a1 C c1'],
   ['a1', 99, 'A a2 B C c1 a1'],
   ['c1', -99, 'A c1 a1 a2 B C'],
   ['A', 2, 'A a1 a2 B C c1'],
-  ['A', 3.5, 'B A a1 a2 C c1'],
-  ['C', -99, 'C c1 A a1 a2 B'],
+  ['A', 3, 'B A a1 a2 C c1'],
+  ['C', -4, 'C c1 A a1 a2 B'],
 ])('%s dragged by %d rows gives %s', (id, rows, expected) => {
   const outline = outlineOf([['A', 'a1', 'a2'], ['B'], ['C', 'c1']]);
-  const drop = dropAt(rowsOf(outline), rowOf(outline, id), rows * ROW_HEIGHT);
-  expect(idsOf(drop ? withMove(outline, drop.move) : outline)).toBe(expected);
+  const from = indexOf(outline, id);
+  const drop = dropAt(rowsOf(outline), from, from + rows);
+  expect(idsOf(drop ? withMove(outline, drop) : outline)).toBe(expected);
 });
 
 test('a step down always changes the order, and a step up then undoes it', () => {
@@ -38,14 +39,14 @@ test('a step down always changes the order, and a step up then undoes it', () =>
         ...Array.from({ length: count }, (_, n) => `a${at}${n}`),
       ]),
     );
-    for (const row of rowsOf(outline)) {
-      const { down } = stepsOf(rowsOf(outline), row);
+    for (const [index, row] of rowsOf(outline).entries()) {
+      const { down } = stepsOf(rowsOf(outline), index);
       const last = row.kind === 'album' ? rowsOf(outline).at(-1).layer : outline.subTrails.at(-1);
       expect(!down).toBe(row.layer === last);
       if (!down) continue;
       const moved = withMove(outline, down);
       expect(idsOf(moved)).not.toBe(idsOf(outline));
-      expect(withMove(moved, stepsOf(rowsOf(moved), rowOf(moved, row.layer.id)).up)).toEqual(
+      expect(withMove(moved, stepsOf(rowsOf(moved), indexOf(moved, row.layer.id)).up)).toEqual(
         outline,
       );
     }
