@@ -30,6 +30,7 @@ export const limits = {
   cardSide: 1080,
   thumbSide: 400,
   pageSize: 20,
+  homesPerAccount: 50,
   feedCardsPerCheck: 1000,
   deletionGraceDays: 30,
 } as const;

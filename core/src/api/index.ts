@@ -7,6 +7,7 @@ export * from './endpoint';
 export * from './feed';
 export * from './fields';
 export * from './filing';
+export * from './homes';
 export * from './journeys';
 export * from './layers';
 export * from './maps';

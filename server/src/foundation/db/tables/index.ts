@@ -2,6 +2,7 @@
 
 import type { Selectable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { CancellationTables } from './cancellations';
 import type { ChatTables } from './chat';
 import type { DigestTables } from './digests';
 import type { JobTables } from './jobs';
@@ -19,6 +20,7 @@ export type Tables = AccountTables &
   NotificationTables &
   PhotoTables &
   ReactionTables &
+  CancellationTables &
   SearchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
@@ -28,6 +30,7 @@ export type LayerRow = Selectable<LayerColumns>;
 export const tableNames = Object.keys({
   secrets: true,
   users: true,
+  cancellations: true,
   sessions: true,
   follows: true,
   blocks: true,
