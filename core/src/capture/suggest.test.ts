@@ -34,3 +34,10 @@ test('builds no guess on a guessed time', () => {
   expect(suggested(at(0, 44), at(1, null, 'file'))).toEqual([]);
   expect(suggested(at(0, 44, 'upload'), at(1))).toEqual([]);
 });
+
+test('takes no place from a hidden photo, and gives it none', () => {
+  const hidden = (hour: number, lat: number | null) => ({ ...at(hour, lat), placeHidden: true });
+  expect(suggested(hidden(0, 44), at(0.5), at(1.5), at(2, 45))).toEqual([['1.5h', 45]]);
+  expect(suggested(at(0, 44), at(5), hidden(12, 44))).toEqual([]);
+  expect(suggested(at(0, 44), hidden(1, null))).toEqual([]);
+});

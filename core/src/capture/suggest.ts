@@ -11,14 +11,17 @@ const STAY_REACH = 24 * HOUR;
 const SAME_SPOT_METRES = 2000;
 
 export type PlaceSuggestion = LatLng & Pick<JourneyPhoto, 'place'> & { photoId: string };
-type Located = JourneyPhoto & LatLng;
 
-function likelyNeighbour(at: number, before?: Located, after?: Located): Located | undefined {
-  const gap = (photo?: Located) => Math.abs((photo?.takenAt ?? Infinity) - at);
+/** A hidden photo only seems to stand at its town's centre, or to have no place. */
+const isExact = (photo?: JourneyPhoto): photo is JourneyPhoto & LatLng =>
+  !!photo && isLocated(photo) && !photo.placeHidden;
+
+function likelyNeighbour(at: number, before?: JourneyPhoto, after?: JourneyPhoto) {
+  const gap = (photo?: JourneyPhoto) => Math.abs((photo?.takenAt ?? Infinity) - at);
   const nearest = gap(before) <= gap(after) ? before : after;
   const stayed =
-    before &&
-    after &&
+    isExact(before) &&
+    isExact(after) &&
     after.takenAt - before.takenAt <= STAY_REACH &&
     metresBetween(before, after) <= SAME_SPOT_METRES;
   return stayed || gap(nearest) <= ALONE_REACH ? nearest : undefined;
@@ -27,16 +30,16 @@ function likelyNeighbour(at: number, before?: Located, after?: Located): Located
 /** `photos` are in capture order. A photo whose time is itself a guess gets and gives no place. */
 export function suggestPlaces(photos: readonly JourneyPhoto[]): PlaceSuggestion[] {
   const dated = photos.filter((photo) => !isTimeGuessed(photo));
-  const located = dated.filter(isLocated);
+  const placed = dated.filter((photo) => isLocated(photo) || photo.placeHidden);
   const suggestions: PlaceSuggestion[] = [];
   let passed = 0;
   for (const photo of dated) {
-    if (photo === located[passed]) {
+    if (photo === placed[passed]) {
       passed += 1;
       continue;
     }
-    const from = likelyNeighbour(photo.takenAt, located[passed - 1], located[passed]);
-    if (!from) continue;
+    const from = likelyNeighbour(photo.takenAt, placed[passed - 1], placed[passed]);
+    if (!isExact(from)) continue;
     suggestions.push({ photoId: photo.id, lat: from.lat, lng: from.lng, place: from.place });
   }
   return suggestions;
