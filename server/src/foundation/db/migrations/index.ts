@@ -14,6 +14,7 @@ import { homes } from './0011-homes';
 import { districts } from './0012-districts';
 import { knownDates } from './0013-known-dates';
 import { withheld } from './0014-withheld';
+import { writeKeys } from './0016-write-keys';
 import { cancellations } from './0017-cancellations';
 import type { Migration } from './builder';
 
@@ -32,5 +33,6 @@ export const migrations: Record<string, Migration> = {
   '0012-districts': districts,
   '0013-known-dates': knownDates,
   '0014-withheld': withheld,
+  '0016-write-keys': writeKeys,
   '0017-cancellations': cancellations,
 };

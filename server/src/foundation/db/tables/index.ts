@@ -11,6 +11,7 @@ import type { NotificationTables } from './notifications';
 import type { PhotoTables } from './photos';
 import type { ReactionTables } from './reactions';
 import type { SearchTables } from './search';
+import type { WriteKeyTables } from './writeKeys';
 
 export type Tables = AccountTables &
   ChatTables &
@@ -21,6 +22,7 @@ export type Tables = AccountTables &
   PhotoTables &
   ReactionTables &
   CancellationTables &
+  WriteKeyTables &
   SearchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
@@ -32,6 +34,7 @@ export const tableNames = Object.keys({
   users: true,
   cancellations: true,
   sessions: true,
+  writeKeys: true,
   follows: true,
   blocks: true,
   trails: true,
