@@ -1,38 +1,20 @@
 // What the migrations since 0.1.0 do to its data, on either engine.
 
-import { sql } from 'kysely';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { addCoEditor, createLayers, uploadPhoto } from './support';
+import { lastMigrationOf, upgradedFrom } from './support/earlier';
 import { scratchServer } from './support/scratch';
 
-const UNDO_MIGRATIONS = [
-  ...['trails', 'photos', 'comments', 'likes'].map(
-    (table) => `alter table "${table}" rename column "withheld" to "hidden"`,
-  ),
-  'alter table "photos" drop column "placedBy"',
-  'alter table "photos" drop column "district"',
-  ...['trails', 'subTrails', 'albums'].flatMap((table) =>
-    ['StartAt', 'StartOffsetMinutes', 'EndAt', 'EndOffsetMinutes'].map(
-      (column) => `alter table "${table}" drop column "known${column}"`,
-    ),
-  ),
-  `delete from "kysely_migration" where "name" > '0011'`,
-];
-
-/** `statements` put rows back as 0.1.0 would have written them. */
-async function upgrade(server, ...statements: string[]) {
-  await server.runJobs();
-  for (const statement of [...statements, ...UNDO_MIGRATIONS])
-    await sql.raw(statement).execute(server.ctx.db);
-  await server.restart();
-  // The first request can still meet a connection to the server that has gone.
-  await vi.waitFor(() => server.anonymous.get('/health'));
-  await server.runJobs();
+/** `statements` put rows as 0.1.0 would have written them. */
+async function upgrade(source, ...statements: string[]) {
+  const upgraded = await upgradedFrom(lastMigrationOf['0.1.0'], source, ...statements);
+  await upgraded.server.runJobs();
+  return upgraded;
 }
 
 test('a home stays hidden, and a position that the owner set stays the owner’s', async () => {
   const HOME = { lat: 43.47412, lng: 11.86733 };
-  const server = await scratchServer({ onDisk: true });
+  const server = await scratchServer();
   const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
   const { trail, album } = await createLayers(mara, { visibility: 'public' });
   await addCoEditor(mara, ken, album.id);
@@ -41,18 +23,19 @@ test('a home stays hidden, and a position that the owner set stays the owner’s
   for (const [index, user] of [mara, mara, mara, ken, ken].entries())
     await uploadPhoto(user, album.id, { localTime: `2026-0${index + 1}-01T10:00:00`, ...HOME });
 
-  await upgrade(
+  const after = await upgrade(
     server,
+    `update "photos" set "placePrivacy" = 'auto'`,
     `update "photos" set "placePrivacy" = 'hidden' where "uploaderId" = '${ken.id}' and "lat" < 44`,
   );
-  const photos = await ken.all(`/trails/${trail.id}/photos`);
+  const photos = await after.as(ken).all(`/trails/${trail.id}/photos`);
   expect(photos.map((photo) => photo.placeHidden)).toEqual([false, true, true, true, true, true]);
-  const placed = server.ctx.db.selectFrom('photos').where('placedBy', '=', mara.id);
+  const placed = after.server.ctx.db.selectFrom('photos').where('placedBy', '=', mara.id);
   expect(await placed.select('id').execute()).toEqual([{ id: moved.id }]);
 });
 
 test('stored photos get today’s names and districts, and their trails keep their place in the feed', async () => {
-  const server = await scratchServer({ onDisk: true });
+  const server = await scratchServer();
   const mara = await server.signUp('Mara');
   const { trail, album } = await createLayers(mara, { visibility: 'public' });
   const add = (hour: number, at = {}) =>
@@ -68,27 +51,32 @@ test('stored photos get today’s names and districts, and their trails keep the
   const before = await mara.all(`/trails/${trail.id}/photos`);
   const { updatedAt } = await mara.get(`/trails/${trail.id}`);
 
-  await upgrade(
+  const after = await upgrade(
     server,
     `update "photos" set "placeName" = 'Nara-shi' where "placeName" = 'Nara'`,
     `update "albumPlaces" set "placeKey" = 'Nara-shi|Nara|Japan' where "placeKey" like 'Nara|%'`,
-    `update "photos" set "placeName" = "district", "townLat" = "lat", "townLng" = "lng"
-      where "placedBy" is not null and "district" is not null`,
+    ...before
+      .slice(2)
+      .filter((photo) => photo.district)
+      .map(
+        ({ id, district }) => `update "photos"
+          set "placeName" = '${district}', "townLat" = "lat", "townLng" = "lng" where "id" = '${id}'`,
+      ),
   );
-  expect(await mara.all(`/trails/${trail.id}/photos`)).toEqual(before);
+  expect(await after.as(mara).all(`/trails/${trail.id}/photos`)).toEqual(before);
   expect(before.map((photo) => photo.district ?? photo.placeName)).toEqual([
     'Nara',
     'Asakusa',
     'Shibuya',
     'Weehawken',
   ]);
-  expect((await mara.get('/feed?place=Nara|Nara|Japan')).items).toMatchObject([
+  expect((await after.as(mara).get('/feed?place=Nara|Nara|Japan')).items).toMatchObject([
     { id: trail.id, updatedAt },
   ]);
 });
 
 test('every layer has its dates without guessed times, before an upgrade and after', async () => {
-  const server = await scratchServer({ onDisk: true });
+  const server = await scratchServer();
   const mara = await server.signUp('Mara');
   const { trail, subTrail, album } = await createLayers(mara);
   const chat = await mara.post(`/sub-trails/${subTrail.id}/albums`, { title: 'From the chat' });
@@ -97,9 +85,9 @@ test('every layer has its dates without guessed times, before an upgrade and aft
   await uploadPhoto(mara, album.id, { fileDate: '2019-01-01T00:00:00Z' });
   await uploadPhoto(mara, chat.id, { fileDate: '2026-11-01T00:00:00Z' });
   const paths = [`/trails/${trail.id}`, `/sub-trails/${subTrail.id}`, `/albums/${album.id}`];
-  const read = () => Promise.all([...paths, `/albums/${chat.id}`].map((path) => mara.get(path)));
+  const read = (user) => Promise.all([...paths, `/albums/${chat.id}`].map((path) => user.get(path)));
 
-  const before = await read();
+  const before = await read(mara);
   const known = {
     startAt: '2026-05-06T04:30:00.000Z',
     endAt: '2026-05-10T04:30:00.000Z',
@@ -111,6 +99,6 @@ test('every layer has its dates without guessed times, before an upgrade and aft
     startAt: '2019-01-01T00:00:00.000Z',
     endAt: '2026-11-01T00:00:00.000Z',
   });
-  await upgrade(server);
-  expect(await read()).toEqual(before);
+  const after = await upgrade(server);
+  expect(await read(after.as(mara))).toEqual(before);
 });
