@@ -1,23 +1,11 @@
-// The Notifications list, the unread badges, and the events of the live socket.
+// The Notifications list and the unread badges.
 
 import * as z from 'zod';
-import type { Message, OutgoingMessage } from './chat';
-import { endpoint, pageOf, pageQuery, type ErrorBody } from './endpoint';
+import { endpoint, pageOf, pageQuery } from './endpoint';
 import { instantField } from './fields';
-import { notificationSchema, type Notification } from './models';
+import { notificationSchema } from './models';
 
-export type ServerEvents = {
-  'message:new': (message: Message) => void;
-  'notification:new': (notification: Notification) => void;
-  /** The user read something, perhaps on another device. */
-  'unread:changed': () => void;
-};
-
-export type SendAnswer = { message: Message } | (ErrorBody & { status: number });
-
-export type ClientEvents = {
-  'message:send': (message: OutgoingMessage, answer: (answer: SendAnswer) => void) => void;
-};
+export * from './live';
 
 export const notificationsApi = {
   listNotifications: endpoint({

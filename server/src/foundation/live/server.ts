@@ -3,16 +3,19 @@
 import type { Server as HttpServer } from 'node:http';
 import { SECOND, type ClientEvents, type ServerEvents } from '@travel-memory/core';
 import type { FastifyBaseLogger } from 'fastify';
-import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 import { chunksOf, type Db, type Engine } from '../db';
 import { HttpError } from '../errors';
 import { authenticate, type Caller } from '../sessions/authenticate';
 import type { Tokens } from '../sessions/tokens';
+import type { NodeEvents } from './changes';
+import { spreadChanges } from './spread';
 
-type Needs = { db: Db; engine: Engine; tokens: Tokens; log: FastifyBaseLogger };
+export type Needs = { db: Db; engine: Engine; tokens: Tokens; log: FastifyBaseLogger };
 
 export type Live = Awaited<ReturnType<typeof createLive>>;
-export type LiveSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, Caller>;
+export type LiveServer = Server<ClientEvents, ServerEvents, NodeEvents, Caller>;
+export type LiveSocket = Socket<ClientEvents, ServerEvents, NodeEvents, Caller>;
 
 const SWEEP_INTERVAL = 30 * SECOND;
 
@@ -27,7 +30,7 @@ async function dropEnded(db: Db, sockets: LiveSocket[]) {
 }
 
 export async function createLive(http: HttpServer, needs: Needs) {
-  const io = new Server<ClientEvents, ServerEvents, DefaultEventsMap, Caller>(http, {
+  const io: LiveServer = new Server(http, {
     serveClient: false,
     maxHttpBufferSize: 64 * 1024,
   });
@@ -60,6 +63,8 @@ export async function createLive(http: HttpServer, needs: Needs) {
     void sweep([socket]);
   });
 
+  const stopSpreading = spreadChanges(io, needs);
+
   return {
     io,
     emit<Event extends keyof ServerEvents>(
@@ -75,6 +80,7 @@ export async function createLive(http: HttpServer, needs: Needs) {
     },
     async close() {
       clearInterval(sweeping);
+      await stopSpreading();
       // Closing the transports, not the sockets, makes clients reconnect when the server is back.
       io.engine.close();
       await io.of('/').adapter.close();

@@ -4,10 +4,12 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { transact, type Row, type Tx } from '../db';
 import { found } from '../errors';
+import { trailChanged } from '../live';
 
 /**
  * Takes the trail's row, so that changes to one trail happen one after another, and raises its
- * version, which outdates its cached journey. With `at`, also moves it up the feed.
+ * version, which outdates its cached journey. Open screens hear of it after the commit. With `at`,
+ * also moves it up the feed.
  */
 export async function claimTrail(tx: Tx, trailId: string, at?: number) {
   const trail = await tx
@@ -25,6 +27,7 @@ export async function claimTrail(tx: Tx, trailId: string, at?: number) {
     .executeTakeFirst();
   // An outdated digest would keep a place or a photo that has just been removed.
   await tx.deleteFrom('digests').where('trailId', '=', trailId).execute();
+  trailChanged(tx, trailId);
   return trail;
 }
 
