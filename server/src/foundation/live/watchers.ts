@@ -2,6 +2,7 @@
 // each change, and whoever has lost sight of something hears that once and then nothing.
 
 import { SECOND, watchSchema, type Change, type Watch } from '@travel-memory/core';
+import { group } from 'd3-array';
 import type { Db } from '../db';
 import { listedBy, sight, type Table } from './audience';
 import type { Happening } from './changes';
@@ -13,15 +14,20 @@ type Timed = Happening & { at: number };
 const REMEMBERED_FOR = 3 * SECOND;
 /** A socket's lists are looked at no more often than this. */
 const WATCH_EVERY = SECOND / 4;
-const GONE = { trails: 'trailGone', users: 'personGone' } as const;
+const KINDS = {
+  trails: { seen: 'trail', gone: 'trailGone' },
+  users: { seen: 'person', gone: 'personGone' },
+} as const;
+
+/** What a socket asked for, and by room whether it could see the subject when last told. */
+type Watching = { lists: Watch; seen: Map<string, boolean> };
 
 const tableOf = ({ kind }: Happening): Table =>
   kind === 'trail' || kind === 'reactions' ? 'trails' : 'users';
 const roomOf = (table: Table, id: string) => `${table}:${id}`;
 
 export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown) => void) {
-  /** The rooms that each socket asked for, and whether it could see their subjects when last told. */
-  const watched = new WeakMap<LiveSocket, Map<string, boolean>>();
+  const watching = new WeakMap<LiveSocket, Watching>();
   let recent: Timed[] = [];
   let stopped = false;
   let turn = Promise.resolve();
@@ -29,9 +35,9 @@ export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown)
     (turn = turn.then(() => (stopped ? undefined : job())).catch(onError));
 
   const socketsIn = (rooms: string[]) =>
-    rooms
-      .flatMap((room) => [...(io.sockets.adapter.rooms.get(room) ?? [])])
-      .flatMap((id) => io.sockets.sockets.get(id) ?? []);
+    [...new Set(rooms.flatMap((room) => [...(io.sockets.adapter.rooms.get(room) ?? [])]))].flatMap(
+      (id) => io.sockets.sockets.get(id) ?? [],
+    );
 
   async function candidatesFor({ kind, id, toId }: Happening) {
     if (kind === 'ties') return { rooms: [`user:${toId}`] };
@@ -44,53 +50,67 @@ export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown)
   }
 
   async function deliver(happenings: Timed[], only?: LiveSocket) {
-    const heard = new Map<LiveSocket, (Omit<Change, 'age'> & { at: number })[]>();
+    const heard: { socket: LiveSocket; at: number; change: Omit<Change, 'age'> }[] = [];
+    const unsure = new Set<LiveSocket>();
     for (const happening of io.sockets.sockets.size > 0 ? happenings : []) {
-      const { id, at } = happening;
+      const { kind, id, at } = happening;
       const table = tableOf(happening);
       const room = roomOf(table, id);
       const { rooms, ownerId } = await candidatesFor(happening);
-      const sockets = [...new Set(socketsIn(rooms))].filter((each) => !only || each === only);
+      const sockets = socketsIn(rooms).filter((each) => !only || each === only);
       const userIds = sockets.map(({ data }) => data.userId);
       const sees = await sight(db, table, [id], userIds);
       for (const socket of sockets) {
-        const seen = watched.get(socket);
-        const visible = sees(socket.data.userId, id);
-        if (!visible && !seen?.get(room)) continue;
-        if (seen?.has(room)) seen.set(room, visible);
-        const change = visible ? { kind: happening.kind, ownerId } : { kind: GONE[table] };
-        if (!heard.has(socket)) heard.set(socket, []);
-        heard.get(socket)?.push({ ...change, id, at });
+        const seen = watching.get(socket)?.seen;
+        const [before, now] = [seen?.get(room), sees(socket.data.userId, id)];
+        if (before !== undefined) seen?.set(room, now);
+        if (now) heard.push({ socket, at, change: { kind, id, ownerId } });
+        else if (before) heard.push({ socket, at, change: { kind: KINDS[table].gone, id } });
+        // Their trails may have come into sight or left it too.
+        if (kind === 'ties' || (kind === 'person' && before === !now)) unsure.add(socket);
       }
     }
-    const now = performance.now();
-    for (const [socket, changes] of heard)
+    const ageOf = (at: number) => Math.floor(performance.now() - at);
+    for (const [socket, list] of group(heard, (each) => each.socket))
       socket.emit(
         'changed',
-        changes.map(({ at, ...change }) => ({ ...change, age: Math.floor(now - at) })),
+        list.map(({ change, at }) => ({ ...change, age: ageOf(at) })),
       );
+    for (const socket of unsure) {
+      const lists = watching.get(socket)?.lists;
+      if (lists) await look(socket, lists, 'all');
+    }
   }
 
-  async function watch(socket: LiveSocket, { trails, people }: Watch) {
-    const before = watched.get(socket) ?? new Map<string, boolean>();
-    const after = new Map<string, boolean>();
-    const gone: Change[] = [];
+  /** Tells the socket what it cannot see, or can see again, and returns the rooms that are new to it. */
+  async function look(socket: LiveSocket, lists: Watch, which: 'new' | 'all') {
+    const before = watching.get(socket)?.seen ?? new Map<string, boolean>();
+    const seen = new Map<string, boolean>();
+    const changes: Change[] = [];
     const { userId } = socket.data;
-    for (const [table, ids] of [['trails', trails] as const, ['users', people] as const]) {
-      const added = ids.filter((id) => !before.has(roomOf(table, id)));
-      const sees = await sight(db, table, added, [userId]);
-      for (const id of ids)
-        after.set(roomOf(table, id), before.get(roomOf(table, id)) ?? sees(userId, id));
-      for (const id of added) if (!sees(userId, id)) gone.push({ kind: GONE[table], id, age: 0 });
+    for (const table of ['trails', 'users'] as const) {
+      const ids = new Set(table === 'trails' ? lists.trails : lists.people);
+      const asked = (id: string) => which === 'all' || !before.has(roomOf(table, id));
+      const sees = await sight(db, table, [...ids].filter(asked), [userId]);
+      for (const id of ids) {
+        const was = before.get(roomOf(table, id)) ?? true;
+        const now = asked(id) ? sees(userId, id) : was;
+        seen.set(roomOf(table, id), now);
+        if (now !== was) changes.push({ kind: KINDS[table][now ? 'seen' : 'gone'], id, age: 0 });
+      }
     }
-    if (!socket.connected) return;
-    watched.set(socket, after);
-    for (const room of before.keys()) if (!after.has(room)) void socket.leave(room);
-    void socket.join([...after.keys()]);
-    if (gone.length > 0) socket.emit('changed', gone);
+    if (!socket.connected) return [];
+    watching.set(socket, { lists, seen });
+    for (const room of before.keys()) if (!seen.has(room)) void socket.leave(room);
+    const added = [...seen.keys()].filter((room) => !before.has(room));
+    void socket.join(added);
+    if (changes.length > 0) socket.emit('changed', changes);
+    return added;
+  }
 
-    const isNew = (room: string) => after.get(room) && !before.has(room);
-    const missed = remembered().filter((each) => isNew(roomOf(tableOf(each), each.id)));
+  async function watch(socket: LiveSocket, lists: Watch) {
+    const added = new Set(await look(socket, lists, 'new'));
+    const missed = remembered().filter((each) => added.has(roomOf(tableOf(each), each.id)));
     await deliver(missed, socket);
   }
 
