@@ -38,6 +38,7 @@ export type Routes = {
   EditProfile: undefined;
   ChangePassword: undefined;
   BlockedUsers: undefined;
+  Homes: undefined;
   Credits: undefined;
   DeleteAccount: undefined;
 };

@@ -43,6 +43,7 @@ const screens = {
   EditProfile: 'settings/profile',
   ChangePassword: 'settings/password',
   BlockedUsers: 'settings/blocked',
+  Homes: 'settings/homes',
   Credits: 'settings/credits',
   DeleteAccount: 'settings/delete-account',
 } satisfies Record<keyof Routes, string>;

@@ -16,6 +16,7 @@ import { knownDates } from './0013-known-dates';
 import { withheld } from './0014-withheld';
 import { writeKeys } from './0016-write-keys';
 import { cancellations } from './0017-cancellations';
+import { clockSteps } from './0020-clock-steps';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, Migration> = {
   '0014-withheld': withheld,
   '0016-write-keys': writeKeys,
   '0017-cancellations': cancellations,
+  '0020-clock-steps': clockSteps,
 };
