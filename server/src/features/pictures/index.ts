@@ -2,7 +2,7 @@
 
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../foundation/context';
-import { chunksOf, transact, type Row, type Tx } from '../../foundation/db';
+import { chunksOf, hold, transact, type Row, type Tx } from '../../foundation/db';
 import { withParts } from './parts';
 import { chargeStorage, releaseImages, storeImage } from './stored';
 
@@ -26,6 +26,7 @@ export async function receivePicture(ctx: Context, request: FastifyRequest, opti
       transact(ctx.db, async (tx) => {
         const { id, storageKey, thumbKey, bytes, color } = image;
         const trailId = options.trailId ?? null;
+        await hold(tx, { users: [ownerId], trails: trailId ? [trailId] : [] });
         const picture = {
           id,
           ownerId,

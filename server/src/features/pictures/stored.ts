@@ -3,7 +3,7 @@
 import { limits } from '@travel-memory/core';
 import pLimit from 'p-limit';
 import type { Context } from '../../foundation/context';
-import type { Tx } from '../../foundation/db';
+import { hold, type Tx } from '../../foundation/db';
 import { removeFilesAfterCommit } from '../../foundation/files';
 import { newId } from '../../foundation/ids';
 import { cleanImage } from './clean';
@@ -74,6 +74,7 @@ const addBytes = (tx: Tx, userId: string, bytes: number) =>
     .executeTakeFirstOrThrow();
 
 export async function chargeStorage(ctx: Context, tx: Tx, userId: string, bytes: number) {
+  await hold(tx, { users: [userId] });
   const { storedBytes } = await addBytes(tx, userId, bytes);
   if (storedBytes > ctx.settings.accountQuotaBytes) throw refusal('storage_full');
 }
@@ -86,6 +87,7 @@ export async function releaseImages(
 ) {
   const freed = new Map<string, number>();
   for (const { ownerId, bytes } of rows) freed.set(ownerId, (freed.get(ownerId) ?? 0) + bytes);
+  await hold(tx, { users: freed.keys() });
   for (const [ownerId, bytes] of freed) await addBytes(tx, ownerId, -bytes);
   await removeFilesAfterCommit(ctx, tx, rows.flatMap(allKeysOf));
 }
