@@ -9,7 +9,12 @@ import { useColors } from '../../theme';
 import { CustomList } from './CustomList';
 import { levelIcons, type Audience } from './levels';
 
-type Props = { value: Audience; onChange: (value: Audience) => void };
+type Props = {
+  /** The trail, if it is saved already. */
+  trailId?: string;
+  value: Audience;
+  onChange: (value: Audience) => void;
+};
 
 export function VisibilityPicker({ value, onChange }: Props) {
   const { t } = useTranslation();

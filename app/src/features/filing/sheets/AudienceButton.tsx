@@ -1,5 +1,6 @@
 // Shows who will see the new trail, and opens the choice.
 
+import type { ProposalPhoto } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -7,7 +8,14 @@ import { OutlinedButton } from '../../../components/controls/FilterButton';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { levelIcons, VisibilityPicker, type Audience } from '../../sharing';
 
-type Props = { value: Audience; onChange: (value: Audience) => void };
+type Props = {
+  value: Audience;
+  onChange: (value: Audience) => void;
+  photos?: ProposalPhoto[];
+  /** The picked photos whose place is to be hidden from their upload on. */
+  hiddenIds?: string[];
+  onHiddenChange?: (hiddenIds: string[]) => void;
+};
 
 export function AudienceButton({ value, onChange }: Props) {
   const { t } = useTranslation();
