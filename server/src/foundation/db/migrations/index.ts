@@ -14,6 +14,8 @@ import { homes } from './0011-homes';
 import { districts } from './0012-districts';
 import { knownDates } from './0013-known-dates';
 import { withheld } from './0014-withheld';
+import { commentNotices } from './0015-comment-notices';
+import { unseenBlocks } from './0015-unseen-blocks';
 import { writeKeys } from './0016-write-keys';
 import { cancellations } from './0017-cancellations';
 import { clockSteps } from './0020-clock-steps';
@@ -34,6 +36,8 @@ export const migrations: Record<string, Migration> = {
   '0012-districts': districts,
   '0013-known-dates': knownDates,
   '0014-withheld': withheld,
+  '0015-comment-notices': commentNotices,
+  '0015-unseen-blocks': unseenBlocks,
   '0016-write-keys': writeKeys,
   '0017-cancellations': cancellations,
   '0020-clock-steps': clockSteps,
