@@ -10,6 +10,7 @@ export * from './filing';
 export * from './homes';
 export * from './journeys';
 export * from './layers';
+export * from './live';
 export * from './maps';
 export * from './models';
 export * from './notifications';
