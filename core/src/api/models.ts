@@ -105,12 +105,13 @@ export const placeSchema = z.object({
   name: z.string(),
   region: z.string().nullable(),
   country: z.string().nullable(),
+  near: z.boolean().optional().describe('The position may lie outside the town: show "Near …"'),
   lat: z.number(),
   lng: z.number(),
 });
 export type Place = z.infer<typeof placeSchema>;
 
-/** Tells apart towns that share a name. */
+/** Tells apart towns that share a name. It is the same in a town and near it. */
 export const placeKey = (place: Pick<Place, 'name' | 'region' | 'country'>): string =>
   [place.name, place.region, place.country].join('|');
 
@@ -134,6 +135,7 @@ export const photoSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   placeName: z.string().nullable(),
+  placeNear: z.boolean().optional().describe('`placeName` is a guess: show "Near …"'),
   /** In a large city, like Shibuya in Tokyo. Null while the place is hidden. */
   district: z.string().nullable(),
   region: z.string().nullable(),

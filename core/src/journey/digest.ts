@@ -6,7 +6,12 @@ import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
 import { daySpanOf } from './days';
 import { isTimeGuessed, type JourneyPhoto } from './photo';
 
-export const placeNameSchema = placeSchema.pick({ name: true, region: true, country: true });
+export const placeNameSchema = placeSchema.pick({
+  name: true,
+  region: true,
+  country: true,
+  near: true,
+});
 
 export const digestSchema = z.object({
   /** From the first day to the last, both included. */

@@ -3,7 +3,7 @@
 import type { Place, TimeSource } from '../api/models';
 
 /** A town or a region, by name alone. */
-export type PlaceName = Pick<Place, 'name' | 'region' | 'country'>;
+export type PlaceName = Pick<Place, 'name' | 'region' | 'country' | 'near'>;
 
 export type JourneyPhoto = {
   id: string;
@@ -29,3 +29,11 @@ export type JourneyPhoto = {
 /** A file's date and the moment of upload only stand in for a capture time. */
 export const isTimeGuessed = ({ timeSource }: { timeSource?: TimeSource }): boolean =>
   timeSource === 'file' || timeSource === 'upload';
+
+/** One of each name, in order. A town stays a guess only if none of its visits is sure. */
+export function distinctPlaces(places: readonly PlaceName[]): PlaceName[] {
+  const byName = new Map<string, PlaceName>();
+  for (const place of places)
+    if (byName.get(place.name)?.near ?? !byName.has(place.name)) byName.set(place.name, place);
+  return [...byName.values()];
+}

@@ -80,7 +80,7 @@ export function packJourney(photos: readonly JourneyPhoto[]): PackedJourney {
     lng: toSteps(photos.map((photo) => photo.lng)),
     place: toTable(
       photos.map((photo) => photo.place),
-      (place: PlaceName | null) => place && placeKey(place),
+      (place: PlaceName | null) => place && `${placeKey(place)}|${place.near ?? false}`,
     ),
     ...(photos.some((photo) => photo.district !== null) && {
       district: toTable(photos.map((photo) => photo.district)),

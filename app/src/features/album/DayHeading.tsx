@@ -7,7 +7,8 @@ import { Icon, Text } from 'react-native-paper';
 import { formatDay } from '../../services/format';
 import { Tap } from '../../components/controls/Tap';
 import { TOUCH_SIZE, useColors } from '../../theme';
-import { placesOf, type DayRow } from './rows';
+import { placeLabels } from '../../services/placeLabel';
+import type { DayRow } from './rows';
 import type { Selection } from './useSelection';
 
 type Props = { day: DayRow; withYear: boolean; selection: Selection };
@@ -15,7 +16,7 @@ type Props = { day: DayRow; withYear: boolean; selection: Selection };
 export function DayHeading({ day: { date, photos }, withYear, selection }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const places = useMemo(() => placesOf(photos).join(', '), [photos]);
+  const places = useMemo(() => placeLabels(photos).join(', '), [photos]);
   const eligible = photos.filter(selection.mayChange);
   const whole = eligible.every(({ id }) => selection.ids.has(id));
   const day = date

@@ -10,14 +10,14 @@ import { TextField } from '../../components/forms/TextField';
 import { useForm } from '../../components/forms/useForm';
 import { splitAlbum } from '../../data/layers';
 import { useGo } from '../../navigation/routes';
-import { placesOf } from './rows';
+import { placeLabels } from '../../services/placeLabel';
 
 type Props = { album: Album; photos: JourneyPhoto[]; onDone: () => void; onDismiss: () => void };
 
 /** Their place, unless the album has that name already; then their day. */
 function suggestedTitle(album: Album, photos: JourneyPhoto[]) {
   const [first] = photos;
-  const place = placesOf(photos).find((name) => name !== album.title);
+  const place = placeLabels(photos).find((name) => name !== album.title);
   return place ?? (first ? formatDay(first.takenAt, first.utcOffsetMinutes) : '');
 }
 

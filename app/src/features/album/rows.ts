@@ -42,7 +42,3 @@ export function gridRowsOf(days: DayRow[], pending: QueueItem[], columns: number
     })),
   ]);
 }
-
-export const placesOf = (photos: JourneyPhoto[]) => [
-  ...new Set(photos.flatMap(({ place }) => place?.name ?? [])),
-];

@@ -11,6 +11,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { Sheet } from '../../components/overlays/Sheet';
 import { usePlaceNear, usePlaceSearch } from '../../data/maps';
 import { messageOf } from '../../services/api';
+import { placeLabel } from '../../services/placeLabel';
 import { useColors } from '../../theme';
 import { TOWN_ZOOM, WORLD } from './framing';
 import { MapFrame } from './MapFrame';
@@ -59,7 +60,7 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
     <>
       <View aria-live="polite" style={styles.choice}>
         <Text variant={choice ? 'titleSmall' : 'bodyMedium'} numberOfLines={2}>
-          {place?.name ?? position ?? t('map.picker.hint')}
+          {place ? placeLabel(place) : (position ?? t('map.picker.hint'))}
         </Text>
         {place && (
           <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>

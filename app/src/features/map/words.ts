@@ -2,6 +2,7 @@
 
 import type { Day, JourneyPhoto, PlaceName } from '@travel-memory/core';
 import { formatCount, formatDate, formatDateTime, formatDay, joined } from '../../services/format';
+import { placeLabel } from '../../services/placeLabel';
 import { t } from '../../i18n';
 
 /** Like "Tuscany, Italy", without repeating the town's own name. */
@@ -20,7 +21,10 @@ export const dayName = ({ number, first }: Day<JourneyPhoto>) =>
 /** For screen readers: one photo, or `count` photos of which this is the first. */
 export function photoLabel(photo: JourneyPhoto, count = 1): string {
   const when = (count > 1 ? formatDate : formatDateTime)(photo.takenAt, photo.utcOffsetMinutes);
-  const details = joined([photo.place?.name, when, photo.placeHidden && t('map.hidden')], ', ');
+  const details = joined(
+    [photo.place && placeLabel(photo.place), when, photo.placeHidden && t('map.hidden')],
+    ', ',
+  );
   return count > 1
     ? t('map.cluster', { photos: t('common.photos', { count }), details })
     : t('map.photo', { details });

@@ -20,6 +20,7 @@ import {
 } from '../../services/format';
 import { t } from '../../i18n';
 import type { Units } from '../../services/units';
+import { placeLabel, placeLabels } from '../../services/placeLabel';
 import { hasMoved, type RowOf } from './rows';
 
 const PARTS_OF_DAY = [
@@ -38,8 +39,7 @@ export function dayLabel({ number, first: { takenAt, utcOffsetMinutes } }: Story
     : t('timeline.numberedDay', { number, date: formatDay(takenAt, utcOffsetMinutes) });
 }
 
-export const placesOn = (day: StoryDay) =>
-  [...new Set(day.stops.flatMap((stop) => stop.place?.name ?? []))].join(', ');
+export const placesOn = (day: StoryDay) => placeLabels(day.stops).join(', ');
 
 export function timeLabel(photo: JourneyPhoto): string {
   const time = formatTime(photo.takenAt, photo.utcOffsetMinutes);
@@ -48,7 +48,7 @@ export function timeLabel(photo: JourneyPhoto): string {
 
 /** Without a place, a stop goes by its time of day. */
 export function stopTitle({ place, district, first }: StoryStop): string {
-  if (place) return district ?? place.name;
+  if (place) return district ?? placeLabel(place);
   const { hour } = localTime(first.takenAt, first.utcOffsetMinutes);
   return t(`timeline.partOfDay.${PARTS_OF_DAY.find(([from]) => hour >= from)?.[1] ?? 'night'}`);
 }

@@ -8,6 +8,7 @@ import { Icon, Text } from 'react-native-paper';
 import { Avatar } from '../../components/pictures/Avatar';
 import { Button } from '../../components/controls/Button';
 import { formatDateTime, joined } from '../../services/format';
+import { placeLabel } from '../../services/placeLabel';
 import { ownDirection, useColors } from '../../theme';
 
 type Props = {
@@ -39,7 +40,8 @@ export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCapt
   const guessed =
     timeSource === 'file' || timeSource === 'upload' ? t(`viewer.guessed.${timeSource}`) : '';
   const located = isLocated(photo);
-  const town = place && joined([...new Set([photo.district, place.name, place.country])], ', ');
+  const town =
+    place && joined([...new Set([photo.district, placeLabel(place), place.country])], ', ');
   const pin = located ? 'map-marker-outline' : 'map-marker-off-outline';
 
   return (

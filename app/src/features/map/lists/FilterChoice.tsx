@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { joined } from '../../../services/format';
+import { placeLabels } from '../../../services/placeLabel';
 import { Button } from '../../../components/controls/Button';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useColors } from '../../../theme';
@@ -26,7 +27,7 @@ function Row({
 }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const place = filter?.photos.find((photo) => photo.place)?.place?.name;
+  const [place] = placeLabels(filter?.photos ?? []);
   return (
     <TouchableRipple role="button" aria-current={checked} onPress={onPress}>
       <View style={styles.row}>

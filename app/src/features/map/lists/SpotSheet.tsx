@@ -4,6 +4,7 @@ import type { JourneyPhoto } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { joined } from '../../../services/format';
+import { placeLabel } from '../../../services/placeLabel';
 import { Button } from '../../../components/controls/Button';
 import { PhotoSheet } from './PhotoSheet';
 
@@ -19,7 +20,10 @@ export function SpotSheet({ photos, onOpen, onShowInTimeline, onDismiss }: Props
   const first = photos[0]!;
   return (
     <PhotoSheet
-      title={joined([first.place?.name, t('common.photos', { count: photos.length })])}
+      title={joined([
+        first.place && placeLabel(first.place),
+        t('common.photos', { count: photos.length }),
+      ])}
       photos={photos}
       onPress={onOpen}
       onDismiss={onDismiss}

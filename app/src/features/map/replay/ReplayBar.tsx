@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconButton } from '../../../components/controls/Button';
 import { formatDate, formatTime, joined } from '../../../services/format';
+import { placeLabel } from '../../../services/placeLabel';
 import { useColors } from '../../../theme';
 import type { MapPhoto } from '../plot';
 import { Slider } from './Slider';
@@ -31,7 +32,7 @@ export function ReplayBar({ replay, photos, journey, onShowInTimeline }: Props) 
       ? t('map.day', { number })
       : formatDate(photo.takenAt, photo.utcOffsetMinutes),
     formatTime(photo.takenAt, photo.utcOffsetMinutes),
-    photo.place?.name,
+    photo.place && placeLabel(photo.place),
   ]);
   const moves = photos.length > 1;
 

@@ -5,6 +5,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Avatar } from '../../../components/pictures/Avatar';
 import { joined } from '../../../services/format';
+import { placeLabel } from '../../../services/placeLabel';
 import { Picture } from '../../../components/pictures/Picture';
 import { photoPath } from '../../../data/pictures';
 import { Tap } from '../../../components/controls/Tap';
@@ -40,7 +41,7 @@ export function PhotoTile({ photo, frame, showTime, more }: Props) {
   const label = joined(
     [
       t('timeline.photo', { time }),
-      photo.place?.name,
+      photo.place && placeLabel(photo.place),
       uploader && t('timeline.addedBy', { name: uploader.displayName }),
     ],
     ', ',

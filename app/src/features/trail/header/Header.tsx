@@ -18,6 +18,7 @@ import { Breadcrumb, Description } from '../../layers';
 import { AudienceNotice } from '../../sharing';
 import { FigureBar } from './FigureBar';
 import { Hero } from './Hero';
+import { placeLabel } from '../../../services/placeLabel';
 
 type Props = {
   scope: Scope;
@@ -30,8 +31,9 @@ type Props = {
 export function Header({ scope, trail, layer, outline, photos }: Props) {
   const { t } = useTranslation();
   const figures = useMemo(() => figuresOf(photos ?? []), [photos]);
-  const [from, to] = [figures.startPlace?.name, figures.endPlace?.name];
-  const travelled = from !== to && figures.days <= LONGEST_TRIP_DAYS;
+  const { startPlace, endPlace } = figures;
+  const [from, to] = [startPlace, endPlace].map((place) => (place ? placeLabel(place) : undefined));
+  const travelled = startPlace?.name !== endPlace?.name && figures.days <= LONGEST_TRIP_DAYS;
   // Later on the badge is enough, and the photos get the room.
   const [isNew] = useState(() => Date.now() - Date.parse(trail.createdAt) < HOUR);
 

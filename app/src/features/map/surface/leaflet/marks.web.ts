@@ -6,6 +6,7 @@ import { formatTime } from '../../../../services/format';
 import { photoPath } from '../../../../data/pictures';
 import { t } from '../../../../i18n';
 import { imageSource } from '../../../../services/api';
+import { placeLabel } from '../../../../services/placeLabel';
 import { END_SIZE, PIN_LIFT, PIN_SIZE } from '../../plot';
 import { photoLabel, pinCount, whereIs } from '../../words';
 import type { Pin } from '../pins';
@@ -86,7 +87,7 @@ export function titleControl() {
   const update = (pins: Pin[]) => {
     const place = pins.reduce((most, pin) => (pin.count > most!.count ? pin : most), pins[0])?.first
       .place;
-    name.textContent = place?.name ?? '';
+    name.textContent = place ? placeLabel(place) : '';
     region.textContent = place ? whereIs(place) : '';
   };
   return { control, update };
