@@ -65,6 +65,7 @@ export const correctionsApi = {
     method: 'POST',
     path: '/trails/:id/corrections',
     summary: "Correct several of a trail's photos, all or none, and list those that changed",
+    keyed: true,
     body: z
       .object({ photoIds: photoIdsField, correction: correctionSchema })
       .refine(
@@ -98,6 +99,7 @@ export const correctionsApi = {
     method: 'PUT',
     path: '/photos/:id/camera/match',
     summary: "Set this camera's clock by another photo taken at the same moment",
+    keyed: true,
     body: z.object({ referenceId: idField }),
     response: changedSchema,
   }),

@@ -69,6 +69,7 @@ export const photosApi = {
     method: 'PATCH',
     path: '/photos/:id',
     summary: "Change a photo's caption, time or place",
+    keyed: true,
     body: photoEditSchema,
     response: photoDetailSchema,
   }),
@@ -77,7 +78,12 @@ export const photosApi = {
     method: 'POST',
     path: '/trails/:id/photo-deletions',
     summary: "Delete several of a trail's photos, all or none",
-    body: z.object({ photoIds: photoIdsField }),
+    keyed: true,
+    body: z.object({
+      photoIds: photoIdsField,
+      /** Passes over photos that are gone, in place of answering 404. */
+      skipMissing: z.boolean().optional(),
+    }),
   }),
   getPhotoImage: jpeg('/photos/:id/image', 'A photo at up to 2,048 px'),
   getPhotoCard: jpeg('/photos/:id/card', 'A photo at up to 1,080 px, for covers'),

@@ -1,5 +1,7 @@
 // The transaction that every edit and deletion of photos runs in, and the writing of edits.
 
+import type { Checked, Viewer } from '../../foundation/access';
+import { changeablePhotos, checkSelection, type Selection } from '../../foundation/access/photos';
 import type { Context } from '../../foundation/context';
 import { updateEach, type Db, type Row, type Tx } from '../../foundation/db';
 import { changeTrail, summarise } from '../../foundation/summaries';
@@ -21,6 +23,19 @@ export function changePhotos<Subject extends InTrail, Result>(
     await keepHomesHidden(ctx, tx, trail, call.userId);
     return work(tx, await call.recheck(tx));
   });
+}
+
+/** The same for the photos that a body names. A refusal comes before the trail is held. */
+export async function changeSelection<Result>(
+  ctx: Context,
+  call: Checked<InTrail> & { viewer: Viewer; userId: string; body: Selection },
+  work: (tx: Tx, trail: Row<'trails'>, photos: Photo[]) => Promise<Result>,
+): Promise<Result> {
+  const { viewer, subject, body } = call;
+  await checkSelection(ctx.db, viewer, subject.trail, body);
+  return changePhotos(ctx, call, async (tx, { trail }) =>
+    work(tx, trail, await changeablePhotos(tx, viewer, trail, body)),
+  );
 }
 
 /** The part of a patch that the photo does not have already. */

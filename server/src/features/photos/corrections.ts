@@ -99,7 +99,7 @@ export const correctionRoutes: Feature = (route, ctx) => {
   route(correctionsApi.correctPhotos, allow.viewTrail, (call) =>
     changePhotos(ctx, call, async (tx, { trail }) => {
       const { userId, body } = call;
-      const photos = await changeablePhotos(tx, call.viewer, trail, body.photoIds);
+      const photos = await changeablePhotos(tx, call.viewer, trail, body);
       const patchOf = await patcherFor(ctx, tx, photos, { userId, ...body });
       return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf) };
     }),

@@ -8,13 +8,13 @@ import {
   typedReading,
   type PhotoEdit,
 } from '@travel-memory/core';
-import { allow, changeablePhotos } from '../../foundation/access';
+import { allow } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import type { Row, Tx } from '../../foundation/db';
 import { invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { notify } from '../../foundation/live';
-import { changePhotos, patchPhotos } from './change';
+import { changePhotos, changeSelection, patchPhotos } from './change';
 import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, type Patch } from './patches';
 import { photoDetail } from './reading';
@@ -63,9 +63,13 @@ export const editingRoutes: Feature = (route, ctx) => {
   );
 
   route(photosApi.deletePhotos, allow.viewTrail, (call) =>
-    changePhotos(ctx, call, async (tx, { trail }) => {
-      await changeablePhotos(tx, call.viewer, trail, call.body.photoIds);
-      await remove(tx, trail, call.userId, call.body.photoIds);
-    }),
+    changeSelection(ctx, call, (tx, trail, photos) =>
+      remove(
+        tx,
+        trail,
+        call.userId,
+        photos.map(({ id }) => id),
+      ),
+    ),
   );
 };

@@ -8,6 +8,8 @@ import {
   type UploadMeta,
 } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
+import { checkAllowance } from '../../foundation/allowances';
+import { refuseCancelled } from '../../foundation/clientIds';
 import type { Context } from '../../foundation/context';
 import type { Db, Row, Tx } from '../../foundation/db';
 import { invalidInput, type Feature } from '../../foundation/http';
@@ -72,10 +74,13 @@ export const uploadRoute: Feature = (route, ctx) => {
         const upload = { trailId: trail.id, albumId: album.id, uploaderId: userId, meta };
         const known = await findRepeat(ctx.db, upload);
         if (known) return known;
+        checkAllowance('photos', trail.photoCount + 1);
 
         const insert = (image: StoredImage) =>
           changeTrail(ctx, trail.id, async (tx, held) => {
             await recheck(tx);
+            await refuseCancelled(tx, userId, meta.clientId);
+            checkAllowance('photos', held.photoCount + 1);
             await markHomes(ctx, tx, held, userId, positionOf(meta));
             return { photo: await insertPhoto(ctx, tx, upload, image) };
           });

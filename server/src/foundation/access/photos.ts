@@ -54,25 +54,46 @@ const viewPictureBytes: typeof viewPhotoBytes = {
 
 const NOT_YOURS = 'Only the uploader or the owner of the trail can change this photo.';
 
-/** The photos that a request's body names, in a trail that the user can see. All or none. */
+/** `skipMissing` passes over those that are gone or cannot be seen. */
+export type Selection = { photoIds: string[]; skipMissing?: boolean };
+
+const selected = (db: Db, viewer: Viewer, { photoIds }: Selection) =>
+  db.selectFrom('photos').where('id', 'in', photoIds).where(canSeeContribution(viewer, 'photos'));
+
+/** All or none. With the trail in the query, SQLite would walk all of its photos. */
+function changeable<Photo extends Pick<Row<'photos'>, 'trailId' | 'uploaderId'>>(
+  viewer: Viewer,
+  trail: Row<'trails'>,
+  { photoIds, skipMissing }: Selection,
+  rows: Photo[],
+) {
+  const photos = rows.filter(({ trailId }) => trailId === trail.id);
+  if (!skipMissing && photos.length < new Set(photoIds).size) throw notFound();
+  if (!photos.every((photo) => mayEditPhoto(viewer.userId, trail, photo)))
+    throw forbidden(NOT_YOURS);
+  return photos;
+}
+
+/** The photos that a request's body names, in a trail that the user can see. */
 export async function changeablePhotos(
   db: Db,
   viewer: Viewer,
   trail: Row<'trails'>,
-  photoIds: string[],
+  selection: Selection,
 ) {
-  const ids = [...new Set(photoIds)];
-  const photos = await db
-    .selectFrom('photos')
-    .selectAll()
-    .where('id', 'in', ids)
-    .where(canSeeContribution(viewer, 'photos'))
-    .execute();
-  if (photos.length < ids.length || photos.some(({ trailId }) => trailId !== trail.id))
-    throw notFound();
-  if (!photos.every((photo) => mayEditPhoto(viewer.userId, trail, photo)))
-    throw forbidden(NOT_YOURS);
-  return photos;
+  const rows = await selected(db, viewer, selection).selectAll().execute();
+  return changeable(viewer, trail, selection, rows);
+}
+
+/** Refuses what `changeablePhotos` would, without reading whole rows. */
+export async function checkSelection(
+  db: Db,
+  viewer: Viewer,
+  trail: Row<'trails'>,
+  selection: Selection,
+) {
+  const rows = await selected(db, viewer, selection).select(['trailId', 'uploaderId']).execute();
+  changeable(viewer, trail, selection, rows);
 }
 
 export const photoRules = {

@@ -40,6 +40,8 @@ export type PhotoTables = {
       placeName: string | null;
       /** Within a large city. It is as secret as the position. */
       district: string | null;
+      /** 1 if `placeName` is a guess. It is as secret as the position. */
+      placeNear: Generated<number>;
       region: string | null;
       country: string | null;
       townLat: number | null;
