@@ -129,6 +129,39 @@ describe.for(Object.keys(paths))('a %s', (kind) => {
   });
 });
 
+test.for(['albums', 'sub-trails', 'trails'])(
+  'deleting one of the %s counts withheld photos, and their uploaders are told when they are back',
+  async (kind) => {
+    const [owner, blocked, leaving] = [
+      await server.signUp(),
+      await server.signUp(),
+      await server.signUp(),
+    ];
+    const { trail, subTrail, album } = await createLayers(owner);
+    for (const editor of [blocked, leaving]) {
+      await addCoEditor(owner, editor, album.id);
+      await uploadPhoto(editor, album.id);
+    }
+    await owner.put(`/users/${blocked.id}/block`);
+    await leaving.delete('/me', { handle: leaving.handle });
+    const path = `/${kind}/${{ albums: album, 'sub-trails': subTrail, trails: trail }[kind]!.id}`;
+    expect(await owner.get(`${path}/contents`)).toMatchObject({
+      photoCount: 0,
+      uploaders: [],
+      withheldPhotoCount: 2,
+    });
+
+    await owner.delete(path);
+    const type = kind === 'trails' ? 'trailDeleted' : 'photosDeleted';
+    expect(await notificationsOf(blocked, type)).toEqual([]);
+    await owner.delete(`/users/${blocked.id}/block`);
+    await leaving.renew();
+    await leaving.post('/me/cancel-deletion');
+    expect(await notificationsOf(blocked, type)).toMatchObject([{ title: null }]);
+    expect(await notificationsOf(leaving, type)).toMatchObject([{ title: 'Coast week' }]);
+  },
+);
+
 test("an album's cover cannot come from its neighbour", async () => {
   const { subTrail, album } = await createLayers(mara);
   const photo = await uploadPhoto(mara, (await addAlbum(mara, subTrail.id, 'Cliffs')).id);

@@ -54,10 +54,38 @@ test('come in pages, and are read only up to the one that was seen', async () =>
   expect(await unread(mara)).toBe(1);
 });
 
+test('none outlives its subject, in the list or in the count', async () => {
+  const [mara, ken] = await signUp();
+  const { trail } = await createLayers(mara, { visibility: 'public' });
+  const kens = await createLayers(ken);
+  await addCoEditor(ken, mara, kens.album.id);
+  await ken.patch(`/trails/${kens.trail.id}`, { visibility: 'friends' });
+  await ken.put(`/trails/${trail.id}/like`);
+  const comment = () => ken.post(`/trails/${trail.id}/comments`, { text: 'Nice' });
+  const [first, second] = [await comment(), await comment()];
+  const shown = async () => {
+    const types = (await mara.all('/notifications')).map(({ type }) => type).sort();
+    expect(await unread(mara)).toBe(types.length);
+    return types.join(' ');
+  };
+  expect(await shown()).toBe('audienceWidened comment comment follow invite like');
+  for (const [user, path, left] of [
+    [ken, `/comments/${first.id}`, 'audienceWidened comment follow invite like'],
+    [mara, `/comments/${second.id}`, 'audienceWidened follow invite like'],
+    [ken, `/trails/${trail.id}/like`, 'audienceWidened follow invite'],
+    [ken, `/users/${mara.id}/follow`, 'audienceWidened invite'],
+    [ken, `/albums/${kens.album.id}`, ''],
+  ] as const) {
+    await user.delete(path);
+    expect(await shown()).toBe(left);
+  }
+});
+
 test('those of someone blocked or leaving are hidden, and come back with them', async () => {
   const [mara, ken] = await signUp();
   const shown = async () => [(await mara.all('/notifications')).length, await unread(mara)];
-  await ken.put(`/users/${mara.id}/follow`);
+  const { trail } = await createLayers(mara, { visibility: 'public' });
+  await ken.put(`/trails/${trail.id}/like`);
   await ken.put(`/users/${mara.id}/block`);
   expect(await shown()).toEqual([0, 0]);
   await ken.delete(`/users/${mara.id}/block`);

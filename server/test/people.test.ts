@@ -162,6 +162,27 @@ describe('blocking', () => {
     },
   );
 
+  test('reaches someone who blocked first, and does not tell them from someone leaving', async () => {
+    const [mara, ken, jo] = await signUp('Mara', 'Ken', 'Jo');
+    const { id } = await ken.post('/conversations', { userId: mara.id });
+    await ken.put(`/users/${mara.id}/block`);
+    await jo.delete('/me', { handle: jo.handle });
+    for (const { handle } of [ken, jo]) await mara.post('/me/blocked', { handle: `@${handle}` });
+    const listed = await mara.all('/me/blocked');
+    expect(listed).toHaveLength(2);
+    for (const { id, handle } of [ken, jo])
+      expect(listed).toContainEqual({ id, handle, displayName: handle, avatarUrl: null });
+
+    await ken.delete(`/users/${mara.id}/block`);
+    const sent = await ken.send('POST', `/conversations/${id}/messages`, { text: 'Again' });
+    expect(sent.status).toBe(404);
+    expect(
+      (await mara.send('POST', '/me/blocked', { handle: 'nobody' })).body.error.fields,
+    ).toEqual({
+      handle: 'Nobody has this handle',
+    });
+  });
+
   test('leaves each of the two out of a third person’s follow lists and counts', async () => {
     const [mara, ken, third] = await signUp('Mara', 'Ken', 'Third');
     await befriend(ken, third);

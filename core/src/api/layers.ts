@@ -3,7 +3,7 @@
 import * as z from 'zod';
 import { limits } from '../limits';
 import { endpoint } from './endpoint';
-import { descriptionField, idField, titleField } from './fields';
+import { clientIdField, descriptionField, idField, titleField } from './fields';
 import {
   albumSchema,
   outlineSchema,
@@ -40,6 +40,8 @@ const contentsSchema = z.object({
   subTrailCount: z.int(),
   albumCount: z.int(),
   photoCount: z.int(),
+  /** Not in `photoCount`: those of people who are in a block with the owner, or are leaving. */
+  withheldPhotoCount: z.int(),
   /** Most photos first. */
   uploaders: z.array(z.object({ person: personSchema, photoCount: z.int() })),
 });
@@ -75,7 +77,7 @@ export const layersApi = {
     path: '/trails',
     summary: 'Create a trail, private unless told otherwise',
     keyed: true,
-    body: newTrailSchema,
+    body: newTrailSchema.extend({ clientId: clientIdField.optional() }),
     response: trailSchema,
   }),
   createSubTrail: endpoint({

@@ -34,6 +34,14 @@ export const profileEditSchema = z.object({
   bio: textField(limits.bioMax),
 });
 
+/** With or without the @ that a profile shows. */
+export const blockHandleSchema = z.object({
+  handle: z
+    .string()
+    .overwrite((typed) => typed.trim().replace(/^@/, ''))
+    .pipe(handleField),
+});
+
 export const peopleApi = {
   getProfile: endpoint({
     method: 'GET',
@@ -76,6 +84,12 @@ export const peopleApi = {
     summary: 'Stop following a user',
   }),
   block: endpoint({ method: 'PUT', path: '/users/:id/block', summary: 'Block a user' }),
+  blockHandle: endpoint({
+    method: 'POST',
+    path: '/me/blocked',
+    summary: 'Block a user by handle, also one whose profile you cannot open',
+    body: blockHandleSchema,
+  }),
   unblock: endpoint({ method: 'DELETE', path: '/users/:id/block', summary: 'Undo your block' }),
   listBlocked: endpoint({
     method: 'GET',

@@ -29,7 +29,11 @@ export const table: RoleTable = {
   'GET /users/:id/following': { expect: unblocked, request },
   'PUT /users/:id/follow': { expect: others({ blocked: 404, blocker: 404 }), request },
   'DELETE /users/:id/follow': { expect: others({ blocked: 404, blocker: 404 }), request },
-  'PUT /users/:id/block': { expect: others({ blocked: 404 }), request },
+  'PUT /users/:id/block': { expect: others({}), request },
+  'POST /me/blocked': {
+    expect: others({}),
+    request: ({ as }) => ({ body: { handle: as.owner.handle } }),
+  },
   'DELETE /users/:id/block': { expect: others({}), request },
   'GET /me/shared-trails': { expect: anyMember },
   'GET /me/blocked': { expect: anyMember },

@@ -3,17 +3,16 @@
 import type { Message, OutgoingMessage } from '@travel-memory/core';
 import { allow, memberViewer } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
-import { afterCommit, transact } from '../../foundation/db';
+import { afterCommit, hold, transact } from '../../foundation/db';
 import { forbidden, found } from '../../foundation/errors';
 import { newId } from '../../foundation/ids';
 import { notify } from '../../foundation/live';
-import { holdPair } from '../people';
 import { messageView } from './read';
 
 /** Two people have one conversation, whoever opens it. */
 export const openConversation = (ctx: Context, userId: string, otherId: string) =>
   transact(ctx.db, async (tx) => {
-    await holdPair(ctx, tx, userId, otherId);
+    await hold(tx, { users: [userId, otherId] });
     await allow.viewUser.check(tx, memberViewer(userId), otherId);
     const existing = await tx
       .selectFrom('conversations')
@@ -41,7 +40,7 @@ export async function sendMessage(
   await ctx.throttle('message', senderId);
   return transact(ctx.db, async (tx) => {
     const check = () => allow.inConversation.check(tx, memberViewer(senderId), conversationId);
-    await holdPair(ctx, tx, senderId, (await check()).otherId ?? senderId);
+    await hold(tx, { users: [senderId, (await check()).otherId ?? senderId] });
     const { otherId, lastMessageAt } = await check();
     if (!otherId) throw forbidden('This account was deleted, and gets no more messages.');
 
@@ -82,6 +81,7 @@ export async function sendMessage(
 /** Once nothing newer has come, the notification about it counts as read too. */
 export const markRead = (ctx: Context, userId: string, id: string, messageId: string) =>
   transact(ctx.db, async (tx) => {
+    await hold(tx, { users: [userId] });
     const { sentAt } = found(
       await tx
         .selectFrom('messages')

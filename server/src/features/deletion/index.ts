@@ -6,7 +6,8 @@ import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
 import { HttpError, invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { notify } from '../../foundation/live';
+import { notify, personChanged } from '../../foundation/live';
+import { eraseNotifications } from '../../foundation/live/notify';
 import { holdUser } from '../people';
 import { endSessions, writeCookie } from '../../foundation/sessions';
 import { applyWithholding } from '../../foundation/summaries';
@@ -38,6 +39,7 @@ async function setLeaving(tx: Tx, userId: string, deletionRequestedAt: number | 
     .where('id', '=', userId)
     .execute();
   await applyWithholding(tx, userId);
+  personChanged(tx, userId);
 }
 
 export const deletion: Feature = (route, ctx) => {
@@ -63,10 +65,9 @@ export const deletion: Feature = (route, ctx) => {
           throw new HttpError(409, 'too_late', message);
         }
         await setLeaving(tx, userId, null);
-        await tx
-          .deleteFrom('notifications')
-          .where((eb) => eb.and({ actorId: userId, type: 'ownerLeaving' }))
-          .execute();
+        await eraseNotifications(ctx, tx, (eb) =>
+          eb.and({ actorId: userId, type: 'ownerLeaving' }),
+        );
       }
       return accountOf(tx, userId);
     }),

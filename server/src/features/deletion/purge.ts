@@ -6,10 +6,12 @@ import { DAY, limits } from '@travel-memory/core';
 import { sql } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
+import { eraseNotifications } from '../../foundation/live/notify';
 import { removeTrail } from '../layers';
 import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { applyWithholding, claimTrail } from '../../foundation/summaries';
+import { holdWithTrails } from '../../foundation/summaries/withholding';
 
 const ERASE_DELETED = 'erase-deleted';
 
@@ -55,6 +57,8 @@ async function purge(ctx: Context, userId: string) {
 
   await ctx.files.removeUser(userId);
   await transact(db, async (tx) => {
+    await holdWithTrails(tx, userId);
+    await eraseNotifications(ctx, tx, (eb) => eb('actorId', '=', userId));
     const pictures = await tx
       .selectFrom('pictures')
       .select('id')

@@ -1,6 +1,8 @@
 // Who edits which albums, who is invited to, and how both end. Writes need the trail to be held.
 
+import type { Context } from '../../foundation/context';
 import type { Db, Tx } from '../../foundation/db';
+import { noticesChanged } from '../../foundation/live/notify';
 import { claimTrail } from '../../foundation/summaries';
 
 export async function coEditorIds(db: Db, trailId: string) {
@@ -33,31 +35,37 @@ export function seatsIn(db: Db, trailId: string): Promise<Seat[]> {
     .execute();
 }
 
-/** Call after albums or offers have gone. An unanswered invite also takes its notification back. */
-export async function revokeEmptyInvites(tx: Tx, trailId: string) {
-  const empty = (...statuses: ('pending' | 'accepted')[]) =>
-    tx
-      .selectFrom('invites')
-      .select('id')
-      .where('trailId', '=', trailId)
-      .where('status', 'in', statuses)
-      .where(({ not, exists, selectFrom }) =>
-        not(
-          exists(
-            selectFrom('invitedAlbums').select('albumId').whereRef('inviteId', '=', 'invites.id'),
-          ),
-        ),
-      );
-  await tx.deleteFrom('notifications').where('targetId', 'in', empty('pending')).execute();
-  await tx
+/** Call after albums or offers have gone. */
+export async function revokeEmptyInvites(ctx: Context, tx: Tx, trailId: string) {
+  const revoked = await tx
     .updateTable('invites')
     .set({ status: 'revoked' })
-    .where('id', 'in', empty('pending', 'accepted'))
+    .where('trailId', '=', trailId)
+    .where('status', 'in', ['pending', 'accepted'])
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('invitedAlbums').select('albumId').whereRef('inviteId', '=', 'invites.id'),
+        ),
+      ),
+    )
+    .returning('toId')
     .execute();
+  noticesChanged(
+    ctx,
+    tx,
+    revoked.map(({ toId }) => toId),
+  );
 }
 
 /** Ends someone's co-editing and invites in one album, or without `albumId` in all of them. */
-export async function unseat(tx: Tx, trailId: string, userId: string, albumId?: string) {
+export async function unseat(
+  ctx: Context,
+  tx: Tx,
+  trailId: string,
+  userId: string,
+  albumId?: string,
+) {
   const inAlbum = albumId ? { albumId } : {};
   await tx
     .deleteFrom('albumEditors')
@@ -76,11 +84,11 @@ export async function unseat(tx: Tx, trailId: string, userId: string, albumId?: 
         .where('toId', '=', userId),
     )
     .execute();
-  await revokeEmptyInvites(tx, trailId);
+  await revokeEmptyInvites(ctx, tx, trailId);
 }
 
 /** For a block: ends invites and co-editing between two people, both ways. */
-export async function endCoEditing(tx: Tx, a: string, b: string) {
+export async function endCoEditing(ctx: Context, tx: Tx, a: string, b: string) {
   for (const [ownerId, userId] of [
     [a, b],
     [b, a],
@@ -100,7 +108,7 @@ export async function endCoEditing(tx: Tx, a: string, b: string) {
       )
       .orderBy('id')
       .execute();
-    for (const { id } of trails) if (await claimTrail(tx, id)) await unseat(tx, id, userId);
+    for (const { id } of trails) if (await claimTrail(tx, id)) await unseat(ctx, tx, id, userId);
   }
 }
 

@@ -6,6 +6,7 @@ import { chunksOf, type Row, type Tx } from '../../foundation/db';
 import { HttpError } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { keepHomesHidden, removePhotos } from '../photos';
+import { noticesChanged } from '../../foundation/live/notify';
 import { changeTrail, claimTrail } from '../../foundation/summaries';
 import { unseat } from './editors';
 import { sendInvite } from './send';
@@ -62,6 +63,7 @@ export const invites: Feature = (route, ctx) => {
         if (before !== 'pending')
           throw new HttpError(409, 'invite_closed', 'This invite is no longer open.');
         await tx.updateTable('invites').set({ status }).where('id', '=', id).execute();
+        noticesChanged(ctx, tx, [userId]);
         const invite = await readInvite(tx, id);
         for (const ids of chunksOf(invite.albumIds))
           await tx
@@ -75,7 +77,7 @@ export const invites: Feature = (route, ctx) => {
 
   const revoke = (call: { subject: Shared; params: { userId: string } }) => {
     const { trail, album } = call.subject;
-    return quietly(trail.id, (tx) => unseat(tx, trail.id, call.params.userId, album?.id));
+    return quietly(trail.id, (tx) => unseat(ctx, tx, trail.id, call.params.userId, album?.id));
   };
   route(sharingApi.revokeAlbumEditor, allow.ownAlbum, revoke);
   route(sharingApi.revokeTrailEditor, allow.ownTrail, revoke);
@@ -83,7 +85,7 @@ export const invites: Feature = (route, ctx) => {
   const leave = (call: Checked<Shared> & { userId: string; body: { removePhotos: boolean } }) =>
     quietly(call.subject.trail.id, async (tx) => {
       const { trail, album } = await call.recheck(tx);
-      await unseat(tx, trail.id, call.userId, album?.id);
+      await unseat(ctx, tx, trail.id, call.userId, album?.id);
       if (!call.body.removePhotos) return;
       await keepHomesHidden(ctx, tx, trail, call.userId);
       const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };

@@ -2,8 +2,9 @@
 
 import { limits } from '@travel-memory/core';
 import { allow, memberViewer } from '../../foundation/access';
+import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
-import { chunksOf, type Row, type Tx } from '../../foundation/db';
+import { chunksOf, hold, type Row, type Tx } from '../../foundation/db';
 import { found, HttpError } from '../../foundation/errors';
 import { newId } from '../../foundation/ids';
 import { notify } from '../../foundation/live';
@@ -30,6 +31,7 @@ export async function sendInvite(
   albums: Album[],
   toId: string,
 ): Promise<string> {
+  await hold(tx, { users: [trail.ownerId, toId] });
   const { displayName } = await followedUser(tx, trail.ownerId, toId);
   const seats = await seatsIn(tx, trail.id);
   const theirs = new Map(
@@ -56,9 +58,13 @@ export async function sendInvite(
   const replaced = [earlier, ...more].flatMap((id) => id ?? []);
   if (replaced.length > 0) {
     await tx.deleteFrom('invitedAlbums').where('inviteId', 'in', replaced).execute();
-    await revokeEmptyInvites(tx, trail.id);
+    await revokeEmptyInvites(ctx, tx, trail.id);
   }
 
+  await checkRoomBeside(
+    'invites',
+    tx.selectFrom('invites').where((eb) => eb.and({ fromId: trail.ownerId, status: 'pending' })),
+  );
   const inviteId = newId();
   await tx
     .insertInto('invites')

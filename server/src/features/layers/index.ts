@@ -12,4 +12,5 @@ export const layers: Feature = (route, ctx) => {
 };
 
 export { insertAlbums, insertSubTrails, insertTrail } from './insert';
-export { removeTrail } from './removal';
+export { closeGaps } from './order';
+export { removeAlbums, removeTrail } from './removal';

@@ -1,8 +1,9 @@
 // New layers. Below the trail, the transaction must already hold the trail.
 
 import { foldText, limits, type NewLayer, type NewTrail } from '@travel-memory/core';
+import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
-import { chunksOf, type Row, type Tx } from '../../foundation/db';
+import { chunksOf, hold, type Row, type Tx } from '../../foundation/db';
 import { found, HttpError } from '../../foundation/errors';
 import { newId } from '../../foundation/ids';
 import { setCustomList } from './audience';
@@ -28,6 +29,8 @@ function inOrderOf<Stored extends { id: string }>(given: { id: string }[], store
 }
 
 export async function insertTrail(ctx: Context, tx: Tx, ownerId: string, fields: WithId<NewTrail>) {
+  await hold(tx, { users: [ownerId] });
+  await checkRoomBeside('trails', tx.selectFrom('trails').where('ownerId', '=', ownerId));
   const trail = await tx
     .insertInto('trails')
     .values({

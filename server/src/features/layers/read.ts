@@ -49,7 +49,7 @@ export async function readOutline(db: Db, userId: string, trail: Row<'trails'>):
   };
 }
 
-/** For the owner, who sees every photo that is not withheld. */
+/** For the owner, who learns of withheld photos only how many there are. */
 export async function readContents(db: Db, subject: Subject): Promise<Contents> {
   const uploaders = await db
     .selectFrom('photos')
@@ -71,10 +71,17 @@ export async function readContents(db: Db, subject: Subject): Promise<Contents> 
       .executeTakeFirstOrThrow();
     return rows;
   };
+  const withheld = await db
+    .selectFrom('photos')
+    .select((eb) => eb.fn.countAll<number>().as('rows'))
+    .where(photosIn(subject))
+    .where('withheld', '=', 1)
+    .executeTakeFirstOrThrow();
   return {
     subTrailCount: subTrail || album ? 0 : await count('subTrails'),
     albumCount: album ? 0 : await count('albums'),
     photoCount: uploaders.reduce((sum, { photoCount }) => sum + photoCount, 0),
+    withheldPhotoCount: withheld.rows,
     uploaders: uploaders.map((row) => ({ person: personView(row), photoCount: row.photoCount })),
   };
 }

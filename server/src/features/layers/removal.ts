@@ -7,6 +7,7 @@ import { chunksOf, type Row, type Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
 import { coEditorIds, revokeEmptyInvites } from '../invites';
 import { notify } from '../../foundation/live';
+import { eraseNotifications } from '../../foundation/live/notify';
 import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { changeTrail } from '../../foundation/summaries';
@@ -23,13 +24,11 @@ export async function removeTrail(ctx: Context, tx: Tx, trailId: string) {
     tx,
     pictures.map(({ id }) => id),
   );
-  await tx.deleteFrom('notifications').where('targetId', 'in', idsOf('invites')).execute();
+  await eraseNotifications(ctx, tx, (eb) => eb('targetId', 'in', idsOf('invites')));
   // Word of lost photos is still true when the trail has gone.
-  await tx
-    .deleteFrom('notifications')
-    .where('targetId', '=', trailId)
-    .where('type', 'not in', ['photosDeleted', 'trailDeleted'])
-    .execute();
+  await eraseNotifications(ctx, tx, (eb) =>
+    eb('targetId', '=', trailId).and('type', 'not in', ['photosDeleted', 'trailDeleted']),
+  );
   await tx.deleteFrom('trails').where('id', '=', trailId).execute();
 }
 
@@ -52,7 +51,7 @@ export async function removeAlbums(
     tx,
     albums.map(({ pictureId }) => pictureId),
   );
-  await revokeEmptyInvites(tx, trail.id);
+  await revokeEmptyInvites(ctx, tx, trail.id);
 }
 
 const about = ({ id, ownerId, title }: Row<'trails'>) => ({

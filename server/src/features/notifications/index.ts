@@ -4,7 +4,7 @@ import { notificationsApi } from '@travel-memory/core';
 import { sql } from 'kysely';
 import { allow, notificationsOf } from '../../foundation/access';
 import { unreadConversations } from '../chat';
-import { readPage } from '../../foundation/db';
+import { hold, readPage, transact } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
 import { notificationView, personView } from '../../foundation/views';
 
@@ -31,12 +31,15 @@ export const notifications: Feature = (route, { db, live }) => {
   });
 
   route(notificationsApi.markRead, allow.member, async ({ userId, body }) => {
-    await db
-      .updateTable('notifications')
-      .set({ read: 1 })
-      .where((eb) => eb.and({ userId, read: 0 }))
-      .where('createdAt', '<=', Date.parse(body.until))
-      .execute();
+    await transact(db, async (tx) => {
+      await hold(tx, { users: [userId] });
+      await tx
+        .updateTable('notifications')
+        .set({ read: 1 })
+        .where((eb) => eb.and({ userId, read: 0 }))
+        .where('createdAt', '<=', Date.parse(body.until))
+        .execute();
+    });
     live.emit(userId, 'unread:changed');
   });
 

@@ -2,8 +2,8 @@
 
 import { peopleApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
-import { transact, type Tx } from '../../foundation/db';
-import { HttpError } from '../../foundation/errors';
+import { hold, transact, type Tx } from '../../foundation/db';
+import { HttpError, invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { ownAccount } from './account';
 import {
@@ -14,10 +14,9 @@ import {
   trailsOf,
   trailsSharedWith,
 } from './profiles';
-import { block, follow, holdPair, unblock, unfollow } from './ties';
+import { block, follow, unblock, unfollow } from './ties';
 
 export { holdUser } from './account';
-export { holdPair } from './ties';
 
 type Pair = { userId: string; params: { id: string }; recheck: (tx: Tx) => Promise<unknown> };
 
@@ -46,19 +45,29 @@ export const people: Feature = (route, ctx) => {
   );
 
   const between =
-    (change: (tx: Tx, userId: string, otherId: string) => Promise<void>) =>
+    (change: typeof follow) =>
     ({ userId, params: { id }, recheck }: Pair) => {
       if (id === userId) throw new HttpError(400, 'yourself', 'You cannot do this to yourself.');
       return transact(db, async (tx) => {
-        await holdPair(ctx, tx, userId, id);
+        await hold(tx, { users: [userId, id] });
         await recheck(tx);
-        await change(tx, userId, id);
+        await change(ctx, tx, userId, id);
       });
     };
 
-  route(peopleApi.follow, allow.viewUser, between(follow.bind(null, ctx)));
+  route(peopleApi.follow, allow.viewUser, between(follow));
   route(peopleApi.unfollow, allow.viewUser, between(unfollow));
-  route(peopleApi.block, allow.blockUser, between(block.bind(null, ctx)));
+  route(peopleApi.block, allow.blockUser, between(block));
+  route(peopleApi.blockHandle, allow.member, async ({ userId, viewer, body: { handle } }) => {
+    const user = await db
+      .selectFrom('users')
+      .select('id')
+      .where('handle', '=', handle)
+      .executeTakeFirst();
+    if (!user) throw invalidField('handle', 'Nobody has this handle');
+    const recheck = (tx: Tx) => allow.blockUser.check(tx, viewer, user.id);
+    return between(block)({ userId, params: user, recheck });
+  });
   route(peopleApi.unblock, allow.member, between(unblock));
 
   ownAccount(route, ctx);

@@ -107,13 +107,14 @@ export function pageOfFollows(
   }).then(people);
 }
 
+/** Whoever was blocked unseen is listed by handle alone, whatever the reason that they were. */
 export function pageOfBlocked(db: Db, userId: string, cursor: string | undefined) {
   const query = db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blockedId')
-    .select([...personColumns, 'blocks.createdAt'])
+    .select([...personColumns, 'blocks.createdAt', 'unseen'])
     .where('blockerId', '=', userId)
-    .where('status', '=', 'active');
+    .where((eb) => eb.or({ status: 'active', unseen: 1 }));
   return readPage(query, {
     by: ['blocks.createdAt', 'blockedId'],
     keyOf: (row) => [row.createdAt, row.id],
@@ -121,6 +122,13 @@ export function pageOfBlocked(db: Db, userId: string, cursor: string | undefined
     cursor,
   }).then((page) =>
     // Their picture is as hidden as the rest of their profile.
-    people({ ...page, items: page.items.map((user) => ({ ...user, avatarId: null })) }),
+    people({
+      ...page,
+      items: page.items.map((user) => ({
+        ...user,
+        displayName: user.unseen ? user.handle : user.displayName,
+        avatarId: null,
+      })),
+    }),
   );
 }

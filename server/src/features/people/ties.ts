@@ -1,17 +1,13 @@
-// Making and ending follows and blocks.
+// Making and ending follows and blocks. The transaction holds both people.
 
+import { canSeeUser } from '../../foundation/access';
+import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
 import type { Tx } from '../../foundation/db';
 import { endCoEditing } from '../invites';
-import { notify } from '../../foundation/live';
+import { notify, tiesChanged } from '../../foundation/live';
+import { noticesChanged } from '../../foundation/live/notify';
 import { applyWithholding } from '../../foundation/summaries';
-
-/** Changes between the same two people wait for each other, so each sees what the other did. */
-export async function holdPair({ engine }: Context, tx: Tx, a: string, b: string) {
-  await engine
-    .lockRows(tx.selectFrom('users').select('id').where('id', 'in', [a, b]).orderBy('id'))
-    .execute();
-}
 
 const setMutual = (tx: Tx, followerId: string, followeeId: string, mutual: number) =>
   tx
@@ -22,12 +18,20 @@ const setMutual = (tx: Tx, followerId: string, followeeId: string, mutual: numbe
     .executeTakeFirst();
 
 export async function follow(ctx: Context, tx: Tx, followerId: string, followeeId: string) {
+  await checkRoomBeside(
+    'follows',
+    tx
+      .selectFrom('follows')
+      .where('followerId', '=', followerId)
+      .where('followeeId', '!=', followeeId),
+  );
   const followedBack = await setMutual(tx, followeeId, followerId, 1);
   await tx
     .insertInto('follows')
     .values({ followerId, followeeId, mutual: followedBack ? 1 : 0, createdAt: ctx.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  tiesChanged(tx, followerId, followeeId);
   await notify(ctx, tx, [followeeId], {
     type: 'follow',
     actorId: followerId,
@@ -35,12 +39,30 @@ export async function follow(ctx: Context, tx: Tx, followerId: string, followeeI
   });
 }
 
-export async function unfollow(tx: Tx, followerId: string, followeeId: string) {
-  await tx
+export async function unfollow(ctx: Context, tx: Tx, followerId: string, followeeId: string) {
+  const ended = await tx
     .deleteFrom('follows')
     .where((eb) => eb.and({ followerId, followeeId }))
-    .execute();
+    .returning('mutual')
+    .executeTakeFirst();
+  if (!ended) return;
   await setMutual(tx, followeeId, followerId, 0);
+  tiesChanged(tx, followerId, followeeId);
+  noticesChanged(ctx, tx, [followeeId]);
+}
+
+const sees = (tx: Tx, viewerId: string, userId: string) =>
+  tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where(canSeeUser(viewerId))
+    .executeTakeFirst();
+
+/** Only when the two appear or vanish for each other: a second block must not announce itself. */
+function announceBlock(ctx: Context, tx: Tx, a: string, b: string) {
+  tiesChanged(tx, a, b);
+  noticesChanged(ctx, tx, [a, b]);
 }
 
 async function hideBothWays(tx: Tx, a: string, b: string) {
@@ -49,22 +71,26 @@ async function hideBothWays(tx: Tx, a: string, b: string) {
 }
 
 export async function block(ctx: Context, tx: Tx, blockerId: string, blockedId: string) {
+  const seen = await sees(tx, blockerId, blockedId);
   await tx
     .insertInto('blocks')
-    .values({ blockerId, blockedId, createdAt: ctx.now() })
+    .values({ blockerId, blockedId, unseen: seen ? 0 : 1, createdAt: ctx.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await unfollow(tx, blockerId, blockedId);
-  await unfollow(tx, blockedId, blockerId);
+  await unfollow(ctx, tx, blockerId, blockedId);
+  await unfollow(ctx, tx, blockedId, blockerId);
   await hideBothWays(tx, blockerId, blockedId);
-  await endCoEditing(tx, blockerId, blockedId);
+  await endCoEditing(ctx, tx, blockerId, blockedId);
+  if (seen) announceBlock(ctx, tx, blockerId, blockedId);
 }
 
-export async function unblock(tx: Tx, blockerId: string, blockedId: string) {
+export async function unblock(ctx: Context, tx: Tx, blockerId: string, blockedId: string) {
   const undone = await tx
     .deleteFrom('blocks')
     .where((eb) => eb.and({ blockerId, blockedId }))
     .returning('blockedId')
     .executeTakeFirst();
-  if (undone) await hideBothWays(tx, blockerId, blockedId);
+  if (!undone) return;
+  await hideBothWays(tx, blockerId, blockedId);
+  if (await sees(tx, blockerId, blockedId)) announceBlock(ctx, tx, blockerId, blockedId);
 }

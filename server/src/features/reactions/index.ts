@@ -2,15 +2,20 @@
 
 import { reactionsApi, type Comment, type Person } from '@travel-memory/core';
 import { allow, canSeeContribution } from '../../foundation/access';
-import { readPage, transact, type Db, type Row, type Tx } from '../../foundation/db';
+import { hold, readPage, transact, type Db, type Row, type Tx } from '../../foundation/db';
 import { found } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { newId } from '../../foundation/ids';
-import { notify } from '../../foundation/live';
+import { notify, reactionsChanged } from '../../foundation/live';
+import { noticesChanged } from '../../foundation/live/notify';
 import { recountReactions } from '../../foundation/summaries';
 import { isoTime, peopleById } from '../../foundation/views';
 
-type InTrail = { subject: { trail: Row<'trails'> }; recheck: (tx: Db) => Promise<unknown> };
+type InTrail = {
+  userId: string;
+  subject: { trail: Row<'trails'> };
+  recheck: (tx: Db) => Promise<unknown>;
+};
 
 const commentView = (row: Row<'comments'>, people: Map<string, Person>): Comment => ({
   ...row,
@@ -19,25 +24,23 @@ const commentView = (row: Row<'comments'>, people: Map<string, Person>): Comment
   createdAt: isoTime(row.createdAt),
 });
 
+const about = ({ id, title }: Row<'trails'>) => ({ targetId: id, title });
+
 export const reactions: Feature = (route, ctx) => {
   const { db } = ctx;
 
   /** Holds the trail while `work` runs, so that the counts include every concurrent reaction. */
   const react = <Result>(
-    { subject: { trail }, recheck }: InTrail,
+    { userId, subject: { trail }, recheck }: InTrail,
     work: (tx: Tx, trail: Row<'trails'>) => Promise<Result>,
   ) =>
     transact(db, async (tx) => {
-      await ctx.engine
-        .lockRows(tx.selectFrom('trails').select('id').where('id', '=', trail.id))
-        .execute();
+      await hold(tx, { users: [userId], trails: [trail.id] });
       await recheck(tx);
       const result = await work(tx, trail);
+      reactionsChanged(tx, trail.id);
       return { result, ...(await recountReactions(tx, trail.id)) };
     });
-
-  const tellOwner = (tx: Tx, type: 'like' | 'comment', actorId: string, trail: Row<'trails'>) =>
-    notify(ctx, tx, [trail.ownerId], { type, actorId, targetId: trail.id, title: trail.title });
 
   route(reactionsApi.like, allow.viewTrail, async (call) => {
     const { userId } = call;
@@ -47,19 +50,20 @@ export const reactions: Feature = (route, ctx) => {
         .values({ trailId: trail.id, userId, createdAt: ctx.now() })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-      await tellOwner(tx, 'like', userId, trail);
+      await notify(ctx, tx, [trail.ownerId], { type: 'like', actorId: userId, ...about(trail) });
     });
     return { likeCount, likedByMe: true };
   });
 
   route(reactionsApi.unlike, allow.viewTrail, async (call) => {
-    const { likeCount } = await react(call, (tx, trail) =>
-      tx
+    const { likeCount } = await react(call, async (tx, trail) => {
+      await tx
         .deleteFrom('likes')
         .where('trailId', '=', trail.id)
         .where('userId', '=', call.userId)
-        .execute(),
-    );
+        .execute();
+      noticesChanged(ctx, tx, [trail.ownerId]);
+    });
     return { likeCount, likedByMe: false };
   });
 
@@ -95,19 +99,26 @@ export const reactions: Feature = (route, ctx) => {
         .where((eb) => eb.and(key))
         .executeTakeFirst();
       if (earlier) return earlier;
-      await tellOwner(tx, 'comment', userId, trail);
-      return tx
+      const comment = await tx
         .insertInto('comments')
         .values({ ...key, id: newId(), text: body.text, createdAt: ctx.now() })
         .returningAll()
         .executeTakeFirstOrThrow();
+      await notify(ctx, tx, [trail.ownerId], {
+        type: 'comment',
+        actorId: userId,
+        commentId: comment.id,
+        ...about(trail),
+      });
+      return comment;
     });
     return commentView(result, await peopleById(db, [userId]));
   });
 
   route(reactionsApi.deleteComment, allow.deleteComment, (call) =>
-    react(call, (tx) =>
-      tx.deleteFrom('comments').where('id', '=', call.subject.comment.id).execute(),
-    ),
+    react(call, async (tx, trail) => {
+      await tx.deleteFrom('comments').where('id', '=', call.subject.comment.id).execute();
+      noticesChanged(ctx, tx, [trail.ownerId]);
+    }),
   );
 };

@@ -3,8 +3,9 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../db';
 import { found } from '../errors';
-import { canSeeUser, notBlocked } from './conditions';
+import { canSeeTrail, canSeeUser, notBlocked } from './conditions';
 import { memberRule } from './rule';
+import { memberViewer } from './viewer';
 
 const userWhere = async (db: Db, id: string, condition: Expression<SqlBool>) => ({
   user: found(
@@ -30,6 +31,18 @@ export const conversationsOf = (db: Db, userId: string) =>
     .where('userId', '=', userId)
     .where(notBlocked(userId, sql.ref<string>('conversations.otherId')));
 
+/** Whether what a notification tells of is still there. One of a comment is deleted with it. */
+const subjectStands = (userId: string) => sql<SqlBool>`case "notifications"."type"
+  when 'follow' then exists (select 1 from "follows"
+    where "followerId" = "actorId" and "followeeId" = ${userId})
+  when 'like' then exists (select 1 from "likes"
+    where "trailId" = "targetId" and "likes"."userId" = "actorId")
+  when 'invite' then exists (select 1 from "invites"
+    where "invites"."id" = "targetId" and "invites"."status" != 'revoked')
+  when 'audienceWidened' then exists (select 1 from "trails"
+    where "trails"."id" = "targetId" and ${canSeeTrail(memberViewer(userId))})
+  else true end`;
+
 /** `users` is the actor. Of someone who is leaving, only the warning that they are is shown. */
 export const notificationsOf = (db: Db, userId: string) =>
   db
@@ -37,19 +50,13 @@ export const notificationsOf = (db: Db, userId: string) =>
     .innerJoin('users', 'users.id', 'actorId')
     .where('userId', '=', userId)
     .where(notBlocked(userId, sql.ref<string>('notifications.actorId')))
+    .where(subjectStands(userId))
     .where(sql<SqlBool>`("users"."status" = 'active' or "type" = 'ownerLeaving')`);
 
 export const peopleRules = {
   viewUser: memberRule((db, { userId }, id) => userWhere(db, id, canSeeUser(userId))),
-  /** Blocking someone again changes nothing, and is no error. */
-  blockUser: memberRule((db, { userId }, id) =>
-    userWhere(
-      db,
-      id,
-      sql<SqlBool>`(${canSeeUser(userId)} or exists (
-        select 1 from "blocks" where "blockerId" = ${userId} and "blockedId" = ${id}))`,
-    ),
-  ),
+  /** Any account, so that the answer does not tell who has blocked the caller and who is leaving. */
+  blockUser: memberRule((db, _, id) => userWhere(db, id, sql.lit(true))),
   /** `otherId` is null for a deleted user, whose messages are hidden and who gets no more. */
   inConversation: memberRule(async (db, { userId }, id) =>
     found(

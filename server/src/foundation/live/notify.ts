@@ -1,10 +1,10 @@
 // Tells people what someone did: a stored notification, sent live once the change has committed.
 
-import type { NotificationType } from '@travel-memory/core';
-import { sql } from 'kysely';
+import { notificationSchema, type NotificationType } from '@travel-memory/core';
+import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
 import { canSeeTrail, canSeeUser, memberViewer } from '../access';
 import type { Context } from '../context';
-import { afterCommit, type Tx } from '../db';
+import { afterCommit, hold, type Tables, type Tx } from '../db';
 import { newId } from '../ids';
 import { notificationView, peopleById } from '../views';
 
@@ -17,18 +17,50 @@ const repeats: Partial<Record<NotificationType, 'ignored' | 'replaced'>> = {
   ownerLeaving: 'replaced',
 };
 
-type Notice = { type: NotificationType; actorId: string; targetId: string; title?: string };
+/** Word of lost photos is kept for someone in a block or leaving, who sees it once that ends. */
+const losses: NotificationType[] = ['photosDeleted', 'trailDeleted', 'ownerLeaving'];
+
+/** Call when the subject of a notification to these people has gone or changed. */
+export const noticesChanged = (ctx: Context, tx: Tx, userIds: string[]) =>
+  afterCommit(tx, () => userIds.forEach((id) => ctx.live.emit(id, 'unread:changed')));
+
+/** For what must not stay stored. `notificationsOf` already leaves out any whose subject is gone. */
+export async function eraseNotifications(
+  ctx: Context,
+  tx: Tx,
+  which: ExpressionOrFactory<Tables, 'notifications', SqlBool>,
+) {
+  const rows = await tx
+    .selectFrom('notifications')
+    .select('userId')
+    .distinct()
+    .where(which)
+    .execute();
+  const users = rows.map(({ userId }) => userId);
+  await hold(tx, { users });
+  await tx.deleteFrom('notifications').where(which).execute();
+  noticesChanged(ctx, tx, users);
+}
+
+type Notice = {
+  type: NotificationType;
+  actorId: string;
+  targetId: string;
+  title?: string;
+  commentId?: string;
+};
 
 /**
- * Leaves out the actor, anyone in a block with them, and accounts pending deletion. Someone who may
- * no longer see the target trail is not told its title.
+ * Leaves out the actor and, but for `losses`, anyone in a block with them or pending deletion.
+ * Someone who may no longer see the target trail is not told its title.
  */
 export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: Notice) {
-  const { type, actorId, targetId, title = null } = notice;
+  const { type, actorId, targetId, title = null, commentId = null } = notice;
   const others = userIds.filter((id) => id !== actorId);
   if (others.length === 0) return;
   const same = { type, actorId, targetId };
 
+  if (repeats[type] === 'replaced' || losses.includes(type)) await hold(tx, { users: others });
   if (repeats[type] === 'replaced')
     await tx
       .deleteFrom('notifications')
@@ -37,7 +69,7 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
       .execute();
   const recipients = await tx
     .selectFrom('users')
-    .select('id')
+    .select(['id', canSeeUser(actorId).as('reachable')])
     .select(
       sql`exists (select 1 from "trails"
         where "id" = ${targetId} and not ${canSeeTrail(memberViewer(sql.ref<string>('users.id')))})`.as(
@@ -45,7 +77,7 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
       ),
     )
     .where('id', 'in', others)
-    .where(canSeeUser(actorId))
+    .$if(!losses.includes(type), (query) => query.where(canSeeUser(actorId)))
     .$if(repeats[type] === 'ignored', (query) =>
       query.where(
         'id',
@@ -65,12 +97,18 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
     id: newId(),
     userId: id,
     title: shutOut ? null : title,
+    commentId,
     read: 0,
     createdAt: ctx.now(),
   }));
   await tx.insertInto('notifications').values(rows).execute();
   afterCommit(tx, () => {
-    for (const row of rows)
-      ctx.live.emit(row.userId, 'notification:new', notificationView(row, actor));
+    for (const [index, row] of rows.entries())
+      if (recipients[index]?.reachable)
+        ctx.live.emit(
+          row.userId,
+          'notification:new',
+          notificationSchema.parse(notificationView(row, actor)),
+        );
   });
 }

@@ -3,24 +3,32 @@
 
 import { sql } from 'kysely';
 import { canSeeUser, contributors } from '../access';
-import type { Tx } from '../db';
+import { hold, type Tx } from '../db';
 import { claimTrail } from './change';
 import { summarise } from './layers';
 import { recountReactions } from './reactions';
 
-/** Co-edited and offered trails count too: holding them keeps an upload from slipping in meanwhile. */
-function trailsAddedTo(tx: Tx, userId: string, ownerId?: string) {
-  const added = Object.entries({ ...contributors, albumEditors: 'userId', invites: 'toId' }).map(
+const involvement = { ...contributors, albumEditors: 'userId', invites: 'toId' };
+
+/**
+ * Holds a user and the trails that they own or have a part in, or only those of `ownerId`. Answers
+ * with the trails of other people.
+ */
+export async function holdWithTrails(tx: Tx, userId: string, ownerId?: string) {
+  await hold(tx, { users: [userId] });
+  const involved = Object.entries(involvement).map(
     ([table, column]) =>
       sql`select "trailId" from ${sql.id(table)} where ${sql.id(column)} = ${userId}`,
   );
-  return tx
+  const own = sql`select "id" from "trails" where "ownerId" = ${userId}`;
+  const trails = await tx
     .selectFrom('trails')
     .select(['id', 'ownerId'])
-    .where('id', 'in', sql<string>`(${sql.join(added, sql` union `)})`)
-    .where('ownerId', ownerId ? '=' : '!=', ownerId ?? userId)
-    .orderBy('id')
+    .where('id', 'in', sql<string>`(${sql.join([own, ...involved], sql` union `)})`)
+    .$if(!!ownerId, (query) => query.where('ownerId', '=', ownerId!))
     .execute();
+  await hold(tx, { trails: trails.map(({ id }) => id) });
+  return trails.filter((trail) => trail.ownerId !== userId);
 }
 
 /**
@@ -31,6 +39,7 @@ export async function applyWithholding(tx: Tx, userId: string, ownerId?: string)
   const withheldFrom = (viewerId: string) =>
     sql<number>`(select case when ${canSeeUser(viewerId)} then 0 else 1 end from "users" where "id" = ${userId})`;
 
+  const addedTo = await holdWithTrails(tx, userId, ownerId);
   if (!ownerId)
     await tx
       .updateTable('trails')
@@ -38,7 +47,7 @@ export async function applyWithholding(tx: Tx, userId: string, ownerId?: string)
       .where('ownerId', '=', userId)
       .execute();
 
-  for (const trail of await trailsAddedTo(tx, userId, ownerId)) {
+  for (const trail of addedTo) {
     if (!(await claimTrail(tx, trail.id))) continue;
     for (const [table, column] of Object.entries(contributors))
       await sql`update ${sql.id(table)} set "withheld" = ${withheldFrom(trail.ownerId)}

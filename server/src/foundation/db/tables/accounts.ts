@@ -34,5 +34,11 @@ export type AccountTables = {
     mutual: Generated<number>;
     createdAt: number;
   };
-  blocks: { blockerId: string; blockedId: string; createdAt: number };
+  blocks: {
+    blockerId: string;
+    blockedId: string;
+    /** 1 if the blocker could not see them at the time, and so may learn only their handle. */
+    unseen: Generated<number>;
+    createdAt: number;
+  };
 };

@@ -8,6 +8,8 @@ export type NotificationTables = {
     type: NotificationType;
     actorId: string;
     targetId: string;
+    /** A notification of a comment is deleted with it. */
+    commentId: string | null;
     title: string | null;
     read: Generated<number>;
     createdAt: number;
