@@ -2,7 +2,7 @@
 
 import { limits } from '@travel-memory/core';
 import { describe, expect, test } from 'vitest';
-import { allow } from '../src/foundation/access';
+import { allow, memberViewer } from '../src/foundation/access';
 import { addCoEditor, createLayers, uploadForm, uploadPhoto } from './support';
 import { addAlbum, filesOf, notificationsOf, statusOf } from './support/reshaping';
 import { serverForFile } from './support/suite';
@@ -186,7 +186,7 @@ test.for([
 test('an upload under way is refused when its account has since asked for deletion', async () => {
   const { beach, ken } = await setUp();
   await addCoEditor(mara, ken, beach.id);
-  const lastCheck = () => allow.editAlbum.check(server.ctx.db, ken.id, beach.id);
+  const lastCheck = () => allow.editAlbum.check(server.ctx.db, memberViewer(ken.id), beach.id);
   await expect(lastCheck()).resolves.toMatchObject({ album: { id: beach.id } });
   await ken.delete('/me', { handle: ken.handle });
   await expect(lastCheck()).rejects.toMatchObject({ status: 403 });
