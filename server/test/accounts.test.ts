@@ -28,11 +28,16 @@ describe('signing up', () => {
     });
     expect(user).toMatchObject({ email: 'mara@example.com', handle: 'mara', displayName: 'Mara' });
 
-    const again = await anonymous.send('POST', '/auth/signup', { ...valid, handle: 'MARA' });
-    expect([again.status, Object.keys(again.body.error.fields)]).toEqual([
-      409,
-      ['email', 'handle'],
-    ]);
+    const refusal = async (email: string, handle: string) => {
+      const answer = await anonymous.send('POST', '/auth/signup', { ...valid, email, handle });
+      return [answer.status, answer.body.error.fields, answer.body.error.message];
+    };
+    const asMember = await refusal('MARA@example.com', 'MARA');
+    expect(asMember).toEqual([409, { handle: 'This handle is taken' }, 'This handle is taken']);
+    expect(await refusal('nobody@example.com', 'MARA')).toEqual(asMember);
+    expect(await refusal('MARA@example.com', 'free')).toContainEqual({
+      email: 'This email already has an account',
+    });
     const signedIn = await anonymous.post('/auth/signin', {
       email: 'MARA@example.com ',
       password: PASSWORD,

@@ -11,14 +11,20 @@ export const rateLimits = {
   signIn: { points: 300, duration: 600 },
   /** Tries at one account's password, per address. */
   password: { points: 20, duration: 600 },
+  /** Wrong tries at one account from all addresses. Past this it counts as under attack. */
+  wrongPassword: { points: 30, duration: 3600 },
+  /** Wrong tries at such an account, per address. */
+  passwordUnderAttack: { points: 3, duration: 3600 },
   upload: { points: 3000, duration: 300 },
   comment: { points: 60, duration: 60 },
   message: { points: 240, duration: 60 },
   search: { points: 300, duration: 60 },
 };
 
-/** Counts one action by `who`, and throws 429 past the limit. */
-export type Throttle = (action: keyof typeof rateLimits, who: string) => Promise<void>;
+type Count = (action: keyof typeof rateLimits, who: string) => Promise<void>;
+
+/** Counts one action by `who`, and throws 429 past the limit. `refund` takes one back. */
+export type Throttle = Count & { refund: Count };
 
 export function createThrottle(enabled: boolean): Throttle {
   const limiters = new Map(
@@ -27,7 +33,7 @@ export function createThrottle(enabled: boolean): Throttle {
       new RateLimiterMemory(limit),
     ]),
   );
-  return async (action, who) => {
+  const count: Count = async (action, who) => {
     await limiters
       .get(action)
       ?.consume(who)
@@ -35,4 +41,6 @@ export function createThrottle(enabled: boolean): Throttle {
         throw new TooManyRequests(Math.ceil(msBeforeNext / SECOND));
       });
   };
+  const refund: Count = async (action, who) => void (await limiters.get(action)?.reward(who));
+  return Object.assign(count, { refund });
 }

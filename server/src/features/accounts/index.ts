@@ -4,20 +4,19 @@ import { accountsApi, COOKIE_SESSION_HEADER, type Session } from '@travel-memory
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { allow } from '../../foundation/access';
 import { transact } from '../../foundation/db';
-import { HttpError } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import {
   endSessions,
   handleSessionJobs,
-  passwordMatches,
   readCookie,
   renewSession,
-  startSession,
   writeCookie,
   type Grant,
 } from '../../foundation/sessions';
 import { accountOf } from '../../foundation/views';
-import { createAccount } from './signUp';
+import { admitTry, networkOf } from './guessing';
+import { signIn } from './signIn';
+import { signUp } from './signUp';
 
 /** Another site's page cannot send this header, so it can neither use nor set the cookies. */
 const usesCookies = (request: FastifyRequest) => COOKIE_SESSION_HEADER in request.headers;
@@ -39,21 +38,15 @@ export const accounts: Feature = (route, ctx) => {
   }
 
   route(accountsApi.signUp, allow.anyone, async ({ body, request, reply }) => {
-    await ctx.throttle('signUp', request.ip);
-    return handOut(reply, await startSession(ctx, await createAccount(ctx, body)));
+    await ctx.throttle('signUp', networkOf(request.ip));
+    return handOut(reply, await signUp(ctx, body));
   });
 
   route(accountsApi.signIn, allow.anyone, async ({ body, request, reply }) => {
-    await ctx.throttle('signIn', request.ip);
-    await ctx.throttle('password', `${request.ip} ${body.email}`);
-    const user = await db
-      .selectFrom('users')
-      .select(['id', 'passwordHash'])
-      .where('email', '=', body.email)
-      .executeTakeFirst();
-    if (!(await passwordMatches(user?.passwordHash, body.password)) || !user)
-      throw new HttpError(401, 'wrong_credentials', 'The email or password is wrong.');
-    return handOut(reply, await startSession(ctx, user.id));
+    const wasRight = await admitTry(ctx, request.ip, body.email);
+    const grant = await signIn(ctx, body);
+    await wasRight();
+    return handOut(reply, grant);
   });
 
   route(accountsApi.refresh, allow.anyone, async ({ body, request, reply }) => {

@@ -3,22 +3,24 @@
 import { settingsApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
-import { isDuplicate, transact, type Tx } from '../../foundation/db';
+import { hold, isDuplicate, transact, type Tx } from '../../foundation/db';
 import { HttpError, invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
+import { personChanged } from '../../foundation/live';
 import { receivePicture, removePictures } from '../pictures';
 import { endSessions, hashPassword, passwordMatches } from '../../foundation/sessions';
 import { accountOf, accountView, searchTextOf } from '../../foundation/views';
 
-export const holdUser = ({ engine }: Context, tx: Tx, id: string) =>
-  engine
-    .lockRows(tx.selectFrom('users').selectAll().where('id', '=', id))
-    .executeTakeFirstOrThrow();
+export async function holdUser(_: Context, tx: Tx, id: string) {
+  await hold(tx, { users: [id] });
+  return tx.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
 
 async function replaceAvatar(ctx: Context, tx: Tx, userId: string, avatarId: string | null) {
   const before = await holdUser(ctx, tx, userId);
   await tx.updateTable('users').set({ avatarId }).where('id', '=', userId).execute();
   await removePictures(ctx, tx, [before.avatarId]);
+  personChanged(tx, userId);
 }
 
 export const ownAccount: Feature = (route, ctx) => {
@@ -32,6 +34,7 @@ export const ownAccount: Feature = (route, ctx) => {
         .set({ ...body, searchText: searchTextOf(user) })
         .where('id', '=', userId)
         .execute();
+      personChanged(tx, userId);
       return accountView(user);
     }).catch((error: unknown) => {
       const handle = 'This handle is taken';

@@ -3,10 +3,10 @@
 import { open, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
 import { limits } from '@travel-memory/core';
 import type { FastifyRequest } from 'fastify';
 import { errorCode, HttpError, invalidField } from '../../foundation/errors';
+import { META_BYTES } from '../../foundation/http';
 import { newId } from '../../foundation/ids';
 import { refusal } from './refusals';
 
@@ -29,14 +29,29 @@ async function spool(stream: AsyncIterable<Buffer>, file: FileHandle): Promise<P
   return { size, read: async () => (await file.read(Buffer.allocUnsafe(size), 0, size, 0)).buffer };
 }
 
+const metaTooLarge = () =>
+  new HttpError(413, 'too_large', `meta is larger than ${META_BYTES / 1024} kB.`);
+
+/** `meta` may come as a file part, which the parser would let grow as large as a photo. */
+async function readMeta(stream: AsyncIterable<Buffer>): Promise<unknown> {
+  const chunks = [];
+  let size = 0;
+  for await (const chunk of stream) {
+    if ((size += chunk.length) > META_BYTES) throw metaTooLarge();
+    chunks.push(chunk);
+  }
+  return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
+}
+
 async function readParts(request: FastifyRequest, files: FileHandle[]): Promise<Parts> {
   const parts: Partial<Parts> = {};
   for await (const part of request.parts()) {
     const name = part.fieldname;
     if (part.type === 'field') {
+      if (name === 'meta' && part.valueTruncated) throw metaTooLarge();
       if (name === 'meta')
         parts.meta = typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
-    } else if (name === 'meta') parts.meta = await json(part.file);
+    } else if (name === 'meta') parts.meta = await readMeta(part.file);
     else if (name === 'image' || name === 'thumb') {
       const file = await namelessFile();
       files.push(file);

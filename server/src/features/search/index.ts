@@ -58,6 +58,6 @@ export const search: Feature = (route, ctx) => {
   );
 
   route(searchApi.clearRecent, allow.member, ({ userId }) =>
-    db.deleteFrom('searchEntries').where('userId', '=', userId).execute(),
+    transact(db, (tx) => tx.deleteFrom('searchEntries').where('userId', '=', userId).execute()),
   );
 };

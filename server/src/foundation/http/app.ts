@@ -10,6 +10,7 @@ import { errorText, OperatorError } from '../errors';
 import type { Settings } from '../settings';
 import { answerError } from './errors';
 import { addSecurityHeaders } from './headers';
+import { META_BYTES } from './lists';
 import { describeApi } from './openapi';
 import { serveWebApp } from './web';
 
@@ -63,7 +64,7 @@ export async function createApp(settings: Settings, distDir: string): Promise<Fa
     syncThreshold: 64 * 1024,
   });
   await app.register(multipart, {
-    limits: { fileSize: limits.fileBytes, files: 3, fields: 4, fieldSize: 16 * 1024 },
+    limits: { fileSize: limits.fileBytes, files: 3, fields: 4, fieldSize: META_BYTES },
   });
   await describeApi(app);
   await serveWebApp(app, distDir);

@@ -1,17 +1,21 @@
 // Describes the API from the same schemas that validate it.
 
 import swagger from '@fastify/swagger';
-import type { Endpoint } from '@travel-memory/core';
+import { keyField, type Endpoint } from '@travel-memory/core';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
-/** Multipart bodies and raw answers are not validated as JSON, so they are described only here. */
-function withRawParts(schema: FastifySchema, { multipart, produces }: Endpoint): FastifySchema {
+/** Keys, multipart bodies and raw answers are not validated as JSON, so they are described only here. */
+function withRawParts(
+  schema: FastifySchema,
+  { keyed, multipart, produces }: Endpoint,
+): FastifySchema {
   const binary = z.string().meta({ format: 'binary' });
   const parts = Object.fromEntries(multipart?.files.map((name) => [name, binary]) ?? []);
   return {
     ...schema,
+    ...(keyed && { headers: z.object({ 'Idempotency-Key': keyField.optional() }) }),
     ...(multipart && {
       consumes: ['multipart/form-data'],
       body: z.object({ ...(multipart.meta && { meta: multipart.meta }), ...parts }),

@@ -13,8 +13,11 @@ import * as z from 'zod';
 import { memberViewer, type Rule, type Viewer } from '../access';
 import type { Context } from '../context';
 import type { Db } from '../db';
-import { notFound } from '../errors';
-import { authenticate, readCookie, type Caller } from '../sessions';
+import type { Wrapper } from '../db/transaction';
+import { found, notFound } from '../errors';
+import { authenticate, checkSession, readCookie, writeAs, type Caller } from '../sessions';
+import { listCheckFor } from './lists';
+import { keyOf, writeOnce } from './once';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -45,21 +48,39 @@ type Answer<E extends Endpoint> = E extends { produces: string }
     ? ResponseOf<E>
     : unknown;
 
-export type Route = <E extends Endpoint, Subject>(
-  endpoint: E,
-  rule: Rule<Subject>,
-  handler: (call: Call<E, Subject>) => Answer<E> | Promise<Answer<E>>,
-) => void;
+/** How a `keyed` route answers a repeat. One with no answer needs none: its rule is run again. */
+type Replay<E extends Endpoint, Ids = object> = {
+  /** Given what the route's one transaction returns, which must be the answer. */
+  idsOf?: (answer: ResponseOf<E>) => Ids;
+  /** Must check access again. `read` does, by asking a GET route about an id. */
+  answer: (
+    ids: Ids,
+    call: Omit<Call<E, unknown>, 'subject'> & {
+      read: <Reader extends Endpoint>(reader: Reader, id: string) => Promise<ResponseOf<Reader>>;
+    },
+  ) => Promise<ResponseOf<E>>;
+};
+
+export type Route = {
+  <E extends Endpoint, Subject>(
+    endpoint: E,
+    rule: Rule<Subject>,
+    handler: (call: Call<E, Subject>) => Answer<E> | Promise<Answer<E>>,
+  ): void;
+  replay: <E extends Endpoint, Ids extends object>(endpoint: E, replay: Replay<E, Ids>) => void;
+};
 
 export type Feature = (route: Route, ctx: Context) => void;
 
 const NOBODY: Caller = { userId: '', sessionId: '' };
 
-function identify(ctx: Context, request: FastifyRequest, { caller }: Rule<unknown>) {
+const admissionOf = ({ caller }: Rule<unknown>) => ({ whilePendingDeletion: caller === 'account' });
+
+function identify(ctx: Context, request: FastifyRequest, rule: Rule<unknown>) {
   const bearer = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  if (caller === 'media' && !bearer)
+  if (rule.caller === 'media' && !bearer)
     return authenticate(ctx, 'media', readCookie(request, 'media'));
-  return authenticate(ctx, 'access', bearer, { whilePendingDeletion: caller === 'account' });
+  return authenticate(ctx, 'access', bearer, admissionOf(rule));
 }
 
 function schemaOf(
@@ -81,9 +102,53 @@ function schemaOf(
   };
 }
 
-export const routeFor =
-  (app: FastifyInstance, ctx: Context): Route =>
-  (endpoint, rule, handler) => {
+type Asked = Omit<Call<Endpoint, unknown>, 'subject' | 'recheck'> & {
+  params: Record<string, string>;
+};
+
+export function routeFor(app: FastifyInstance, ctx: Context): Route {
+  const runners = new Map<Endpoint, (asked: Asked) => Promise<unknown>>();
+  const replays = new Map<Endpoint, Replay<Endpoint>>();
+
+  const route: Route = (endpoint, rule, handler) => {
+    const checkLists = endpoint.body && listCheckFor(endpoint.body);
+    const withRecheck = (asked: Asked) => ({
+      ...asked,
+      recheck: (db: Db) => rule.check(db, asked.viewer, asked.params.id ?? ''),
+    });
+
+    async function run(asked: Asked) {
+      const call = withRecheck(asked);
+      const subject = await call.recheck(ctx.db);
+      return handler(Object.assign(call, { subject }) as Parameters<typeof handler>[0]);
+    }
+    runners.set(endpoint, run);
+
+    async function replay(asked: Asked, ids: object) {
+      const call = withRecheck(asked);
+      const read = (reader: Endpoint, id: string) =>
+        found(runners.get(reader))({ ...asked, params: { id } }) as Promise<never>;
+      const custom = replays.get(endpoint);
+      return custom ? custom.answer(ids, { ...call, read }) : void (await call.recheck(ctx.db));
+    }
+
+    async function write(asked: Asked) {
+      const admission = admissionOf(rule);
+      // The body may have come long after the headers.
+      await checkSession(ctx.db, asked.sessionId, admission);
+      const make = (wrapper?: Wrapper) =>
+        writeAs(asked, () => run(asked), { ...admission, wrapper });
+      const key = endpoint.keyed && keyOf(asked.request, asked.userId);
+      if (!key) return make();
+      return writeOnce(ctx, key, {
+        make,
+        idsOf: (result) => replays.get(endpoint)?.idsOf?.(result as never) ?? {},
+        replay: (ids) => replay(asked, ids),
+      });
+    }
+
+    const respond = endpoint.method === 'GET' || rule.caller === 'anyone' ? run : write;
+
     app.route<{ Params: Record<string, string> }>({
       method: endpoint.method,
       url: `/api${endpoint.path}`,
@@ -96,26 +161,14 @@ export const routeFor =
         // No stored text holds NUL, and PostgreSQL refuses to look for one.
         if (Object.values(request.params).some((value) => value.includes('\0'))) throw notFound();
       },
+      ...(checkLists && { preValidation: async ({ body }: FastifyRequest) => checkLists(body) }),
       async handler(request, reply) {
         const { userId, sessionId } = request.caller ?? NOBODY;
         const { params, query, body } = request;
         const viewer = memberViewer(userId);
-        const recheck = (db: Db) => rule.check(db, viewer, params.id ?? '');
-        const subject = await recheck(ctx.db);
-        const call = {
-          userId,
-          sessionId,
-          viewer,
-          subject,
-          recheck,
-          params,
-          query,
-          body,
-          request,
-          reply,
-        };
         reply.header('cache-control', 'private, no-store');
-        const answer = await handler(call as Parameters<typeof handler>[0]);
+        const asked = { userId, sessionId, viewer, params, query, body, request, reply };
+        const answer = await respond(asked as Asked);
         if (endpoint.response) return answer;
         if (!endpoint.produces) return reply.code(204).send();
         if (!reply.hasHeader('content-type')) reply.type(endpoint.produces);
@@ -123,3 +176,6 @@ export const routeFor =
       },
     });
   };
+  route.replay = (endpoint, replay) => replays.set(endpoint, replay as unknown as Replay<Endpoint>);
+  return route;
+}

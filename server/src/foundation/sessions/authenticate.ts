@@ -5,6 +5,7 @@ import { HttpError, sessionEnded } from '../errors';
 import type { Purpose, Tokens } from './tokens';
 
 export type Caller = { userId: string; sessionId: string };
+export type Admission = { whilePendingDeletion?: boolean };
 
 const sessionById = prepared<{ id: string }>()((db, { id }) =>
   db
@@ -14,13 +15,11 @@ const sessionById = prepared<{ id: string }>()((db, { id }) =>
     .where('sessions.id', '=', id),
 );
 
-export async function authenticate(
-  { db, tokens }: { db: Db; tokens: Tokens },
-  purpose: Purpose,
-  token: string | undefined,
-  { whilePendingDeletion = false } = {},
+export async function checkSession(
+  db: Db,
+  sessionId: string,
+  { whilePendingDeletion = false }: Admission = {},
 ): Promise<Caller> {
-  const { sessionId } = await tokens.read(purpose, token);
   const [session] = await sessionById(db, { id: sessionId });
   if (!session) throw sessionEnded();
   if (session.status !== 'active' && !whilePendingDeletion)
@@ -30,4 +29,14 @@ export async function authenticate(
       'This account is being deleted. Cancel that to use it.',
     );
   return { userId: session.userId, sessionId };
+}
+
+export async function authenticate(
+  { db, tokens }: { db: Db; tokens: Tokens },
+  purpose: Purpose,
+  token: string | undefined,
+  admission?: Admission,
+): Promise<Caller> {
+  const { sessionId } = await tokens.read(purpose, token);
+  return checkSession(db, sessionId, admission);
 }

@@ -1,4 +1,4 @@
-export { authenticate, type Caller } from './authenticate';
+export { authenticate, checkSession, type Caller } from './authenticate';
 export { readCookie, writeCookie } from './cookies';
 export {
   endSessions,
@@ -9,3 +9,4 @@ export {
   type Grant,
 } from './lifecycle';
 export { hashPassword, passwordMatches } from './passwords';
+export { writeAs } from './writing';

@@ -1,7 +1,7 @@
 // Starting, renewing and ending sessions.
 
 import type { Context } from '../context';
-import { afterCommit, transact, type Tx } from '../db';
+import { afterCommit, hold, transact, type Tx } from '../db';
 import { sessionEnded } from '../errors';
 import { newId } from '../ids';
 import { SESSION_LIFETIME } from './tokens';
@@ -9,12 +9,9 @@ import { SESSION_LIFETIME } from './tokens';
 /** `generation` numbers the refresh token to hand out next. */
 export type Grant = { userId: string; sessionId: string; generation: number };
 
-export async function startSession(ctx: Context, userId: string): Promise<Grant> {
+export async function startSession(ctx: Context, tx: Tx, userId: string): Promise<Grant> {
   const sessionId = newId();
-  await ctx.db
-    .insertInto('sessions')
-    .values({ id: sessionId, userId, usedAt: ctx.now() })
-    .execute();
+  await tx.insertInto('sessions').values({ id: sessionId, userId, usedAt: ctx.now() }).execute();
   return { userId, sessionId, generation: 0 };
 }
 
@@ -38,8 +35,15 @@ export async function renewSession(ctx: Context, refreshToken: string | undefine
 
 type Which = { sessionId: string } | { userId: string; except?: string };
 
-/** Their sockets close too, on every node. */
+async function usersOf(tx: Tx, which: Which) {
+  if ('userId' in which) return [which.userId];
+  const sessions = tx.selectFrom('sessions').select('userId').where('id', '=', which.sessionId);
+  return (await sessions.execute()).map(({ userId }) => userId);
+}
+
+/** Waits for their writes that are under way. Their sockets close too, on every node. */
 export async function endSessions({ live }: Context, tx: Tx, which: Which) {
+  await hold(tx, { users: await usersOf(tx, which) });
   const ended = await tx
     .deleteFrom('sessions')
     .where((eb) =>

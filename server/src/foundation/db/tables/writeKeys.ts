@@ -6,7 +6,7 @@ export type WriteKeyTables = {
     keyHash: string;
     /** Signed with the key, which is not stored, so that nothing in the request can be guessed from it. */
     requestHash: string;
-    /** A JSON list. */
+    /** As JSON. */
     resultIds: string;
     createdAt: number;
   };
