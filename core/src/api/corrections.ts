@@ -6,12 +6,16 @@ import { limits } from '../limits';
 import { endpoint, pageOf } from './endpoint';
 import { idField, instantField, latField, lngField, textField } from './fields';
 import { placeSchema } from './models';
-import { photoIdsField } from './photos';
+import { localTimeField, photoIdsField } from './photos';
 
 const position = { lat: latField, lng: lngField };
 const WIDEST_SHIFT = LATEST_CAPTURE - EARLIEST_CAPTURE;
 
+/** From the answer to a correction. Undo is refused unless it is still the last of every photo. */
+const stepField = z.int().optional();
+
 const correctionSchema = z.discriminatedUnion('action', [
+  z.object({ action: z.literal('setTime'), localTime: localTimeField }),
   z.object({
     action: z.literal('shift'),
     milliseconds: z.int().min(-WIDEST_SHIFT).max(WIDEST_SHIFT),
@@ -35,12 +39,14 @@ const correctionSchema = z.discriminatedUnion('action', [
     positions: z.array(z.object(position)).max(limits.photosPerSelection),
   }),
   z.object({
-    action: z.enum(['removePlace', 'hidePlace', 'revealPlace', 'undoTime', 'undoPlace']),
+    action: z.enum(['removePlace', 'hidePlace', 'revealPlace']),
   }),
+  z.object({ action: z.literal('undoTime'), step: stepField }),
+  z.object({ action: z.literal('undoPlace'), step: stepField }),
 ]);
 export type Correction = z.infer<typeof correctionSchema>;
 
-const changedSchema = z.object({ photoIds: z.array(z.string()) });
+const changedSchema = z.object({ photoIds: z.array(z.string()), step: z.int() });
 
 const hintsSchema = z.object({
   /** Photos that arrived with their position wiped and still have none. */

@@ -18,16 +18,18 @@ export const photoDetailSchema = photoSchema.extend({
 });
 export type PhotoDetail = z.infer<typeof photoDetailSchema>;
 
+/** The time on a local clock, like `2026-05-05T08:10:00`, leaving the zone to be worked out. */
+export const localTimeField = z
+  .string()
+  .max(64)
+  .refine((text) => parseClock(text) !== null, NOT_A_CAPTURE_TIME);
+
 const photoEditSchema = z
   .object({
     caption: captionField,
     /** An instant. With an offset other than `Z`, the photo is also shown in that offset. */
     takenAt: instantField.refine((text) => isCaptureTime(Date.parse(text)), NOT_A_CAPTURE_TIME),
-    /** The time on a local clock, like `2026-05-05T08:10:00`, leaving the zone to be worked out. */
-    localTime: z
-      .string()
-      .max(64)
-      .refine((text) => parseClock(text) !== null, NOT_A_CAPTURE_TIME),
+    localTime: localTimeField,
     /** Null for both removes the place, the camera's position included. */
     lat: latField.nullable(),
     lng: lngField.nullable(),

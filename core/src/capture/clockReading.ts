@@ -14,6 +14,8 @@ export type ClockReading = (
   chosenZone?: string;
   /** Stands in for the device's zone. Only a matched camera's readings have it. */
   matchedZone?: string;
+  /** Of a correction: the step that made it, for Undo. */
+  step?: number;
 };
 
 /** An upload's `meta` with two more facts, and any correction. */

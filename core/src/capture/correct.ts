@@ -55,9 +55,13 @@ export function matchClock(cameraClock: number, reference: CaptureTime): ClockMa
 }
 
 /** An instant, not a shifted clock, so that it stays right when the trip moves on to another zone. */
-export function matchedReading(cameraClock: number, match: ClockMatch): ClockReading {
+export function matchedReading(
+  cameraClock: number,
+  match: ClockMatch & Pick<ClockReading, 'step'>,
+): ClockReading {
   return {
     instant: cameraClock - match.aheadOfUtc,
     matchedZone: fixedZone(match.utcOffsetMinutes),
+    step: match.step,
   };
 }

@@ -10,6 +10,7 @@ import { moveMisfiled, offerRefiling } from './refile';
 const timeChange = { message: 'timeChanged', undo: 'undoTime' } as const;
 const placeChange = { message: 'placeChanged', undo: 'undoPlace' } as const;
 const outcomes = {
+  setTime: timeChange,
   shift: timeChange,
   setZone: timeChange,
   dateFromNames: timeChange,

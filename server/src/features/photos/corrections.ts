@@ -5,6 +5,7 @@ import {
   datesForUndated,
   isLocated,
   isTimeGuessed,
+  parseClock,
   rezonedReading,
   shiftedReading,
   typedReading,
@@ -17,12 +18,19 @@ import type { Row, Tx } from '../../foundation/db';
 import { forbidden } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { changePhotos, patchPhotos } from './change';
+import { undoTime } from './clocks';
 import { placeColumns } from './naming';
-import { removePlace, setPlace, setTime, undoPlace, undoTime, type Patch } from './patches';
+import { removePlace, setPlace, setTime, undoablePlace, undoPlace, type Patch } from './patches';
 import { timedOf } from './times';
+import { photosOfStep } from './undo';
 
 type Photo = Row<'photos'>;
-type Request = { userId: string; photoIds: string[]; correction: Correction };
+type Request = {
+  userId: string;
+  photoIds: string[];
+  correction: Exclude<Correction, { action: 'undoTime' }>;
+  step: number;
+};
 
 async function clocksForUndated(tx: Tx, photos: Photo[], from: 'names' | 'album') {
   const guessed = photos
@@ -48,15 +56,19 @@ async function patcherFor(
   ctx: Context,
   tx: Tx,
   photos: Photo[],
-  { userId, photoIds, correction }: Request,
+  { userId, photoIds, correction, step }: Request,
 ): Promise<(photo: Photo) => Patch> {
   switch (correction.action) {
+    case 'setTime': {
+      const clock = parseClock(correction.localTime)!;
+      return (photo) => setTime(photo, typedReading(timedOf(ctx, photo), clock), step);
+    }
     case 'shift':
       return (photo) =>
-        setTime(photo, shiftedReading(timedOf(ctx, photo), correction.milliseconds));
+        setTime(photo, shiftedReading(timedOf(ctx, photo), correction.milliseconds), step);
     case 'setZone':
       return (photo) =>
-        setTime(photo, rezonedReading(timedOf(ctx, photo), correction.zone, correction.keep));
+        setTime(photo, rezonedReading(timedOf(ctx, photo), correction.zone, correction.keep), step);
     case 'dateFromNames':
     case 'dateFromAlbum': {
       const clocks = await clocksForUndated(
@@ -67,24 +79,26 @@ async function patcherFor(
       return (photo) => {
         const clock = clocks.get(photo.id);
         return typeof clock === 'number'
-          ? setTime(photo, typedReading(timedOf(ctx, photo), clock))
+          ? setTime(photo, typedReading(timedOf(ctx, photo), clock), step)
           : {};
       };
     }
-    case 'undoTime':
-      return undoTime;
     case 'setPlace': {
       const place = placeColumns(ctx, correction, correction.name);
-      return (photo) => setPlace(photo, userId, place);
+      return (photo) => setPlace(photo, userId, place, step);
     }
     case 'setEachPlace': {
       const positions = new Map(photoIds.map((id, index) => [id, correction.positions[index]]));
-      return (photo) => setPlace(photo, userId, placeColumns(ctx, positions.get(photo.id) ?? null));
+      return (photo) =>
+        setPlace(photo, userId, placeColumns(ctx, positions.get(photo.id) ?? null), step);
     }
     case 'removePlace':
       return () => removePlace(ctx);
-    case 'undoPlace':
-      return (photo) => undoPlace(ctx, photo, userId);
+    case 'undoPlace': {
+      const lastOf = (photo: Photo) => undoablePlace(photo, userId);
+      const undone = new Set(photosOfStep(photos, lastOf, correction.step));
+      return (photo) => (undone.has(photo) ? undoPlace(ctx, photo, userId) : {});
+    }
     case 'hidePlace':
     case 'revealPlace': {
       if (photos.some((photo) => photo.uploaderId !== userId))
@@ -100,8 +114,12 @@ export const correctionRoutes: Feature = (route, ctx) => {
     changePhotos(ctx, call, async (tx, { trail }) => {
       const { userId, body } = call;
       const photos = await changeablePhotos(tx, call.viewer, trail, body);
-      const patchOf = await patcherFor(ctx, tx, photos, { userId, ...body });
-      return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf) };
+      const { correction, photoIds } = body;
+      const step = trail.version;
+      if (correction.action === 'undoTime')
+        return { photoIds: await undoTime(ctx, tx, trail.id, photos, correction.step), step };
+      const patchOf = await patcherFor(ctx, tx, photos, { userId, photoIds, correction, step });
+      return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf), step };
     }),
   );
 

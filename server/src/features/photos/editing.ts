@@ -21,18 +21,29 @@ import { photoDetail } from './reading';
 import { removePhotos } from './removal';
 import { timedOf } from './times';
 
-function placePatch(ctx: Context, photo: Row<'photos'>, userId: string, edit: PhotoEdit): Patch {
+function placePatch(
+  ctx: Context,
+  photo: Row<'photos'>,
+  userId: string,
+  edit: PhotoEdit,
+  step: number,
+): Patch {
   if (edit.lat === undefined) return {};
   if (edit.lat === null) return removePlace(ctx);
   const at = positionOf(edit);
   if (!at) throw invalidField('lat', '0,0 is not a place. Send null to remove the place.');
-  return setPlace(photo, userId, placeColumns(ctx, at));
+  return setPlace(photo, userId, placeColumns(ctx, at), step);
 }
 
-function timePatch(ctx: Context, photo: Row<'photos'>, { takenAt, localTime }: PhotoEdit): Patch {
+function timePatch(
+  ctx: Context,
+  photo: Row<'photos'>,
+  { takenAt, localTime }: PhotoEdit,
+  step: number,
+): Patch {
   const clock = parseClock(localTime);
-  if (clock !== null) return setTime(photo, typedReading(timedOf(ctx, photo), clock));
-  return takenAt ? setTime(photo, instantReading(timedOf(ctx, photo), takenAt)) : {};
+  if (clock !== null) return setTime(photo, typedReading(timedOf(ctx, photo), clock), step);
+  return takenAt ? setTime(photo, instantReading(timedOf(ctx, photo), takenAt), step) : {};
 }
 
 export const editingRoutes: Feature = (route, ctx) => {
@@ -49,8 +60,8 @@ export const editingRoutes: Feature = (route, ctx) => {
   route(photosApi.editPhoto, allow.changePhoto, async (call) => {
     const { userId, body } = call;
     const edited = await changePhotos(ctx, call, async (tx, { trail, photo }) => {
-      const place = placePatch(ctx, photo, userId, body);
-      const time = timePatch(ctx, { ...photo, ...place }, body);
+      const place = placePatch(ctx, photo, userId, body, trail.version);
+      const time = timePatch(ctx, { ...photo, ...place }, body, trail.version);
       const caption = body.caption ?? photo.caption;
       await patchPhotos(ctx, tx, trail.id, [photo], () => ({ ...place, ...time, caption }));
       return call.recheck(tx);

@@ -9,7 +9,7 @@ import { handleNaming } from './naming';
 import { readingRoutes } from './reading';
 import { uploadRoute } from './upload';
 
-export { setCameraClock } from './cameras';
+export { setCameraClock } from './clocks';
 export { changePhotos } from './change';
 export { keepHomesHidden } from './homes';
 export { previewTimes, type Origin } from './recorded';

@@ -6,40 +6,41 @@ import type { Row } from '../../foundation/db';
 import { invalidField } from '../../foundation/errors';
 import { placeColumns } from './naming';
 import { correctionsOf } from './times';
+import { listText, UNDO_STEPS, type Numbered } from './undo';
 
 type Photo = Row<'photos'>;
 export type Patch = Partial<Photo>;
 
 /** A place that `by` replaced. */
-type EarlierPlace = Pick<Photo, 'lat' | 'lng' | 'placeName' | 'placePrivacy'> & { by: string };
+type EarlierPlace = Pick<Photo, 'lat' | 'lng' | 'placeName' | 'placePrivacy'> &
+  Partial<Pick<Photo, 'placeBlanked'>> &
+  Numbered & { by: string };
 
-const UNDO_STEPS = 20;
-
-const listText = (list: unknown[]) => (list.length > 0 ? JSON.stringify(list) : null);
 const earlierPlacesOf = (photo: Photo) => JSON.parse(photo.earlierPlaces ?? '[]') as EarlierPlace[];
 const history = (earlier: EarlierPlace[]): Patch => ({
   earlierPlaces: listText(earlier),
   placedBy: earlier.at(-1)?.by ?? null,
 });
 
-export function setTime(photo: Photo, reading: ClockReading): Patch {
+export function setTime(photo: Photo, reading: ClockReading, step: number): Patch {
   if (!isCaptureTime('clock' in reading ? reading.clock : reading.instant))
     throw invalidField('correction', 'This would date a photo before 1826 or after 2199.');
-  return { timeCorrections: listText([...correctionsOf(photo), reading].slice(-UNDO_STEPS)) };
+  const readings = [...correctionsOf(photo), { ...reading, step }];
+  return { timeCorrections: listText(readings.slice(-UNDO_STEPS)) };
 }
 
-export const undoTime = (photo: Photo): Patch => ({
-  timeCorrections: listText(correctionsOf(photo).slice(0, -1)),
-});
-
-export const unmatchTime = (photo: Photo): Patch => ({
-  timeCorrections: listText(correctionsOf(photo).filter((reading) => !reading.matchedZone)),
-});
-
-export function setPlace(photo: Photo, by: string, place: ReturnType<typeof placeColumns>): Patch {
-  const { lat, lng, placePrivacy } = photo;
+export function setPlace(
+  photo: Photo,
+  by: string,
+  place: ReturnType<typeof placeColumns>,
+  step: number,
+): Patch {
+  const { lat, lng, placePrivacy, placeBlanked } = photo;
   const placeName = photo.district ?? photo.placeName;
-  const earlier = [...earlierPlacesOf(photo), { lat, lng, placeName, placePrivacy, by }];
+  const earlier = [
+    ...earlierPlacesOf(photo),
+    { lat, lng, placeName, placePrivacy, placeBlanked, by, step },
+  ];
   // The first is the camera's own, and is kept however many follow.
   earlier.splice(1, earlier.length - UNDO_STEPS);
   return {
@@ -70,6 +71,7 @@ export function undoPlace(ctx: Context, photo: Photo, userId: string): Patch {
   const at: LatLng | null = isLocated(earlier) ? earlier : null;
   return {
     ...placeColumns(ctx, at, earlier.placeName),
+    placeBlanked: earlier.placeBlanked ?? 0,
     // Revealing the newer place did not reveal this one.
     placePrivacy: photo.placePrivacy === 'hidden' ? 'hidden' : earlier.placePrivacy,
     ...history(earlierPlacesOf(photo).slice(0, -1)),

@@ -62,7 +62,15 @@ export type PhotoTables = {
       withheld: Generated<number>;
     };
   /** Applies to what this person uploads to this trail from this camera. */
-  cameraClocks: ClockMatch & { trailId: string; uploaderId: string; camera: string };
+  cameraClocks: ClockMatch & {
+    trailId: string;
+    uploaderId: string;
+    camera: string;
+    /** The trail's version that made this match. */
+    step: number;
+    /** A JSON list of the matches that it replaced. */
+    earlierMatches: string | null;
+  };
   /** A picked cover (with a trail) or an avatar (without). */
   pictures: StoredImage & { ownerId: string; trailId: string | null };
 };
