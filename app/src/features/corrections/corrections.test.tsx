@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatClock, layersApi, photosApi, shownClock } from '@travel-memory/core';
 import { Button } from '../../components/controls/Button';
 import { addPhoto, makeTrail, press, renderScreen, signIn } from '../../testing';
@@ -100,4 +100,20 @@ test('points out blanked places until dismissed, and dates chat photos in one ta
   await screen.findByText('Time corrected');
   expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   expect(await times()).toEqual(['05T15:00 -240', '05T15:00 -240']);
+});
+
+test('Undo after a second clock match brings back the first', async () => {
+  const later = { ...phone, localTime: '2026-05-05T18:00:00' };
+  const times = await openTrail({ ...canon('21:03'), offsetMinutes: -240 }, phone, later);
+  for (const time of ['15:00', '18:00']) {
+    await press('Correct');
+    await press('Match this camera’s clock');
+    await press(new RegExp(`right time: Tue 5 May, ${time}`), 'radio');
+    await press('Match 1 photo');
+    await waitFor(async () => expect((await times())[0]).toBe(`05T${time} -240`));
+    await waitFor(() => expect(screen.queryByText('Match 1 photo')).toBeNull());
+  }
+  await press('Undo');
+  await screen.findByText('Correction undone');
+  expect((await times())[0]).toBe('05T15:00 -240');
 });

@@ -4,14 +4,28 @@ import { mayAddPhotos, misfiledAmong, movesOf, type MisfiledPhoto } from '@trave
 import { confirm } from '../../services/notices';
 import { reportFailure } from '../../data/action';
 import { queryClient } from '../../data/client';
-import { cachedJourney } from '../../data/journey';
+import { cachedJourney, journeyQuery } from '../../data/journey';
 import { movePhotos } from '../../data/layers';
 import { outlineQuery } from '../../data/outline';
 import { t } from '../../i18n';
 import { currentAccount } from '../../services/api';
 
-export async function moveMisfiled(misfiled: MisfiledPhoto[], end: 'from' | 'to') {
-  for (const { albumId, photoIds } of movesOf(misfiled, end)) await movePhotos(albumId, photoIds);
+/** Says whether the photos were moved. One that someone has moved elsewhere stays there. */
+export async function refile(trailId: string, misfiled: MisfiledPhoto[], end: 'from' | 'to') {
+  if (misfiled.length === 0) return true;
+  const scope = { kind: 'trail', id: trailId } as const;
+  try {
+    await queryClient.fetchQuery({ ...journeyQuery(scope), staleTime: 0 });
+    const albumIds = new Map(cachedJourney(scope)?.map(({ id, albumId }) => [id, albumId]));
+    const waiting = misfiled.filter(
+      (photo) => albumIds.get(photo.id) === photo[end === 'to' ? 'from' : 'to'],
+    );
+    for (const { albumId, photoIds } of movesOf(waiting, end)) await movePhotos(albumId, photoIds);
+    return true;
+  } catch (error) {
+    reportFailure(error, () => refile(trailId, misfiled, end));
+    return false;
+  }
 }
 
 /** Answers with the photos that the user chose to move, or null when moving them failed. */
@@ -41,14 +55,5 @@ export async function offerRefiling(
       cancelLabel: t('corrections.refile.leave'),
     }));
   if (!wanted) return [];
-
-  const move = (): Promise<MisfiledPhoto[] | null> =>
-    moveMisfiled(misfiled, 'to').then(
-      () => misfiled,
-      (error: unknown) => {
-        reportFailure(error, move);
-        return null;
-      },
-    );
-  return move();
+  return (await refile(trailId, misfiled, 'to')) ? misfiled : null;
 }

@@ -1,60 +1,65 @@
-// Makes a correction, says what it did, and offers to take it back.
+// Makes a correction: asks first where it must, says what it did, and offers to take it back.
 
 import type { Correction } from '@travel-memory/core';
-import { toast } from '../../services/notices';
+import { useCallback } from 'react';
+import { confirm, toast, type Question } from '../../services/notices';
 import { reportFailure, requireOnline, useAction } from '../../data/action';
 import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';
-import { moveMisfiled, offerRefiling } from './refile';
+import { offerRefiling, refile } from './refile';
 
-const timeChange = { message: 'timeChanged', undo: 'undoTime' } as const;
+type Action = Correction['action'];
+/** The server's answer to a correction. */
+type Made = { photoIds: string[]; step: number };
+
+/** `refiles` marks a change of clock, which can leave photos in the wrong albums. */
+const clockChange = { message: 'timeChanged', undo: 'undoTime', refiles: true } as const;
+const dating = { message: 'timeChanged', undo: 'undoTime' } as const;
 const placeChange = { message: 'placeChanged', undo: 'undoPlace' } as const;
 const outcomes = {
-  setTime: timeChange,
-  shift: timeChange,
-  setZone: timeChange,
-  dateFromNames: timeChange,
-  dateFromAlbum: timeChange,
+  setTime: clockChange,
+  shift: clockChange,
+  setZone: clockChange,
+  matchClock: clockChange,
+  dateFromNames: dating,
+  dateFromAlbum: dating,
   setPlace: placeChange,
   setEachPlace: placeChange,
-  removePlace: { message: 'placeRemoved', undo: null },
-  hidePlace: { message: 'placeHidden', undo: null },
+  removePlace: { message: 'placeRemoved' },
+  // Undoing it would show a place without asking.
+  hidePlace: { message: 'placeHidden' },
   revealPlace: { message: 'placeRevealed', undo: 'hidePlace' },
-  undoTime: { message: 'undone', undo: null },
-  undoPlace: { message: 'undone', undo: null },
-} as const satisfies Record<Correction['action'], object>;
+  undoTime: { message: 'undone' },
+  undoPlace: { message: 'undone' },
+} as const satisfies Record<Action | 'matchClock', object>;
+
+function questionFor(action: Action, count: number): Question | undefined {
+  if (action !== 'revealPlace' && action !== 'removePlace') return undefined;
+  return {
+    title: t(`corrections.ask.${action}.title`, { count }),
+    message: t(`corrections.ask.${action}.message`),
+    confirmLabel: t(`corrections.ask.${action}.confirm`),
+    destructive: action === 'removePlace',
+  };
+}
 
 /** The toast outlives the sheet that made the change, so this uses no hook. */
-function offerUndo(message: string, undo: () => Promise<unknown>) {
+export async function announce(trailId: string, made: Made, action: keyof typeof outcomes) {
+  const { photoIds, step } = made;
+  if (photoIds.length === 0) return toast(t('corrections.unchanged'));
+  const outcome = outcomes[action];
+  const text = t(`corrections.${outcome.message}`, { count: photoIds.length });
+  if (!('undo' in outcome)) return toast(text);
+  const moved = 'refiles' in outcome ? await offerRefiling(trailId, photoIds) : [];
+  if (!moved) return;
+
   const onPress = (): unknown =>
     requireOnline() &&
-    undo().then(
-      () => toast(t('corrections.undone')),
+    correctPhotos(trailId, photoIds, { action: outcome.undo, step }).then(
+      async () => (await refile(trailId, moved, 'from')) && toast(t('corrections.undone')),
       (error: unknown) => reportFailure(error, onPress),
     );
-  toast(message, { label: t('corrections.undo'), onPress });
-}
-
-/** For a change of clock, which can leave photos in the wrong albums. Undo takes back both. */
-export async function announceClock(
-  trailId: string,
-  photoIds: string[],
-  undo: () => Promise<unknown>,
-) {
-  const moved = await offerRefiling(trailId, photoIds);
-  if (!moved) return;
-  const message = t('corrections.timeChanged', { count: photoIds.length });
-  offerUndo(message, () => moveMisfiled(moved, 'from').then(undo));
-}
-
-export function announce(trailId: string, photoIds: string[], action: Correction['action']) {
-  if (photoIds.length === 0) return toast(t('corrections.unchanged'));
-  const { message, undo } = outcomes[action];
-  const text = t(`corrections.${message}`, { count: photoIds.length });
-  if (!undo) return toast(text);
-  const takeBack = () => correctPhotos(trailId, photoIds, { action: undo });
-  if (action === 'shift' || action === 'setZone') void announceClock(trailId, photoIds, takeBack);
-  else offerUndo(text, takeBack);
+  toast(text, { label: t('corrections.undo'), onPress });
 }
 
 type Request = { photoIds: string[]; correction: Correction };
@@ -62,13 +67,19 @@ type Request = { photoIds: string[]; correction: Correction };
 export function useCorrect(trailId: string, onDone?: () => void) {
   const { run, isPending } = useAction({
     mutationFn: ({ photoIds, correction }: Request) => correctPhotos(trailId, photoIds, correction),
-    onSuccess({ photoIds }, { correction }) {
+    onSuccess(made, { correction }) {
       onDone?.();
-      announce(trailId, photoIds, correction.action);
+      void announce(trailId, made, correction.action);
     },
   });
-  // A second tap would shift the times twice.
-  const correct = (photoIds: string[], correction: Correction) =>
-    void (isPending || run({ photoIds, correction }));
+  const correct = useCallback(
+    async (photoIds: string[], correction: Correction) => {
+      // A second tap would shift the times twice.
+      if (isPending || !requireOnline()) return;
+      const question = questionFor(correction.action, photoIds.length);
+      if (!question || (await confirm(question))) await run({ photoIds, correction });
+    },
+    [isPending, run],
+  );
   return { correct, isPending };
 }

@@ -2,7 +2,7 @@
 
 import { isLocated, isTimeGuessed, type CameraPhotos } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../services/notices';
+import { toast } from '../../services/notices';
 import { useAction } from '../../data/action';
 import { unmatchCameraClock, usePhoto } from '../../data/photos';
 import { useAccount } from '../../services/api';
@@ -11,7 +11,10 @@ import { idsOf, type Step, type StepProps } from './selection';
 import { useCorrect } from './useCorrect';
 
 type Direct =
-  'dateFromNames' | 'dateFromAlbum' | 'undoTime' | 'undoPlace' | 'hidePlace' | 'revealPlace';
+  | 'dateFromNames'
+  | 'dateFromAlbum'
+  | `undo${'Time' | 'Place'}`
+  | `${'hide' | 'reveal' | 'remove'}Place`;
 
 const offered = (choices: (Choice | false | undefined)[]) => choices.flatMap((each) => each || []);
 
@@ -35,6 +38,7 @@ export function useMenuChoices(
   const count = photos.length;
   const placed = photos.filter((photo) => isLocated(photo) || photo.placeHidden);
   const own = placed.filter((photo) => photo.uploaderId === userId);
+  const hidden = own.filter((photo) => photo.placeHidden);
   const guessed = photos.some(isTimeGuessed);
 
   const opens = (step: Step, icon: string): Choice => ({
@@ -47,15 +51,6 @@ export function useMenuChoices(
     icon,
     onPress: () => correct(targets, { action }),
   });
-  async function removePlace() {
-    const sure = await confirm({
-      title: t('corrections.remove.title', { count: placed.length }),
-      message: t('corrections.remove.message'),
-      confirmLabel: t('corrections.remove.confirm'),
-      destructive: true,
-    });
-    if (sure) correct(idsOf(placed), { action: 'removePlace' });
-  }
 
   return {
     caption: offered([count === 1 && opens('caption', 'text')]),
@@ -76,20 +71,18 @@ export function useMenuChoices(
     place: offered([
       opens('setPlace', 'map-marker-plus-outline'),
       placed.length < count && opens('suggestPlaces', 'map-marker-question-outline'),
-      own.some((photo) => !photo.placeHidden) && {
+      hidden.length < own.length && {
         ...does('hidePlace', 'lock-outline', idsOf(own)),
         hint: t('corrections.menu.hideHint'),
       },
-      own.some((photo) => photo.placeHidden) && {
-        ...does('revealPlace', 'lock-open-variant-outline', idsOf(own)),
+      hidden.length > 0 && {
+        ...does('revealPlace', 'lock-open-variant-outline', idsOf(hidden)),
         hint: t('corrections.menu.revealHint'),
       },
       (count === 1 ? detail?.canUndoPlace : placed.length > 0) && does('undoPlace', 'undo'),
       placed.length > 0 && {
-        label: t('corrections.menu.removePlace'),
-        icon: 'map-marker-off-outline',
+        ...does('removePlace', 'map-marker-off-outline', idsOf(placed)),
         destructive: true,
-        onPress: removePlace,
       },
     ]),
   };

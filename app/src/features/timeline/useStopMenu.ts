@@ -1,21 +1,15 @@
 // What the owner and the uploader can change about a stop.
 
-import { mayEditPhoto, type Outline, type StoryStop } from '@travel-memory/core';
+import { isLocated, mayEditPhoto, type Outline, type StoryStop } from '@travel-memory/core';
 import { useCallback } from 'react';
-import { confirm } from '../../services/notices';
 import type { MenuItem } from '../../components/controls/PopupMenu';
-import { useAction } from '../../data/action';
-import { correctPhotos } from '../../data/photos';
 import { t } from '../../i18n';
 import { useAccount } from '../../services/api';
-
-const idsOf = (photos: { id: string }[]) => photos.map(({ id }) => id);
+import { idsOf, useCorrect } from '../corrections';
 
 export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: string[]) => void) {
   const userId = useAccount().id;
-  const { run: correct } = useAction({
-    mutationFn: (request: Parameters<typeof correctPhotos>) => correctPhotos(...request),
-  });
+  const { correct } = useCorrect(outline?.trail.id ?? '');
 
   return useCallback(
     ({ photos, placeHidden }: StoryStop): MenuItem[] => {
@@ -24,27 +18,18 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
       if (editable.length === 0) return [];
       // Only its uploader knows whether a photo's place is anyone's business.
       const placed = editable.filter(
-        (photo) => photo.uploaderId === userId && (placeHidden || photo.lat !== null),
+        (photo) => photo.uploaderId === userId && (placeHidden || isLocated(photo)),
       );
-      const hide = {
-        label: t('timeline.hidePlace'),
-        icon: 'lock-outline',
-        onPress: () => correct([outline.trail.id, idsOf(placed), { action: 'hidePlace' }]),
-      };
-      const reveal = {
-        label: t('timeline.revealPlace'),
-        icon: 'lock-open-variant-outline',
-        async onPress() {
-          const sure = await confirm({
-            title: t('timeline.reveal.title'),
-            message: t('timeline.reveal.message'),
-            confirmLabel: t('timeline.reveal.confirm'),
-          });
-          if (sure) await correct([outline.trail.id, idsOf(placed), { action: 'revealPlace' }]);
+      const action = placeHidden ? 'revealPlace' : 'hidePlace';
+      const privacy = [
+        {
+          label: t(`timeline.${action}`),
+          icon: placeHidden ? 'lock-open-variant-outline' : 'lock-outline',
+          onPress: () => correct(idsOf(placed), { action }),
         },
-      };
+      ];
       return [
-        ...(placed.length > 0 ? [placeHidden ? reveal : hide] : []),
+        ...(placed.length > 0 ? privacy : []),
         {
           label: t('timeline.correct'),
           icon: 'pencil-outline',

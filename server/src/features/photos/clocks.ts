@@ -8,6 +8,7 @@ import {
   type ClockReading,
 } from '@travel-memory/core';
 import { group } from 'd3-array';
+import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
 import type { Db, Row, Tx } from '../../foundation/db';
 import { patchPhotos } from './change';
@@ -68,7 +69,9 @@ function comesFrom(match: Match | undefined, photo: Photo, reading?: ClockReadin
 
 /** For the camera's photos in the trail and its later uploads. Answers with those that changed. */
 export async function setCameraClock(ctx: Context, tx: Tx, camera: Camera, clock: ClockMatch) {
-  const { trailId } = camera;
+  const { trailId, uploaderId } = camera;
+  const clocks = tx.selectFrom('cameraClocks').where((eb) => eb.and({ trailId, uploaderId }));
+  await checkRoomBeside('cameraClocks', clocks.where('camera', '!=', camera.camera));
   const { version: step } = await tx
     .selectFrom('trails')
     .select('version')

@@ -10,9 +10,9 @@ import { photoPath } from '../../../data/pictures';
 import { QueryState } from '../../../components/states/QueryState';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useAction } from '../../../data/action';
-import { matchCameraClock, unmatchCameraClock, useCamera } from '../../../data/photos';
+import { matchCameraClock, useCamera } from '../../../data/photos';
 import type { StepProps } from '../selection';
-import { announceClock } from '../useCorrect';
+import { announce } from '../useCorrect';
 import { ClockSheet } from './ClockSheet';
 
 function split(journey: JourneyPhoto[], camera?: CameraPhotos) {
@@ -35,9 +35,9 @@ export function MatchClockStep({ trailId, photos, journey, onClose }: StepProps)
   const { own, others } = useMemo(() => split(journey, camera.data), [journey, camera.data]);
   const { run, isPending } = useAction({
     mutationFn: (ids: [photoId: string, referenceId: string]) => matchCameraClock(...ids),
-    onSuccess({ photoIds }) {
+    onSuccess(made) {
       onClose();
-      void announceClock(trailId, photoIds, () => unmatchCameraClock(first.id));
+      void announce(trailId, made, 'matchClock');
     },
   });
 

@@ -35,9 +35,9 @@ export function ShiftStep({ trailId, photos, onClose }: StepProps) {
     async onSubmit(span) {
       if (span === 0) return;
       const correction = { action: 'shift', milliseconds: sign * span } as const;
-      const { photoIds } = await correctPhotos(trailId, idsOf(photos), correction);
+      const made = await correctPhotos(trailId, idsOf(photos), correction);
       onClose();
-      announce(trailId, photoIds, 'shift');
+      void announce(trailId, made, 'shift');
     },
   });
   const span = schema.safeParse(form.values).data;

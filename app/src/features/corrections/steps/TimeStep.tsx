@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { IconButton } from '../../../components/controls/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
-import { editPhoto } from '../../../data/photos';
+import { correctPhotos } from '../../../data/photos';
 import { t as translate } from '../../../i18n';
 import type { StepProps } from '../selection';
 import { announce } from '../useCorrect';
@@ -46,9 +46,10 @@ export function TimeStep({ trailId, photos: [photo], onClose }: StepProps) {
     async onSubmit({ date, time }) {
       // An untouched time keeps its seconds, and with them its turn in a burst.
       const clock = time === shown.slice(11, 16) ? shown.slice(11) : time;
-      await editPhoto(photo.id, { localTime: `${date}T${clock}` });
+      const localTime = `${date}T${clock}`;
+      const made = await correctPhotos(trailId, [photo.id], { action: 'setTime', localTime });
       onClose();
-      announce(trailId, [photo.id], 'shift');
+      void announce(trailId, made, 'setTime');
     },
   });
   const { date, time } = form.values;
