@@ -29,6 +29,7 @@ start_postgres() {
   sh -c "$pg_ctl start -o '-p $port -h 127.0.0.1 -k $services/postgres -c max_connections=300'"
   postgres_url="postgres://postgres@127.0.0.1:$port/postgres"
   export TEST_DATABASE_RESTART="$pg_ctl restart -m fast"
+  export TEST_DATABASE_PID_FILE="$services/postgres/postmaster.pid"
 }
 
 start_seaweedfs() {
@@ -47,6 +48,7 @@ start_seaweedfs() {
       -volume.max=200 -volume.minFreeSpace=50MiB "${flags[@]}" >log 2>&1
   ) &
   weed_pid=$!
+  export TEST_S3_PID=$weed_pid
   disown
   curl -s -o /dev/null --noproxy '*' --retry 90 --retry-delay 1 --retry-connrefused "$TEST_S3_ENDPOINT" ||
     { tail "$services/seaweedfs/log"; return 1; }

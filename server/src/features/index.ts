@@ -8,8 +8,8 @@ import { deletion } from './deletion';
 import { feed } from './feed';
 import { filing } from './filing';
 import { gpx } from './gpx';
-import { journeys } from './journeys';
 import { invites } from './invites';
+import { journeys } from './journeys';
 import { layers } from './layers';
 import { notifications } from './notifications';
 import { offline } from './offline';
@@ -18,6 +18,7 @@ import { photos } from './photos';
 import { pictures } from './pictures';
 import { placeSearch } from './placeSearch';
 import { reactions } from './reactions';
+import { repeats } from './repeats';
 import { routePictures } from './routePictures';
 import { search } from './search';
 import { system } from './system';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   pictures,
   placeSearch,
   reactions,
+  repeats,
   routePictures,
   search,
   system,

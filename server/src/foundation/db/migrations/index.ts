@@ -18,6 +18,7 @@ import { commentNotices } from './0015-comment-notices';
 import { unseenBlocks } from './0015-unseen-blocks';
 import { writeKeys } from './0016-write-keys';
 import { cancellations } from './0017-cancellations';
+import { nearPlaces } from './0018-near-places';
 import { clockSteps } from './0020-clock-steps';
 import type { Migration } from './builder';
 
@@ -40,5 +41,6 @@ export const migrations: Record<string, Migration> = {
   '0015-unseen-blocks': unseenBlocks,
   '0016-write-keys': writeKeys,
   '0017-cancellations': cancellations,
+  '0018-near-places': nearPlaces,
   '0020-clock-steps': clockSteps,
 };
