@@ -29,6 +29,7 @@ const project = (platform) => ({
     '<rootDir>/src/testing/hermes.js',
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/src/testing/nativeModules.js',
+    '<rootDir>/src/testing/gestures.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/eachTest.ts'],
 });

@@ -2,63 +2,38 @@
 
 import type { JourneyPhoto } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet } from 'react-native';
-import { formatDateTime } from '../../services/format';
+import { StyleSheet, View } from 'react-native';
 import { Picture } from '../../components/pictures/Picture';
 import { photoPath } from '../../data/pictures';
-import type { Motion } from './motion';
+import { formatDateTime } from '../../services/format';
 import { fitted, type Size } from './zoom';
 
-type Props = {
-  photo: JourneyPhoto;
-  stage: Size;
-  slot: number;
-  /** Only the photo in view moves with the fingers. */
-  motion?: Motion['values'];
-};
+type Props = { photo: JourneyPhoto; stage: Size; inView: boolean };
 
-export function Slide({ photo, stage, slot, motion }: Props) {
+export function Slide({ photo, stage, inView }: Props) {
   const { t } = useTranslation();
   const time = formatDateTime(photo.takenAt, photo.utcOffsetMinutes);
-  const transform = motion
-    ? [
-        { translateX: motion.x },
-        { translateY: motion.y },
-        { translateY: motion.pull },
-        { scale: motion.scale },
-      ]
-    : [];
   return (
-    <Animated.View
-      aria-hidden={!motion}
-      style={[styles.slide, stage, { transform: [{ translateX: slot * stage.width }] }]}>
-      <Animated.View
-        testID={motion && 'photo-in-view'}
-        style={[fitted(photo, stage), { transform }]}>
-        <Picture
-          path={photoPath(photo.id, 'thumb')}
-          color={photo.color}
-          transition={0}
-          style={StyleSheet.absoluteFill}
-        />
-        <Picture
-          path={photoPath(photo.id, 'image')}
-          label={photo.caption || t('viewer.photo', { time })}
-          priority={motion ? 'high' : 'low'}
-          loading="eager"
-          allowDownscaling={false}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
-    </Animated.View>
+    <View
+      testID={inView ? 'photo-in-view' : undefined}
+      style={[styles.photo, fitted(photo, stage)]}>
+      <Picture
+        path={photoPath(photo.id, 'thumb')}
+        color={photo.color}
+        transition={0}
+        style={StyleSheet.absoluteFill}
+      />
+      <Picture
+        path={photoPath(photo.id, 'image')}
+        label={photo.caption || t('viewer.photo', { time })}
+        priority={inView ? 'high' : 'low'}
+        loading="eager"
+        allowDownscaling={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  slide: {
-    position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
-});
+/** Or a browser would start dragging the image out of the page. */
+const styles = StyleSheet.create({ photo: { pointerEvents: 'none' } });
