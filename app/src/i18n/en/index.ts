@@ -8,6 +8,7 @@ import common from './common.json';
 import corrections from './corrections.json';
 import explore from './explore.json';
 import filing from './filing.json';
+import homes from './homes.json';
 import layers from './layers.json';
 import map from './map.json';
 import notifications from './notifications.json';
@@ -29,6 +30,7 @@ export const translation = {
   corrections,
   explore,
   filing,
+  homes,
   layers,
   map,
   notifications,
