@@ -19,7 +19,8 @@ export function ConversationRow({ conversation }: Props) {
   const colors = useColors();
   const go = useGo();
   const quiet = { color: colors.onSurfaceVariant };
-  const preview = lastSenderId === other?.id ? lastText : t('chat.youSaid', { text: lastText });
+  const mine = lastText !== null && lastSenderId !== other?.id;
+  const preview = mine ? t('chat.youSaid', { text: lastText }) : (lastText ?? t('chat.noneLeft'));
 
   return (
     <TouchableRipple role="button" onPress={() => go.navigate('Conversation', { id })}>

@@ -5,9 +5,9 @@ import { focusManager } from '@tanstack/react-query';
 import { limits } from '@travel-memory/core';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { IconButton } from '../../components/controls/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import { Composer } from '../../components/forms/Composer';
 import { QueryState } from '../../components/states/QueryState';
 import { Screen } from '../../components/frame/Screen';
@@ -53,7 +53,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const name = other === null ? t('chat.deletedUser') : (other?.displayName ?? t('chat.title'));
 
   const inFront = useAppInFront();
-  const seen = useIsFocused() && inFront;
+  const [atNewest, setAtNewest] = useState(true);
+  const toNewest = () => list.current?.scrollToOffset({ offset: 0 });
+  const seen = useIsFocused() && inFront && atNewest;
   const newestId = messages.data?.[0]?.id;
   useEffect(() => {
     if (seen && unread && newestId) markConversationRead(id, newestId);
@@ -73,15 +75,26 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
         )
       }>
       <QueryState query={conversation}>
-        {() => (
+        {(data) => (
           <>
-            <MessageList ref={list} query={messages} unsent={unsent} otherName={name} />
-            {other ? (
-              <MessageBox
-                key={id}
-                id={id}
-                onSent={() => list.current?.scrollToOffset({ offset: 0 })}
+            <View style={styles.fill}>
+              <MessageList
+                ref={list}
+                conversation={data}
+                query={messages}
+                unsent={unsent}
+                onAtNewest={setAtNewest}
               />
+              {unread && !atNewest && (
+                <View style={styles.jump}>
+                  <Button mode="contained" icon="arrow-down" onPress={toNewest}>
+                    {t('chat.newMessage')}
+                  </Button>
+                </View>
+              )}
+            </View>
+            {other ? (
+              <MessageBox key={id} id={id} onSent={toNewest} />
             ) : (
               <Text
                 variant="bodyMedium"
@@ -97,5 +110,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  jump: { position: 'absolute', bottom: 8, alignSelf: 'center' },
   closed: { textAlign: 'center', padding: 16 },
 });

@@ -1,9 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { chatApi, notificationsApi, settingsApi } from '@travel-memory/core';
-import { press, renderScreen, setOffline, shows, signIn, signUp } from '../../testing';
+import { signOutWarnings } from '../../services/api';
+import { failNext, press, renderScreen, setOffline, shows, signIn, signUp } from '../../testing';
 import { LiveHost } from '../notifications';
 import { ConversationScreen } from './ConversationScreen';
 import { MessagesScreen } from './MessagesScreen';
+import { connectChat } from './outbox';
 
 const type = async (text: string) =>
   userEvent.paste(await screen.findByPlaceholderText('Message'), text);
@@ -69,6 +71,7 @@ test('what is written with the socket down stays pending through a restart, and 
   setOffline(true);
   await write('In a tunnel');
   await shows('Pending');
+  expect(signOutWarnings()).toEqual([expect.stringMatching(/^One message has not been sent/)]);
   await press('Retry');
   await shows(/You are offline. Try this again/);
   unmount();
@@ -78,6 +81,7 @@ test('what is written with the socket down stays pending through a restart, and 
   expect(await screen.findByLabelText(/^You: In a tunnel, \d\d:\d\d$/)).toBeOnTheScreen();
   expect(screen.queryByText('Pending')).toBeNull();
   expect(await stored()).toEqual(['In a tunnel']);
+  expect(signOutWarnings()).toEqual([]);
 });
 
 test('with a deleted user only one’s own messages are left, and there is nowhere to write', async () => {
@@ -90,4 +94,62 @@ test('with a deleted user only one’s own messages are left, and there is nowhe
   await shows('Mine');
   expect(screen.queryByText('Theirs')).toBeNull();
   expect(screen.queryByPlaceholderText('Message')).toBeNull();
+});
+
+test('a deleted user who had no answer is neither quoted nor greeted', async () => {
+  const { ken, id, say } = await pair();
+  await say(ken, 'Theirs');
+  await ken.call(settingsApi.requestDeletion, { body: { handle: ken.handle } });
+  const { unmount } = renderScreen(MessagesScreen, 'Messages');
+  await shows('No messages left');
+  expect(screen.queryByText(/You:/)).toBeNull();
+  unmount();
+  renderScreen(ConversationScreen, 'Conversation', { id });
+  await shows('No messages left');
+  expect(screen.queryByText(/Say hello/)).toBeNull();
+});
+
+test('a message that timed out holds back the next, also when the next is retried', async () => {
+  const { id, stored } = await pair();
+  const emitted: string[] = [];
+  const emitWithAck = async (_event, { text }) => {
+    emitted.push(text);
+    throw new Error('timed out');
+  };
+  const silent = { connected: true, on: jest.fn(), timeout: () => ({ emitWithAck }) };
+  const disconnect = connectChat(silent as never);
+  renderScreen(ConversationScreen, 'Conversation', { id });
+  await write('First');
+  await write('Second');
+  const retryNewest = async () => {
+    await waitFor(() => expect(screen.getAllByText('Pending')).toHaveLength(2));
+    await userEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]!);
+  };
+  failNext(chatApi.sendMessage, 500);
+  await retryNewest();
+  await retryNewest();
+  await waitFor(async () => expect(await stored()).toEqual(['Second', 'First']));
+  expect(emitted).toEqual(['First', 'First']);
+  disconnect();
+});
+
+test('a message that arrives while scrolled up stays unread until it is in view', async () => {
+  const { mara, ken, id, say } = await pair();
+  await say(mara, 'Where next?');
+  renderScreen(live(ConversationScreen), 'Conversation', { id });
+  const unread = async () => (await mara.call(notificationsApi.getUnread)).conversations;
+  const scrollTo = async (y: number) =>
+    fireEvent.scroll(await screen.findByTestId('messages'), {
+      nativeEvent: {
+        contentOffset: { y },
+        contentSize: { height: 2000, width: 390 },
+        layoutMeasurement: { height: 600, width: 390 },
+      },
+    });
+  await scrollTo(400);
+  await say(ken, 'Kyoto');
+  await shows('New message');
+  expect(await unread()).toBe(1);
+  await scrollTo(0);
+  await waitFor(async () => expect(await unread()).toBe(0));
 });

@@ -19,7 +19,7 @@ function whosePhotos(shares: Share[]) {
 }
 
 export function deletionQuestion(title: string, contents: Contents, userId: string): Question {
-  const { subTrailCount, albumCount, photoCount, uploaders } = contents;
+  const { subTrailCount, albumCount, photoCount, withheldPhotoCount, uploaders } = contents;
   const things = [
     subTrailCount > 0 && t('layers.subTrails', { count: subTrailCount }),
     albumCount > 0 && t('layers.albums', { count: albumCount }),
@@ -31,12 +31,14 @@ export function deletionQuestion(title: string, contents: Contents, userId: stri
       count,
     })),
   );
+  const paragraphs = [
+    things.length > 0 && t('layers.deletion.takes', { things: listOf(things) }),
+    whose,
+    withheldPhotoCount > 0 && t('people.withheldPhotos', { count: withheldPhotoCount }),
+  ].filter(Boolean);
   return {
     title: t('layers.deletion.title', { title }),
-    message:
-      things.length === 0
-        ? t('layers.deletion.empty')
-        : `${t('layers.deletion.takes', { things: listOf(things) })}\n\n${whose}`.trim(),
+    message: paragraphs.join('\n\n') || t('layers.deletion.empty'),
     confirmLabel: t('common.delete'),
     destructive: true,
   };

@@ -1,7 +1,9 @@
-// The people whom the user has blocked, each with a way to undo it.
+// The people whom the user has blocked, each with a way to undo it, and blocking by handle.
 
 import type { Person } from '@travel-memory/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/states/EmptyState';
 import { toast } from '../../services/notices';
@@ -9,17 +11,29 @@ import { PagedList } from '../../components/lists/PagedList';
 import { PersonRow } from '../../components/lists/PersonRow';
 import { Screen } from '../../components/frame/Screen';
 import { useBlocked, useSetBlocked } from '../../data/people';
+import { BlockByHandle } from './BlockByHandle';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation();
+  const blocked = useBlocked();
+  const [adding, setAdding] = useState(false);
   const blocking = useSetBlocked();
   const unblock = async ({ id, displayName: name }: Person) => {
     if (await blocking.run({ id, blocked: false })) toast(t('settings.unblocked', { name }));
   };
   return (
-    <Screen title={t('settings.blocked')}>
+    <Screen
+      title={t('settings.blocked')}
+      footer={
+        <View style={styles.footer}>
+          <Button mode="outlined" icon="cancel" onPress={() => setAdding(true)}>
+            {t('people.blockByHandle')}
+          </Button>
+        </View>
+      }>
+      {adding && <BlockByHandle onBlocked={blocked.refetch} onDismiss={() => setAdding(false)} />}
       <PagedList
-        query={useBlocked()}
+        query={blocked}
         renderItem={({ item }) => (
           <PersonRow
             person={item}
@@ -44,3 +58,7 @@ export function BlockedUsersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { padding: 12, alignItems: 'center' },
+});

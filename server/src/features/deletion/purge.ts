@@ -10,8 +10,7 @@ import { eraseNotifications } from '../../foundation/live/notify';
 import { removeTrail } from '../layers';
 import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';
-import { applyWithholding, claimTrail } from '../../foundation/summaries';
-import { holdWithTrails } from '../../foundation/summaries/withholding';
+import { applyWithholding, claimTrail, holdWithTrails } from '../../foundation/summaries';
 
 const ERASE_DELETED = 'erase-deleted';
 
