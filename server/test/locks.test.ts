@@ -116,15 +116,16 @@ describe.runIf(process.env.TEST_DATABASE_URL)('no deadlock, not even a retried o
       },
       async (me, other) => {
         await send(me, 'PUT', `/trails/${me.trail.id}/cover`, await uploadForm());
-        await send(me, 'PATCH', '/me', { handle: `${me.handle}_${other.handle.slice(-2)}` });
-        await send(me, 'PATCH', '/me', { handle: me.handle });
+        if (me === leaver) return;
+        for (const handle of [other.handle, `new_${me.handle}`, me.handle])
+          await send(me, 'PATCH', '/me', { handle });
       },
     ];
     const turns = all.flatMap((me) =>
       all.flatMap((other) => (other === me ? [] : deeds.map((deed) => () => deed(me, other)))),
     );
     async function leaveAndReturn() {
-      await send(leaver, 'DELETE', '/me', { handle: leaver.handle });
+      await leaver.delete('/me', { handle: leaver.handle });
       await leaver.renew();
       await send(leaver, 'POST', '/me/cancel-deletion');
     }

@@ -2,9 +2,9 @@
 
 import { chatApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
-import { invalidField } from '../../foundation/errors';
+import { found, invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { pageOfConversations, pageOfMessages, readConversation } from './read';
+import { messageView, pageOfConversations, pageOfMessages, readConversation } from './read';
 import { receiveMessages } from './socket';
 import { markRead, openConversation, sendMessage } from './write';
 
@@ -33,6 +33,16 @@ export const chat: Feature = (route, ctx) => {
   route(chatApi.sendMessage, allow.inConversation, ({ userId, params, body }) =>
     sendMessage(ctx, userId, { ...body, conversationId: params.id }),
   );
+
+  route.replay(chatApi.sendMessage, {
+    idsOf: ({ id }) => ({ id }),
+    async answer({ id }, { recheck }) {
+      await recheck(db);
+      return messageView(
+        found(await db.selectFrom('messages').selectAll().where('id', '=', id).executeTakeFirst()),
+      );
+    },
+  });
 
   route(chatApi.markRead, allow.inConversation, ({ userId, params, body }) =>
     markRead(ctx, userId, params.id, body.messageId),

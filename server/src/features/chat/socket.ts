@@ -3,21 +3,18 @@
 import { outgoingMessageSchema, type SendAnswer } from '@travel-memory/core';
 import type { FastifyError } from 'fastify';
 import type { Context } from '../../foundation/context';
-import { sessionEnded } from '../../foundation/errors';
 import { invalidInput, toHttpError } from '../../foundation/http';
 import type { LiveSocket } from '../../foundation/live';
+import { writeAs } from '../../foundation/sessions';
 import { sendMessage } from './write';
 
 async function answerTo(ctx: Context, socket: LiveSocket, sent: unknown): Promise<SendAnswer> {
   try {
-    const session = ctx.db
-      .selectFrom('sessions')
-      .select('id')
-      .where('id', '=', socket.data.sessionId);
-    if (!(await session.executeTakeFirst())) throw sessionEnded();
     const { data, error } = outgoingMessageSchema.safeParse(sent);
     if (error) throw invalidInput(error.issues);
-    return { message: await sendMessage(ctx, socket.data.userId, data) };
+    return {
+      message: await writeAs(socket.data, () => sendMessage(ctx, socket.data.userId, data)),
+    };
   } catch (err) {
     const { status, code, message, fields } = toHttpError(err as FastifyError);
     if (status >= 500) ctx.log.error({ err }, message);

@@ -6,8 +6,7 @@ import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
 import { HttpError, invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { notify, personChanged } from '../../foundation/live';
-import { eraseNotifications } from '../../foundation/live/notify';
+import { eraseNotifications, notify, personChanged } from '../../foundation/live';
 import { holdUser } from '../people';
 import { endSessions, writeCookie } from '../../foundation/sessions';
 import { applyWithholding } from '../../foundation/summaries';
@@ -45,7 +44,7 @@ async function setLeaving(tx: Tx, userId: string, deletionRequestedAt: number | 
 export const deletion: Feature = (route, ctx) => {
   route(settingsApi.requestDeletion, allow.member, async ({ userId, body, reply }) => {
     await transact(ctx.db, async (tx) => {
-      if ((await holdUser(ctx, tx, userId)).handle !== body.handle)
+      if ((await holdUser(tx, userId)).handle !== body.handle)
         throw invalidField('handle', 'This is not your handle');
       await warnContributors(ctx, tx, userId);
       await setLeaving(tx, userId, ctx.now());
@@ -57,7 +56,7 @@ export const deletion: Feature = (route, ctx) => {
 
   route(settingsApi.cancelDeletion, allow.anyAccount, ({ userId }) =>
     transact(ctx.db, async (tx) => {
-      const { deletionRequestedAt } = await holdUser(ctx, tx, userId);
+      const { deletionRequestedAt } = await holdUser(tx, userId);
       if (deletionRequestedAt !== null) {
         // The purge may already have begun, and half an account cannot be restored.
         if (isDue(ctx, deletionRequestedAt)) {

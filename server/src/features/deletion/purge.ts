@@ -6,7 +6,7 @@ import { DAY, limits } from '@travel-memory/core';
 import { sql } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
-import { eraseNotifications } from '../../foundation/live/notify';
+import { eraseNotifications } from '../../foundation/live';
 import { removeTrail } from '../layers';
 import { keepHomesHidden, removePhotos } from '../photos';
 import { removePictures } from '../pictures';

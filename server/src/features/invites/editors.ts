@@ -2,7 +2,7 @@
 
 import type { Context } from '../../foundation/context';
 import type { Db, Tx } from '../../foundation/db';
-import { noticesChanged } from '../../foundation/live/notify';
+import { noticesChanged } from '../../foundation/live';
 import { claimTrail } from '../../foundation/summaries';
 
 export async function coEditorIds(db: Db, trailId: string) {

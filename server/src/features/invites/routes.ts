@@ -6,7 +6,7 @@ import { chunksOf, type Row, type Tx } from '../../foundation/db';
 import { HttpError } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { keepHomesHidden, removePhotos } from '../photos';
-import { noticesChanged } from '../../foundation/live/notify';
+import { noticesChanged } from '../../foundation/live';
 import { changeTrail, claimTrail } from '../../foundation/summaries';
 import { unseat } from './editors';
 import { sendInvite } from './send';

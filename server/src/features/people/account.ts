@@ -11,13 +11,13 @@ import { receivePicture, removePictures } from '../pictures';
 import { endSessions, hashPassword, passwordMatches } from '../../foundation/sessions';
 import { accountOf, accountView, searchTextOf } from '../../foundation/views';
 
-export async function holdUser(_: Context, tx: Tx, id: string) {
+export async function holdUser(tx: Tx, id: string) {
   await hold(tx, { users: [id] });
   return tx.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 async function replaceAvatar(ctx: Context, tx: Tx, userId: string, avatarId: string | null) {
-  const before = await holdUser(ctx, tx, userId);
+  const before = await holdUser(tx, userId);
   await tx.updateTable('users').set({ avatarId }).where('id', '=', userId).execute();
   await removePictures(ctx, tx, [before.avatarId]);
   personChanged(tx, userId);
@@ -28,7 +28,16 @@ export const ownAccount: Feature = (route, ctx) => {
 
   route(settingsApi.editProfile, allow.member, ({ userId, body }) =>
     transact(db, async (tx) => {
-      const user = { ...(await holdUser(ctx, tx, userId)), ...body };
+      // Two people who take each other's handles would each wait for the other to give theirs up.
+      if (body.handle) {
+        const holders = await tx
+          .selectFrom('users')
+          .select('id')
+          .where('handle', '=', body.handle)
+          .execute();
+        await hold(tx, { users: holders.map(({ id }) => id) });
+      }
+      const user = { ...(await holdUser(tx, userId)), ...body };
       await tx
         .updateTable('users')
         .set({ ...body, searchText: searchTextOf(user) })

@@ -5,8 +5,7 @@ import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
 import type { Tx } from '../../foundation/db';
 import { endCoEditing } from '../invites';
-import { notify, tiesChanged } from '../../foundation/live';
-import { noticesChanged } from '../../foundation/live/notify';
+import { noticesChanged, notify, tiesChanged } from '../../foundation/live';
 import { applyWithholding } from '../../foundation/summaries';
 
 const setMutual = (tx: Tx, followerId: string, followeeId: string, mutual: number) =>

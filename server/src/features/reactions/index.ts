@@ -6,8 +6,7 @@ import { hold, readPage, transact, type Db, type Row, type Tx } from '../../foun
 import { found } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { newId } from '../../foundation/ids';
-import { notify, reactionsChanged } from '../../foundation/live';
-import { noticesChanged } from '../../foundation/live/notify';
+import { noticesChanged, notify, reactionsChanged } from '../../foundation/live';
 import { recountReactions } from '../../foundation/summaries';
 import { isoTime, peopleById } from '../../foundation/views';
 
@@ -30,7 +29,7 @@ export const reactions: Feature = (route, ctx) => {
   const { db } = ctx;
 
   /** Holds the trail while `work` runs, so that the counts include every concurrent reaction. */
-  const react = <Result>(
+  const react = <Result extends object | void>(
     { userId, subject: { trail }, recheck }: InTrail,
     work: (tx: Tx, trail: Row<'trails'>) => Promise<Result>,
   ) =>
@@ -39,7 +38,7 @@ export const reactions: Feature = (route, ctx) => {
       await recheck(tx);
       const result = await work(tx, trail);
       reactionsChanged(tx, trail.id);
-      return { result, ...(await recountReactions(tx, trail.id)) };
+      return { ...result, ...(await recountReactions(tx, trail.id)) };
     });
 
   route(reactionsApi.like, allow.viewTrail, async (call) => {
@@ -91,7 +90,7 @@ export const reactions: Feature = (route, ctx) => {
   route(reactionsApi.postComment, allow.viewTrail, async (call) => {
     const { userId, body } = call;
     await ctx.throttle('comment', userId);
-    const { result } = await react(call, async (tx, trail) => {
+    const comment = await react(call, async (tx, trail) => {
       const key = { authorId: userId, trailId: trail.id, clientId: body.clientId ?? newId() };
       const earlier = await tx
         .selectFrom('comments')
@@ -99,7 +98,7 @@ export const reactions: Feature = (route, ctx) => {
         .where((eb) => eb.and(key))
         .executeTakeFirst();
       if (earlier) return earlier;
-      const comment = await tx
+      const posted = await tx
         .insertInto('comments')
         .values({ ...key, id: newId(), text: body.text, createdAt: ctx.now() })
         .returningAll()
@@ -107,12 +106,25 @@ export const reactions: Feature = (route, ctx) => {
       await notify(ctx, tx, [trail.ownerId], {
         type: 'comment',
         actorId: userId,
-        commentId: comment.id,
+        commentId: posted.id,
         ...about(trail),
       });
-      return comment;
+      return posted;
     });
-    return commentView(result, await peopleById(db, [userId]));
+    return commentView(comment, await peopleById(db, [userId]));
+  });
+
+  route.replay(reactionsApi.postComment, {
+    idsOf: ({ id }) => ({ id }),
+    async answer({ id }, { userId, recheck }) {
+      await recheck(db);
+      const row = await db
+        .selectFrom('comments')
+        .selectAll()
+        .where((eb) => eb.and({ id, withheld: 0 }))
+        .executeTakeFirst();
+      return commentView(found(row), await peopleById(db, [userId]));
+    },
   });
 
   route(reactionsApi.deleteComment, allow.deleteComment, (call) =>

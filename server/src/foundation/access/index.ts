@@ -21,7 +21,7 @@ export {
   contributors,
   notBlocked,
 } from './conditions';
-export { changeablePhotos } from './photos';
+export { changeablePhotos, checkSelection, type Selection } from './photos';
 export { followsOwner, isInFeed, isListable } from './feed';
 export type { Checked } from './layers';
 export { conversationsOf, notificationsOf } from './people';

@@ -1,3 +1,3 @@
 export { personChanged, reactionsChanged, tiesChanged, trailChanged } from './changes';
-export { notify } from './notify';
+export { eraseNotifications, noticesChanged, notify } from './notify';
 export type { LiveSocket } from './server';

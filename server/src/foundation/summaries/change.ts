@@ -2,7 +2,7 @@
 
 import { sql } from 'kysely';
 import type { Context } from '../context';
-import { transact, type Row, type Tx } from '../db';
+import { hold, transact, type Row, type Tx } from '../db';
 import { found } from '../errors';
 import { trailChanged } from '../live';
 
@@ -12,6 +12,7 @@ import { trailChanged } from '../live';
  * also moves it up the feed.
  */
 export async function claimTrail(tx: Tx, trailId: string, at?: number) {
+  await hold(tx, { trails: [trailId] });
   const trail = await tx
     .updateTable('trails')
     .set((eb) => ({
