@@ -32,6 +32,8 @@ const layoutSchema = z.array(z.union([savedSubTrail, newSubTrail])).refine((subT
 }, 'Name each sub-trail once');
 export type Layout = z.infer<typeof layoutSchema>;
 
+const addedLayersSchema = z.object({ clientId: clientIdField, subTrails: layoutSchema });
+
 const previewMetaSchema = uploadMetaSchema.pick({
   localTime: true,
   offsetMinutes: true,
@@ -94,7 +96,20 @@ export const filingApi = {
     method: 'POST',
     path: '/trails/:id/layers',
     summary: 'Add sub-trails and albums among the saved ones. Repeating it makes nothing twice',
-    body: z.object({ clientId: clientIdField, subTrails: layoutSchema }),
+    body: addedLayersSchema,
     response: filedTrailSchema,
+  }),
+  cancelLayers: endpoint({
+    method: 'POST',
+    path: '/trails/:id/layers/cancel',
+    summary: 'Take back that request, given again: its layers go if they are still empty',
+    body: addedLayersSchema,
+  }),
+  cancelRequests: endpoint({
+    method: 'POST',
+    path: '/cancellations',
+    summary:
+      'Take back your uploads and new trails by `clientId`, whether they have arrived or arrive later. A trail that has been changed since stays',
+    body: z.object({ clientIds: z.array(clientIdField).min(1).max(limits.photosPerPreview) }),
   }),
 };

@@ -15,6 +15,14 @@ export const table: RoleTable = {
     expect: editors,
     request: (w) => ({ id: w.trail.id, body: { clocks: [] } }),
   },
+  'POST /cancellations': {
+    expect: anyMember,
+    request: () => ({ body: { clientIds: ['two'] } }),
+  },
+  'POST /trails/:id/layers/cancel': {
+    expect: ownerOnly,
+    request: (w) => ({ id: w.trail.id, body: { clientId: 'two', subTrails } }),
+  },
   'POST /trails/:id/layers': {
     expect: ownerOnly,
     request: (w) => ({ id: w.trail.id, body: { clientId: 'one', subTrails } }),

@@ -2,12 +2,14 @@
 
 import { filingApi, type CameraClock } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
-import { transact, type Tx } from '../../foundation/db';
+import { idsFor, refuseCancelled, trailOfRequest } from '../../foundation/clientIds';
+import { hold, transact, type Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
 import { insertTrail } from '../layers';
 import { changePhotos, setCameraClock } from '../photos';
 import { changeTrail } from '../../foundation/summaries';
-import { idsFor, makeLayers } from './layers';
+import { cancelRoutes } from './cancel';
+import { makeLayers } from './layers';
 import { previewPhotos } from './preview';
 
 export const filing: Feature = (route, ctx) => {
@@ -22,25 +24,18 @@ export const filing: Feature = (route, ctx) => {
     return { photos: await previewPhotos(ctx, { trailId, uploaderId: userId, clocks }, photos) };
   });
 
-  route(filingApi.createTrailWithLayers, allow.member, async ({ userId, body }) => {
-    const { clientId, subTrails, clocks = [], ...fields } = body;
-    const idAt = idsFor(userId, clientId);
-    const id = idAt();
-    try {
-      return await transact(ctx.db, async (tx) => {
+  route(filingApi.createTrailWithLayers, allow.member, ({ userId, body }) =>
+    transact(ctx.db, async (tx) => {
+      const { clientId, subTrails, clocks = [], ...fields } = body;
+      const { id, made } = await trailOfRequest(tx, userId, clientId);
+      if (made) await hold(tx, { trails: [id] });
+      else {
         await insertTrail(ctx, tx, userId, { id, ...fields });
         await setClocks(tx, id, userId, clocks);
-        return makeLayers(ctx, tx, id, subTrails, idAt);
-      });
-    } catch (error) {
-      // A repeat fails on the trail's id, also when both requests arrive at once.
-      const made = ctx.db.selectFrom('trails').select('id').where('id', '=', id);
-      if (!(await made.where('ownerId', '=', userId).executeTakeFirst())) throw error;
-      return changeTrail(ctx, id, (tx) => makeLayers(ctx, tx, id, subTrails, idAt), {
-        quiet: true,
-      });
-    }
-  });
+      }
+      return makeLayers(ctx, tx, id, subTrails, idsFor(userId, clientId));
+    }),
+  );
 
   route(filingApi.setCameraClocks, allow.editTrail, (call) =>
     changePhotos(ctx, call, (tx, { trail }) =>
@@ -48,9 +43,12 @@ export const filing: Feature = (route, ctx) => {
     ),
   );
 
-  route(filingApi.addLayers, allow.ownTrail, ({ subject: { trail }, body }) =>
-    changeTrail(ctx, trail.id, (tx) =>
-      makeLayers(ctx, tx, trail.id, body.subTrails, idsFor(trail.id, body.clientId)),
-    ),
+  route(filingApi.addLayers, allow.ownTrail, ({ userId, subject: { trail }, body }) =>
+    changeTrail(ctx, trail.id, async (tx) => {
+      await refuseCancelled(tx, userId, body.clientId);
+      return makeLayers(ctx, tx, trail.id, body.subTrails, idsFor(trail.id, body.clientId));
+    }),
   );
+
+  cancelRoutes(route, ctx);
 };

@@ -1,24 +1,14 @@
 // Makes the new sub-trails and albums of a layout, each in its place among the saved ones.
 
-import { createHash } from 'node:crypto';
 import { weave, type FiledTrail, type Layout } from '@travel-memory/core';
+import type { IdAt } from '../../foundation/clientIds';
 import type { Context } from '../../foundation/context';
 import type { Tx } from '../../foundation/db';
 import { notFound } from '../../foundation/errors';
 import { insertAlbums, insertSubTrails } from '../layers';
 
-type IdAt = (...position: number[]) => string;
 type Listed = { key: string; saved: boolean; title: string };
 type Table = 'subTrails' | 'albums';
-
-/** Ids follow from the request's `clientId`, so a repeat names the layers that it made before. */
-export const idsFor =
-  (scopeId: string, clientId: string): IdAt =>
-  (...position) =>
-    createHash('sha256')
-      .update(JSON.stringify([scopeId, clientId, position]))
-      .digest('base64url')
-      .slice(0, 12);
 
 /** A saved layer that is not among those of this trail is gone, or someone else's. */
 function listed(

@@ -2,6 +2,7 @@
 
 import { layersApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
+import { trailOfRequest } from '../../foundation/clientIds';
 import { transact } from '../../foundation/db';
 import { found } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
@@ -14,8 +15,11 @@ import type { Subject } from './subject';
 export const basicRoutes: Feature = (route, ctx) => {
   const { db } = ctx;
 
-  route(layersApi.createTrail, allow.member, ({ userId, body }) =>
-    transact(db, async (tx) => trailView(tx, userId, await insertTrail(ctx, tx, userId, body))),
+  route(layersApi.createTrail, allow.member, ({ userId, body: { clientId, ...fields } }) =>
+    transact(db, async (tx) => {
+      const { id, made } = clientId ? await trailOfRequest(tx, userId, clientId) : {};
+      return trailView(tx, userId, made ?? (await insertTrail(ctx, tx, userId, { id, ...fields })));
+    }),
   );
 
   route(layersApi.createSubTrail, allow.ownTrail, ({ subject, body }) =>
