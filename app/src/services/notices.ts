@@ -2,6 +2,7 @@
 
 import { SECOND } from '@travel-memory/core';
 import { create } from 'zustand';
+import { signedInUserId, useSession } from './api/session';
 
 type ToastAction = { label: string; onPress: () => unknown };
 
@@ -20,10 +21,11 @@ type State = {
   question?: Question & { answer: (confirmed: boolean) => void };
   /** Only the last host draws, since a sheet covers whatever is beneath it. */
   hosts: string[];
-  footerHeight: number;
+  /** The heights of whatever stays at the bottom of the open screen. */
+  footers: Record<string, number>;
 };
 
-export const useNotices = create<State>(() => ({ hosts: [], footerHeight: 0 }));
+export const useNotices = create<State>(() => ({ hosts: [], footers: {} }));
 
 let toasts = 0;
 
@@ -42,3 +44,10 @@ export function confirm(question: Question): Promise<boolean> {
     useNotices.setState({ question: { ...question, answer } });
   });
 }
+
+// The next person to sign in must not be offered this one's Retry or Undo.
+useSession.subscribe((now, before) => {
+  if (!signedInUserId(before) || signedInUserId(now) === signedInUserId(before)) return;
+  useNotices.getState().question?.answer(false);
+  useNotices.setState({ toast: undefined });
+});

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { IconButton } from '../controls/Button';
+import { Footer } from '../frame/Footer';
 import { sendKey } from './sendKey';
 
 type Props = {
@@ -27,7 +28,7 @@ export function Composer({ label, value, limit, busy, onChange, onSend }: Props)
   const send = () => void (ready && onSend(text));
 
   return (
-    <View style={[styles.frame, { borderColor: colors.outlineVariant }]}>
+    <Footer style={[styles.frame, { borderColor: colors.outlineVariant }]}>
       {length > limit && (
         <Text role="alert" variant="bodySmall" style={[styles.note, { color: colors.error }]}>
           {t('chat.tooLong', { count: length - limit })}
@@ -70,7 +71,7 @@ export function Composer({ label, value, limit, busy, onChange, onSend }: Props)
           onPress={send}
         />
       </View>
-    </View>
+    </Footer>
   );
 }
 

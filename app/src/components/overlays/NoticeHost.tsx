@@ -10,10 +10,15 @@ import { TAB_BAR_HEIGHT, useWide } from '../frame/layout';
 import { useNotices, type Toast } from '../../services/notices';
 import { Overlay } from './Overlay';
 
-function ToastBar({ toast }: { toast: Toast }) {
+/** `clearance` is the room to leave beneath the toast, in place of the screen's footer and the tabs. */
+type Props = { clearance?: number };
+
+function ToastBar({ toast, clearance }: Props & { toast: Toast }) {
   // A sheet that opens or closes draws the toast anew, which must not give it more time.
   const [remaining] = useState(() => Math.max(0, toast.endsAt - Date.now()));
-  const bottom = useNotices((state) => state.footerHeight) + (useWide() ? 0 : TAB_BAR_HEIGHT);
+  const footer = useNotices(({ footers }) => Math.max(0, ...Object.values(footers)));
+  const tabs = useWide() ? 0 : TAB_BAR_HEIGHT;
+  const bottom = clearance ?? footer + tabs;
   const dismiss = () => {
     // The action may have put up the next message already.
     if (useNotices.getState().toast === toast) useNotices.setState({ toast: undefined });
@@ -63,7 +68,7 @@ function QuestionDialog() {
   );
 }
 
-export function NoticeHost() {
+export function NoticeHost({ clearance }: Props) {
   const id = useId();
   const toast = useNotices((state) => state.toast);
   const onTop = useNotices((state) => state.hosts[state.hosts.length - 1] === id);
@@ -77,7 +82,7 @@ export function NoticeHost() {
   return (
     onTop && (
       <>
-        {toast && <ToastBar key={toast.id} toast={toast} />}
+        {toast && <ToastBar key={toast.id} toast={toast} clearance={clearance} />}
         <QuestionDialog />
       </>
     )

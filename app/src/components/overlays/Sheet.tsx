@@ -1,6 +1,6 @@
 // A panel over the screen: up from the bottom on a phone, and in the middle of a wide screen.
 
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Portal, Text } from 'react-native-paper';
@@ -26,11 +26,14 @@ export function Sheet({ visible, title, onDismiss, footer, tall, children }: Pro
   const colors = useColors();
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [top, setTop] = useState(0);
   if (!visible) return null;
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <Portal.Host>
         <View
+          onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
           style={[
             styles.sheet,
             wide ? styles.centred : { paddingBottom: bottom },
@@ -50,10 +53,17 @@ export function Sheet({ visible, title, onDismiss, footer, tall, children }: Pro
               {children}
             </ScrollView>
           )}
-          {!!footer && <View style={styles.footer}>{footer}</View>}
+          {!!footer && (
+            <View
+              style={styles.footer}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              {footer}
+            </View>
+          )}
         </View>
       </Portal.Host>
-      <NoticeHost />
+      {/* A centred sheet has as much room beneath it as above. */}
+      <NoticeHost clearance={footer ? footerHeight + (wide ? top : 0) : 0} />
     </Overlay>
   );
 }
