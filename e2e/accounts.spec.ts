@@ -93,6 +93,25 @@ test('a session outlives its access token, and an ended one keeps the draft', as
   await expect(page.getByLabel('Title')).toHaveValue('Coast week');
 });
 
+test('after a session ends, the next person finds none of its screens or drafts', async ({
+  open,
+  server,
+}) => {
+  const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
+  const page = await open(mara, '/edit/trail');
+  await page.getByLabel('Title').fill('Coast week');
+  await endSessionsAt(page, server, '**/api/trails');
+  await page.getByLabel('Title').press('Enter');
+  await page.getByLabel('Email').fill(ken.email);
+  await page.getByLabel('Password').fill(ken.password);
+  await button(page, 'Sign in').click();
+
+  await expect(tab(page, 'Explore')).toBeVisible();
+  await expect(page).toHaveURL('/');
+  await expect(page.getByLabel('Title')).toHaveCount(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Coast week');
+});
+
 test('signing out ends the session in every tab of the browser', async ({
   open,
   context,

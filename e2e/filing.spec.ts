@@ -83,6 +83,8 @@ test('edits outlast another batch and a reload, and a lost answer makes no secon
   await expect(page.getByText('6 photos so far, the last taken Wed 6 May, 10:00')).toBeVisible();
   await page.reload();
   await expect(album(page, 'Cliff path', 3)).toBeVisible();
+  await button(page, /^Who can see .*: Private$/).click();
+  await page.getByRole('radio', { name: /^Friends/ }).click();
 
   await page.route('**/api/filing/trails', (route) => route.fetch().then(() => route.abort()), {
     times: 1,
@@ -100,6 +102,39 @@ test('edits outlast another batch and a reload, and a lost answer makes no secon
   expect(await mara.all(`/users/${mara.id}/trails`)).toMatchObject([
     { title: 'Coast week', visibility: 'friends' },
   ]);
+});
+
+test('waiting photos are announced clear of the message box, and Discard takes back a lost Create', async ({
+  server,
+  open,
+}) => {
+  const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
+  const trails = () => mara.all(`/users/${mara.id}/trails`);
+  const page = await open(mara, `/users/${ken.id}`);
+  await button(page, 'Message').click();
+  const box = page.getByRole('textbox', { name: 'Message' });
+  await expect(box).toBeVisible();
+  const chat = page.url();
+
+  await page.goto('/create');
+  await pickFiles(button(page, /^From photos/), await shots(GENOA, '05-03', 2));
+  await page.route('**/api/filing/trails', (route) => route.fetch().then(() => route.abort()));
+  await button(page, 'Create trail and upload').click();
+  await expect(page.getByText('The server did not confirm this')).toBeVisible();
+  expect(await trails()).toHaveLength(1);
+
+  await page.goto(chat);
+  const toast = page.getByRole('alert').filter({ hasText: '2 photos are waiting for albums' });
+  const boxTop = (await box.boundingBox())!.y;
+  const bottom = () => toast.boundingBox().then((bar) => bar!.y + bar!.height);
+  await expect.poll(bottom).toBeLessThan(boxTop);
+  await button(page, 'Review').click();
+  await button(page, /^Discard/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Discard/ })
+    .click();
+  await expect.poll(trails).toEqual([]);
 });
 
 test('photos added to a trail offline are kept, and filed on reconnect', async ({

@@ -201,9 +201,11 @@ test('a form keeps its draft through a reload, and its picked cover too when the
   const page = await open(mara, '/edit/trail');
   const title = page.getByRole('textbox', { name: 'Title' });
   await title.fill('Coast week');
-  await page.getByRole('radio', { name: /^Public/ }).click();
+  await page.getByRole('radio', { name: /^Friends/ }).click();
   await page.reload();
   await expect(title).toHaveValue('Coast week');
+  await expect(page.getByText('Restored what you had not saved.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^Private/ })).toBeChecked();
 
   await button(page, 'Change cover').click();
   await pickFiles(
@@ -223,6 +225,6 @@ test('a form keeps its draft through a reload, and its picked cover too when the
   await expect(page.getByRole('heading', { name: 'Coast week' })).toBeVisible();
   await mara.renew();
   expect(await mara.all(`/users/${mara.id}/trails`)).toMatchObject([
-    { visibility: 'public', photoCount: 0, cover: { kind: 'picture' } },
+    { visibility: 'private', photoCount: 0, cover: { kind: 'picture' } },
   ]);
 });

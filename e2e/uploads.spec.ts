@@ -239,6 +239,39 @@ test('an upload whose answer is lost is sent again, and stored once', async ({
   expect(await photos()).toHaveLength(1);
 });
 
+test('a photo that the server already has is absent once cancelled, offline and over a reload', async ({
+  scene: { page, photos },
+  context,
+}) => {
+  const session = await context.newCDPSession(page);
+  session.on('Fetch.requestPaused', ({ requestId, request }) => {
+    if (request.method !== 'POST') void session.send('Fetch.continueRequest', { requestId });
+  });
+  await session.send('Fetch.enable', {
+    patterns: [{ urlPattern: '*/api/albums/*/photos', requestStage: 'Response' }],
+  });
+  const [again, other] = [await shots(1), await shots(1, '06')];
+  await add(page, [...again, ...other]);
+  await expect.poll(photos).toHaveLength(2);
+  const first = (await photos())[0].id;
+
+  await context.route('**/api/cancellations', (route) => route.abort());
+  await context.setOffline(true);
+  for (const name of ['IMG_050.jpg', 'IMG_060.jpg'])
+    await page.getByRole('button', { name: `Cancel ${name}` }).click();
+  await add(page, again);
+  await expect(page.getByText('Queued')).toBeVisible();
+  await session.send('Fetch.disable');
+  await context.setOffline(false);
+  await page.reload();
+  await expect(row(page, 'IMG_050.jpg')).toBeVisible();
+  await context.unroute('**/api/cancellations');
+
+  await expect(page.getByText('1 photo added')).toBeVisible();
+  expect(await photos()).toMatchObject([{ takenAt: expect.stringContaining('2026-05-05') }]);
+  expect((await photos())[0].id).not.toBe(first);
+});
+
 test('a photo shows its progress and can be cancelled, and a refused one retried', async ({
   scene: { page, photos },
 }) => {

@@ -8,13 +8,14 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useSession } from '../services/api';
+import { currentAccount, useSession } from '../services/api';
 import { isGateScreen, pathTo, screenAt, screenIn, stateAt, type State } from './paths';
 import { isTabRoot, tabOf } from './tabs';
 
 export const navigator = createNavigationContainerRef<ParamListBase>();
 
-let destination: { path: string; state: State | NavigationState } | undefined;
+/** A link is for whoever signs in. The screens of an ended session are `onlyFor` its account. */
+let destination: { path: string; state: State | NavigationState; onlyFor?: string } | undefined;
 
 /** The screen that stands between the user and the app, if any. */
 export function gateOf({ status, account }: ReturnType<typeof useSession.getState>) {
@@ -25,12 +26,17 @@ export function gateOf({ status, account }: ReturnType<typeof useSession.getStat
 useSession.subscribe((now, before) => {
   if (before.status !== 'signedIn' || now.status === 'signedIn') return;
   const state = now.status === 'expired' && navigator.isReady() && navigator.getRootState();
-  destination = state && !gateOf(before) ? { path: pathTo(screenIn(state)), state } : undefined;
+  destination =
+    state && !gateOf(before)
+      ? { path: pathTo(screenIn(state)), state, onlyFor: before.account?.id }
+      : undefined;
 });
 
 /** Once the gate has opened. */
 export function resumeJourney() {
-  if (destination && navigator.isReady()) navigator.resetRoot(destination.state);
+  const { id } = currentAccount();
+  if (destination && (destination.onlyFor ?? id) === id && navigator.isReady())
+    navigator.resetRoot(destination.state);
   destination = undefined;
 }
 

@@ -1,6 +1,6 @@
 // Keeps what is being typed on the device until it is saved.
 
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { clearDraft, loadDraft, saveDraft } from '../../services/drafts';
 
 /** `value` is undefined while there is nothing worth keeping. What was kept is given to `restore`. */
@@ -9,19 +9,14 @@ export function useDraft<Value>(
   value: Value | undefined,
   restore: (value: Value) => unknown,
 ) {
-  const latest = useRef({ value, restore });
   const stored = useRef(false);
-  useEffect(() => {
-    latest.current = { value, restore };
-  });
+  const text = JSON.stringify(value) as string | undefined;
+  const onLoaded = useEffectEvent((draft: Value) => value === undefined && restore(draft));
 
   useEffect(() => {
     if (!name) return;
     let current = true;
-    void loadDraft<Value>(name).then((draft) => {
-      if (current && draft !== undefined && latest.current.value === undefined)
-        latest.current.restore(draft);
-    });
+    void loadDraft<Value>(name).then((draft) => current && draft !== undefined && onLoaded(draft));
     return () => {
       current = false;
       stored.current = false;
@@ -30,8 +25,8 @@ export function useDraft<Value>(
 
   useEffect(() => {
     if (!name) return;
-    if (value !== undefined) void saveDraft(name, value);
+    if (text !== undefined) void saveDraft(name, JSON.parse(text));
     else if (stored.current) void clearDraft(name);
-    stored.current = value !== undefined;
-  }, [name, value]);
+    stored.current = text !== undefined;
+  }, [name, text]);
 }

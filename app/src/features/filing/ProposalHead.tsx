@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { FilterButton, OutlinedButton } from '../../components/controls/FilterButton';
+import { RestoredNotice } from '../../components/forms/RestoredNotice';
 import { useShort } from '../../components/frame/layout';
 import { Tap } from '../../components/controls/Tap';
 import { useColors } from '../../theme';
 import { ClockHints } from './cards/ClockHints';
 import { TripBanner } from './cards/TripBanner';
 import { UndatedHint } from './cards/UndatedHint';
-import type { Draft } from './draft';
+import { AS_PROPOSED, type Draft } from './draft';
 import type { Edits } from './edits';
 import { AudienceButton } from './sheets/AudienceButton';
 import type { Editing } from './sheets/EditSheet';
@@ -34,7 +35,7 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
   const { t } = useTranslation();
   const colors = useColors();
   const short = useShort();
-  const { change } = state.choices;
+  const { change, restored } = state.choices;
   const isNew = !state.trail;
   const { photos } = proposal;
   const latest = photos.findLast(isDated);
@@ -83,7 +84,13 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
             />
           )}
           {isNew && (
-            <AudienceButton value={draft.audience} onChange={(audience) => change({ audience })} />
+            <AudienceButton
+              value={state.audience}
+              onChange={state.chooseAudience}
+              photos={photos}
+              hiddenIds={draft.hiddenIds}
+              onHiddenChange={(hiddenIds) => change({ hiddenIds })}
+            />
           )}
           <OutlinedButton
             icon="image-plus"
@@ -93,6 +100,7 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
           </OutlinedButton>
         </View>
       )}
+      {onEdit && restored && <RestoredNotice onDiscard={() => change(AS_PROPOSED)} />}
       {latest && (
         <Text aria-live="polite" variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
           {t('filing.proposal.lastTaken', {

@@ -4,46 +4,35 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/controls/Button';
 import { joined } from '../../services/format';
-import { confirm } from '../../services/notices';
 import { Screen } from '../../components/frame/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 
-import { discardItems, DropZone, usePhotoPicker, useShowsQueue } from '../uploads';
+import { DropZone, usePhotoPicker, useShowsQueue } from '../uploads';
 import { RefusedFiles } from './cards/RefusedFiles';
 import { FinishBar } from './FinishBar';
 import { ProposalEditor } from './ProposalEditor';
 
+import { useDiscard } from './useDiscard';
 import { useFinish } from './useFinish';
 import { useProposal } from './useProposal';
 import { Waiting } from './Waiting';
 import { countOf, periodOf } from './words';
 
-export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
+export function ProposalScreen({ route }: ScreenProps<'Proposal'>) {
   const { t } = useTranslation();
 
   const pick = usePhotoPicker();
   const { trailId, subTrailId } = route.params ?? {};
   const state = useProposal(trailId, subTrailId);
   const finish = useFinish(state, subTrailId);
+  const discard = useDiscard(state);
   useShowsQueue(true);
 
   const { draftId, items, usable, proposal, trail, gone } = state;
-  const { draft } = state.choices;
+  const { draft, undo, change } = state.choices;
   const shown = !gone && draft && proposal;
   const sent = !!draft?.attempt || finish.isPending;
   const pickMore = () => pick({ draftId });
-
-  async function discard() {
-    const sure = await confirm({
-      title: t('filing.edit.discardTitle', { count: usable.length || items.length }),
-      message: t('filing.edit.discardMessage'),
-      confirmLabel: t('filing.edit.discard'),
-      destructive: true,
-    });
-    if (!sure) return;
-    await Promise.all([discardItems(items.map(({ id }) => id)), state.choices.clear()]);
-    if (navigation.canGoBack()) navigation.goBack();
-  }
 
   const addTitle = trail
     ? t('filing.proposal.addTitle', { title: trail.title })
@@ -59,12 +48,8 @@ export function ProposalScreen({ route, navigation }: ScreenProps<'Proposal'>) {
       loading={state.busy}
       actions={
         <>
-          {shown && draft.undo && !sent && (
-            <IconButton
-              icon="undo"
-              label={t('filing.edit.undo')}
-              onPress={() => state.choices.change({ ...draft.undo, undo: null })}
-            />
+          {undo && !gone && !sent && (
+            <IconButton icon="undo" label={t('filing.edit.undo')} onPress={() => change(undo)} />
           )}
           {items.length > 0 && (
             <IconButton

@@ -11,11 +11,11 @@ export type Edits = ReturnType<typeof editsOf>;
 
 export function editsOf(
   proposal: ShownProposal,
-  { plan, grouping, clocks, covers, trustedCameras }: Draft,
+  { plan, grouping, clocks, covers, trustedCameras, leftOutIds }: Draft,
   change: (changes: Partial<Draft>) => Promise<void>,
 ) {
   const undoably = (changes: Undoable) =>
-    change({ ...changes, undo: { plan, grouping, clocks, covers } });
+    change({ ...changes, undo: { plan, grouping, clocks, covers, leftOutIds } });
   const edited = (edit: PlanEdit) => ({
     plan: editPlan(proposal.plan, edit),
     grouping: proposal.grouping,
@@ -31,6 +31,7 @@ export function editsOf(
       };
       if (!plan || (await confirm(question))) await undoably({ grouping: next, plan: null });
     },
+    leaveOut: (ids: string[]) => undoably({ leftOutIds: [...leftOutIds, ...ids] }),
     setCover: (layer: CoveredLayer, photoId?: string) =>
       undoably({ covers: chooseCover(covers, layer, photoId) }),
     /** Earlier edits stay, and the camera's photos are filed around them by their new times. */

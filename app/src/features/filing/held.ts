@@ -1,16 +1,13 @@
 // Photos that the upload queue holds until they are filed, by the draft that they belong to.
 
+import { groups } from 'd3-array';
 import type { Routes } from '../../navigation/routes';
 import { NEW_TRAIL_DRAFT, useQueue, type QueueItem } from '../uploads';
 
 export function useHeldPhotos(): [draftId: string, items: QueueItem[]][] {
-  const drafts = new Map<string, QueueItem[]>();
-  for (const item of useQueue()) {
-    if (!('draftId' in item.destination)) continue;
-    const { draftId } = item.destination;
-    if (!drafts.get(draftId)?.push(item)) drafts.set(draftId, [item]);
-  }
-  return [...drafts];
+  const draftOf = ({ destination }: QueueItem) =>
+    'draftId' in destination ? destination.draftId : '';
+  return groups(useQueue().filter(draftOf), draftOf);
 }
 
 export const proposalParams = (draftId: string): Routes['Proposal'] =>

@@ -1,5 +1,6 @@
 // The last tap: makes the layers, hands the photos to the upload queue and opens the timeline.
 
+import { useRoute } from '@react-navigation/native';
 import { coversByPhoto, layoutOf, type FiledTrail } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { useAction } from '../../data/action';
@@ -8,12 +9,17 @@ import { saveLayers, type LayersRequest } from '../../data/filing';
 import { useGo } from '../../navigation/routes';
 import { ApiError, hasStatus } from '../../services/api';
 import { trustCameras } from '../corrections';
-import { settled } from '../sharing';
-import { fileItems } from '../uploads';
+import { settled, type Audience } from '../sharing';
+import { discardItems, fileItems } from '../uploads';
 import type { Attempt, Draft } from './draft';
 import type { ProposalState, ShownProposal } from './useProposal';
 
-function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Attempt {
+function attemptOf(
+  proposal: ShownProposal,
+  draft: Draft,
+  audience: Audience,
+  trailId?: string,
+): Attempt {
   const [clientId, subTrails] = [randomUUID(), layoutOf(proposal)];
   const { clocks } = draft;
   const request: LayersRequest = trailId
@@ -23,7 +29,7 @@ function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Att
           clientId,
           title: draft.title?.trim() || proposal.title,
           clocks,
-          ...settled(draft.audience),
+          ...settled(audience),
           subTrails: subTrails.filter((subTrail) => 'title' in subTrail),
         },
       };
@@ -33,8 +39,10 @@ function attemptOf(proposal: ShownProposal, draft: Draft, trailId?: string): Att
   return { request, photoIds, covers: coversByPhoto(draft.covers, proposal, !trailId) };
 }
 
-export function useFinish({ proposal, choices, items, trail }: ProposalState, subTrailId?: string) {
+export function useFinish(state: ProposalState, subTrailId?: string) {
+  const { proposal, choices, audience, items, trail } = state;
   const go = useGo();
+  const { key } = useRoute();
 
   /** Null when no answer came. The screen then offers the one way to try again. */
   async function makeLayers(attempt: Attempt): Promise<FiledTrail | null> {
@@ -53,7 +61,7 @@ export function useFinish({ proposal, choices, items, trail }: ProposalState, su
 
   async function finish() {
     const draft = choices.current();
-    const attempt = draft.attempt ?? (proposal && attemptOf(proposal, draft, trail?.id));
+    const attempt = draft.attempt ?? (proposal && attemptOf(proposal, draft, audience, trail?.id));
     if (!attempt) return;
     const made = await makeLayers(attempt);
     if (!made) return;
@@ -68,11 +76,18 @@ export function useFinish({ proposal, choices, items, trail }: ProposalState, su
     const refused = items
       .filter(({ state }) => state === 'failed')
       .map(({ id }) => [id, filed[0]?.[1]]);
-    await fileItems(Object.fromEntries([...refused, ...filed]), attempt.covers);
+    const hidden = new Set(draft.hiddenIds);
+    await discardItems(draft.leftOutIds);
+    await fileItems(Object.fromEntries([...refused, ...filed]), (id) => ({
+      coverOf: attempt.covers?.[id],
+      hidePlace: hidden.has(id) || undefined,
+    }));
     await trustCameras(trailId, draft.trustedCameras);
     await choices.clear();
     void refreshContent();
 
+    // After Back, there is no screen of this proposal to replace.
+    if (!go.getState().routes.some((open) => open.key === key)) return;
     if (!attempt.request.trailId) go.replace('Trail', { id: trailId });
     else if (subTrailId) go.popTo('SubTrail', { id: subTrailId });
     else go.popTo('Trail', { id: trailId });

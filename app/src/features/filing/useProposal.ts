@@ -8,13 +8,14 @@ import {
   doubtedCameras,
   NEW_TRAIL,
 } from '@travel-memory/core';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { toast } from '../../services/notices';
 import { usePlacedPhotos } from '../../data/filing';
 import { journeyQuery } from '../../data/journey';
 import { outlineQuery } from '../../data/outline';
 import { t } from '../../i18n';
 import { hasStatus, useAccount } from '../../services/api';
+import { audienceOf, type Audience } from '../sharing';
 import { discardItems, NEW_TRAIL_DRAFT, useQueue, useQueueLoaded } from '../uploads';
 import { useFilingDraft } from './draft';
 import { repeatsIn } from './held';
@@ -36,15 +37,19 @@ function useTarget(trailId?: string, subTrailId?: string) {
 
 export function useProposal(trailId?: string, subTrailId?: string) {
   const draftId = trailId ?? NEW_TRAIL_DRAFT;
-  const items = useQueue({ draftId });
+  const held = useQueue({ draftId });
   const queueLoaded = useQueueLoaded();
-  const choices = useFilingDraft(draftId, items);
+  const choices = useFilingDraft(draftId, held);
+  const leftOut = new Set(choices.draft?.leftOutIds);
+  const items = held.filter(({ id }) => !leftOut.has(id));
+  // Never part of the draft: it is chosen anew each time that the proposal is opened.
+  const [audience, setAudience] = useState(() => audienceOf());
   const { target, gone, trail, queries } = useTarget(trailId, subTrailId);
 
   const usable = items.filter(({ state }) => state !== 'failed');
   const read = usable.filter(({ state }) => state !== 'reading');
   const allRead = read.length === usable.length;
-  const repeats = allRead ? repeatsIn(read).join() : '';
+  const repeats = allRead && choices.draft ? repeatsIn(read).join() : '';
   useEffect(() => {
     if (!repeats) return;
     const ids = repeats.split(',');
@@ -59,11 +64,11 @@ export function useProposal(trailId?: string, subTrailId?: string) {
     !!clocks && allRead && !repeats && !gone,
   );
   // The items change as each is read and resized, which is no reason to arrange them again.
-  const heldIds = usable.map(({ id }) => id).join();
+  const usableIds = usable.map(({ id }) => id).join();
   const photos = useMemo(() => {
-    const held = new Set(heldIds.split(','));
-    return placed.data?.photos.filter(({ id }) => held.has(id)).sort(byDateKnown) ?? [];
-  }, [placed.data, heldIds]);
+    const ids = new Set(usableIds.split(','));
+    return placed.data?.photos.filter(({ id }) => ids.has(id)).sort(byDateKnown) ?? [];
+  }, [placed.data, usableIds]);
 
   const ready = !!choices.draft && photos.length > 0;
   const result = useMemo(() => {
@@ -79,6 +84,13 @@ export function useProposal(trailId?: string, subTrailId?: string) {
     trail,
     gone,
     choices,
+    audience,
+    chooseAudience(chosen: Audience) {
+      setAudience(chosen);
+      void choices.change({ undo: null });
+    },
+    /** With those that are left out. */
+    held,
     items,
     usable,
     readCount: read.length,

@@ -7,8 +7,9 @@ import { Text } from 'react-native-paper';
 import { Button } from '../../components/controls/Button';
 import { confirm } from '../../services/notices';
 import { Screen } from '../../components/frame/Screen';
+import { RestoredNotice } from '../../components/forms/RestoredNotice';
 import { TextField } from '../../components/forms/TextField';
-import { audienceOf, FooterButton, VisibilityPicker } from '../sharing';
+import { FooterButton, VisibilityPicker } from '../sharing';
 import { CoverField } from './CoverField';
 import { useLayerForm, type Subject } from './useLayerForm';
 
@@ -17,8 +18,7 @@ type Props = Subject & { title: string };
 export function LayerForm({ title, ...subject }: Props) {
   const { t } = useTranslation();
   const { kind, layer, parent } = subject;
-  const { form, picture, changed, chooseCover, discard } = useLayerForm(subject);
-  const trail = layer && 'visibility' in layer ? layer : undefined;
+  const { form, picture, changed, restored, chooseCover, discard } = useLayerForm(subject);
 
   async function askToDiscard() {
     const confirmLabel = t('layers.form.discard');
@@ -32,12 +32,20 @@ export function LayerForm({ title, ...subject }: Props) {
       subtitle={parent && t('layers.form.inside', { title: parent.title })}
       scroll
       padded
-      actions={changed && <Button onPress={askToDiscard}>{t('layers.form.discard')}</Button>}
+      actions={
+        changed &&
+        !restored && (
+          <Button disabled={form.isSubmitting} onPress={askToDiscard}>
+            {t('layers.form.discard')}
+          </Button>
+        )
+      }
       footer={
         <FooterButton busy={form.isSubmitting} onPress={form.submitForm}>
           {layer ? t('common.save') : t(`layers.create.${kind}`)}
         </FooterButton>
       }>
+      {restored && <RestoredNotice onDiscard={discard} />}
       <View style={styles.words}>
         <TextField
           form={form}
@@ -69,7 +77,8 @@ export function LayerForm({ title, ...subject }: Props) {
             {t('sharing.whoCanSee')}
           </Text>
           <VisibilityPicker
-            value={form.values.audience ?? audienceOf(trail)}
+            trailId={layer?.id}
+            value={form.values.audience}
             onChange={(audience) => form.setFieldValue('audience', audience)}
           />
         </>

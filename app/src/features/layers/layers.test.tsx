@@ -57,7 +57,7 @@ describe('the form', () => {
     await waitFor(() => expect(navigations).toMatchObject([{ name: 'Trail' }]));
     expect((await outlineOf(mara, navigations[0].params)).trail).toMatchObject({
       title: 'Coast week',
-      visibility: 'friends',
+      visibility: 'private',
     });
   });
 

@@ -1,26 +1,33 @@
 // The values of the form for a layer, their draft, and what saving them does.
 
-import { newLayerSchema, type Layer, type Scope, type Trail } from '@travel-memory/core';
+import {
+  newLayerSchema,
+  type Layer,
+  type Scope,
+  type Trail,
+  type TrailEdit,
+} from '@travel-memory/core';
 import { useState } from 'react';
 import { toast } from '../../services/notices';
 import { useForm } from '../../components/forms/useForm';
 import { createLayer, editLayer, setCoverPicture } from '../../data/layers';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
-import { messageOf } from '../../services/api';
-import { settled, type Audience } from '../sharing';
+import { hasStatus, messageOf } from '../../services/api';
+import { audienceOf, settled, type Audience } from '../sharing';
+import { cancelUnansweredTrail, createTrail } from './newTrail';
 import { usePickedCover, type PickedPicture } from './usePickedCover';
 import { screenOf } from './words';
 
 /** With `layer` the form edits it. Otherwise it makes a new one, inside `parent` if there is one. */
 export type Subject = { kind: Scope['kind']; layer?: Layer | Trail; parent?: Layer };
 
-/** What is left undefined has not been touched, so an old draft cannot undo a later change to it. */
 type Values = {
   title: string;
   description: string;
+  /** Undefined until a cover is chosen. */
   coverPhotoId?: string | null;
-  audience?: Audience;
+  audience: Audience;
 };
 
 /** The layer is saved by now, so a failure must not keep the form open to make a second one. */
@@ -39,35 +46,49 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
   const go = useGo();
   const draft = `layer:${kind}:${layer?.id ?? `new:${parent?.id ?? ''}`}`;
   const [picture, setPicture] = usePickedCover(draft);
-  const [initialValues] = useState<Values>({
+  const [pictureOnOpening] = useState(picture);
+  const isNewTrail = kind === 'trail' && !layer;
+  const initialValues: Values = {
     title: layer?.title ?? '',
     description: layer?.description ?? '',
-  });
+    audience: audienceOf(layer && 'visibility' in layer ? layer : undefined),
+  };
+
+  async function edit(id: string, changes: TrailEdit): Promise<Layer> {
+    try {
+      return await editLayer({ kind, id }, changes);
+    } catch (error) {
+      if (!changes.coverPhotoId || !hasStatus(error, 404)) throw error;
+      // A photo that has gone since it was chosen must not keep the rest from being saved.
+      const saved = await editLayer({ kind, id }, { ...changes, coverPhotoId: undefined });
+      toast(t('layers.cover.photoGone'));
+      return saved;
+    }
+  }
 
   const form = useForm({
     schema: newLayerSchema,
     initialValues,
     draft,
-    async onSubmit(words, { audience, coverPhotoId }) {
+    async onSubmit(words, { audience, ...changes }) {
       const sharing = audience && settled(audience);
-      // The form may have opened on an old copy, so words that were left alone are not sent back.
-      const reworded = (name: keyof typeof words) =>
-        words[name] === initialValues[name] ? undefined : words[name];
-      const edit = { title: reworded('title'), description: reworded('description'), coverPhotoId };
-      const { id } = layer
-        ? await editLayer({ kind, id: layer.id }, { ...edit, ...sharing })
-        : await createLayer(kind, parent?.id ?? '', { ...words, ...sharing });
+      const create = () =>
+        isNewTrail
+          ? createTrail({ ...words, ...sharing })
+          : createLayer(kind, parent?.id ?? '', words);
+      const { id } = await (layer ? edit(layer.id, { ...changes, ...sharing }) : create());
       if (picture) await savePicture({ kind, id }, picture);
       setPicture(undefined);
-      if (layer) go.goBack();
-      else go.replace(screenOf[kind], { id });
+      return id;
     },
+    onDone: (id) => (layer ? go.goBack() : go.replace(screenOf[kind], { id })),
   });
 
   return {
     form,
     picture,
     changed: form.dirty || !!picture,
+    restored: form.restored || (!!picture && picture === pictureOnOpening),
     /** A picture from the device, the id of one of the layer's photos, or null for automatic. */
     chooseCover(choice: PickedPicture | string | null) {
       const fromDevice = typeof choice === 'object' && choice !== null;
@@ -77,6 +98,7 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
     discard() {
       setPicture(undefined);
       form.resetForm();
+      if (isNewTrail) void cancelUnansweredTrail();
     },
   };
 }

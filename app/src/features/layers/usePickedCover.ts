@@ -1,17 +1,12 @@
-// A form's picked cover. Too large for a stored draft, it is kept for as long as the app runs, and
-// so outlives a session that ends.
+// A form's picked cover. Too large for a stored draft, it is kept for as long as the app runs.
 
-import { create } from 'zustand';
-import { onSignOut, useAccount } from '../../services/api';
+import { createDraftMemory } from '../../services/drafts';
 
 export type PickedPicture = { form: FormData; uri: string };
 
-const useKept = create<Record<string, PickedPicture | undefined>>(() => ({}));
-
-onSignOut({ wipe: () => useKept.setState({}, true) });
+const useKept = createDraftMemory<PickedPicture>();
 
 export function usePickedCover(draft: string) {
-  const key = `${useAccount().id}:${draft}`;
-  const set = (picture: PickedPicture | undefined) => useKept.setState({ [key]: picture });
-  return [useKept((kept) => kept[key]), set] as const;
+  const set = (picture: PickedPicture | undefined) => useKept.setState({ [draft]: picture });
+  return [useKept((kept) => kept[draft]), set] as const;
 }

@@ -1,20 +1,32 @@
 // The user's picture, which is saved when picked, and their name, handle and bio.
 
-import { limits, profileEditSchema, settingsApi } from '@travel-memory/core';
+import { accountsApi, limits, profileEditSchema, settingsApi } from '@travel-memory/core';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/pictures/Avatar';
 import { Button } from '../../components/controls/Button';
 import { toast } from '../../services/notices';
 import { Screen } from '../../components/frame/Screen';
+import { RestoredNotice } from '../../components/forms/RestoredNotice';
 import { TextField } from '../../components/forms/TextField';
 import { useForm } from '../../components/forms/useForm';
 import { showAccount, useSetAvatar } from '../../data/account';
 import { requireOnline } from '../../data/action';
 import { useGo } from '../../navigation/routes';
-import { call, useAccount } from '../../services/api';
+import { call, setAccount, useAccount } from '../../services/api';
 import { pickPicture } from '../uploads';
 import { SubmitButton } from './SubmitButton';
+
+/** The session's copy may be older than a change made on another device. Offline, it has to do. */
+function useFreshAccount() {
+  useEffect(() => {
+    const stop = new AbortController();
+    call(accountsApi.me, {}, { signal: stop.signal }).then(setAccount, () => undefined);
+    return () => stop.abort();
+  }, []);
+  return useAccount();
+}
 
 function AvatarEditor() {
   const { t } = useTranslation();
@@ -42,20 +54,21 @@ function AvatarEditor() {
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const go = useGo();
-  const { displayName, handle, bio } = useAccount();
+  const { displayName, handle, bio } = useFreshAccount();
   const form = useForm({
     schema: profileEditSchema,
     initialValues: { displayName, handle, bio },
     draft: 'profile',
-    async onSubmit(body) {
+    async onSubmit(_, body) {
       await showAccount(await call(settingsApi.editProfile, { body }));
       toast(t('settings.profileSaved'));
-      go.goBack();
     },
+    onDone: () => go.goBack(),
   });
 
   return (
     <Screen title={t('settings.editProfile')} scroll padded>
+      {form.restored && <RestoredNotice onDiscard={form.resetForm} />}
       <AvatarEditor />
       <View>
         <TextField

@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { accountsApi, peopleApi } from '@travel-memory/core';
+import { accountsApi, peopleApi, settingsApi } from '@travel-memory/core';
 import { Linking } from 'react-native';
 import { beginSession, currentAccount, send, useSession } from '../../services/api';
 import { setUnits } from '../../services/units';
@@ -38,6 +38,20 @@ test('editing the profile says when a handle is taken, and then saves', async ()
   await press('Save');
   await shows('Profile saved');
   expect(currentAccount().bio).toBe('Trains and coasts');
+});
+
+test('editing the profile opens on what another device set, and writes none of it back', async () => {
+  const mara = await signIn();
+  const editElsewhere = (body) => mara.call(settingsApi.editProfile, { body });
+  await editElsewhere({ displayName: 'Mara Rossi' });
+  renderScreen(EditProfileScreen, 'EditProfile');
+  await screen.findByDisplayValue('Mara Rossi');
+  await editElsewhere({ bio: 'Trains' });
+  const handle = `${mara.handle}_2`;
+  await fill('Handle', handle);
+  await press('Save');
+  await shows('Profile saved');
+  expect(currentAccount()).toMatchObject({ displayName: 'Mara Rossi', bio: 'Trains', handle });
 });
 
 test('changing the password needs the current one', async () => {

@@ -1,17 +1,20 @@
 // Mounted once while someone is signed in: runs their queue, and reports on it wherever they are.
 
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { toast } from '../../services/notices';
 import { setBarProgress } from '../../components/frame/progress';
+import { refreshContent } from '../../data/cache';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { onSignOut, useAccount, useOnline } from '../../services/api';
+import { watchCancellations } from '../../services/cancellations';
 import { AccessExplainer } from './AccessExplainer';
 import { isQueueInView } from './inView';
-import { discardItems, wipeQueue } from './queue/actions';
+import { clearPickedCopies } from './pick/copies';
+import { forgetItems, wipeQueue } from './queue/actions';
 import { albumOf, tally } from './queue/item';
 import { resume, runQueue } from './queue/runner';
 import { queue, shown } from './queue/state';
@@ -29,8 +32,13 @@ onSignOut({
 
 function clearFinished() {
   const finished = shown.getState().items.filter(({ state }) => state === 'ready');
-  void discardItems(finished.map(({ id }) => id));
+  void forgetItems(finished.map(({ id }) => id));
 }
+
+const review = (go: ReturnType<typeof useGo>) => ({
+  label: t('uploads.review'),
+  onPress: () => go.navigate('Uploads'),
+});
 
 export function UploadsHost() {
   const accountId = useAccount().id;
@@ -50,6 +58,18 @@ export function UploadsHost() {
   }, [online]);
 
   useEffect(() => runQueue(accountId), [accountId]);
+  useEffect(() => watchCancellations(refreshContent), [accountId, online]);
+  // Any that are there now were left when the app was closed or a session ended.
+  useEffect(clearPickedCopies, []);
+
+  const loaded = useStore(shown, (state) => state.loaded);
+  const announceWaiting = useEffectEvent(() => {
+    if (!online && underWay > 0 && !isQueueInView())
+      toast(t('uploads.headline.offline', { count: underWay }), review(go));
+  });
+  useEffect(() => {
+    if (loaded) announceWaiting();
+  }, [loaded, online]);
 
   useEffect(() => setBarProgress(progress ?? null), [progress]);
   useEffect(() => () => setBarProgress(null), []);
@@ -62,12 +82,11 @@ export function UploadsHost() {
 
   useEffect(() => {
     if (!idle) return;
-    const review = { label: t('uploads.review'), onPress: () => go.navigate('Uploads') };
     // An album that is gone takes its panel with it, so this one is always said.
-    if (needAlbum) toast(t('uploads.needAlbumToast', { count: needAlbum }), review);
+    if (needAlbum) toast(t('uploads.needAlbumToast', { count: needAlbum }), review(go));
     else if (isQueueInView()) return;
-    else if (failed) toast(t('uploads.failedToast', { count: failed }), review);
-    else if (duplicates) toast(t('uploads.duplicatesToast', { count: duplicates }), review);
+    else if (failed) toast(t('uploads.failedToast', { count: failed }), review(go));
+    else if (duplicates) toast(t('uploads.duplicatesToast', { count: duplicates }), review(go));
   }, [idle, needAlbum, failed, duplicates, go]);
 
   return <AccessExplainer />;

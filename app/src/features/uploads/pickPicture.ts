@@ -4,6 +4,7 @@ import { toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { appendImage, inspect, resize } from './images/process';
 import { Refusal } from './images/types';
+import { releasePicked } from './pick/copies';
 import { refusalOf } from './queue/add';
 import { addressOf } from './queue/store';
 import { chooseFiles } from './usePhotoPicker';
@@ -22,5 +23,7 @@ export async function pickPicture(): Promise<{ form: FormData; uri: string } | n
   } catch (error) {
     toast(t(error instanceof Refusal ? `uploads.reasons.${error.reason}` : 'uploads.pickerFailed'));
     return null;
+  } finally {
+    releasePicked([file]);
   }
 }

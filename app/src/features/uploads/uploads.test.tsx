@@ -67,15 +67,22 @@ function permit(granted: boolean, accessPrivileges = granted ? 'all' : 'none') {
 
 /** Both pickers answer with these files, each in its own shape. */
 function onPhone(...originals: { name: string; bytes: Buffer; exif?: object }[]) {
-  const files = originals.map(({ name, bytes }) => {
-    const file = new File(Paths.cache, name);
-    file.write(bytes);
-    return file;
-  });
-  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result: files });
-  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({
+  const filesIn = (folder: Directory) =>
+    originals.map(({ name, bytes }) => {
+      folder.create({ idempotent: true });
+      const file = new File(folder, name);
+      file.write(bytes);
+      return file;
+    });
+  jest
+    .spyOn(File, 'pickFileAsync')
+    .mockImplementation(async () => ({
+      canceled: false,
+      result: filesIn(new Directory(Paths.document, 'camera')),
+    }));
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockImplementation(async () => ({
     canceled: false,
-    assets: files.map((file, index) => ({
+    assets: filesIn(new Directory(Paths.cache, 'ImagePicker')).map((file, index) => ({
       uri: file.uri,
       type: 'image',
       width: 4032,
@@ -85,7 +92,7 @@ function onPhone(...originals: { name: string; bytes: Buffer; exif?: object }[])
       mimeType: 'image/jpeg',
       exif: originals[index].exif ?? {},
     })),
-  });
+  }));
 }
 
 function Album({ route }) {
@@ -186,11 +193,13 @@ test('the picker’s own exif fills in for a file that has none', async () => {
 
 test('queued photos outlive a restart and a cleared cache, and one can be cancelled', async () => {
   onPhone(distinct('a.jpg'), distinct('b.jpg'));
-  const { params, photos, unmount } = await openAlbum();
+  const { me, params, photos, unmount } = await openAlbum();
   setOffline(true);
   await press('Add photos');
   await screen.findByText('2 photos waiting for a connection');
   await press('Cancel b.jpg');
+  const stored = new Directory(Paths.document, 'uploads', me.id);
+  await waitFor(() => expect(stored.list()).toHaveLength(1));
   unmount();
   for (const entry of Paths.cache.list()) entry.delete();
 
@@ -246,6 +255,23 @@ test('signing out warns about unsent photos, and leaves none on the phone', asyn
   );
   await act(forgetSession);
   expect(new Directory(Paths.document, 'uploads', me.id).list()).toEqual([]);
+});
+
+test('the pickers’ copies of originals go once they are used, and any others at sign-out', async () => {
+  const copies = (folder: Directory = Paths.cache): string[] =>
+    folder.list().flatMap((entry) => (entry instanceof Directory ? copies(entry) : entry.name));
+  await signIn();
+  onPhone(distinct('avatar.jpg'));
+  await pickPicture();
+  expect(copies()).not.toContain('avatar.jpg');
+
+  for (const folder of ['ImagePicker', 'ImageManipulator', 'picked']) {
+    new Directory(Paths.cache, folder).create({ idempotent: true });
+    new File(Paths.cache, folder, 'left.jpg').write(JPEG);
+  }
+  expect(copies()).toContain('left.jpg');
+  await forgetSession();
+  expect(copies()).not.toContain('left.jpg');
 });
 
 test('a picture that may be transparent is not saved as JPEG', async () => {

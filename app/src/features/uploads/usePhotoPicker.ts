@@ -4,6 +4,7 @@ import { limits } from '@travel-memory/core';
 import { confirm, toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { explainDenial } from './AccessExplainer';
+import { releasePicked } from './pick/copies';
 import { pickFiles } from './pick/picker';
 import type { PickedFile, PickOptions } from './pick/types';
 import { addFiles } from './queue/add';
@@ -40,7 +41,7 @@ async function offerTheRest(batches: Batch[]): Promise<void> {
   });
   if (leftOver !== asked) return;
   leftOver = [];
-  if (!wanted) return;
+  if (!wanted) return releasePicked(asked.flatMap(({ files }) => files));
   for (const { files, destination } of asked) {
     void addFiles(files, destination);
     // Storing thousands of files in one task would stall the page.

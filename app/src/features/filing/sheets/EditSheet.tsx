@@ -76,7 +76,9 @@ export function EditSheet({ editing, proposal: { subTrails, target }, edits, onE
       const from = subTrails.flatMap(({ albums }) => albums).find(({ key }) => key === editing.key);
       if (!from) return null;
       const move = (photos: ProposalPhoto[]) => onEditing({ type: 'movePhotos', photos, from });
-      return <PhotosSheet album={from} onMove={move} onDismiss={close} />;
+      return (
+        <PhotosSheet album={from} onMove={move} onLeaveOut={edits.leaveOut} onDismiss={close} />
+      );
     }
     case 'moveAlbums': {
       const { albums, from, heading } = editing;

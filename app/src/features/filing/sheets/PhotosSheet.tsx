@@ -7,16 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/controls/Button';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { discardItems } from '../../uploads';
 import { PhotoGrid } from './PhotoGrid';
 
 type Props = {
   album: ProposedAlbum;
   onMove: (photos: ProposalPhoto[]) => void;
+  onLeaveOut: (ids: string[]) => unknown;
   onDismiss: () => void;
 };
 
-export function PhotosSheet({ album, onMove, onDismiss }: Props) {
+export function PhotosSheet({ album, onMove, onLeaveOut, onDismiss }: Props) {
   const { t } = useTranslation();
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
   const chosen = album.photos.filter(({ id }) => ids.has(id));
@@ -29,7 +29,7 @@ export function PhotosSheet({ album, onMove, onDismiss }: Props) {
 
   function leaveOut() {
     if (chosen.length === album.photos.length) onDismiss();
-    void discardItems(chosen.map(({ id }) => id));
+    onLeaveOut(chosen.map(({ id }) => id));
   }
 
   const none = chosen.length === 0;

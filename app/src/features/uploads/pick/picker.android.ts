@@ -5,6 +5,7 @@ import { limits } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { PermissionsAndroid, Platform } from 'react-native';
+import { DOCUMENT_COPIES } from './copies';
 import { pickFromLibrary } from './library';
 import type { PickedFile, PickOptions, PickResult } from './types';
 
@@ -22,7 +23,7 @@ async function copyOf(document: File): Promise<PickedFile> {
   if (picked.bytes > limits.fileBytes) return picked;
   try {
     const modifiedAt = document.lastModified ?? undefined;
-    const folder = new Directory(Paths.cache, 'picked', randomUUID());
+    const folder = new Directory(Paths.cache, DOCUMENT_COPIES, randomUUID());
     folder.create({ intermediates: true });
     await document.copy(folder);
     const [copy] = folder.list();

@@ -1,7 +1,8 @@
 // What a person does to queued photos: file, retry and remove them.
 
-import type { LayerKind } from '@travel-memory/core';
-import { needsAlbum, type Change, type QueueItem } from './item';
+import type { UploadMeta } from '@travel-memory/core';
+import { cancelRequests } from '../../../services/cancellations';
+import { mayHaveArrived, needsAlbum, type Change, type QueueItem } from './item';
 import { announce, queue, showNow } from './state';
 import { changeItems, deleteItems, loadItems } from './store';
 
@@ -24,11 +25,11 @@ const afresh = (item: QueueItem): Change => ({
 /** Gives held photos their albums, which starts their uploads. */
 export const fileItems = (
   albumIdByItemId: Record<string, string>,
-  covers: Record<string, LayerKind[]> = {},
+  metaOf: (id: string) => Partial<UploadMeta>,
 ): Promise<void> =>
   changeEach(({ id, meta }) => {
     const albumId = albumIdByItemId[id];
-    return albumId ? { destination: { albumId }, meta: { ...meta, coverOf: covers[id] } } : null;
+    return albumId ? { destination: { albumId }, meta: { ...meta, ...metaOf(id) } } : null;
   });
 
 /** Holds photos for a draft, among them any that their album refused. */
@@ -44,14 +45,24 @@ export function holdItems(ids: string[], draftId: string): Promise<void> {
 export const retryItems = (ids: string[]): Promise<void> =>
   changeEach((item) => (ids.includes(item.id) && item.copy !== 'none' ? afresh(item) : null));
 
-/** Also stops any of them that is being sent. */
-export async function discardItems(ids: string[]): Promise<void> {
+/** Takes them off the screen, and stops any that is being sent. They are still stored. */
+function takeOut(ids: string[]): QueueItem[] {
   const chosen = new Set(ids);
   const items = queue.getState().items.filter(({ id }) => chosen.has(id));
   announce({ removed: ids });
   showNow();
+  return items;
+}
+
+/** The photos end up absent, whatever the server has received of them. */
+export async function discardItems(ids: string[]): Promise<void> {
+  const items = takeOut(ids);
+  await cancelRequests(items.filter(mayHaveArrived).map(({ id }) => id));
   await deleteItems(items);
 }
+
+/** Only the queue's record of them goes. */
+export const forgetItems = (ids: string[]): Promise<void> => deleteItems(takeOut(ids));
 
 /** For signing out, by when the account's queue has stopped. */
 export const wipeQueue = async (accountId: string): Promise<void> =>

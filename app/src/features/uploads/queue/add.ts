@@ -4,6 +4,7 @@ import { limits, timeInName } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { DateTime } from 'luxon';
 import type { Content, Reason } from '../images/types';
+import { releasePicked } from '../pick/copies';
 import type { PickedFile } from '../pick/types';
 import { NOT_KEPT, STORED_FORMAT, type Destination, type QueueItem } from './item';
 import { announce, commit, queue, showNow } from './state';
@@ -72,7 +73,7 @@ async function keep(batch: Entry[]): Promise<void> {
 /** Shows the files at once, and resolves when the queue has its own copy of each. */
 export async function addFiles(files: PickedFile[], destination: Destination): Promise<void> {
   const { accountId, items } = queue.getState();
-  if (!accountId) return;
+  if (!accountId) return releasePicked(files);
   const first = Math.max(Date.now(), (items.at(-1)?.order ?? 0) + 1);
   const { zoneName } = DateTime.local();
   const batch = files.map((file, index) => ({
@@ -83,4 +84,5 @@ export async function addFiles(files: PickedFile[], destination: Destination): P
   // Drawing fifty tiles and storing fifty files in one task would stall the page.
   setTimeout(showNow);
   await whileCopying(() => keep(batch));
+  releasePicked(files);
 }

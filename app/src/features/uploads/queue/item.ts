@@ -64,6 +64,10 @@ export const isUnderWay = (item: QueueItem): boolean =>
 export const needsAlbum = ({ reason }: QueueItem): boolean =>
   reason === 'albumGone' || reason === 'notYours';
 
+/** It has been ready to send to an album, so the server may have it without our knowing. */
+export const mayHaveArrived = (item: QueueItem): boolean =>
+  albumOf(item) !== null && item.copy === 'resized';
+
 export function tally(items: QueueItem[]) {
   const underWay = items.filter(isUnderWay);
   const ready = items.filter(({ state }) => state === 'ready');

@@ -2,8 +2,10 @@
 
 import { uploadsApi } from '@travel-memory/core';
 import { ApiError, call } from '../../../services/api';
+import { sendCancellations } from '../../../services/cancellations';
 import { appendImage } from '../images/process';
 import { Refusal, type Reason } from '../images/types';
+import { forgetItems } from './actions';
 import { albumOf, type QueueItem } from './item';
 import { storedFile } from './prepare';
 import { announce, commit } from './state';
@@ -42,20 +44,26 @@ export async function sendItem(item: QueueItem, signal: AbortSignal): Promise<vo
   for (const part of ['image', 'thumb'] as const) {
     appendImage(body, part, await storedFile(item, part));
   }
-  report(0);
   let answered = false;
-  const photo = await call(
-    uploadsApi.uploadPhoto,
-    { params: { id: albumOf(item) ?? '' }, body },
-    // Progress is throttled, so the last of it can come after the answer.
-    { signal, onProgress: (progress) => answered || report(progress) },
-  )
-    .catch((error) => Promise.reject(failureOf(error)))
-    .finally(() => (answered = true));
-  const duplicate = photo.repeat === 'duplicate';
-  await commit(
-    item,
-    { state: 'ready', progress: 1, photoId: photo.id, duplicate },
-    { image: null },
-  );
+  try {
+    // Otherwise a photo that was cancelled and picked again could be skipped as a duplicate, then deleted.
+    await sendCancellations();
+    report(0);
+    const photo = await call(
+      uploadsApi.uploadPhoto,
+      { params: { id: albumOf(item) ?? '' }, body },
+      // Progress is throttled, so the last of it can come after the answer.
+      { signal, onProgress: (progress) => answered || report(progress) },
+    ).finally(() => (answered = true));
+    const duplicate = photo.repeat === 'duplicate';
+    await commit(
+      item,
+      { state: 'ready', progress: 1, photoId: photo.id, duplicate },
+      { image: null },
+    );
+  } catch (error) {
+    // The app was closed between storing the cancellation and deleting the item.
+    if (error instanceof ApiError && error.code === 'cancelled') return forgetItems([item.id]);
+    throw failureOf(error);
+  }
 }

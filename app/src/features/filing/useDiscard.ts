@@ -1,0 +1,42 @@
+// Drops what is not wanted of a proposal: all of it, or on leaving the photos that were left out.
+
+import { useEffect, useEffectEvent } from 'react';
+import { t } from '../../i18n';
+import { useGo } from '../../navigation/routes';
+import { cancelLayers, cancelRequests } from '../../services/cancellations';
+import { confirm } from '../../services/notices';
+import { audienceOf } from '../sharing';
+import { discardItems } from '../uploads';
+import type { Attempt } from './draft';
+import type { ProposalState } from './useProposal';
+
+const takeBack = ({ request }: Attempt) =>
+  request.trailId === undefined
+    ? cancelRequests([request.body.clientId])
+    : cancelLayers(request.trailId, request.body);
+
+export function useDiscard({ choices, chooseAudience, held, items, usable }: ProposalState) {
+  const go = useGo();
+
+  const dropLeftOut = useEffectEvent(async () => {
+    const { leftOutIds } = choices.current();
+    if (leftOutIds.length === 0) return;
+    await Promise.all([discardItems(leftOutIds), choices.change({ leftOutIds: [] })]);
+  });
+  useEffect(() => go.addListener('beforeRemove', () => void dropLeftOut()), [go]);
+
+  return async function discard() {
+    const sure = await confirm({
+      title: t('filing.edit.discardTitle', { count: usable.length || items.length }),
+      message: t('filing.edit.discardMessage'),
+      confirmLabel: t('filing.edit.discard'),
+      destructive: true,
+    });
+    if (!sure) return;
+    const { attempt } = choices.current();
+    if (attempt) await takeBack(attempt);
+    chooseAudience(audienceOf());
+    await Promise.all([discardItems(held.map(({ id }) => id)), choices.clear()]);
+    if (go.canGoBack()) go.goBack();
+  };
+}
