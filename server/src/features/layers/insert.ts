@@ -6,6 +6,7 @@ import type { Context } from '../../foundation/context';
 import { chunksOf, hold, type Row, type Tx } from '../../foundation/db';
 import { found, HttpError } from '../../foundation/errors';
 import { newId } from '../../foundation/ids';
+import { trailChanged } from '../../foundation/live';
 import { setCustomList } from './audience';
 
 type WithId<Fields> = Fields & { id?: string };
@@ -43,6 +44,7 @@ export async function insertTrail(ctx: Context, tx: Tx, ownerId: string, fields:
     .returningAll()
     .executeTakeFirstOrThrow();
   if (fields.allowedUserIds) await setCustomList(tx, trail, fields.allowedUserIds);
+  trailChanged(tx, trail.id);
   return trail;
 }
 
