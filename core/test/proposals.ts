@@ -8,6 +8,7 @@ const PHRASES = {
   to: '{first} to {last}',
   span: '{first}–{last}',
   around: 'Around {place}',
+  near: 'Near {place}',
   backIn: 'Back in {place}',
   eveningIn: 'An evening in {place}',
   yearIn: 'A year in {place}',

@@ -17,9 +17,16 @@ const ADMINISTRATIVE: Record<string, RegExp> = {
   VN: /^(Thành Phố|Thị Trấn|Thị Xã|Huyện) /i,
 };
 
+/** Scholars' marks on names from other scripts, as in "Wādī Mūsá", which no road sign has. */
+const TRANSCRIBED = 'AE AF BD BH CY EG GR IL IN IQ IR JO KW LY NP OM PK PS QA SA SD SY YE'.split(
+  ' ',
+);
+const unmarked = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '');
+
 export function everydayName(name: string, countryCode: string): string {
   const pattern = ADMINISTRATIVE[countryCode];
   const plain = pattern ? name.replace(new RegExp(pattern, `${pattern.flags}g`), '') : name;
+  if (TRANSCRIBED.includes(countryCode)) return unmarked(plain);
   // Swiss quarters come as "Horgen / Horgen (Dorfkern)" and "Zürich (Kreis 11) / Oerlikon".
   if (countryCode !== 'CH') return plain;
   return plain.replace(/^.+ \/ /, '').replace(/ \((Dorf|Dorfkern)\)$/, '');

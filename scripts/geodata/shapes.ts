@@ -50,9 +50,6 @@ function parts(geometry: Geometry | null): Geometry[] {
   }
 }
 
-/** The atlas numbers its countries, and Intl knows the two letters for each number. */
-const countryCode = (id: Feature['id']) => (id ? new Intl.Locale(`und-${id}`).region : undefined);
-
 function readFeatures(): Feature[] {
   const world = readPackage<Atlas<'countries'>>('world-atlas/countries-10m.json');
   const coarse = readPackage<Atlas<'lakes' | 'rivers' | 'subunits'>>(
@@ -77,9 +74,6 @@ function readFeatures(): Feature[] {
     ...feature(coarse, coarse.objects.subunits).features.flatMap(({ id, geometry }) =>
       tagged('states', geometry, String(id)),
     ),
-    ...feature(world, countries).features.flatMap(({ id, geometry }) =>
-      id ? tagged('countries', geometry, countryCode(id)) : [],
-    ),
   ];
 }
 
@@ -100,7 +94,7 @@ export function writeShapes(dir: string): void {
       const tile = emptyTile();
       for (const { tags, geometry } of features) {
         const { layer, code } = tags as { layer: keyof (Shapes & Outlines); code: string };
-        if (layer !== 'countries' && layer !== 'states') tile[layer].push(...(geometry as Path[]));
+        if (layer !== 'states') tile[layer].push(...(geometry as Path[]));
         else if (z === SHAPES_MAX_ZOOM) (tile[layer][code] ??= []).push(...(geometry as Path[]));
       }
       insert.run(z, x, y, deflateRawSync(JSON.stringify(tile)));

@@ -25,14 +25,49 @@ describe('naming a position', () => {
     ['a city without its word for city', 34.689, 135.84, 'Nara'],
     ['a numbered district on the outskirts', 43.36, 5.36, 'Marseille'],
     ['an outer district beside a suburb', 38.6916, -9.216, 'Lisbon'],
-    ['a desert, by its region', -25.3444, 131.0369, 'Northern Territory'],
-    ['a park whose nearest town is in another state', 44.4605, -110.828, 'Wyoming'],
-    ['a region named after a compass point', 64.048, -16.179, 'East Iceland'],
+    ['a desert, by its region', -23, 135.9, 'Northern Territory'],
+    ['a forest whose nearest town is in another state', 44.13, -110.98, 'Wyoming'],
+    ['a highland between regions, by its country', 64.8, -18.2, 'Iceland'],
+    ['a village in the mountains', 46.5935, 7.9091, 'Lauterbrunnen'],
+    ['a suburb that governs itself', 48.8235, 2.2897, 'Vanves'],
+    ['a landmark far from any town', 64.048, -16.179, 'Jökulsárlón'],
+    ['a name without scholars’ marks', 26.9155, 70.9083, 'Jaisalmer'],
     ['an island west of the date line', -16.8, 179.99, 'Northern Fiji'],
     ['the same island east of it', -16.8, -179.95, 'Northern Fiji'],
     ['the South Pole', -90, 0, 'Antarctica'],
   ])('%s', async (_, lat, lng, name) => {
     expect((await near(lat, lng)).name).toBe(name);
+  });
+
+  test.each([
+    ['an enclave', 41.9036, 12.4507, 'Vatican City', 'Europe/Vatican'],
+    ['the street outside it', 41.9075, 12.4575, 'Italy', 'Europe/Rome'],
+    ['one end of a bridge', 52.3475, 14.5535, 'Germany', 'Europe/Berlin'],
+    ['the other end', 52.3495, 14.5615, 'Poland', 'Europe/Warsaw'],
+    ['a river bank with another clock', 37.2135, -7.4065, 'Spain', 'Europe/Madrid'],
+    ['a small island', 10.0956, 99.8404, 'Thailand', 'Asia/Bangkok'],
+    ['a country on its neighbour’s zone', 21.0285, 105.852, 'Vietnam', 'Asia/Bangkok'],
+    ['a land with two clocks', 39.47, 75.99, 'China', 'Asia/Shanghai'],
+  ])('the country and zone of %s', async (_, lat, lng, country, zone) => {
+    expect((await near(lat, lng)).country).toBe(country);
+    expect(server.ctx.places.zoneAt({ lat, lng }).zone).toBe(zone);
+  });
+
+  test('outside a town its name is a guess, with the same key and centre', async () => {
+    const [village, mountain] = [await near(31.136, -7.919), await near(31.06, -7.915)];
+    expect(village).toMatchObject({ name: 'Imlil', country: 'Morocco' });
+    expect(village.near).toBeUndefined();
+    expect(mountain).toEqual({ ...village, near: true });
+  });
+
+  test('only a town has a centre for a hidden photo to stand at', () => {
+    const { name } = server.ctx.places;
+    expect(name({ lat: 31.06, lng: -7.915 }).town).toEqual({ lat: 31.136, lng: -7.919 });
+    expect(name({ lat: -23, lng: 135.9 }).town).toBeNull();
+  });
+
+  test('a region that is named after a compass point gets its country', async () => {
+    expect((await near(65.267, -14.395)).region).toBe('East Iceland');
   });
 
   test('a town comes with its region, its country and its own centre', async () => {
@@ -42,9 +77,9 @@ describe('naming a position', () => {
   });
 
   test('a region has one position, which says nothing about where in it a photo was taken', async () => {
-    const [uluru, kakadu] = [await near(-25.3444, 131.0369), await near(-13.4, 132.6)];
-    expect(kakadu).toEqual(uluru);
-    expect(metresBetween(uluru, { lat: -25.3444, lng: 131.0369 })).toBeGreaterThan(100_000);
+    const [south, north] = [await near(-23, 135.9), await near(-13.4, 134)];
+    expect(north).toEqual(south);
+    expect(metresBetween(south, { lat: -23, lng: 135.9 })).toBeGreaterThan(100_000);
   });
 
   test('the open sea has no name', async () => {
@@ -136,11 +171,32 @@ describe('search', () => {
   );
 });
 
+test.each([
+  ['florence, italy', ['Firenze', 'Florenz']],
+  ['köln', ['Cologne']],
+  ['london', ['Londres', 'UK']],
+  ['boston', ['USA']],
+])('the other names of %s', async (text, names) => {
+  const [town] = await search(text);
+  expect(server.ctx.places.otherNames(town)).toEqual(expect.arrayContaining(names));
+});
+
 describe('time zones', () => {
   test('land and harbours keep local time, and the open sea is not land', () => {
     const { zoneAt } = server.ctx.places;
     expect(zoneAt({ lat: 44.134, lng: 9.68 })).toEqual({ zone: 'Europe/Rome', onLand: true });
     expect(zoneAt({ lat: 0, lng: -150 }).onLand).toBe(false);
+  });
+
+  test('a photo on the open sea takes the clock of its neighbours', async () => {
+    const { album } = await createLayers(user);
+    await uploadPhoto(user, album.id, { localTime: '2026-07-01T09:00', lat: 54.35, lng: 18.65 });
+    const ferry = await uploadPhoto(user, album.id, {
+      localTime: '2026-07-01T15:00',
+      lat: 56,
+      lng: 18.5,
+    });
+    expect(ferry).toMatchObject({ placeName: null, utcOffsetMinutes: 120 });
   });
 
   test('without its data, naming fails so that it can be retried, and zones still work', () => {

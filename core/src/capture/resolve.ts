@@ -37,7 +37,8 @@ function resolveAlone(capture: Capture, zones: ZoneRules): Alone {
   const { reading, timeSource } = readingOf(capture);
   const { positionZone } = capture;
   const { chosenZone } = reading;
-  const ownZone = chosenZone ?? positionZone?.zone;
+  // A ship keeps the time of its ports, not that of its longitude.
+  const ownZone = chosenZone ?? (positionZone?.onLand ? positionZone.zone : undefined);
   const zone = ownZone ?? reading.matchedZone ?? capture.deviceZone ?? 'UTC';
 
   const hasClock = 'clock' in reading;
@@ -61,7 +62,7 @@ function resolveAlone(capture: Capture, zones: ZoneRules): Alone {
     links: {
       lendsClockAt: knowsOffset && trusted ? clock : null,
       borrowsClockAt: knowsOffset ? null : clock,
-      lendsZoneAt: positionZone && trusted ? takenAt : null,
+      lendsZoneAt: positionZone?.onLand && trusted ? takenAt : null,
       borrowsZoneAt: ownZone === undefined && (tag !== null || !hasClock) ? takenAt : null,
     },
   };

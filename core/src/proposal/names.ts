@@ -4,7 +4,7 @@ import { DAY } from '../units';
 import { isOneEvening } from './grouping';
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
 import { monthOf, monthsSpanned, seasonOf, SEASONS_SPAN_MONTHS, yearOf } from './periods';
-import { areaName, routeName, townsOf } from './placeNames';
+import { areaName, isOnlyNear, routeName, townsOf } from './placeNames';
 import { hourOf, isTown, townOf, type Shot } from './shots';
 import type { Grouping } from './types';
 import type { Vocabulary } from './vocabulary';
@@ -70,13 +70,14 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
         grouping === 'month' ? bucketsOf(located, monthlyStay).map(([shot]) => shot) : all;
       const place = areaName(counted, words);
       if (isOneDay(all)) {
-        const evening = all.length > 1 && isOneEvening(all);
+        const evening = all.length > 1 && isOneEvening(all) && !isOnlyNear(all);
         const name = place ? words.say('eveningIn', { place }) : partOfDay(all);
         return dated(evening ? name : place, days(all, 'date'));
       }
       const length = monthsSpanned(all);
       if (length <= 4) return place ? dated(place, months(all, true)) : days(all, 'date');
-      const isYear = place && townsOf(counted).length === 1 && length >= 10 && length <= 13;
+      const inOneTown = townsOf(counted).length === 1 && !isOnlyNear(counted);
+      const isYear = place && inOneTown && length >= 10 && length <= 13;
       return dated(
         isYear ? words.say('yearIn', { place }) : (place ?? words.say('photos', {})),
         years(all),

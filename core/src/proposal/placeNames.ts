@@ -33,14 +33,25 @@ export function townsOf(shots: Shot[]): string[] {
   return (towns.length > 0 ? towns : places).map((place) => place.name);
 }
 
-/** "Genoa", "Genoa and Portofino", "Vernazza to Riomaggiore", or for day trips "Around Kyoto". */
+/** No photo is known to be from within a town. */
+export function isOnlyNear(shots: Shot[]): boolean {
+  const towns = placesOf(shots).filter(isTown);
+  return towns.length > 0 && towns.every((town) => town.near);
+}
+
+function townsName(towns: string[], shots: Shot[], words: Vocabulary): string | null {
+  const place = listed(towns, words);
+  return place && towns.length <= 2 && isOnlyNear(shots) ? words.say('near', { place }) : place;
+}
+
+/** "Genoa", "Near Imlil", "Genoa and Portofino", "Vernazza to Riomaggiore", or for day trips "Around Kyoto". */
 export function routeName(shots: Shot[], words: Vocabulary): string | null {
   const towns = townsOf(shots);
   const last = placesOf(shots).findLast((place) => towns.includes(place.name));
   if (towns.length > 2 && last && last.name === towns[0]) {
     return words.say('around', { place: last.name });
   }
-  return listed(towns, words);
+  return townsName(towns, shots, words);
 }
 
 /**
@@ -55,7 +66,7 @@ export function areaName(shots: Shot[], words: Vocabulary): string | null {
   const regions = namesBy((place) => place.region ?? (place.country && place.name));
   const countries = namesBy((place) => place.country ?? place.name);
   const towns = townsOf(shots);
-  if (spots.length <= 2 && towns.length === spots.length) return listed(towns, words);
+  if (spots.length <= 2 && towns.length === spots.length) return townsName(towns, shots, words);
   if (regions.length === 1 && countries.length === 1) return listed(regions, words);
   if (countries.length <= 2) return listed(countries, words);
   return isFilled(shots) && monthsSpanned(shots) <= 12 ? listed(towns, words) : null;

@@ -4,7 +4,7 @@ type Values<Name extends string> = Record<Name, string>;
 
 /** Each phrase, with the values that it takes. */
 export type Phrases = Record<'and' | 'to' | 'span', Values<'first' | 'last'>> &
-  Record<'around' | 'backIn' | 'eveningIn' | 'yearIn', Values<'place'>> &
+  Record<'around' | 'near' | 'backIn' | 'eveningIn' | 'yearIn', Values<'place'>> &
   Record<'morning' | 'afternoon' | 'evening' | 'daytime', Values<'weekday'>> &
   Record<'winter' | 'spring' | 'summer' | 'autumn', Values<'year'>> &
   Record<'untitled' | 'undated' | 'photos' | 'morePhotos', Values<never>> & {

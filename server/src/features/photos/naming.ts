@@ -3,25 +3,26 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isLocated, MINUTE, type LatLng } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
-import { chunksOf, transact, updateEach, type Db, type Tx } from '../../foundation/db';
-import type { Naming } from '../../foundation/places';
+import { chunksOf, transact, updateEach, type Db, type Row, type Tx } from '../../foundation/db';
+import { UNNAMED, type Naming } from '../../foundation/places';
 import { claimTrail, summarise } from '../../foundation/summaries';
+import { settleTimes, timesOf } from './times';
 
 const NAME_PLACES = 'name-places';
-/** A migration asks for this when the gazetteer's names have changed. */
+/** A migration asks for this when the gazetteer's names or time zones have changed. */
 const RENAME_PLACES = 'rename-places';
 const TRAILS_PER_JOB = 100;
+const PHOTOS_PER_STEP = 500;
 const LOOK_UPS_PER_TURN = 100;
 
-const UNNAMED: Naming = { place: null, district: null };
-
-const nameColumns = ({ place, district }: Naming) => ({
+const nameColumns = ({ place, town, district }: Naming) => ({
   placeName: place?.name ?? null,
+  placeNear: Number(place?.near ?? false),
   district,
   region: place?.region ?? null,
   country: place?.country ?? null,
-  townLat: place?.lat ?? null,
-  townLng: place?.lng ?? null,
+  townLat: town?.lat ?? null,
+  townLng: town?.lng ?? null,
   placePending: 0,
 });
 const NAME_COLUMNS = Object.keys(nameColumns(UNNAMED)) as (keyof ReturnType<typeof nameColumns>)[];
@@ -48,20 +49,34 @@ export async function retryNaming(
     await ctx.jobs.enqueue(tx, NAME_PLACES, trailId, MINUTE);
 }
 
+const differs = <Stored>(row: Stored, patch: Partial<Stored>) =>
+  (Object.keys(patch) as (keyof Stored)[]).some((column) => patch[column] !== row[column]);
+
+type Names = Pick<Row<'photos'>, (typeof NAME_COLUMNS)[number]>;
+
+/** A hidden photo keeps the town that others have seen: a second one would show where the two meet. */
+function hiddenNames(seen: Names, now: Names): Partial<Names> {
+  if (seen.placePending || (seen.townLat === now.townLat && seen.townLng === now.townLng))
+    return now;
+  // The middle of a region is no town to stand at.
+  return seen.region === null ? { townLat: null, townLng: null } : {};
+}
+
 /** The trail's photos whose names are not those that the gazetteer gives now, with the new ones. */
 async function misnamed(ctx: Context, db: Db, trailId: string, pause?: () => Promise<void>) {
   const photos = await db
     .selectFrom('photos')
-    .select(['id', 'albumId', 'lat', 'lng', 'placedBy', ...NAME_COLUMNS])
+    .select(['id', 'albumId', 'lat', 'lng', 'placedBy', 'placePrivacy', ...NAME_COLUMNS])
     .where('trailId', '=', trailId)
     .execute();
   const found = [];
   for (const chunk of chunksOf(photos.filter(isLocated), LOOK_UPS_PER_TURN)) {
     for (const photo of chunk) {
       const picked = photo.placedBy && (photo.district ?? photo.placeName);
-      const patch = nameColumns(ctx.places.name(photo, picked));
-      if (NAME_COLUMNS.some((column) => patch[column] !== photo[column]))
-        found.push({ ...photo, patch });
+      const now = nameColumns(ctx.places.name(photo, picked));
+      const isHidden = photo.placePrivacy === 'hidden' || photo.placePrivacy === 'home';
+      const patch = isHidden ? hiddenNames(photo, now) : now;
+      if (differs(photo, patch)) found.push({ ...photo, patch });
     }
     await pause?.();
   }
@@ -83,6 +98,42 @@ async function nameAgain(ctx: Context, trailId: string) {
   });
 }
 
+/** Gives the located photos of a trail the times that today's zones imply, a step at a time. */
+async function timeAgain(ctx: Context, trailId: string) {
+  const located = await ctx.db
+    .selectFrom('photos')
+    .select('id')
+    .where('trailId', '=', trailId)
+    .where('lat', 'is not', null)
+    .execute();
+  async function mistimed(db: Db, ids: string[]) {
+    const photos = await db.selectFrom('photos').selectAll().where('id', 'in', ids).execute();
+    return timesOf(ctx, photos)
+      .map((patch, index) => ({ id: photos[index]!.id, before: photos[index]!, patch }))
+      .filter(({ before, patch }) => differs(before, patch));
+  }
+  for (const ids of chunksOf(
+    located.map(({ id }) => id),
+    PHOTOS_PER_STEP,
+  )) {
+    await nextTurn();
+    if ((await mistimed(ctx.db, ids)).length === 0) continue;
+    await transact(ctx.db, async (tx) => {
+      await claimTrail(tx, trailId);
+      const edits = await mistimed(tx, ids);
+      await updateEach(ctx.engine, tx, 'photos', edits);
+      const replaced = edits.map(({ before }) => before);
+      const written = edits.map(({ before, patch }) => ({ ...before, ...patch }));
+      const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
+      await summarise(
+        tx,
+        trailId,
+        [...written, ...moved].map(({ albumId }) => albumId),
+      );
+    });
+  }
+}
+
 export function handleNaming(ctx: Context) {
   ctx.jobs.handle<string>(NAME_PLACES, (trailId) => nameAgain(ctx, trailId));
 
@@ -94,7 +145,10 @@ export function handleNaming(ctx: Context) {
       .orderBy('id')
       .limit(TRAILS_PER_JOB)
       .execute();
-    for (const { id } of trails) await nameAgain(ctx, id);
+    for (const { id } of trails) {
+      await nameAgain(ctx, id);
+      await timeAgain(ctx, id);
+    }
     const last = trails[TRAILS_PER_JOB - 1];
     if (last) await transact(ctx.db, (tx) => ctx.jobs.enqueue(tx, RENAME_PLACES, last.id));
   });

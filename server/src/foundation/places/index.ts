@@ -1,20 +1,27 @@
 // Place names and time zones, from data files that ship with the server.
 
-import zoneOf from '@photostructure/tz-lookup';
-import { metresBetween, RADIANS, type Adjoins, type LatLng, type Place } from '@travel-memory/core';
+import {
+  metresBetween,
+  RADIANS,
+  type Adjoins,
+  type LatLng,
+  type Place,
+  type PlaceName,
+} from '@travel-memory/core';
 import { LRUCache } from 'lru-cache';
 import { cornersAround, namingAt, namingPicked, TOWN_REACH_METRES, type Naming } from './naming';
 import { searchTowns } from './search';
 import { openShapes, type ShapeStore } from './shapes';
 import { MAX_RADIUS_METRES, openTowns, type TownStore } from './towns';
+import { isAtSea, zonesAt } from './zones';
 
 export { SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
 export type { Path, Shapes, ShapeStore, TileAddress } from './shapes';
-export type { Naming } from './naming';
+export { UNNAMED, type Naming } from './naming';
 export type { TownStore } from './towns';
 
 export type Places = {
-  /** The town, else the region or country, else null. Throws when the data cannot be read. */
+  /** The town or one nearby, else the region or country, else null. Throws when the data cannot be read. */
   near(at: LatLng): Place | null;
   /** The same with the district. A `picked` town at this position wins over a larger one nearby. */
   name(at: LatLng, picked?: string | null): Naming;
@@ -24,7 +31,9 @@ export type Places = {
   adjoins: Adjoins;
   /** Towns by the start of their name, the likeliest first. */
   search(text: string): Place[];
-  /** Never throws. Coastal waters count as land, since they keep its time. */
+  /** For search: what else its town and country are called, like Firenze, Köln and UK. */
+  otherNames(place: PlaceName): string[];
+  /** Coastal waters count as land, since they keep its time. */
   zoneAt(at: LatLng): { zone: string; onLand: boolean };
   /** The data itself, for drawing maps. */
   shapes: ShapeStore;
@@ -32,6 +41,7 @@ export type Places = {
   close(): void;
 };
 
+const ANTARCTICA_LATITUDE = -60;
 const CELLS_PER_DEGREE = 1000;
 /** Two photos of one house can be this far apart, once each is moved to the middle of its cell. */
 const NEXT_DOOR_METRES = 300;
@@ -50,24 +60,19 @@ function cellOf(at: LatLng): LatLng & { key: number } {
 export function openPlaces(dir: string): Places {
   const towns = openTowns(dir);
   const shapes = openShapes(dir);
-  const cells = new LRUCache<number, Naming>({ max: 10_000 });
+  const cells = new LRUCache<string, Naming>({ max: 10_000 });
 
   function nameCell(at: LatLng): Naming {
     const cell = cellOf(at);
-    let known = cells.get(cell.key);
-    if (!known) cells.set(cell.key, (known = namingAt(cell, towns, shapes)));
+    // A border can run through a cell.
+    const countries =
+      at.lat < ANTARCTICA_LATITUDE ? ['AQ'] : zonesAt(at).flatMap(towns.countriesIn);
+    const key = `${cell.key} ${countries.join()}`;
+    let known = cells.get(key);
+    if (!known) cells.set(key, (known = namingAt(cell, countries, towns, shapes)));
     return known;
   }
   const near = (at: LatLng) => nameCell(at).place;
-
-  /** The zone data gives wide seas to the nearest coast. An upload must not fail over this. */
-  function isOpenSea(at: LatLng): boolean {
-    try {
-      return near(at) === null;
-    } catch {
-      return false;
-    }
-  }
 
   function nextDoor(at: LatLng): (Place | null)[] | null {
     try {
@@ -96,15 +101,10 @@ export function openPlaces(dir: string): Places {
     nextDoor,
     adjoins,
     search: (text) => searchTowns(text, towns),
+    otherNames: towns.otherNames,
     zoneAt(at) {
-      const zone = zoneOf(at.lat, at.lng);
-      return {
-        zone,
-        // This takes a look-up, and matters only for a camera that seems to be on home time.
-        get onLand() {
-          return !zone.startsWith('Etc/') && !isOpenSea(at);
-        },
-      };
+      const [zone] = zonesAt(at);
+      return { zone, onLand: !isAtSea(zone) };
     },
     shapes,
     towns,

@@ -1,4 +1,4 @@
-// Land, lakes, rivers, borders and countries, read from tiles that were cut at build time.
+// Land, lakes, rivers, borders and states, read from tiles that were cut at build time.
 
 import { inflateRawSync } from 'node:zlib';
 import { lngNear, toMapPoint, type LatLng } from '@travel-memory/core';
@@ -13,7 +13,7 @@ export const TILE_EXTENT = 4096;
 export type Path = [x: number, y: number][];
 export type Shapes = Record<'land' | 'lakes' | 'rivers' | 'borders', Path[]>;
 /** Only at the deepest zoom. States are those of the United States, Canada, Brazil and Australia. */
-export type Outlines = Record<'countries' | 'states', Record<string, Path[]>>;
+export type Outlines = { states: Record<string, Path[]> };
 export type StoredTile = Shapes & Outlines;
 export type TileAddress = { z: number; x: number; y: number };
 
@@ -22,7 +22,6 @@ export const emptyTile = (): StoredTile => ({
   lakes: [],
   rivers: [],
   borders: [],
-  countries: {},
   states: {},
 });
 
@@ -58,24 +57,18 @@ export function openShapes(dir: string) {
     return found;
   }
 
-  /** Null at sea. Coasts and borders are right to about a kilometre. */
-  function outlineAt(kind: keyof Outlines, { lat, lng }: LatLng): string | null {
+  /** Null at sea, and in countries whose states have no outline here. */
+  function stateAt({ lat, lng }: LatLng): string | null {
     const point = toMapPoint({ lat, lng: lngNear(lng) });
     const x = point.x * 2 ** SHAPES_MAX_ZOOM;
     const y = point.y * 2 ** SHAPES_MAX_ZOOM;
-    const outlines = tile({ z: SHAPES_MAX_ZOOM, x: Math.floor(x), y: Math.floor(y) })[kind];
+    const outlines = tile({ z: SHAPES_MAX_ZOOM, x: Math.floor(x), y: Math.floor(y) }).states;
     const holds = (code: string) =>
       encloses(outlines[code]!, (x % 1) * TILE_EXTENT, (y % 1) * TILE_EXTENT);
     return Object.keys(outlines).find(holds) ?? null;
   }
 
-  return {
-    tile,
-    /** The ISO code. */
-    countryAt: (at: LatLng) => outlineAt('countries', at),
-    stateAt: (at: LatLng) => outlineAt('states', at),
-    close: file.close,
-  };
+  return { tile, stateAt, close: file.close };
 }
 
 export type ShapeStore = ReturnType<typeof openShapes>;

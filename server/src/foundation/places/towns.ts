@@ -1,34 +1,27 @@
 // Queries on the gazetteer: towns by position, by name and by prominence.
 
-import { foldText, RADIANS, type Bounds, type LatLng, type Place } from '@travel-memory/core';
+import { foldText, type Bounds, type LatLng, type Place } from '@travel-memory/core';
 import { geodataFile } from './files';
+import { boxAround, byPatch } from './nearby';
 
 export type Town = Place & {
+  id: number;
   regionId: number;
   countryCode: string;
-  /** The country whose outline holds the town: France for Cayenne. */
-  outlineCode: string;
-  population: number;
-  id: number;
+  /** How far its streets reach from its centre, in metres. */
+  radius: number;
+  /** 1 for a park or a landmark, which names only what no town does. */
+  isSight: number;
+  /** 1 if it governs itself, and so is no quarter of a city beside it. */
+  standsAlone: number;
   /** Set for a district. */
   cityId: number | null;
 };
-export type District = Label & { renown: number };
+type District = LatLng & { name: string; radius: number; renown: number; cityId: number };
 type Label = LatLng & { name: string; population: number };
 
-const METRES_PER_DEGREE = 111_195;
-const PEOPLE_PER_SQUARE_METRE = 0.004;
 export const MAX_RADIUS_METRES = 25_000;
-
-/** How far a town's streets reach from its centre, judged by how many live there. */
-export const radiusOf = (town: { population: number }): number =>
-  Math.min(MAX_RADIUS_METRES, Math.sqrt(town.population / PEOPLE_PER_SQUARE_METRE / Math.PI));
-
-export function boxAround({ lat, lng }: LatLng, metres: number): Bounds {
-  const high = metres / METRES_PER_DEGREE;
-  const wide = Math.min(180, high / Math.cos(lat * RADIANS));
-  return { west: lng - wide, south: lat - high, east: lng + wide, north: lat + high };
-}
+export const NAME_SEPARATOR = '|';
 
 /** One spelling for "St. John's" and "saint johns". */
 export const searchKey = (text: string): string =>
@@ -40,13 +33,12 @@ export const searchKey = (text: string): string =>
 
 const TOWNS = `
   SELECT t.name, r.name AS region, r.country, t.lat, t.lng, t.regionId, r.countryCode,
-    coalesce(t.outlineCode, r.countryCode) AS outlineCode, t.population, t.id, t.cityId
+    t.radius, t.isSight, t.standsAlone, t.id, t.cityId
   FROM towns t JOIN regions r ON r.id = t.regionId`;
 
 const IN_BOX = 't.lng BETWEEN @west AND @east AND t.lat BETWEEN @south AND @north';
 
-/** No town's extent reaches further than this across the date line. */
-const WIDEST_TOWN_DEGREES = 1;
+const TOUCHING = 'e.east >= @west AND e.west <= @east AND e.north >= @south AND e.south <= @north';
 
 const LAST_LETTER = '\u{10ffff}';
 /** Every large city has some other name that begins with any three letters. */
@@ -65,33 +57,50 @@ const NAMED = `
 
 export function openTowns(dir: string) {
   const file = geodataFile(dir, 'towns', (db) => ({
-    touching: db.prepare<Bounds, Town>(`${TOWNS} JOIN extents e ON e.id = t.id
-      WHERE e.east >= @west AND e.west <= @east AND e.north >= @south AND e.south <= @north`),
+    touching: db.prepare<Bounds, Town>(`${TOWNS} JOIN extents e ON e.id = t.id WHERE ${TOUCHING}`),
     named: db.prepare<{ key: string; otherEnd: string; within: string; limit: number }, Town>(`
       ${TOWNS} JOIN (${NAMED}) n ON n.townId = t.id GROUP BY t.id ORDER BY max(n.weight) DESC`),
     called: db.prepare<Bounds & { key: string }, Town>(`${TOWNS}
       WHERE t.id IN (SELECT townId FROM names WHERE isOther IN (0, 1) AND key = @key)
         AND ${IN_BOX} ORDER BY t.population DESC`),
     town: db.prepare<[number], Town>(`${TOWNS} WHERE t.id = ?`),
-    districts: db.prepare<Bounds & { cityId: number }, District>(`
-      SELECT name, lat, lng, population, renown FROM towns t WHERE cityId = @cityId AND ${IN_BOX}`),
+    districts: db.prepare<Bounds, District>(`SELECT name, lat, lng, radius, renown, cityId
+      FROM districts e JOIN towns t ON t.id = e.id WHERE ${TOUCHING}`),
     labels: db.prepare<Bounds & { zoom: number }, Label>(`
       SELECT name, lat, lng, population FROM towns t WHERE labelZoom = @zoom AND ${IN_BOX}`),
     region: db.prepare<[number], LatLng>('SELECT lat, lng FROM regions WHERE id = ?'),
     country: db.prepare<[string], LatLng & { name: string }>(
       'SELECT name, lat, lng FROM countries WHERE code = ?',
     ),
+    countriesIn: db.prepare<[string], string>('SELECT code FROM zones WHERE zone = ?').pluck(),
+    otherNames: db
+      .prepare<Pick<Place, 'name' | 'region' | 'country'> & { key: string }, string>(
+        `
+      SELECT o.names FROM names n JOIN towns t ON t.id = n.townId
+        JOIN regions r ON r.id = t.regionId LEFT JOIN otherNames o ON o.townId = t.id
+      WHERE n.isOther = 0 AND n.key = @key AND t.name = @name AND r.name IS @region
+        AND r.country = @country ORDER BY t.population DESC`,
+      )
+      .pluck(),
+    otherCountryNames: db
+      .prepare<[string], string>('SELECT otherNames FROM countries WHERE name = ?')
+      .pluck(),
   }));
+  const countriesByZone = new Map<string, string[]>();
+  const byId = (id: number) => file.queries().town.get(id);
+
+  function readDistricts(box: Bounds) {
+    const districts = file.queries().districts.all(box);
+    const cityIds = new Set(districts.map(({ cityId }) => cityId));
+    const cities = new Map([...cityIds].map((id) => [id, byId(id)!]));
+    return districts.map((one) => Object.assign(one, { city: cities.get(one.cityId)! }));
+  }
 
   return {
     /** The towns, districts left out, whose streets may come within `metres` of a position. */
-    around(at: LatLng, metres: number): Town[] {
-      const box = boxAround(at, metres);
-      const nearDateLine = Math.max(box.east, -box.west) > 180 - WIDEST_TOWN_DEGREES;
-      return (nearDateLine ? [0, at.lng > 0 ? -360 : 360] : [0]).flatMap((turn) =>
-        file.queries().touching.all({ ...box, west: box.west + turn, east: box.east + turn }),
-      );
-    },
+    around: byPatch((box) => file.queries().touching.all(box)),
+    /** The districts of large cities whose centre may be within `metres`. */
+    districtsAround: byPatch(readDistricts),
     /** `key` starts the town's name; `within` starts a word of its region or country. */
     named: (key: string, within: string, limit: number) =>
       file.queries().named.all({
@@ -103,13 +112,24 @@ export function openTowns(dir: string) {
     /** The town or district with exactly this name, in any language, near a position. */
     called: (name: string, at: LatLng, metres: number) =>
       file.queries().called.get({ key: searchKey(name), ...boxAround(at, metres) }),
-    byId: (id: number) => file.queries().town.get(id),
-    districts: (cityId: number, at: LatLng, metres: number) =>
-      file.queries().districts.all({ cityId, ...boxAround(at, metres) }),
+    byId,
     /** The names that first appear on the map at `zoom`. */
     labels: (box: Bounds, zoom: number) => file.queries().labels.all({ ...box, zoom }),
     regionCentre: (id: number) => file.queries().region.get(id),
     country: (code: string) => file.queries().country.get(code),
+    /** The codes of the countries that keep this time zone. */
+    countriesIn(zone: string): string[] {
+      if (!countriesByZone.has(zone))
+        countriesByZone.set(zone, file.queries().countriesIn.all(zone));
+      return countriesByZone.get(zone)!;
+    },
+    otherNames({ name, region, country }: Pick<Place, 'name' | 'region' | 'country'>): string[] {
+      const { otherNames, otherCountryNames } = file.queries();
+      return [
+        otherNames.get({ name, region, country, key: searchKey(name) }),
+        otherCountryNames.get(country ?? name),
+      ].flatMap((names) => (names ? names.split(NAME_SEPARATOR) : []));
+    },
     close: file.close,
   };
 }
