@@ -66,7 +66,10 @@ export function useMenuChoices(
         icon: 'camera-outline',
         onPress: () => unmatch.run(),
       },
-      photos.some((photo) => photo.timeSource === 'manual') && does('undoTime', 'undo'),
+      photos.some((photo) => photo.timeSource === 'manual') && {
+        ...does('undoTime', 'undo'),
+        hint: camera?.matched ? t('corrections.menu.undoMatchHint') : undefined,
+      },
     ]),
     place: offered([
       opens('setPlace', 'map-marker-plus-outline'),
