@@ -1,6 +1,6 @@
 // A new password, which signs every other device out.
 
-import { limits, settingsApi } from '@travel-memory/core';
+import { limits, settingsApi, type BodyOf } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { toast } from '../../services/notices';
@@ -8,8 +8,20 @@ import { Screen } from '../../components/frame/Screen';
 import { TextField } from '../../components/forms/TextField';
 import { useForm } from '../../components/forms/useForm';
 import { useGo } from '../../navigation/routes';
-import { call } from '../../services/api';
+import { ApiError, call } from '../../services/api';
 import { SubmitButton } from './SubmitButton';
+
+/** After a lost answer the new password is the current one already, and trying it shows that. */
+async function changePassword(body: BodyOf<typeof settingsApi.changePassword>) {
+  try {
+    await call(settingsApi.changePassword, { body });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.fields?.currentPassword)) throw error;
+    await call(settingsApi.changePassword, {
+      body: { ...body, currentPassword: body.newPassword },
+    });
+  }
+}
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();
@@ -18,7 +30,7 @@ export function ChangePasswordScreen() {
     schema: settingsApi.changePassword.body,
     initialValues: { currentPassword: '', newPassword: '' },
     async onSubmit(body) {
-      await call(settingsApi.changePassword, { body });
+      await changePassword(body);
       toast(t('settings.passwordChanged'));
       go.goBack();
     },

@@ -2,6 +2,7 @@
 
 import {
   COOKIE_SESSION_HEADER,
+  IDEMPOTENCY_HEADER,
   MINUTE,
   pathOf,
   SECOND,
@@ -23,13 +24,15 @@ export type CallOptions = {
   onProgress?: (fraction: number) => void;
 };
 
+export type SendOptions = CallOptions & { accessToken?: string; key?: string };
+
 /** An endpoint that `produces` something other than JSON answers with its text. */
 export type Answer<E extends Endpoint> = E extends { produces: string } ? string : ResponseOf<E>;
 
 export async function send<E extends Endpoint>(
   endpoint: E,
   { params, query, body }: Parts,
-  { signal, onProgress, accessToken }: CallOptions & { accessToken?: string } = {},
+  { signal, onProgress, accessToken, key }: SendOptions = {},
 ): Promise<Answer<E>> {
   leaveBreadcrumb('http', `${endpoint.method} ${endpoint.path}`);
   try {
@@ -41,6 +44,7 @@ export async function send<E extends Endpoint>(
       headers: {
         Authorization: accessToken && `Bearer ${accessToken}`,
         [COOKIE_SESSION_HEADER]: usesCookies ? '1' : undefined,
+        [IDEMPOTENCY_HEADER]: key,
         // Left to itself, axios labels an empty body or a phone's FormData as a URL-encoded form.
         'Content-Type': endpoint.multipart
           ? 'multipart/form-data'

@@ -129,7 +129,9 @@ export function routeFor(app: FastifyInstance, ctx: Context): Route {
       const read = (reader: Endpoint, id: string) =>
         found(runners.get(reader))({ ...asked, params: { id } }) as Promise<never>;
       const custom = replays.get(endpoint);
-      return custom ? custom.answer(ids, { ...call, read }) : void (await call.recheck(ctx.db));
+      if (custom) return custom.answer(ids, { ...call, read });
+      if (endpoint.response) throw new Error(`${endpoint.path} needs route.replay`);
+      return call.recheck(ctx.db);
     }
 
     async function write(asked: Asked) {
