@@ -27,13 +27,14 @@ program
 program
   .command('restore <folder>')
   .description('load a backup into an empty set-up, before its server starts')
-  .action(async (folder: string) =>
-    (await import('./commands/backup')).restore(settings(), folder),
+  .option('--allow-damaged', 'go on although some of its photos are missing or damaged')
+  .action(async (folder: string, options: { allowDamaged?: boolean }) =>
+    (await import('./commands/restore')).restore(settings(), folder, options),
   );
 
 program
   .command('check')
-  .description('report photos whose files are missing, and files that belong to nothing')
+  .description('report photos whose files are missing or damaged, and files that belong to nothing')
   .action(async () => (await import('./commands/check')).check(settings()));
 
 program

@@ -1,28 +1,14 @@
 import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { tableNames } from '../src/foundation/db/tables';
-import {
-  callerFor,
-  createDatabase,
-  createLayers,
-  runCommand,
-  uploadPhoto,
-  type TestServer,
-} from './support';
+import { setTimeout } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { withStorage } from '../src/commands/stored';
+import { tablesInOrder } from '../src/foundation/db/copy';
+import { readSettings } from '../src/foundation/settings';
+import { callerFor, createLayers, runCommand, uploadPhoto } from './support';
 import { fillSample } from './support/sample';
 import { scratchFolder, scratchProcess, scratchServer } from './support/scratch';
-
-const settingsOf = (server: TestServer) => ({
-  DATA_DIR: server.dataDir,
-  DATABASE_URL: server.databaseUrl,
-});
-
-async function emptySetUp(postgres: string | undefined) {
-  const database = postgres ? await createDatabase(postgres) : undefined;
-  onTestFinished(() => database?.drop());
-  return { DATA_DIR: scratchFolder(), DATABASE_URL: database?.url };
-}
+import { emptySetUp, rowsIn, settingsOf } from './support/setUps';
 
 test.each(
   [...new Set([undefined, process.env.TEST_DATABASE_URL])].map((url) => [
@@ -34,13 +20,18 @@ test.each(
   const { owner, paths } = await fillSample(server);
   const answersOf = (client) => Promise.all(paths.map((path) => client.get(path)));
   const expected = await answersOf(owner);
-  for (const table of tableNames)
-    expect(await server.ctx.db.selectFrom(table).selectAll().execute(), table).not.toEqual([]);
+  await server.runJobs();
+  const rows = await rowsIn(settingsOf(server));
 
   const folder = join(scratchFolder(), 'backup');
   expect((await runCommand(['backup', folder], settingsOf(server))).code).toBe(0);
-  const target = await emptySetUp(postgres);
+  const copied = await withStorage(readSettings({ DATA_DIR: folder }), ({ db }) =>
+    tablesInOrder(db),
+  );
+  expect(copied.sort()).toEqual(Object.keys(rows.tables).sort());
+  const target = await emptySetUp(postgres ?? null);
   expect((await runCommand(['restore', folder], target)).stderr).toBe('');
+  expect(await rowsIn(target)).toEqual(rows);
   const restored = await scratchProcess(target);
   expect(await answersOf(callerFor(restored.url, () => owner.accessToken))).toEqual(expected);
 
@@ -64,6 +55,33 @@ test('a backup taken during uploads and deletions has a file for every row, and 
   expect(outcome).toMatchObject({ code: 0, stderr: '' });
   expect((await runCommand(['check'], { DATA_DIR: folder })).stdout).toMatch(
     /^4[02] files, 0 missing, 0 stray/,
+  );
+});
+
+test('a backup finishes although copying the rows outlasts every new photo', async () => {
+  const server = await scratchServer({ onDisk: true });
+  const mara = await server.signUp();
+  const { album } = await createLayers(mara);
+  for (let batch = 0; batch < 10; batch++) {
+    const entries = Array.from({ length: 5000 }, (_, at) => `${batch} ${at}`);
+    await server.ctx.db
+      .insertInto('searchEntries')
+      .values(entries.map((query) => ({ userId: mara.id, folded: query, query, at: 0 })))
+      .execute();
+  }
+
+  const folder = join(scratchFolder(), 'backup');
+  let outcome;
+  let last = await uploadPhoto(mara, album.id);
+  void runCommand(['backup', folder], settingsOf(server)).then((result) => (outcome = result));
+  while (!outcome) {
+    const next = await uploadPhoto(mara, album.id);
+    await mara.delete(`/photos/${last.id}`);
+    last = await setTimeout(100, next);
+  }
+  expect(outcome).toMatchObject({ code: 0, stderr: '' });
+  expect((await runCommand(['check'], { DATA_DIR: folder })).stdout).toMatch(
+    /^[24] files, 0 missing, 0 stray/,
   );
 });
 

@@ -1,108 +1,85 @@
-// A backup is a one-machine data folder, whatever it was taken from. So backing up and restoring
-// are the same copy in opposite directions, and either end may be either kind of set-up.
+// Copies a server's data, as of one moment and in the version that it has, to a new data folder.
 
-import { chmod, copyFile, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import pLimit from 'p-limit';
-import { copyRows } from '../foundation/db';
+import { rename, rm } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
+import { copyRows, tablesInOrder } from '../foundation/db/copy';
+import { appliedMigrations } from '../foundation/db/open';
 import { errorText, OperatorError } from '../foundation/errors';
-import { diskStore, type FileStore } from '../foundation/files';
+import { fileOwners, requiredKeysOf, syncFolder, type FileOwner } from '../foundation/files';
 import type { Settings } from '../foundation/settings';
-import { DATABASE_FILE, FILES_FOLDER, type Storage } from '../foundation/storage';
-import { keysInUse, withExistingStorage, withStorage } from './stored';
+import type { Storage } from '../foundation/storage';
+import { keysOf, printFaults, readFiles, type Fault } from './faults';
+import { asDataFolder, withExistingStorage, withStorage } from './stored';
 
-const asDataFolder = (settings: Settings, dataDir: string): Settings => ({
-  ...settings,
-  dataDir,
-  databaseUrl: undefined,
-  s3: undefined,
-});
+const ATTEMPTS = 100;
 
-/** Answers with the keys that `from` does not have. */
-async function copyFiles(from: FileStore, to: FileStore, keys: string[]) {
-  const missing: string[] = [];
-  await pLimit(8).map(keys, async (key) => {
-    const bytes = await from.get(key);
-    if (bytes) await to.put(key, bytes);
-    else missing.push(key);
-  });
-  return missing;
-}
-
-function report(done: string, missing: string[]) {
-  console.log(done);
-  if (missing.length > 0)
-    throw new OperatorError(
-      `${missing.length} files were missing at the source and are missing in the copy. Run travel-memory check.`,
-    );
-}
-
-/** A photo deleted between the copy of the rows and that of its file calls for newer rows. */
-async function copyLive(live: Storage, copy: Storage) {
+/**
+ * A deleted photo's files go at once, even while a snapshot still shows its row. So the files are
+ * copied ahead of the snapshot, and the few newer ones first thing in it. Only if one of those has
+ * gone in that moment is another snapshot needed, and the rows are copied once.
+ */
+async function copyLive(live: Storage, copy: Storage): Promise<Fault[]> {
   const tried = new Set<string>();
-  const absent: string[] = [];
-  for (;;) {
-    await copyRows(live, copy);
-    const wanted = await keysInUse(copy.db);
-    const fresh = [...wanted].filter((key) => !tried.has(key));
-    absent.push(...(await copyFiles(live.files, copy.files, fresh)));
-    for (const key of fresh) tried.add(key);
+  let newest = 0;
+  let unexplained: Fault[] = [];
+  const confirmed: Fault[] = [];
 
-    const missing = absent.filter((key) => wanted.has(key));
-    const stillWanted = missing.length > 0 ? await keysInUse(live.db) : wanted;
-    if (missing.every((key) => stillWanted.has(key))) {
-      await copy.files.remove([...tried].filter((key) => !wanted.has(key)));
-      return missing;
-    }
+  async function copyNewFiles(owners: FileOwner[]) {
+    const fresh = owners.filter((owner) => requiredKeysOf(owner).some((key) => !tried.has(key)));
+    unexplained.push(...(await readFiles(live.files, fresh, copy.files.put)));
+    for (const key of keysOf(fresh)) tried.add(key);
+    for (const { createdAt } of fresh) newest = Math.max(newest, createdAt);
   }
+
+  const tables = await tablesInOrder(copy.db);
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    await copyNewFiles(await fileOwners(live.db, newest));
+    if (unexplained.length > 0) {
+      // A file whose row is still there was not deleted, but lost.
+      const owned = keysOf(await fileOwners(live.db));
+      confirmed.push(...unexplained.filter(({ key }) => owned.has(key)));
+      unexplained = [];
+    }
+
+    const wanted = await live.engine.readSnapshot(live.db, async (batchesOf, reader) => {
+      await copyNewFiles(await fileOwners(reader, newest));
+      const owners = await fileOwners(reader);
+      await copyNewFiles(owners);
+      if (unexplained.length > 0) return undefined;
+      await copyRows(tables, batchesOf, copy.db);
+      return keysOf(owners);
+    });
+    if (!wanted) continue;
+    await copy.files.remove([...tried].filter((key) => !wanted.has(key)));
+    return confirmed.filter(({ key }) => wanted.has(key));
+  }
+  throw new Error('Photos were deleted faster than they could be copied. Try at a quieter time.');
 }
 
 export async function backUp(settings: Settings, target: string) {
   const folder = resolve(target);
   if (existsSync(folder)) throw new OperatorError(`${folder} exists already. Name a new folder.`);
-  const missing = await withExistingStorage(settings, async (live) => {
+  const faults = await withExistingStorage(settings, async (live) => {
     // Under another name until it is whole, so that an interrupted backup cannot pass for one.
     const unfinished = `${folder}.unfinished-${process.pid}`;
     try {
-      const absent = await withStorage(asDataFolder(settings, unfinished), (copy) =>
-        copyLive(live, copy),
+      const found = await withStorage(
+        asDataFolder(settings, unfinished),
+        (copy) => copyLive(live, copy),
+        await appliedMigrations(live.db),
       );
       await rename(unfinished, folder);
-      return absent;
+      await syncFolder(dirname(folder));
+      return found;
     } catch (error) {
       await rm(unfinished, { recursive: true, force: true }).catch(() => undefined);
       throw new OperatorError(`The backup failed: ${errorText(error)}`);
     }
   });
-  report(`Backed up to ${folder}.`, missing);
-}
-
-export async function restore(settings: Settings, folder: string) {
-  if (!existsSync(join(folder, DATABASE_FILE)))
-    throw new OperatorError(`${folder} holds no backup.`);
-  // Opening a database migrates it, and the backup must stay as it is.
-  const scratch = await mkdtemp(join(tmpdir(), 'travel-memory-restore-'));
-  try {
-    for (const name of await readdir(folder)) {
-      if (!name.startsWith(DATABASE_FILE)) continue;
-      await copyFile(join(folder, name), join(scratch, name));
-      await chmod(join(scratch, name), 0o600);
-    }
-    const missing = await withStorage(asDataFolder(settings, scratch), (backup) =>
-      withStorage(settings, async (target) => {
-        if (await target.db.selectFrom('users').select('id').limit(1).executeTakeFirst())
-          throw new OperatorError('This set-up has accounts already. Restore into an empty one.');
-        const absent = await copyFiles(diskStore(join(folder, FILES_FOLDER)), target.files, [
-          ...(await keysInUse(backup.db)),
-        ]);
-        await copyRows(backup, target);
-        return absent;
-      }),
-    );
-    report(`Restored ${folder}.`, missing);
-  } finally {
-    await rm(scratch, { recursive: true, force: true });
-  }
+  if (faults.length === 0) return console.log(`Backed up to ${folder}.`);
+  printFaults(faults);
+  throw new OperatorError(
+    `${faults.length} files were missing or damaged at the source. All else is in ${folder}.`,
+  );
 }

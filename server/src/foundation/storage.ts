@@ -3,6 +3,7 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { openDatabase } from './db';
+import type { Schema } from './db/open';
 import { errorText, OperatorError } from './errors';
 import { diskStore } from './files';
 import type { Settings } from './settings';
@@ -23,13 +24,16 @@ function prepareDataDir(path: string) {
 
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
-export async function openStorage(settings: Settings, { inMemory = false } = {}) {
+type Options = { inMemory?: boolean; schema?: Schema };
+
+export async function openStorage(settings: Settings, { inMemory, schema }: Options = {}) {
   const { dataDir, databaseUrl, s3 } = settings;
-  if (!databaseUrl || !s3) prepareDataDir(dataDir);
+  if (schema !== 'existing' && (!databaseUrl || !s3)) prepareDataDir(dataDir);
   const { db, engine } = await openDatabase(
     databaseUrl
       ? { url: databaseUrl }
       : { file: inMemory ? ':memory:' : join(dataDir, DATABASE_FILE) },
+    schema,
   );
   const files = s3
     ? (await import('./files/s3')).s3Store(s3)

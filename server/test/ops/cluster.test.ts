@@ -3,12 +3,13 @@
 import { exec } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import { DAY } from '@travel-memory/core';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { transact } from '../../src/foundation/db';
 import {
@@ -137,6 +138,7 @@ test('each job runs once, and the purge empties the bucket', async () => {
   expect(runs.map((own) => own.length > 0)).toEqual([true, true]);
 
   const mara = await nodes[0].signUp();
+  await nodes[0].signUp('Stays');
   await uploadPhoto(mara, (await createLayers(mara)).album.id);
   await mara.delete('/me', { handle: mara.handle });
   for (const node of nodes) node.advanceClock(31 * DAY);
@@ -194,6 +196,51 @@ test('an unreachable store gives a clear error, and a later retry works', async 
   reachable = true;
   expect((await upload()).status).toBe(200);
   expect((await mara.get(`/albums/${album.id}`)).photoCount).toBe(1);
+});
+
+/** Stops the processes, which `.ci/services.sh` started, for as long as `work` takes. */
+async function whilePaused(pids: number[], work: () => Promise<void>) {
+  for (const pid of pids) process.kill(pid, 'SIGSTOP');
+  await work().finally(() => pids.forEach((pid) => process.kill(pid, 'SIGCONT')));
+}
+
+function postgresPids() {
+  const pid = Number.parseInt(readFileSync(required('TEST_DATABASE_PID_FILE'), 'utf8'));
+  const children = readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g) ?? [];
+  return [pid, ...children.map(Number)];
+}
+
+test.each([
+  ['database', postgresPids, 'unavailable'],
+  ['store', () => [Number(required('TEST_S3_PID'))], 'store_unavailable'],
+])('a paused %s gives 503, and all works once it goes on', async (_, pids, code) => {
+  const env = { ...(await sharedSettings()), LOG_LEVEL: 'silent' };
+  const server = await scratchServer({ env, postgres: null });
+  const mara = await server.signUp();
+  const { album } = await createLayers(mara);
+  const photo = await uploadPhoto(mara, album.id);
+  const read = () => mara.send('GET', `/photos/${photo.id}/image`);
+  const upload = async () =>
+    mara.send('POST', `/albums/${album.id}/photos`, await uploadForm({ clientId: 'once' }));
+
+  await whilePaused(pids(), async () => {
+    // More requests than either client has connections.
+    const answers = await Promise.all([upload(), ...Array.from({ length: 60 }, read)]);
+    expect(new Set(answers.map(({ status, body }) => `${status} ${body.error.code}`))).toEqual(
+      new Set([`503 ${code}`]),
+    );
+  });
+  expect([(await read()).status, (await upload()).status]).toEqual([200, 200]);
+  server.advanceClock(DAY);
+  await server.runJobs();
+  expect((await runCommand(['check'], env)).stdout).toBe('2 files, 0 missing, 0 stray.\n');
+});
+
+test('a query that is only slow is left to finish', async () => {
+  const { ctx } = await scratchServer();
+  expect((await sql`select 1 as done from pg_sleep(8)`.execute(ctx.db)).rows).toEqual([
+    { done: 1 },
+  ]);
 });
 
 test('a backup moves one machine to several, and back', async () => {

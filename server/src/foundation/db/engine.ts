@@ -8,7 +8,7 @@ import type { Row, Tables } from './tables';
 export type Db = Kysely<Tables>;
 export type Tx = Transaction<Tables>;
 
-type TableReader = (table: keyof Tables) => AsyncIterable<Row<keyof Tables>[]>;
+export type TableReader = (table: keyof Tables) => AsyncIterable<Row<keyof Tables>[]>;
 
 /** Small enough that a batch of the widest table fits in one insert. */
 export const SNAPSHOT_BATCH = 400;
@@ -23,10 +23,13 @@ export type Engine = {
     query: SelectQueryBuilder<Tables, Table, Result>,
     options?: { skipLocked: boolean },
   ) => SelectQueryBuilder<Tables, Table, Result>;
-  /** Lets `work` read whole tables, a batch of rows at a time, all as of one moment. */
-  readSnapshot: (db: Db, work: (batchesOf: TableReader) => Promise<void>) => Promise<void>;
+  /** Lets `work` query `reader`, and read whole tables a batch at a time, all as of one moment. */
+  readSnapshot: <Result>(
+    db: Db,
+    work: (batchesOf: TableReader, reader: Db) => Promise<Result>,
+  ) => Promise<Result>;
   /** Clears deleted rows out of the engine's own files. Runs outside a transaction. */
-  eraseDeleted: (db: Db) => Promise<void>;
+  eraseDeleted: (db: Db, signal?: AbortSignal) => Promise<void>;
   /** Shared with the socket.io adapter. */
   pool?: Pool;
 };

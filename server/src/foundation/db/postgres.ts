@@ -1,19 +1,11 @@
 // PostgreSQL, for several machines.
 
-import { SECOND } from '@travel-memory/core';
 import { PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { SNAPSHOT_BATCH, type Engine } from './engine';
 import { statementNames } from './prepared';
 import type { Row, Tables } from './tables';
-
-/** Kysely sends every statement unnamed, and PostgreSQL plans those anew each time. */
-const withNamedStatements = (client: pg.PoolClient) =>
-  ({
-    query: (text: string, values: unknown[]) =>
-      client.query({ text, values, name: statementNames.get(text) }),
-    release: () => client.release(),
-  }) as unknown as PostgresPoolClient;
+import { CONNECT_TIMEOUT, createWatchdog } from './watchdog';
 
 export function postgresEngine(connectionString: string): Engine {
   // Times, counts and sums all fit in a JavaScript number.
@@ -24,7 +16,8 @@ export function postgresEngine(connectionString: string): Engine {
     connectionString,
     types,
     max: 20,
-    connectionTimeoutMillis: 10 * SECOND,
+    connectionTimeoutMillis: 2 * CONNECT_TIMEOUT,
+    keepAlive: true,
   });
 
   // A dropped connection also fails the query that uses it; unheard, the event would end the process.
@@ -32,13 +25,21 @@ export function postgresEngine(connectionString: string): Engine {
   pool.on('error', ignore);
   pool.on('connect', (client) => client.on('error', ignore));
 
+  const watch = createWatchdog(connectionString);
+  async function connect() {
+    const client = await pool.connect();
+    return {
+      // Kysely sends every statement unnamed, and PostgreSQL plans those anew each time.
+      query: (text: string, values: unknown[]) =>
+        watch(client, client.query({ text, values, name: statementNames.get(text) })),
+      release: () => client.release(),
+    } as unknown as PostgresPoolClient;
+  }
+
   return {
     name: 'postgres',
     dialect: new PostgresDialect({
-      pool: {
-        connect: async () => withNamedStatements(await pool.connect()),
-        end: () => pool.end(),
-      },
+      pool: { connect, end: () => pool.end() },
     }),
     idType: 'text collate "C"',
     lockRows: (query, options) =>
@@ -56,7 +57,7 @@ export function postgresEngine(connectionString: string): Engine {
               Row<keyof Tables>
             >`fetch ${sql.lit(SNAPSHOT_BATCH)} from ${sql.id(table)}`;
             for (let rows; (rows = (await next.execute(reader)).rows).length > 0;) yield rows;
-          }),
+          }, reader),
         ),
     eraseDeleted: async (db) => void (await sql`vacuum`.execute(db)),
     pool,

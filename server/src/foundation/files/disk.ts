@@ -16,7 +16,7 @@ function undefinedIfMissing(error: unknown): undefined {
 }
 
 /** Makes a new name in the folder survive a power cut. Windows cannot sync a folder. */
-async function syncFolder(path: string) {
+export async function syncFolder(path: string) {
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());

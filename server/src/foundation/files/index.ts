@@ -1,3 +1,11 @@
-export { diskStore } from './disk';
-export { handleFileRemoval, removeFilesAfterCommit } from './removal';
+export { diskStore, syncFolder } from './disk';
+export {
+  allKeysOf,
+  cardKeyOf,
+  fileOwners,
+  requiredKeysOf,
+  type FileKeys,
+  type FileOwner,
+} from './owned';
+export { discardFiles, handleFileRemoval, removeFilesAfterCommit } from './removal';
 export type { FileStore } from './store';

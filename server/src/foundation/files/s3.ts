@@ -1,5 +1,6 @@
 // Files in an S3-compatible store, for several machines.
 
+import { createHash } from 'node:crypto';
 import {
   DeleteObjectsCommand,
   GetObjectCommand,
@@ -13,6 +14,9 @@ import { chunksOf } from '../db';
 import { HttpError } from '../errors';
 import type { Settings } from '../settings';
 import type { FileStore } from './store';
+
+/** Few enough that a slow store deletes them before it is taken to be away. */
+const KEYS_PER_DELETE = 100;
 
 function unreachable(cause: unknown): never {
   const message = 'The photo store cannot be reached. Try again shortly.';
@@ -28,16 +32,34 @@ export function s3Store(settings: NonNullable<Settings['s3']>): FileStore {
     forcePathStyle: true,
     // The automatic mode would ask the cloud's metadata address where it runs.
     defaultsMode: 'standard',
-    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 30 * SECOND },
+    // A store that is silent twice for this long is away, and the request gets its 503.
+    requestHandler: { connectionTimeout: 5 * SECOND, socketTimeout: 5 * SECOND },
+    maxAttempts: 2,
+    requestChecksumCalculation: 'WHEN_REQUIRED',
   });
+  // Every store knows Content-MD5, and some need it. Not all know the SDK's own checksums.
+  client.middlewareStack.add(
+    (next) => (args) => {
+      const { headers, body } = args.request as { headers: Record<string, string>; body?: Buffer };
+      for (const name of Object.keys(headers))
+        if (/^x-amz-(sdk-)?checksum-/.test(name)) delete headers[name];
+      if (body) headers['content-md5'] = createHash('md5').update(body).digest('base64');
+      return next(args);
+    },
+    { step: 'build', priority: 'low' },
+  );
 
   async function* pagesOf(Prefix?: string) {
-    for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix }))
-      yield (page.Contents ?? []).flatMap((object) => object.Key ?? []);
+    try {
+      for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix }))
+        yield (page.Contents ?? []).flatMap((object) => object.Key ?? []);
+    } catch (error) {
+      unreachable(error);
+    }
   }
 
   async function remove(keys: string[]) {
-    for (const chunk of chunksOf(keys)) {
+    for (const chunk of chunksOf(keys, KEYS_PER_DELETE)) {
       const Delete = { Objects: chunk.map((Key) => ({ Key })), Quiet: true };
       const { Errors } = await client
         .send(new DeleteObjectsCommand({ Bucket, Delete }))

@@ -8,7 +8,7 @@ const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 /** Network failures, and PostgreSQL's classes for a lost connection and a restart. */
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|SQLITE_BUSY|08...|57P0.|53300)$/;
 const CONNECTION_LOST =
-  /connection terminated|connection error|timeout exceeded when trying to connect/i;
+  /connection terminated|connection error|not queryable|timeout exceeded when trying to connect/i;
 /** A row that this one points to was deleted while the request ran. */
 const PARENT_GONE = /^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/;
 
