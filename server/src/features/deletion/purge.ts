@@ -76,7 +76,7 @@ async function purge(ctx: Context, userId: string) {
 }
 
 export function schedulePurge(ctx: Context) {
-  ctx.jobs.handle(ERASE_DELETED, () => ctx.engine.eraseDeleted(ctx.db));
+  ctx.jobs.long(ERASE_DELETED, (_, stopping) => ctx.engine.eraseDeleted(ctx.db, stopping));
   ctx.jobs.daily('purge-accounts', async () => {
     const due = await ctx.db
       .selectFrom('users')

@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SNAPSHOT_BATCH, type Engine } from './engine';
-import { REINDEX_SQLITE_TEXT } from './text';
+import { rewriteFile, stopMirroring } from './rewrite';
 
 /** SQLite can roll a schema change back, but Kysely assumes otherwise and would leave half of one. */
 class AtomicMigrationsDialect extends SqliteDialect {
@@ -17,15 +17,15 @@ class AtomicMigrationsDialect extends SqliteDialect {
   }
 }
 
-export function sqliteEngine(file: string): Engine {
-  const database = new Database(file);
-  for (const pragma of [
-    'journal_mode = WAL',
-    'synchronous = FULL',
-    'secure_delete = ON',
-    'foreign_keys = ON',
-  ])
+/** With `existing`, opening the file neither creates nor changes it. */
+export function sqliteEngine(file: string, { existing = false } = {}): Engine {
+  const database = new Database(file, { fileMustExist: existing });
+  for (const pragma of ['synchronous = FULL', 'secure_delete = ON', 'foreign_keys = ON'])
     database.pragma(pragma);
+  if (!existing) {
+    database.pragma('journal_mode = WAL');
+    database.transaction(stopMirroring).immediate(database);
+  }
 
   const statements = new LRUCache<string, Database.Statement>({
     max: 400,
@@ -55,7 +55,7 @@ export function sqliteEngine(file: string): Engine {
       db.connection().execute(async (reader) => {
         // A deferred transaction that only reads holds up no writer.
         await sql`begin deferred`.execute(reader);
-        await work(async function* (table) {
+        return work(async function* (table) {
           let batch = [];
           for await (const row of reader.selectFrom(table).selectAll().stream()) {
             if (batch.push(row) < SNAPSHOT_BATCH) continue;
@@ -63,15 +63,8 @@ export function sqliteEngine(file: string): Engine {
             batch = [];
           }
           if (batch.length > 0) yield batch;
-        }).finally(() => sql`rollback`.execute(reader));
+        }, reader).finally(() => sql`rollback`.execute(reader));
       }),
-    eraseDeleted: (db) =>
-      db.connection().execute(async () => {
-        // Even with secure_delete, a page that was split keeps copies of the rows that it gave up.
-        database.exec('vacuum');
-        database.transaction(() => database.exec(REINDEX_SQLITE_TEXT))();
-        if (database.pragma('wal_checkpoint(truncate)', { simple: true }))
-          throw new Error('A reader kept the write-ahead log from being emptied');
-      }),
+    eraseDeleted: (db, signal) => rewriteFile(db, database, signal),
   };
 }

@@ -7,14 +7,6 @@ import type { Engine } from './engine';
 const TEXTS = { users: '"searchText"', trails: `"searchText" || ' ' || "placeWords"` };
 export type Searched = keyof typeof TEXTS;
 
-/** These indexes name rows by rowid, which a vacuum is allowed to change. */
-export const REINDEX_SQLITE_TEXT = Object.entries(TEXTS)
-  .map(
-    ([table, text]) => `insert into "${table}_text" ("${table}_text") values ('delete-all');
-      insert into "${table}_text" (rowid, text) select rowid, ${text} || ' ' from "${table}";`,
-  )
-  .join('');
-
 /** `%`, `_` and the backslash count as themselves. */
 export function holdsWords(table: Searched, words: string[]) {
   const patterns = words.map((word) => `%${word.replace(/[%_\\]/g, '\\$&')}%`);

@@ -2,16 +2,19 @@
 // A crash can make a job run again, so handlers are safe to repeat.
 
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY, HOUR, MINUTE, SECOND } from '@travel-memory/core';
+import { DAY, HOUR, SECOND } from '@travel-memory/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { afterCommit, transact, type Db, type Engine, type Row, type Tx } from '../db';
 import { newId } from '../ids';
 
-const LEASE = 10 * MINUTE;
+/** Renewed while its job runs, so that only a dead node's jobs are taken over, and soon. */
+const LEASE = 15 * SECOND;
 const POLL_INTERVAL = 5 * SECOND;
 
 type Needs = { db: Db; engine: Engine; log: FastifyBaseLogger; now: () => number };
-type Handler = { run: (payload: never) => Promise<void>; daily: boolean };
+/** `stopping` tells a long job that the server is shutting down. */
+type Run<Payload> = (payload: Payload, stopping: AbortSignal) => Promise<void>;
+type Handler = { run: Run<never>; daily?: boolean; long?: boolean };
 
 /** For a process that runs no jobs itself. A server picks it up within seconds. */
 export async function insertJob(tx: Tx, kind: string, payload: unknown, runAt: number) {
@@ -26,14 +29,16 @@ export type Jobs = ReturnType<typeof createJobs>;
 export function createJobs({ db, engine, log, now }: Needs) {
   const handlers = new Map<string, Handler>();
   let timer: NodeJS.Timeout | undefined;
-  let draining = Promise.resolve();
-  let waiting = false;
+  const stopping = new AbortController();
 
-  const claim = () =>
+  const claim = (long: boolean) =>
     transact(db, async (tx) => {
+      const longKinds = [...handlers.keys()].filter((kind) => handlers.get(kind)?.long);
       const due = tx
         .selectFrom('jobs')
         .selectAll()
+        // No kind is empty, and the list may not be.
+        .where('kind', long ? 'in' : 'not in', ['', ...longKinds])
         .where('runAt', '<=', now())
         .where('leasedUntil', '<=', now())
         .orderBy('runAt')
@@ -48,6 +53,15 @@ export function createJobs({ db, engine, log, now }: Needs) {
       return job;
     });
 
+  const renew = (id: string) =>
+    db
+      .updateTable('jobs')
+      .set({ leasedUntil: now() + LEASE })
+      .where('id', '=', id)
+      .where('leasedUntil', '>', 0)
+      .execute()
+      .catch((err: unknown) => log.warn({ err }, 'A job’s lease could not be renewed'));
+
   async function run(job: Row<'jobs'>) {
     const runAgain = (delay: number, attempts: number) =>
       db
@@ -55,36 +69,51 @@ export function createJobs({ db, engine, log, now }: Needs) {
         .set({ runAt: now() + delay, attempts, leasedUntil: 0 })
         .where('id', '=', job.id)
         .execute();
+    const renewing = setInterval(renew, LEASE / 3, job.id);
     try {
       const handler = handlers.get(job.kind);
       if (!handler) throw new Error('No handler for this kind of job');
-      await handler.run(JSON.parse(job.payload) as never);
+      await handler.run(JSON.parse(job.payload) as never, stopping.signal);
       if (handler.daily) await runAgain(DAY, 0);
       else await db.deleteFrom('jobs').where('id', '=', job.id).execute();
     } catch (error) {
+      if (stopping.signal.aborted) return void (await runAgain(0, job.attempts));
       log.error({ err: error, job: job.kind }, 'A job failed and will be retried');
       await runAgain(Math.min(HOUR, 5 * SECOND * 2 ** job.attempts), job.attempts + 1);
+    } finally {
+      clearInterval(renewing);
     }
   }
 
-  /** Resolves when every job that is due now has had its turn. */
-  function runDue(): Promise<void> {
-    if (waiting) return draining;
-    waiting = true;
-    draining = draining
-      .then(async () => {
-        waiting = false;
-        // SQLite never waits for anything, so without a pause no request would get in.
-        for (let job; timer && (job = await claim()); await nextTurn()) await run(job);
-      })
-      .catch((error: unknown) => log.error({ err: error }, 'Jobs could not be read'));
-    return draining;
+  /** Runs its jobs one after another. */
+  function lane(long: boolean) {
+    let draining = Promise.resolve();
+    let waiting = false;
+    return () => {
+      if (waiting) return draining;
+      waiting = true;
+      draining = draining
+        .then(async () => {
+          waiting = false;
+          // SQLite never waits for anything, so without a pause no request would get in.
+          for (let job; timer && (job = await claim(long)); await nextTurn()) await run(job);
+        })
+        .catch((error: unknown) => log.error({ err: error }, 'Jobs could not be read'));
+      return draining;
+    };
   }
+  const [drainShort, drainLong] = [lane(false), lane(true)];
+  /** Resolves when every job that is due now has had its turn. */
+  const runDue = () => drainShort().then(drainLong);
 
   return {
     runDue,
-    handle<Payload>(kind: string, handler: (payload: Payload) => Promise<void>) {
-      handlers.set(kind, { run: handler, daily: false });
+    handle<Payload>(kind: string, handler: Run<Payload>) {
+      handlers.set(kind, { run: handler });
+    },
+    /** For a job that can take minutes. The others do not wait for it. */
+    long<Payload>(kind: string, handler: Run<Payload>) {
+      handlers.set(kind, { run: handler, long: true });
     },
     /** Runs at start-up and then once a day, on one node. */
     daily(kind: string, handler: () => Promise<void>) {
@@ -107,7 +136,8 @@ export function createJobs({ db, engine, log, now }: Needs) {
     async stop() {
       clearInterval(timer);
       timer = undefined;
-      await draining;
+      stopping.abort();
+      await runDue();
     },
   };
 }
