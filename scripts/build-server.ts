@@ -9,7 +9,10 @@ const { dependencies } = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8
 
 rmSync(fromRoot('dist/server'), { recursive: true, force: true });
 await build({
-  entryPoints: [fromRoot('server/src/cli.ts')],
+  entryPoints: {
+    cli: fromRoot('server/src/cli.ts'),
+    decoder: fromRoot('server/src/features/pictures/decoder.js'),
+  },
   outdir: fromRoot('dist/server'),
   bundle: true,
   splitting: true,

@@ -4,9 +4,10 @@ import { limits, photosApi, type PictureSize } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import { found } from '../../foundation/errors';
+import { cardKeyOf, type FileKeys } from '../../foundation/files';
 import type { Feature } from '../../foundation/http';
 import { shrink } from './clean';
-import { cardKeyOf, imageWork, type FileKeys } from './stored';
+import { lightWork } from './workers';
 
 const sizes = [
   ['image', photosApi.getPhotoImage, photosApi.getPictureImage],
@@ -15,7 +16,8 @@ const sizes = [
 ] as const;
 
 async function makeCard(ctx: Context, table: 'photos' | 'pictures', id: string, keys: FileKeys) {
-  const { bytes } = await imageWork(async () =>
+  const [ownerId = ''] = keys.storageKey.split('/');
+  const { bytes } = await lightWork(ownerId, async () =>
     shrink(found(await ctx.files.get(keys.storageKey)), limits.cardSide),
   );
   try {

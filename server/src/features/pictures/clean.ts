@@ -1,18 +1,26 @@
 // Turns whatever was sent into an upright JPEG of bounded size with no metadata, or refuses it.
 
 import { limits } from '@travel-memory/core';
-import pLimit from 'p-limit';
+import type { Metadata } from 'sharp';
+import { decodeApart } from './decodeApart';
 import { bareJpeg } from './jpeg';
 import { lookOf, SAMPLE_SIDE } from './look';
+import type { Parts } from './parts';
 import { refusal } from './refusals';
+import { heavyWork, lightWork } from './workers';
 
-/** Most JPEGs and PNGs are decoded a strip at a time. The other kinds are held whole in memory. */
-const MOST_PIXELS = { inStrips: 120_000_000, whole: 17_000_000 };
+/**
+ * What can be decoded in about 200 MB. Most JPEGs and 8-bit PNGs are decoded a strip at a time. The
+ * other kinds take up to 10 bytes a pixel, or 17 for AVIF and 28 for AVIF of over 8 bits.
+ */
+const MOST_PIXELS = { inStrips: 120e6, whole: 17e6, avif: 12.5e6, deepAvif: 7e6 };
+/** Any kind of image up to this size is cheap to decode. */
+const FEW_PIXELS = 1e6;
 const LONGEST_SIDE = 32_000;
 const JPEG_QUALITY = 85;
 
-/** Images larger than the app ever sends take turns. */
-const oneAtATime = pLimit(1);
+/** A thumbnail larger than this is cheaper to make again than to shrink. */
+const THUMB_BYTES = 256 * 1024;
 
 export type CleanImage = { bytes: Buffer; width: number; height: number };
 
@@ -67,20 +75,54 @@ async function judge(image: CleanImage) {
   return { ...image, ...lookOf(sample, image) };
 }
 
-export async function cleanImage(bytes: Buffer, side: number) {
+function kindOf(format: string, header: Metadata): keyof typeof MOST_PIXELS {
+  const deep = header.depth !== 'uchar';
+  if (format === 'avif') return deep ? 'deepAvif' : 'avif';
+  return format === 'webp' || deep || header.isProgressive ? 'whole' : 'inStrips';
+}
+
+/** Reads the header alone, and refuses what could not be decoded safely. */
+async function inspect(bytes: Buffer) {
   const format = formatOf(bytes);
   const header = await (await open(bytes)).metadata().catch(damaged);
-  const { width, height, orientation = 1 } = header;
-  const inStrips = (format === 'jpeg' || format === 'png') && !header.isProgressive;
+  const { width, height } = header;
   const longSide = Math.max(width, height);
-  if (longSide > LONGEST_SIDE || width * height > MOST_PIXELS[inStrips ? 'inStrips' : 'whole'])
+  if (longSide > LONGEST_SIDE || width * height > MOST_PIXELS[kindOf(format, header)])
     throw refusal('too_many_pixels');
+  const heavy = format !== 'jpeg' || longSide > limits.imageSide;
+  const costly =
+    heavy && width * height > FEW_PIXELS && (format !== 'jpeg' || header.isProgressive);
+  return { bytes, format, header, longSide, heavy, costly };
+}
+type Inspected = Awaited<ReturnType<typeof inspect>>;
 
-  if (longSide > limits.imageSide) return judge(await oneAtATime(shrink, bytes, side));
-
-  const plain = format === 'jpeg' && longSide <= side && orientation === 1 && header.channels <= 3;
+async function clean({ bytes, format, header, longSide, costly }: Inspected, side: number) {
+  if (costly) return judge(await shrink(await decodeApart(bytes, side), side));
+  const { width, height, orientation = 1, channels } = header;
+  const plain = format === 'jpeg' && longSide <= side && orientation === 1 && channels <= 3;
   const bare = plain ? bareJpeg(bytes) : null;
   // More than a byte for each pixel is padding, or quality that nobody can see.
   const lean = bare && bare.length <= width * height + 8192;
   return judge(lean ? { bytes: bare, width, height } : await shrink(bytes, side));
+}
+
+/** The image and its thumbnail. They stay on disk for as long as they wait for a worker. */
+export async function cleanParts(accountId: string, parts: Pick<Parts, 'image' | 'thumb'>) {
+  const inspectBoth = async () => ({
+    image: await inspect(await parts.image.read()),
+    thumb:
+      parts.thumb && parts.thumb.size <= THUMB_BYTES
+        ? await inspect(await parts.thumb.read())
+        : undefined,
+  });
+  async function cleanBoth({ image, thumb }: Awaited<ReturnType<typeof inspectBoth>>) {
+    const full = await clean(image, limits.imageSide);
+    return { full, small: await clean(thumb ?? (await inspect(full.bytes)), limits.thumbSide) };
+  }
+
+  const light = await lightWork(accountId, async () => {
+    const both = await inspectBoth();
+    return both.image.heavy || both.thumb?.heavy ? undefined : cleanBoth(both);
+  });
+  return light ?? heavyWork(accountId, async () => cleanBoth(await inspectBoth()));
 }

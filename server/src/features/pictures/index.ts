@@ -8,7 +8,7 @@ import { chargeStorage, releaseImages, storeImage } from './stored';
 
 export { pictures } from './bytes';
 export { withParts } from './parts';
-export { cardKeyOf, chargeStorage, releaseImages, storeImage, type StoredImage } from './stored';
+export { chargeStorage, releaseImages, storeImage, type StoredImage } from './stored';
 
 type Options = {
   /** Makes it a cover, seen by whoever sees this trail. Without one it is an avatar. */

@@ -1,38 +1,23 @@
 // The files of a photo or picture: making them, counting them against an account, removing them.
 
-import { limits } from '@travel-memory/core';
-import pLimit from 'p-limit';
 import type { Context } from '../../foundation/context';
 import { hold, type Tx } from '../../foundation/db';
-import { removeFilesAfterCommit } from '../../foundation/files';
+import {
+  allKeysOf,
+  discardFiles,
+  removeFilesAfterCommit,
+  type FileKeys,
+} from '../../foundation/files';
 import { newId } from '../../foundation/ids';
-import { cleanImage } from './clean';
+import { cleanParts } from './clean';
 import type { Parts } from './parts';
 import { refusal } from './refusals';
 
-export type FileKeys = { storageKey: string; thumbKey: string };
 export type StoredImage = Awaited<ReturnType<typeof writeImage>>;
 type Table = 'photos' | 'pictures';
 
-/** Bounds the memory for decoding, and leaves threads free for reading files. */
-export const imageWork = pLimit(2);
-/** A thumbnail larger than this is cheaper to make again than to shrink. */
-const THUMB_BYTES = 256 * 1024;
-
-/** A card is made from the image when first asked for, so this file may not exist. */
-export const cardKeyOf = ({ storageKey }: FileKeys) => `${storageKey}.card`;
-
-const allKeysOf = (row: FileKeys) => [row.storageKey, row.thumbKey, cardKeyOf(row)];
-
-async function cleanParts({ image, thumb }: Parts) {
-  const full = await cleanImage(await image.read(), limits.imageSide);
-  const source = thumb && thumb.size <= THUMB_BYTES ? await thumb.read() : full.bytes;
-  const small = await cleanImage(source, limits.thumbSide);
-  return { full, small };
-}
-
 async function writeImage(ctx: Context, ownerId: string, parts: Parts) {
-  const { full, small } = await imageWork(cleanParts, parts);
+  const { full, small } = await cleanParts(ownerId, parts);
 
   const id = newId();
   const keys = { storageKey: `${ownerId}/${id}.jpg`, thumbKey: `${ownerId}/${id}.thumb.jpg` };
@@ -42,7 +27,7 @@ async function writeImage(ctx: Context, ownerId: string, parts: Parts) {
   ];
   const failed = (await Promise.allSettled(writes)).find((write) => write.status === 'rejected');
   if (failed) {
-    await ctx.files.remove(allKeysOf(keys));
+    await discardFiles(ctx, allKeysOf(keys), failed.reason);
     throw failed.reason;
   }
   return { ...full, ...keys, id, bytes: full.bytes.length + small.bytes.length };
