@@ -1,14 +1,29 @@
 // Changes to the signed-in user's own account.
 
-import { settingsApi, type Account } from '@travel-memory/core';
-import { call, setAccount } from '../services/api';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { accountsApi, settingsApi, type Account } from '@travel-memory/core';
+import { call, setAccount, signedInUserId, useSession } from '../services/api';
 import { useAction } from './action';
-import { queryClient } from './client';
+import { patchPerson, refreshContent } from './cache';
 
 /** The user's name and picture appear in almost any list. */
 export async function showAccount(account: Account) {
   await setAccount(account);
-  void queryClient.invalidateQueries();
+  patchPerson(account);
+  void refreshContent();
+}
+
+/** It may have been changed on another device. If this fails, the next connection tries again. */
+export function refreshAccount() {
+  const before = useSession.getState().account;
+  call(accountsApi.me).then(
+    (account) => {
+      const now = useSession.getState();
+      const overtaken = signedInUserId(now) !== account.id || now.account !== before;
+      if (!overtaken && replaceEqualDeep(before, account) !== before) return setAccount(account);
+    },
+    () => undefined,
+  );
 }
 
 /** Null removes the picture. */

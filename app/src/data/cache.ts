@@ -1,48 +1,45 @@
-// Keeps every cached copy of a trail in step. Queries about trails, layers or photos have keys
-// that start with 'content'.
+// Keeps every cached copy of a trail or a person in step.
 
-import type { Trail } from '@travel-memory/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { Person, Trail } from '@travel-memory/core';
 import { queryClient } from './client';
+import { contentsOf, holds, withItems } from './contents';
+import { isContent } from './keys';
 
-const CONTENT = { queryKey: ['content'] };
+/** After the user's own write. The screen in front asks again now, and the others when they return. */
+export const refreshContent = () =>
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => isContent(queryKey) });
 
-export const refreshContent = () => queryClient.invalidateQueries(CONTENT);
+export const newestFirst = () =>
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
 
-/** Rebuilds an answer around the changed trail, keeping the identity of every untouched part. */
-function withTrail(value: unknown, id: string, change: (trail: Trail) => Trail): unknown {
-  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return value;
-  if ('id' in value)
-    return value.id === id && 'likeCount' in value ? change(value as Trail) : value;
-  const before = Object.values(value);
-  const after = before.map((part) => withTrail(part, id, change));
-  if (after.every((part, index) => Object.is(part, before[index]))) return value;
-  return Array.isArray(value)
-    ? after
-    : Object.fromEntries(Object.keys(value).map((key, index) => [key, after[index]]));
-}
-
-export function patchTrail(
-  id: string,
-  change: Partial<Trail> | ((trail: Trail) => Partial<Trail>),
-) {
-  const apply = (trail: Trail) => ({
-    ...trail,
-    ...(typeof change === 'function' ? change(trail) : change),
-  });
-  for (const query of queryClient.getQueryCache().findAll(CONTENT)) {
-    const data = withTrail(query.state.data, id, apply);
+function patch<Item>(kind: 'trails' | 'people', id: string, fields: (item: Item) => object) {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (!holds(query, kind, id)) continue;
+    const copies = new Set<object>(contentsOf(query)[kind]);
+    const data = withItems(query.state.data, (item) =>
+      item.id === id && copies.has(item)
+        ? replaceEqualDeep(item, { ...item, ...fields(item as Item) })
+        : item,
+    );
     // Unlike setQueryData, this leaves a stale answer stale.
     if (data !== query.state.data) query.setState({ data });
   }
 }
 
+export const patchTrail = (
+  id: string,
+  change: Partial<Trail> | ((trail: Trail) => Partial<Trail>),
+) => patch('trails', id, typeof change === 'function' ? change : () => change);
+
+export const patchPerson = ({ id, handle, displayName, avatarUrl }: Person) =>
+  patch('people', id, () => ({ handle, displayName, avatarUrl }));
+
 /** The newest copy that any screen has loaded. */
-export function cachedTrail(id: string): Trail | undefined {
-  const queries = queryClient.getQueryCache().findAll(CONTENT);
-  let found: Trail | undefined;
-  for (const query of queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    withTrail(query.state.data, id, (trail) => (found = trail));
-    if (found) break;
-  }
-  return found;
-}
+export const cachedTrail = (id: string): Trail | undefined =>
+  newestFirst()
+    .flatMap((query) => contentsOf(query).trails)
+    .find((trail) => trail.id === id);

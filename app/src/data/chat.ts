@@ -1,38 +1,66 @@
 // Conversations and their messages.
 
-import { useQuery, type InfiniteData } from '@tanstack/react-query';
-import { chatApi, type Message, type Page } from '@travel-memory/core';
+import type { InfiniteData } from '@tanstack/react-query';
+import { chatApi, type Conversation, type Message, type Page } from '@travel-memory/core';
 import { call } from '../services/api';
 import { useAction } from './action';
 import { queryClient } from './client';
 import { refreshUnread } from './notifications';
-import { usePaged } from './paging';
+import { pagedQuery, usePaged } from './paging';
 import { refreshAfterEvent } from './refresh';
+import { listKey } from './keys';
+import { useInBackground } from './offline/background';
+import { useRead } from './read';
 
-const conversationKey = (id: string) => ['chat', 'conversations', id];
-const messagesKey = (id: string) => ['chat', 'messages', id];
+/** After the list has loaded, and not for a passing glance. */
+const KEEP_AFTER_MS = 1000;
 
-export const refreshChat = () => refreshAfterEvent({ queryKey: ['chat'] });
+const conversationKey = (id: string) => listKey('chat', 'conversations', id);
+const messagesKey = (id: string) => listKey('chat', 'messages', id);
+
+export const refreshChat = () => refreshAfterEvent({ queryKey: listKey('chat') });
 
 export const refreshConversations = () =>
-  Promise.all([refreshAfterEvent({ queryKey: ['chat', 'conversations'] }), refreshUnread()]);
+  Promise.all([refreshAfterEvent({ queryKey: listKey('chat', 'conversations') }), refreshUnread()]);
 
-export const useConversations = () =>
-  usePaged(['chat', 'conversations'], (cursor, signal) =>
+const messagePages = (id: string) => (cursor: string | undefined, signal: AbortSignal) =>
+  call(chatApi.listMessages, { params: { id }, query: { cursor } }, { signal });
+
+/** Asks only if the saved messages lack the latest. */
+async function keepMessages({ id, lastMessageAt }: Conversation) {
+  const query = pagedQuery(messagesKey(id), messagePages(id));
+  const { pages } = await queryClient.ensureInfiniteQueryData(query);
+  if ((pages[0]?.items[0]?.sentAt ?? '') < (lastMessageAt ?? ''))
+    await queryClient.fetchInfiniteQuery({ ...query, staleTime: 0 });
+}
+
+/** Each of them opens at once, and offline too. */
+export function useConversations() {
+  const list = usePaged(listKey('chat', 'conversations'), (cursor, signal) =>
     call(chatApi.listConversations, { query: { cursor } }, { signal }),
   );
+  useInBackground(list.data, keepMessages, KEEP_AFTER_MS);
+  return list;
+}
+
+const listedConversation = (id: string) =>
+  queryClient
+    .getQueryData<InfiniteData<Page<Conversation>>>(listKey('chat', 'conversations'))
+    ?.pages.flatMap((page) => page.items)
+    .find((conversation) => conversation.id === id);
 
 export const useConversation = (id: string) =>
-  useQuery({
+  useRead({
     queryKey: conversationKey(id),
     queryFn: ({ signal }) => call(chatApi.getConversation, { params: { id } }, { signal }),
+    // Not once the server has said that it is gone.
+    initialData: () =>
+      queryClient.getQueryState(conversationKey(id)) ? undefined : listedConversation(id),
+    initialDataUpdatedAt: 1,
   });
 
 /** Newest first. */
-export const useMessages = (id: string) =>
-  usePaged(messagesKey(id), (cursor, signal) =>
-    call(chatApi.listMessages, { params: { id }, query: { cursor } }, { signal }),
-  );
+export const useMessages = (id: string) => usePaged(messagesKey(id), messagePages(id));
 
 export const useOpenConversation = (onOpened: (id: string) => void) =>
   useAction({

@@ -3,11 +3,16 @@
 import { reactionsApi, type BodyOf, type Comment } from '@travel-memory/core';
 import { call } from '../services/api';
 import { useAction } from './action';
-import { refreshContent } from './cache';
+import { queryClient } from './client';
+import { showsReactions } from './contents';
+import { keyOf } from './keys';
 import { usePaged } from './paging';
 
+const refreshReactions = (trailId: string) =>
+  queryClient.invalidateQueries({ predicate: (query) => showsReactions(query, trailId) });
+
 export const useComments = (id: string) =>
-  usePaged(['content', 'comments', id], (cursor, signal) =>
+  usePaged(keyOf({ kind: 'trail', id }, 'comments'), (cursor, signal) =>
     call(reactionsApi.listComments, { params: { id }, query: { cursor } }, { signal }),
   );
 
@@ -17,12 +22,12 @@ export const usePostComment = (id: string, onPosted: (text: string) => void) =>
       call(reactionsApi.postComment, { params: { id }, body }),
     onSuccess({ text }) {
       onPosted(text);
-      void refreshContent();
+      void refreshReactions(id);
     },
   });
 
 export const useDeleteComment = () =>
   useAction({
     mutationFn: ({ id }: Comment) => call(reactionsApi.deleteComment, { params: { id } }),
-    onSuccess: refreshContent,
+    onSuccess: (_, { trailId }) => refreshReactions(trailId),
   });

@@ -1,40 +1,43 @@
 // The Explore feed. Its pages are never refetched behind the reader's back, which would reorder
-// them. A separate check updates or removes the cards in place and says whether newer ones exist.
+// them. A separate check updates, removes or adds cards in place and says whether newer ones exist.
 
-import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
-import {
-  feedApi,
-  limits,
-  SECOND,
-  type FeedCard,
-  type FeedChoice,
-  type FeedPage,
-} from '@travel-memory/core';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { feedApi, limits, SECOND, type FeedCard, type FeedChoice } from '@travel-memory/core';
 import { call } from '../services/api';
 import { queryClient } from './client';
-import { forgetUnavailableTrails } from './offline/unavailableTrails';
-
-/** `headId` is the card that a page began with when it was fetched, even if that has gone since. */
-type Pages = InfiniteData<FeedPage & { headId?: string }, string | null>;
+import { cardsOf, endOf, filled, type Pages } from './feedPages';
+import { listKey } from './keys';
+import { forgetUnavailableTrails } from './offline/forget';
+import { useRead } from './read';
 
 const CHECK_EVERY = 30 * SECOND;
 
-const pagesKey = ({ filter, place = '' }: FeedChoice) => ['content', 'feed', filter, place];
-const checkKey = ({ filter, place = '' }: FeedChoice) => ['content', 'feedCheck', filter, place];
+const pagesKey = ({ filter, place = '' }: FeedChoice) => listKey('feed', filter, place);
+const checkKey = ({ filter, place = '' }: FeedChoice) => listKey('feedCheck', filter, place);
 
-const cardsOf = (data?: Pages) => data?.pages.flatMap((page) => page.items) ?? [];
 const heldPages = (choice: FeedChoice) => queryClient.getQueryData<Pages>(pagesKey(choice));
+
+/** When each feed was last read from its top. A saved one has no such time. */
+const readAt = new Map<string, number>();
+let doubtedAt = -Infinity;
+
+/** A follow, made `age` milliseconds ago or missed, can bring trails in between the cards held. */
+export function doubtFeeds(age = 0) {
+  doubtedAt = Math.max(doubtedAt, performance.now() - age);
+}
 
 async function fetchPage(
   choice: FeedChoice,
   cursor: string | null,
   signal?: AbortSignal,
 ): Promise<Pages['pages'][number]> {
+  const startedAt = performance.now();
   const page = await call(
     feedApi.page,
     { query: { ...choice, cursor: cursor ?? undefined } },
     { signal },
   );
+  if (!cursor) readAt.set(hashKey(pagesKey(choice)), startedAt);
   return { ...page, headId: page.items[0]?.id };
 }
 
@@ -81,7 +84,25 @@ function applyChanges(choice: FeedChoice, goneIds: string[], changed: FeedCard[]
   );
 }
 
+/** Reads the feed as far as it is held, and takes from it whatever moves no card. */
+async function fillFeed(choice: FeedChoice, signal: AbortSignal) {
+  const oldest = cardsOf(heldPages(choice)).at(-1)?.updatedAt;
+  if (!oldest) return;
+  const fresh = [await fetchPage(choice, null, signal)];
+  for (let last; (last = fresh.at(-1))?.nextCursor && endOf(last) > oldest;)
+    fresh.push(await fetchPage(choice, last.nextCursor, signal));
+  await queryClient.cancelQueries({ queryKey: pagesKey(choice) });
+  queryClient.setQueryData<Pages>(pagesKey(choice), (held) => held && filled(held, fresh));
+}
+
 async function checkFeed(choice: FeedChoice, signal: AbortSignal) {
+  const hash = hashKey(pagesKey(choice));
+  const doubted = (readAt.get(hash) ?? -Infinity) <= doubtedAt;
+  if (doubted)
+    await fillFeed(choice, signal).catch((error: unknown) => {
+      readAt.delete(hash);
+      throw error;
+    });
   const cards = cardsOf(heldPages(choice));
   for (let start = 0; ;) {
     const held = cards
@@ -100,13 +121,13 @@ async function checkFeed(choice: FeedChoice, signal: AbortSignal) {
     // Started first: the saved cards say which pictures go with them.
     if (goneIds.length > 0) void forgetUnavailableTrails();
     if (goneIds.length + changed.length > 0) applyChanges(choice, goneIds, changed);
-    if (start >= cards.length) return { newest };
+    if (start >= cards.length) return { newest, doubted };
   }
 }
 
 /** Checks whenever it becomes `active`, and then from time to time. */
 export const useFeedCheck = (choice: FeedChoice, active: boolean) =>
-  useQuery({
+  useRead({
     queryKey: checkKey(choice),
     queryFn: ({ signal }) => checkFeed(choice, signal),
     enabled: active,

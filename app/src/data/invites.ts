@@ -1,19 +1,21 @@
 // Co-editors, their invites, and the people on a custom list.
 
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { SECOND, sharingApi, type Scope } from '@travel-memory/core';
+import { keepPreviousData } from '@tanstack/react-query';
+import { sharingApi, type Scope } from '@travel-memory/core';
 import { call } from '../services/api';
 import { useAction } from './action';
 import { queryClient } from './client';
 import { refreshing } from './layers';
+import { keyOf, listKey } from './keys';
+import { useRead } from './read';
 
 /** Co-editing is by album, or by all of a trail's albums at once. */
 export type SharedScope = Scope & { kind: 'trail' | 'album' };
 
-const inviteKey = (id: string) => ['content', 'invite', id];
+const inviteKey = (id: string) => listKey('invite', id);
 
 export const useInvite = (id: string) =>
-  useQuery({
+  useRead({
     queryKey: inviteKey(id),
     queryFn: ({ signal }) => call(sharingApi.getInvite, { params: { id } }, { signal }),
   });
@@ -26,21 +28,16 @@ export const useAnswerInvite = (id: string) =>
   });
 
 export const useCoEditors = (id: string) =>
-  useQuery({
-    queryKey: ['content', 'coEditors', id],
+  useRead({
+    queryKey: keyOf({ kind: 'trail', id }, 'coEditors'),
     queryFn: ({ signal }) => call(sharingApi.listCoEditors, { params: { id } }, { signal }),
     select: ({ coEditors }) => coEditors,
     staleTime: 0,
-    // The owner gets no event when an invite is answered.
-    refetchInterval: ({ state }) =>
-      state.data?.coEditors.some(({ invitedAlbumIds }) => invitedAlbumIds.length > 0)
-        ? 15 * SECOND
-        : false,
   });
 
 export const usePeopleById = (userIds: string[]) =>
-  useQuery({
-    queryKey: ['peopleById', userIds],
+  useRead({
+    queryKey: listKey('peopleById', userIds),
     queryFn: ({ signal }) => call(sharingApi.listPeople, { body: { userIds } }, { signal }),
     select: ({ people }) => people,
     placeholderData: keepPreviousData,

@@ -1,7 +1,7 @@
 // All photos of a trail, a sub-trail or an album, in capture order. The cache holds them packed,
 // which is a fraction of the size to keep for offline use.
 
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import {
   journeysApi,
   packJourney,
@@ -14,6 +14,8 @@ import {
 import { call } from '../services/api';
 import { queryClient } from './client';
 import { outlineQuery } from './outline';
+import { keyOf } from './keys';
+import { useRead } from './read';
 
 const endpoints = {
   trail: journeysApi.getTrailJourney,
@@ -21,7 +23,7 @@ const endpoints = {
   album: journeysApi.getAlbumJourney,
 };
 
-const keyOf = ({ kind, id }: Scope) => ['content', 'journey', kind, id] as const;
+const journeyKey = (scope: Scope) => keyOf(scope, 'journey');
 
 export const albumsIn = (outline: Outline, { kind, id }: Scope) =>
   outline.albums.filter(
@@ -45,7 +47,7 @@ function cutFromTrail(scope: Scope): PackedJourney | undefined {
     (typeof initialData === 'function' ? initialData() : undefined);
   if (!outline) return undefined;
   const whole = queryClient.getQueryState<PackedJourney>(
-    keyOf({ kind: 'trail', id: outline.trail.id }),
+    journeyKey({ kind: 'trail', id: outline.trail.id }),
   );
   if (!whole?.data) return undefined;
   const albumIds = new Set(albumsIn(outline, scope).map((album) => album.id));
@@ -54,7 +56,7 @@ function cutFromTrail(scope: Scope): PackedJourney | undefined {
 
 export const journeyQuery = (scope: Scope) =>
   queryOptions({
-    queryKey: keyOf(scope),
+    queryKey: journeyKey(scope),
     queryFn: ({ signal }) => call(endpoints[scope.kind], { params: { id: scope.id } }, { signal }),
     initialData: () => cutFromTrail(scope),
     // As old as can be, so that the server is still asked.
@@ -62,9 +64,9 @@ export const journeyQuery = (scope: Scope) =>
     select: photosOf,
   });
 
-export const useJourney = (scope: Scope) => useQuery(journeyQuery(scope));
+export const useJourney = (scope: Scope) => useRead(journeyQuery(scope));
 
 export function cachedJourney(scope: Scope): JourneyPhoto[] | undefined {
-  const packed = queryClient.getQueryData<PackedJourney>(keyOf(scope));
+  const packed = queryClient.getQueryData<PackedJourney>(journeyKey(scope));
   return packed && photosOf(packed);
 }

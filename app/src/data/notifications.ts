@@ -1,31 +1,24 @@
 // The Notifications list and the unread badges.
 
-import { useQuery } from '@tanstack/react-query';
-import { notificationsApi, type Notification } from '@travel-memory/core';
+import { notificationsApi } from '@travel-memory/core';
 import { call } from '../services/api';
-import { refreshContent } from './cache';
-import { queryClient } from './client';
+import { listKey } from './keys';
 import { usePaged } from './paging';
 import { refreshAfterEvent } from './refresh';
+import { useRead } from './read';
 
-const LIST = { queryKey: ['notifications'] };
+const LIST = { queryKey: listKey('notifications') };
 const UNREAD = { queryKey: ['unread'] };
 
 export const refreshUnread = () => refreshAfterEvent(UNREAD);
 
-export const refreshNotifications = () => Promise.all([refreshAfterEvent(LIST), refreshUnread()]);
-
-/** Also reloads what the notification says has changed. */
-export function receiveNotification({ type, actorId, userId, targetId }: Notification) {
-  const refreshAbout = (...ids: string[]) =>
-    queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => ids.some((id) => queryKey.includes(id)),
-    });
-  void refreshNotifications();
-  if (type === 'follow') void refreshAbout(actorId, userId);
-  else if (type === 'like' || type === 'comment') void refreshAbout(targetId);
-  else if (type !== 'message') void refreshContent();
-}
+/** An invite that is open on the screen stands and falls with its notification. */
+export const refreshNotifications = () =>
+  Promise.all([
+    refreshAfterEvent(LIST),
+    refreshAfterEvent({ queryKey: listKey('invite') }),
+    refreshUnread(),
+  ]);
 
 export const useNotifications = () =>
   usePaged(
@@ -35,7 +28,7 @@ export const useNotifications = () =>
   );
 
 export const useUnread = (kind: 'notifications' | 'conversations') =>
-  useQuery({
+  useRead({
     ...UNREAD,
     queryFn: ({ signal }) => call(notificationsApi.getUnread, {}, { signal }),
     select: (counts) => counts[kind],

@@ -1,27 +1,27 @@
 // The whole trail around any trail, sub-trail or album.
 
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { layersApi, type Layer, type Outline, type Scope } from '@travel-memory/core';
 import { t } from '../i18n';
 import { ApiError, call } from '../services/api';
 import { queryClient } from './client';
+import { keyOf, nameIn } from './keys';
+import { useRead } from './read';
 
-const OUTLINES = ['content', 'outline'] as const;
+const outlineKey = (scope: Scope) => keyOf(scope, 'outline');
 
 export function layerOf(outline: Outline, { kind, id }: Scope): Layer | undefined {
   const layers = { trail: [outline.trail], subTrail: outline.subTrails, album: outline.albums };
   return layers[kind].find((layer) => layer.id === id);
 }
 
-/** The newest outline that holds this layer, whichever screen asked for it. */
-function knownOutline(scope: Scope) {
-  return queryClient
+/** The outline of the trail that holds this layer, whichever screen asked for it. */
+const knownOutline = (scope: Scope) =>
+  queryClient
     .getQueryCache()
-    .findAll({ queryKey: OUTLINES })
+    .findAll({ queryKey: ['trail'], predicate: ({ queryKey }) => nameIn(queryKey) === 'outline' })
     .map(({ state }) => ({ ...state, data: state.data as Outline | undefined }))
-    .filter(({ data, error }) => data && !error && layerOf(data, scope))
-    .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
-}
+    .find(({ data }) => data && layerOf(data, scope));
 
 async function trailIdOf(scope: Scope, signal: AbortSignal) {
   if (scope.kind === 'trail') return scope.id;
@@ -33,10 +33,12 @@ async function trailIdOf(scope: Scope, signal: AbortSignal) {
 
 export const outlineQuery = (scope: Scope) =>
   queryOptions({
-    queryKey: [...OUTLINES, scope.kind, scope.id],
+    queryKey: outlineKey(scope),
     async queryFn({ signal }) {
       const id = await trailIdOf(scope, signal);
       const outline = await call(layersApi.getOutline, { params: { id } }, { signal });
+      if (scope.kind !== 'trail')
+        queryClient.setQueryData(outlineKey({ kind: 'trail', id }), outline);
       if (layerOf(outline, scope)) return outline;
       throw new ApiError(404, 'not_found', t('common.notAvailable.title'));
     },
@@ -47,4 +49,4 @@ export const outlineQuery = (scope: Scope) =>
     },
   });
 
-export const useOutline = (scope: Scope) => useQuery(outlineQuery(scope));
+export const useOutline = (scope: Scope) => useRead(outlineQuery(scope));

@@ -1,33 +1,39 @@
 // Profiles, their trails and follow lists, and following and blocking.
 
-import { useQuery } from '@tanstack/react-query';
 import { peopleApi, type FollowList, type Profile } from '@travel-memory/core';
 import { call } from '../services/api';
 import { useAction } from './action';
 import { refreshContent } from './cache';
 import { queryClient } from './client';
 import { usePaged } from './paging';
+import { doubtFeeds } from './feed';
+import { keyOf, listKey } from './keys';
+import { useRead } from './read';
 
-// Under 'content', since a profile counts trails.
-const profileKey = (id: string) => ['content', 'profile', id];
+const personKey = (id: string, name: string, ...rest: string[]) =>
+  keyOf({ kind: 'person', id }, name, ...rest);
+const profileKey = (id: string) => personKey(id, 'profile');
 
-const refreshPeople = () =>
-  Promise.all([refreshContent(), queryClient.invalidateQueries({ queryKey: ['people'] })]);
+/** A follow or a block changes what almost any list holds. */
+function refreshPeople() {
+  doubtFeeds();
+  void refreshContent();
+}
 
 export const useProfile = (id: string) =>
-  useQuery({
+  useRead({
     queryKey: profileKey(id),
     queryFn: ({ signal }) => call(peopleApi.getProfile, { params: { id } }, { signal }),
   });
 
 export const useTrailsOf = (id: string) =>
-  usePaged(['content', 'trailsOf', id], (cursor, signal) =>
+  usePaged(personKey(id, 'trails'), (cursor, signal) =>
     call(peopleApi.listTrails, { params: { id }, query: { cursor } }, { signal }),
   );
 
 export const useSharedTrails = ({ enabled }: { enabled: boolean }) =>
   usePaged(
-    ['content', 'sharedTrails'],
+    listKey('sharedTrails'),
     (cursor, signal) => call(peopleApi.listSharedTrails, { query: { cursor } }, { signal }),
     { enabled },
   );
@@ -35,13 +41,13 @@ export const useSharedTrails = ({ enabled }: { enabled: boolean }) =>
 /** `filter` narrows the list by handle or name. */
 export function useFollows(id: string, list: FollowList, filter = '') {
   const q = filter.trim() || undefined;
-  return usePaged(['people', list, id, q ?? ''], (cursor, signal) =>
+  return usePaged(personKey(id, list, q ?? ''), (cursor, signal) =>
     call(peopleApi[list], { params: { id }, query: { cursor, q } }, { signal }),
   );
 }
 
 export const useBlocked = () =>
-  usePaged(['people', 'blocked'], (cursor, signal) =>
+  usePaged(listKey('blocked'), (cursor, signal) =>
     call(peopleApi.listBlocked, { query: { cursor } }, { signal }),
   );
 
@@ -69,7 +75,7 @@ export function useSetFollowing(id: string) {
     },
     onError: (_error, following) => show(!following),
     onSettled() {
-      if (queryClient.isMutating({ mutationKey }) === 1) void refreshPeople();
+      if (queryClient.isMutating({ mutationKey }) === 1) refreshPeople();
     },
   });
 }
@@ -78,6 +84,5 @@ export const useSetBlocked = () =>
   useAction({
     mutationFn: ({ id, blocked }: { id: string; blocked: boolean }) =>
       call(blocked ? peopleApi.block : peopleApi.unblock, { params: { id } }),
-    // A block changes what almost any list holds.
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: refreshPeople,
   });

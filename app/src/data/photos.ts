@@ -1,6 +1,6 @@
 // Single photos, and changes to photos: edits, corrections and deletion.
 
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import {
   correctionsApi,
   limits,
@@ -12,6 +12,8 @@ import {
 import { call } from '../services/api';
 import { useAction } from './action';
 import { refreshContent } from './cache';
+import { keyOf } from './keys';
+import { useRead } from './read';
 
 /** Waits for the screens to catch up, so that a closing sheet never uncovers the old state. */
 async function refreshed<Result>(write: Promise<Result>): Promise<Result> {
@@ -37,25 +39,30 @@ export const unmatchCameraClock = (id: string) =>
 export const useDeletePhotos = () =>
   useAction({
     mutationFn: ({ trailId, photoIds }: { trailId: string; photoIds: string[] }) =>
-      refreshed(call(photosApi.deletePhotos, { params: { id: trailId }, body: { photoIds } })),
+      refreshed(
+        call(photosApi.deletePhotos, {
+          params: { id: trailId },
+          body: { photoIds, skipMissing: true },
+        }),
+      ),
   });
 
 export const usePhoto = (id: string) =>
-  useQuery({
-    queryKey: ['content', 'photo', id],
+  useRead({
+    queryKey: keyOf({ kind: 'photo', id }, 'details'),
     queryFn: ({ signal }) => call(photosApi.getPhoto, { params: { id } }, { signal }),
   });
 
 export const useCamera = (id: string) =>
-  useQuery({
-    queryKey: ['content', 'camera', id],
+  useRead({
+    queryKey: keyOf({ kind: 'photo', id }, 'camera'),
     queryFn: ({ signal }) => call(correctionsApi.getCamera, { params: { id } }, { signal }),
   });
 
 export function usePhotoHints(trailId: string, { kind, id }: Scope) {
   const query = kind === 'trail' ? {} : { [`${kind}Id`]: id };
-  return useQuery({
-    queryKey: ['content', 'photoHints', kind, id],
+  return useRead({
+    queryKey: keyOf({ kind, id }, 'photoHints'),
     queryFn: ({ signal }) =>
       call(correctionsApi.getPhotoHints, { params: { id: trailId }, query }, { signal }),
   });
@@ -63,7 +70,7 @@ export function usePhotoHints(trailId: string, { kind, id }: Scope) {
 
 /** The server gives the offsets, because a phone's `Intl` may not know every zone. */
 export const useZoneSearch = (q: string, at: string) =>
-  useQuery({
+  useRead({
     queryKey: ['zones', q, at],
     queryFn: ({ signal }) => call(correctionsApi.findZones, { query: { q, at } }, { signal }),
     enabled: q.length >= limits.searchMin,

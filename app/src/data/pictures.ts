@@ -3,11 +3,12 @@
 import type { PictureSize } from '@travel-memory/core';
 import { Image } from 'expo-image';
 import { imageSource } from '../services/api';
+import { picturePath } from '../services/picturePaths';
 
-export const photoPath = (id: string, size: PictureSize) => `/api/photos/${id}/${size}`;
+export const photoPath = (id: string, size: PictureSize) =>
+  picturePath({ kind: 'photo', id }, size);
 
-export const coverPath = (cover: { kind: 'photo' | 'picture'; id: string }, size: PictureSize) =>
-  `/api/${cover.kind}s/${cover.id}/${size}`;
+export const coverPath = picturePath;
 
 export function prefetchPictures(paths: string[]) {
   const sources = paths.map(imageSource);

@@ -1,11 +1,12 @@
 // Search results and the user's recent queries.
 
-import { useQuery } from '@tanstack/react-query';
 import { searchApi, searchField } from '@travel-memory/core';
 import { call } from '../services/api';
 import { useAction } from './action';
 import { queryClient } from './client';
 import { usePaged } from './paging';
+import { listKey } from './keys';
+import { useRead } from './read';
 
 const RECENT = { queryKey: ['recentSearches'] };
 
@@ -15,7 +16,7 @@ export const isSearchable = (text: string) => searchField.safeParse(text).succes
 export function usePeopleSearch(text: string) {
   const q = text.trim();
   return usePaged(
-    ['people', 'search', q],
+    listKey('search', q, 'people'),
     (cursor, signal) => call(searchApi.searchUsers, { query: { q, cursor } }, { signal }),
     { enabled: isSearchable(q) },
   );
@@ -24,14 +25,17 @@ export function usePeopleSearch(text: string) {
 export function useTrailSearch(text: string) {
   const q = text.trim();
   return usePaged(
-    ['content', 'search', q],
+    listKey('search', q, 'trails'),
     (cursor, signal) => call(searchApi.searchTrails, { query: { q, cursor } }, { signal }),
     { enabled: isSearchable(q) },
   );
 }
 
+export const searchAgain = (text: string) =>
+  void queryClient.invalidateQueries({ queryKey: listKey('search', text.trim()) });
+
 export const useRecentSearches = () =>
-  useQuery({
+  useRead({
     ...RECENT,
     queryFn: ({ signal }) => call(searchApi.listRecent, {}, { signal }),
     select: (page) => page.items,

@@ -42,6 +42,7 @@ jest.mock('expo-image', () => {
   const { createElement } = require('react');
   const Image = Object.assign((props) => createElement('Image', props), {
     prefetch: jest.fn(async () => true),
+    getCachePathAsync: jest.fn(async () => null),
     clearDiskCache: jest.fn(async () => true),
     clearMemoryCache: jest.fn(async () => true),
     configureCache: jest.fn(),

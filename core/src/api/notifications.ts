@@ -5,8 +5,6 @@ import { endpoint, pageOf, pageQuery } from './endpoint';
 import { instantField } from './fields';
 import { notificationSchema } from './models';
 
-export * from './live';
-
 export const notificationsApi = {
   listNotifications: endpoint({
     method: 'GET',

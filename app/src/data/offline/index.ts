@@ -1,95 +1,76 @@
-// Offline reading: saves each answer as it comes, and brings it back when the server is out of reach.
+// Offline reading: each screen starts from its saved answer, and then asks the server.
 
-import { focusManager, onlineManager, type InfiniteData, type Query } from '@tanstack/react-query';
+import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { hasStatus, signedInUserId, useSession } from '../../services/api';
-import { forgetPictures, keepPictures } from '../../services/offline/pictures';
+import { forgetAllPictures, forgetPictures, keepPictures } from '../../services/offline/pictures';
 import { queryClient } from '../client';
-import { loadAnswer, removeAllAnswers, removeAnswer, saveAnswers } from './answers';
-import { forgetUnavailableTrails } from './unavailableTrails';
+import { isInTrail, nameIn } from '../keys';
+import {
+  isSaved,
+  persister,
+  removeAllAnswers,
+  removeAnswer,
+  removeForeignAnswers,
+} from './answers';
+import { forgetUnavailableTrails, photosIn } from './forget';
 
-const SAVE_DELAY_MS = 300;
-const PAGES_SAVED = 5;
-/** By the first word of a query's key. Look-ups made while typing are not worth the room. */
-const KINDS_SAVED: unknown[] = ['content', 'people', 'basemap', 'chat', 'notifications'];
+const lastJourneys = new WeakMap<Query, unknown>();
 
-const unsaved = new Set<Query>();
-let saveTimer: ReturnType<typeof setTimeout> | undefined;
-const currentUserId = () => signedInUserId(useSession.getState());
-
-function firstPages(data: unknown) {
-  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
-  if (!pages || !pageParams) return data;
-  return { pages: pages.slice(0, PAGES_SAVED), pageParams: pageParams.slice(0, PAGES_SAVED) };
+/** The picture of a deleted photo goes with it. */
+function forgetLostPhotos(query: Query) {
+  if (nameIn(query.queryKey) !== 'journey' || query.state.data === undefined) return;
+  const data = lastJourneys.get(query);
+  lastJourneys.set(query, query.state.data);
+  if (!data || data === query.state.data) return;
+  const kept = new Set(photosIn(query).map(({ id }) => id));
+  const before = photosIn({ queryKey: query.queryKey, state: { data } });
+  void forgetPictures(before.filter(({ id }) => !kept.has(id)));
 }
 
-function saveNow() {
-  clearTimeout(saveTimer);
-  const userId = currentUserId();
-  const queries = [...unsaved].filter(({ state }) => state.data !== undefined);
-  unsaved.clear();
-  if (!userId || queries.length === 0) return;
-  void saveAnswers(
-    queries.map(({ queryKey, state }) => ({
-      userId,
-      key: queryKey,
-      data: firstPages(state.data),
-      updatedAt: state.dataUpdatedAt,
-    })),
-  );
-}
-
+/** The persister saves what is fetched. This saves what the app sets by itself. */
 function saveSoon(query: Query) {
-  if (!KINDS_SAVED.includes(query.queryKey[0])) return;
-  if (unsaved.size === 0) saveTimer = setTimeout(saveNow, SAVE_DELAY_MS);
-  unsaved.add(query);
-}
-
-async function restore(query: Query) {
-  const userId = currentUserId();
-  const saved =
-    userId && query.state.data === undefined && (await loadAnswer(userId, query.queryKey));
-  if (!saved || query.state.data !== undefined) return;
-  query.setState({
-    data: saved.data,
-    dataUpdatedAt: saved.updatedAt,
-    status: 'success',
-    error: null,
-    isInvalidated: true,
-  });
+  if (query.state.data !== undefined && isSaved(query.queryKey))
+    setTimeout(() => void persister.persistQuery(query));
 }
 
 function watchAnswers() {
   return queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
-    if (event.type === 'removed') unsaved.delete(query);
-    // Data that a query starts with is worth keeping too: it may never be fetched under this key.
-    if (event.type === 'added' && query.state.data !== undefined) saveSoon(query);
+    if (event.type === 'added' || event.type === 'updated') forgetLostPhotos(query);
+    if (event.type === 'added') saveSoon(query);
     if (event.type !== 'updated') return;
     const { action } = event;
-    if (action.type === 'success' || (action.type === 'setState' && !query.state.isInvalidated)) {
-      saveSoon(query);
-    } else if (action.type === 'fetch' && !onlineManager.isOnline()) {
-      void restore(query);
-    } else if (action.type === 'failed' || action.type === 'error') {
-      if (hasStatus(action.error, 0)) void restore(query);
-      if (hasStatus(action.error, 404)) {
-        // In this order: the saved answer says which other answers and pictures belong to its trail.
-        void forgetUnavailableTrails().then(() => removeAnswer(query.queryKey));
-        query.setState({ data: undefined });
-      }
+    if (action.type === 'success' && action.manual) saveSoon(query);
+    if (action.type === 'setState' && action.state.data) saveSoon(query);
+    if (action.type === 'error' && hasStatus(action.error, 404)) {
+      // In this order: the saved answer says which other answers and pictures belong to its trail.
+      const others = isInTrail(query.queryKey) ? forgetUnavailableTrails() : Promise.resolve();
+      void others.then(() => removeAnswer(query));
+      query.setState({ data: undefined });
     }
   });
 }
 
 function onContact(made: boolean) {
-  if (made && currentUserId()) void forgetUnavailableTrails();
+  if (made && signedInUserId(useSession.getState())) void forgetUnavailableTrails();
+}
+
+async function onArrival() {
+  keepPictures();
+  if (await removeForeignAnswers()) await forgetAllPictures();
+  await forgetUnavailableTrails();
 }
 
 /** Call once, before the session is restored. Returns the function that undoes it. */
 export function enableOfflineReading() {
+  const defaults = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    ...defaults,
+    queries: { ...defaults.queries, persister: persister.persisterFn },
+  });
   const stops = [
+    () => queryClient.setDefaultOptions(defaults),
     watchAnswers(),
-    saveNow,
     onlineManager.subscribe(onContact),
     focusManager.subscribe(onContact),
     useSession.subscribe((now, before) => {
@@ -97,12 +78,9 @@ export function enableOfflineReading() {
       if (leaver === comer) return;
       if (leaver) {
         void removeAllAnswers();
-        void forgetPictures();
+        void forgetAllPictures();
       }
-      if (comer) {
-        keepPictures();
-        void forgetUnavailableTrails();
-      }
+      if (comer) void onArrival();
     }),
   ];
   return () => stops.forEach((stop) => stop());

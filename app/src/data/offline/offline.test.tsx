@@ -1,25 +1,36 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { layersApi } from '@travel-memory/core';
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Text } from 'react-native';
 import { QueryState } from '../../components/states/QueryState';
 import { Screen } from '../../components/frame/Screen';
-import { forgetSession } from '../../services/api';
-import { makeTrail, renderScreen, setOffline, signIn, signUp } from '../../testing';
+import { forgetSession, serverUrl } from '../../services/api';
+import { listTexts, writeText } from '../../services/offline/textStore';
+import { makeTrail, renderScreen, setOffline, signIn, signUp, addPhoto } from '../../testing';
 import { queryClient } from '../client';
+import { journeyQuery } from '../journey';
+import { listKey } from '../keys';
 import { useOutline } from '../outline';
 import { enableOfflineReading } from '.';
-import { findAnswers, saveAnswers } from './answers';
+import { dropOldest, savedAnswers } from './answers';
 
 let stop: () => void;
 beforeAll(() => void (stop = enableOfflineReading()));
 afterAll(() => stop());
 
-function open(id: string) {
+const editTrail = (owner, id: string, body: object) =>
+  owner.call(layersApi.editTrail, { params: { id }, body });
+
+function open(id: string, onShown?: (title: string) => void) {
   return renderScreen(function Title() {
     return (
       <Screen title="Trail">
         <QueryState query={useOutline({ kind: 'trail', id })}>
-          {({ trail }) => <Text>{trail.title}</Text>}
+          {({ trail }) => {
+            onShown?.(trail.title);
+            return <Text>{trail.title}</Text>;
+          }}
         </QueryState>
       </Screen>
     );
@@ -29,13 +40,13 @@ function open(id: string) {
 /** Ken's public trail, which the signed-in reader has opened in an earlier run of the app. */
 async function openedEarlier() {
   const ken = await signUp('Ken');
-  const { trail } = await makeTrail(ken, { visibility: 'public' });
-  const reader = await signIn();
+  const { trail, album } = await makeTrail(ken, { visibility: 'public' });
+  await signIn();
   const view = open(trail.id);
-  await waitFor(async () => expect(await findAnswers([trail.id])).toHaveLength(1));
+  await waitFor(async () => expect(await savedAnswers()).toHaveLength(1));
   view.unmount();
   queryClient.clear();
-  return { ken, trail, reader };
+  return { ken, trail, album };
 }
 
 test('a trail opened earlier shows offline, under the banner', async () => {
@@ -55,36 +66,73 @@ test('a trail never opened says so, and loads when the network is back', async (
   expect(await screen.findByText('Coast week')).toBeOnTheScreen();
 });
 
-test('a trail made private leaves the device at the next contact, without being opened', async () => {
-  const { ken, trail, reader } = await openedEarlier();
-  const feed = { userId: reader.id, key: ['content', 'feed'], updatedAt: 1 };
-  await saveAnswers([{ ...feed, data: { items: [trail, { id: 'another' }] } }]);
-  await ken.call(
-    { method: 'PATCH', path: '/trails/:id' },
-    { params: { id: trail.id }, body: { visibility: 'private' } },
+test('a saved trail shows first, and then as it is now', async () => {
+  const { ken, trail } = await openedEarlier();
+  await editTrail(ken, trail.id, { title: 'Coast fortnight' });
+  const shown: unknown[] = [];
+  open(trail.id, (title) => shown.push(title));
+  expect(await screen.findByText('Coast fortnight')).toBeOnTheScreen();
+  expect(shown[0]).toBe('Coast week');
+});
+
+test('a trail made private leaves the device at the next contact, with only its own pictures', async () => {
+  const { ken, trail, album } = await openedEarlier();
+  const other = await makeTrail(ken, { visibility: 'public' });
+  const photos = [await addPhoto(ken, album.id), await addPhoto(ken, other.album.id)];
+  const files = new Map(
+    [
+      ...photos.map(({ id }) => `/api/photos/${id}/thumb`),
+      `/api/trails/${trail.id}/route-picture?v=1&theme=dark`,
+    ].map((path, index) => {
+      const file = new File(Paths.cache, `picture${index}`);
+      file.write('bytes');
+      return [serverUrl + path, file];
+    }),
   );
+  Image.getCachePathAsync.mockImplementation(async (uri) =>
+    files.get(uri)?.uri.replace('file://', ''),
+  );
+  await queryClient.fetchQuery(journeyQuery({ kind: 'album', id: album.id }));
+  queryClient.setQueryData(listKey('feed'), { items: [trail, other.trail] });
+  await waitFor(async () => expect(await savedAnswers()).toHaveLength(3));
+  queryClient.clear();
+
+  await editTrail(ken, trail.id, { visibility: 'private' });
   Image.clearDiskCache.mockClear();
   setOffline(true);
   setOffline(false);
 
-  await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalled());
-  expect(await findAnswers(['content'])).toEqual([
-    { ...feed, data: { items: [{ id: 'another' }] } },
-  ]);
+  await waitFor(async () =>
+    expect((await savedAnswers()).map(({ state }) => state.data)).toEqual([
+      { items: [other.trail] },
+    ]),
+  );
+  expect([...files.values()].map((file) => file.exists)).toEqual([false, true, false]);
+  expect(Image.clearDiskCache).not.toHaveBeenCalled();
 });
 
 test('signing out wipes answers and pictures', async () => {
   await openedEarlier();
   Image.clearDiskCache.mockClear();
   await forgetSession();
-  expect(await findAnswers(['content'])).toEqual([]);
+  await waitFor(async () => expect(await listTexts()).toEqual([]));
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
+test('answers in an earlier format are removed', async () => {
+  await writeText('v1.content.feed.1', '{}');
+  await signIn();
+  await waitFor(async () => expect(await listTexts()).toEqual([]));
+});
+
 test('past the size limit, the oldest answers go', async () => {
-  const { id: userId } = await signIn();
+  await signIn();
   for (const name of ['a', 'b', 'c']) {
-    await saveAnswers([{ userId, key: ['big', name], data: 'x'.repeat(1000), updatedAt: 1 }], 2500);
+    queryClient.setQueryData(listKey(name), 'x'.repeat(1000));
+    await waitFor(async () =>
+      expect(await savedAnswers((key) => key.includes(name))).toHaveLength(1),
+    );
   }
-  expect((await findAnswers(['big'])).map(({ key }) => key[1]).sort()).toEqual(['b', 'c']);
+  await dropOldest(2500);
+  expect((await savedAnswers()).map(({ queryKey }) => queryKey[1]).sort()).toEqual(['b', 'c']);
 });

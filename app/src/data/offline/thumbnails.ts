@@ -1,31 +1,24 @@
-// Keeps the thumbnails of an opened trail, so that offline it shows more than what was scrolled to.
+// Keeps the thumbnails and the map of an opened trail, so that offline it shows more than was looked at.
 
-import { useEffect } from 'react';
-import { photoPath } from '../pictures';
-import { useOnline } from '../../services/api';
+import type { JourneyPhoto } from '@travel-memory/core';
+import { useMemo } from 'react';
 import { keepPicture } from '../../services/offline/pictures';
+import { tilesUnder } from '../../services/offline/tiles';
+import { photoPath } from '../pictures';
+import { useInBackground } from './background';
 
 /** After the first screen has loaded, and not for a passing glance. */
 const DELAY_MS = 2000;
 /** Some 10 MB. A longer trail keeps that many, spread evenly. */
 const MOST = 400;
 
-export function useKeptThumbnails(photos: readonly { id: string }[] | undefined) {
-  const online = useOnline();
-  useEffect(() => {
-    if (!photos || !online) return;
-    let wanted = true;
-    const step = Math.ceil(photos.length / MOST);
-    const keep = async () => {
-      // One at a time, which leaves the connection to the pictures in view.
-      for (const { id } of photos.filter((_, index) => index % step === 0)) {
-        if (wanted) await keepPicture(photoPath(id, 'thumb'));
-      }
-    };
-    const timer = setTimeout(() => void keep().catch(() => undefined), DELAY_MS);
-    return () => {
-      wanted = false;
-      clearTimeout(timer);
-    };
-  }, [photos, online]);
+function pathsOf(photos: readonly JourneyPhoto[]) {
+  const step = Math.ceil(photos.length / MOST);
+  const kept = photos.filter((_, index) => index % step === 0);
+  return [...tilesUnder(kept), ...kept.map(({ id }) => photoPath(id, 'thumb'))];
+}
+
+export function useKeptThumbnails(photos: readonly JourneyPhoto[] | undefined) {
+  const paths = useMemo(() => photos && pathsOf(photos), [photos]);
+  useInBackground(paths, keepPicture, DELAY_MS);
 }

@@ -1,6 +1,5 @@
 // A feed as its screen needs it: the cards, the next page ahead of time, and whether there are newer trails.
 
-import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { FeedCard, FeedChoice } from '@travel-memory/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -18,7 +17,7 @@ export function useFeed(choice: FeedChoice) {
   const me = useAccount();
   const list = useRef<FlashListRef<FeedCard>>(null);
   const pages = useFeedPages(choice);
-  const check = useFeedCheck(choice, useIsFocused() && pages.data !== undefined);
+  const check = useFeedCheck(choice, pages.data !== undefined);
   const cards = pages.data?.cards ?? [];
   const newest = check.data?.newest;
   const hasNewer =
@@ -32,12 +31,12 @@ export function useFeed(choice: FeedChoice) {
     },
   });
 
-  // Nobody loses their place when the list is empty, or at its top and either just opened from
-  // the saved copy or missing the reader's own new trail.
+  // Nobody loses their place when the list is empty, or at its top and just opened from the saved
+  // copy, changed by a follow, or missing the reader's own new trail.
   const checkedBefore = useRef(false);
   const afterCheck = useEffectEvent(() => {
     const atTop = (list.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0;
-    const expected = !checkedBefore.current || newest?.ownerId === me.id;
+    const expected = !checkedBefore.current || check.data?.doubted || newest?.ownerId === me.id;
     checkedBefore.current = true;
     const replaceable = cards.length === 0 || (hasNewer && atTop && expected);
     if (replaceable && check.isFetchedAfterMount) restartFeed(choice).catch(() => undefined);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/frame/Screen';
 import { SearchField } from '../../components/forms/SearchField';
-import { isSearchable, rememberSearch } from '../../data/search';
+import { isSearchable, rememberSearch, searchAgain } from '../../data/search';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
 
@@ -24,6 +24,7 @@ export function SearchScreen() {
   const submit = (chosen: string) => {
     setText(chosen);
     setQuery(chosen.trim());
+    searchAgain(chosen);
     rememberSearch(chosen);
   };
 

@@ -146,7 +146,7 @@ test('an empty trail shows its layers and leads on to photos or a sub-trail', as
 
 test('the header comes at once from the tapped card, and a failed load can be retried', async () => {
   const { trail } = await makeTrail(await signIn(), { description: 'Down the coast.' });
-  queryClient.setQueryData(['content', 'feed'], { items: [trail] });
+  queryClient.setQueryData(['list', 'feed'], { items: [trail] });
   failNext(layersApi.getOutline, 400);
   openTrail(trail);
   expect(screen.getByText('Down the coast.')).toBeOnTheScreen();
@@ -157,7 +157,7 @@ test('the header comes at once from the tapped card, and a failed load can be re
 test('a private trail is not available to others, whatever their device remembers', async () => {
   const { trail } = await makeTrail(await signUp('Mara'));
   await signIn('Ken');
-  queryClient.setQueryData(['content', 'feed'], { items: [trail] });
+  queryClient.setQueryData(['list', 'feed'], { items: [trail] });
   openTrail(trail);
   await shows('Not available');
   expect(screen.queryByText('Coast week')).toBeNull();

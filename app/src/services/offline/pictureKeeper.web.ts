@@ -47,15 +47,13 @@ export async function keepLater(url: string): Promise<void> {
   waiting.delete(url);
 }
 
-/** The server's answer, or the kept picture when the server cannot be reached. */
+/** A kept picture is shown without asking. The app drops it when it may no longer be seen. */
 export async function answerPicture({ request, event }: RouteHandlerCallbackOptions) {
   const { url } = request;
-  const cacheName = cacheNameOf(url);
   holdOff();
-  const response = await fetch(request).catch(() => undefined);
-  if (!response)
-    return (await caches.match(url, { cacheName, ...matchOptions })) ?? Response.error();
+  const kept = await caches.match(url, { cacheName: cacheNameOf(url), ...matchOptions });
+  if (kept) return kept;
+  const response = await fetch(request);
   if (response.ok) event.waitUntil(keepLater(url));
-  if (response.status === 404) await (await caches.open(cacheName)).delete(url, matchOptions);
   return response;
 }

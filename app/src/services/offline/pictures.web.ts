@@ -1,6 +1,15 @@
 // Pictures in a browser are kept by the service worker, which also lets the app start offline.
 
-import { IN_USE, PICTURE_CACHE_PREFIX, PICTURE_URL, REST_MS } from './pictureUrls';
+import {
+  IN_USE,
+  PICTURE_CACHE_PREFIX,
+  PICTURE_URL,
+  REST_MS,
+  TILE_CACHE,
+  TILE_URL,
+  type Pictured,
+} from './pictureUrls';
+import { matchOptions } from './trim.web';
 
 const tellWorker = (message: string) => navigator.serviceWorker.controller?.postMessage(message);
 
@@ -15,7 +24,7 @@ function reportUse({ timeStamp }: Event) {
 function replayRequests() {
   const urls = performance.getEntriesByType('resource').map(({ name }) => name);
   for (const url of new Set(urls)) {
-    if (url.includes('/_expo/')) fetch(url).catch(() => undefined);
+    if (url.includes('/_expo/') || TILE_URL.test(url)) fetch(url).catch(() => undefined);
     else void keepPicture(url);
   }
 }
@@ -33,17 +42,26 @@ export function keepPictures() {
 }
 
 export async function keepPicture(path: string) {
-  if ('serviceWorker' in navigator) tellWorker(new URL(path, location.href).href);
+  if (!('serviceWorker' in navigator)) return;
+  if (TILE_URL.test(path)) await fetch(path, { priority: 'low' });
+  else tellWorker(new URL(path, location.href).href);
 }
 
-export async function forgetPictures(matches?: (id: string) => boolean) {
-  if (!('caches' in window)) return;
-  for (const name of await caches.keys()) {
-    if (!name.startsWith(PICTURE_CACHE_PREFIX)) continue;
+const cacheNames = async () => ('caches' in window ? caches.keys() : []);
+const holdsPictures = (name: string) => name.startsWith(PICTURE_CACHE_PREFIX);
+
+export async function forgetPictures(pictures: Pictured[]) {
+  if (pictures.length === 0) return;
+  const ids = new Set<unknown>(pictures.map(({ id }) => id));
+  for (const name of (await cacheNames()).filter(holdsPictures)) {
     const cache = await caches.open(name);
-    const doomed = (await cache.keys()).filter(
-      ({ url }) => !matches || matches(PICTURE_URL.exec(url)?.[1] ?? ''),
-    );
-    await Promise.all(doomed.map((request) => cache.delete(request, { ignoreVary: true })));
+    const doomed = (await cache.keys()).filter(({ url }) => ids.has(PICTURE_URL.exec(url)?.[1]));
+    await Promise.all(doomed.map((request) => cache.delete(request, matchOptions)));
   }
+}
+
+/** The map's tiles too, which show where someone has looked. */
+export async function forgetAllPictures() {
+  for (const name of await cacheNames())
+    if (holdsPictures(name) || name === TILE_CACHE) await caches.delete(name);
 }

@@ -1,12 +1,11 @@
-// The service worker. The server has the last word on everything: what is kept here is used only
-// when it cannot be reached.
+// The service worker. It keeps the app itself, the pictures and the map's tiles.
 
-import { clientsClaim } from 'workbox-core';
+import { clientsClaim, type WorkboxPlugin } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { CacheFirst, NetworkOnly } from 'workbox-strategies';
+import { CacheFirst, NetworkOnly, StaleWhileRevalidate } from 'workbox-strategies';
 import { answerPicture, holdOff, keepLater } from './pictureKeeper.web';
-import { IN_USE, PICTURE_URL } from './pictureUrls';
+import { IN_USE, PICTURE_URL, TILE_CACHE, TILE_URL } from './pictureUrls';
 import { matchOptions, trimmer } from './trim.web';
 
 /** Filled in by the build. */
@@ -17,6 +16,15 @@ declare const self: {
 type Message = { data: string; waitUntil(work: Promise<unknown>): void };
 
 const PARTS_KEPT = 60;
+const TILES_KEPT = 600;
+
+/** A proxy answers for a server that is down. */
+const refuseProxyPages: WorkboxPlugin = {
+  async fetchDidSucceed({ response }) {
+    if (response.status >= 500) throw new Error(`The page was answered with ${response.status}`);
+    return response;
+  },
+};
 
 // A new version waits until the app's tabs close: taking over from a busy worker stalls page loads.
 // The page itself comes from the server, so it is the new one at once.
@@ -25,8 +33,8 @@ clientsClaim();
 registerRoute(
   new NavigationRoute(
     new NetworkOnly({
-      networkTimeoutSeconds: 5,
-      plugins: [new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })],
+      networkTimeoutSeconds: 1.5,
+      plugins: [refuseProxyPages, new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })],
     }),
     { denylist: [/^\/api\//] },
   ),
@@ -39,6 +47,15 @@ self.addEventListener('message', (event) => {
   if (event.data === IN_USE) holdOff();
   else if (PICTURE_URL.test(event.data)) event.waitUntil(keepLater(event.data));
 });
+
+registerRoute(
+  TILE_URL,
+  new StaleWhileRevalidate({
+    cacheName: TILE_CACHE,
+    matchOptions,
+    plugins: [{ cacheDidUpdate: trimmer(TILE_CACHE, TILES_KEPT) }],
+  }),
+);
 
 // Parts of the app that load when first needed. Their names change with their content.
 registerRoute(

@@ -4,6 +4,7 @@
 import { SECOND, watchSchema, type Change, type Watch } from '@travel-memory/core';
 import { group } from 'd3-array';
 import type { Db } from '../db';
+import { peopleById } from '../views';
 import { listedBy, sight, type Table } from './audience';
 import type { Happening } from './changes';
 import type { LiveServer, LiveSocket } from './server';
@@ -15,8 +16,8 @@ const REMEMBERED_FOR = 3 * SECOND;
 /** A socket's lists are looked at no more often than this. */
 const WATCH_EVERY = SECOND / 4;
 const KINDS = {
-  trails: { seen: 'trail', gone: 'trailGone' },
-  users: { seen: 'person', gone: 'personGone' },
+  trails: { back: 'trail', gone: 'trailGone' },
+  users: { back: 'personBack', gone: 'personGone' },
 } as const;
 
 /** What a socket asked for, and by room whether it could see the subject when last told. */
@@ -24,6 +25,7 @@ type Watching = { lists: Watch; seen: Map<string, boolean> };
 
 const tableOf = ({ kind }: Happening): Table =>
   kind === 'trail' || kind === 'reactions' ? 'trails' : 'users';
+const turnedTo = (table: Table, seen: boolean) => KINDS[table][seen ? 'back' : 'gone'];
 const roomOf = (table: Table, id: string) => `${table}:${id}`;
 
 export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown) => void) {
@@ -41,7 +43,10 @@ export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown)
 
   async function candidatesFor({ kind, id, toId }: Happening) {
     if (kind === 'ties') return { rooms: [`user:${toId}`] };
-    if (kind === 'person') return { rooms: [roomOf('users', id), `user:${id}`] };
+    if (kind === 'person') {
+      const rooms = [roomOf('users', id), `user:${id}`];
+      return { rooms, person: (await peopleById(db, [id])).get(id) };
+    }
     const rooms = [roomOf('trails', id)];
     const { ownerId, sharedWith } = kind === 'trail' ? await listedBy(db, id) : {};
     if (!ownerId || !sharedWith) return { rooms };
@@ -56,7 +61,7 @@ export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown)
       const { kind, id, at } = happening;
       const table = tableOf(happening);
       const room = roomOf(table, id);
-      const { rooms, ownerId } = await candidatesFor(happening);
+      const { rooms, ...details } = await candidatesFor(happening);
       const sockets = socketsIn(rooms).filter((each) => !only || each === only);
       const userIds = sockets.map(({ data }) => data.userId);
       const sees = await sight(db, table, [id], userIds);
@@ -64,10 +69,11 @@ export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown)
         const seen = watching.get(socket)?.seen;
         const [before, now] = [seen?.get(room), sees(socket.data.userId, id)];
         if (before !== undefined) seen?.set(room, now);
-        if (now) heard.push({ socket, at, change: { kind, id, ownerId } });
-        else if (before) heard.push({ socket, at, change: { kind: KINDS[table].gone, id } });
+        const turned = before === !now;
+        if (turned) heard.push({ socket, at, change: { kind: turnedTo(table, now), id } });
+        else if (now) heard.push({ socket, at, change: { kind, id, ...details } });
         // Their trails may have come into sight or left it too.
-        if (kind === 'ties' || (kind === 'person' && before === !now)) unsure.add(socket);
+        if (kind === 'ties' || (kind === 'person' && turned)) unsure.add(socket);
       }
     }
     const ageOf = (at: number) => Math.floor(performance.now() - at);
@@ -96,7 +102,7 @@ export function createWatchers(io: LiveServer, db: Db, onError: (error: unknown)
         const was = before.get(roomOf(table, id)) ?? true;
         const now = asked(id) ? sees(userId, id) : was;
         seen.set(roomOf(table, id), now);
-        if (now !== was) changes.push({ kind: KINDS[table][now ? 'seen' : 'gone'], id, age: 0 });
+        if (now !== was) changes.push({ kind: turnedTo(table, now), id, age: 0 });
       }
     }
     if (!socket.connected) return [];

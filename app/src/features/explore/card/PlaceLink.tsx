@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useGo } from '../../../navigation/routes';
+import { placeLabel } from '../../../services/placeLabel';
 import { useColors } from '../../../theme';
 
 type Props = { place: NonNullable<Digest['startPlace']>; kind: keyof typeof icons };
@@ -20,7 +21,9 @@ export function PlaceLink({ place, kind }: Props) {
   return (
     <Pressable
       role="link"
-      aria-label={t(`explore.${kind}`, { place: [place.name, country].filter(Boolean).join(', ') })}
+      aria-label={t(`explore.${kind}`, {
+        place: [placeLabel(place), country].filter(Boolean).join(', '),
+      })}
       onPress={() => go.push('PlaceFeed', { placeKey: placeKey(place) })}
       style={({ pressed }) => [
         styles.row,
@@ -36,7 +39,7 @@ export function PlaceLink({ place, kind }: Props) {
       </View>
       <View style={styles.names}>
         <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {place.name}
+          {placeLabel(place)}
         </Text>
         {!!country && (
           <Text
