@@ -38,12 +38,12 @@ async function fetchPage(
     { signal },
   );
   if (!cursor) readAt.set(hashKey(pagesKey(choice)), startedAt);
-  return { ...page, headId: page.items[0]?.id };
+  return { ...page, headAt: page.items[0]?.updatedAt };
 }
 
 const selectFeed = (data: Pages) => ({
   cards: cardsOf(data),
-  headId: data.pages[0]?.headId,
+  headAt: data.pages[0]?.headAt,
   ownTrailsUnlisted: data.pages[0]?.ownTrailsUnlisted ?? false,
 });
 

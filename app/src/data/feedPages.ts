@@ -4,8 +4,8 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { FeedPage } from '@travel-memory/core';
 import { descending } from 'd3-array';
 
-/** `headId` is the card that a page began with when it was fetched, even if that has gone since. */
-type HeldPage = FeedPage & { headId?: string };
+/** `headAt` is the time of the card that a page began with when it was fetched, even if that has gone since. */
+type HeldPage = FeedPage & { headAt?: string };
 export type Pages = InfiniteData<HeldPage, string | null>;
 
 /** A card that two pages hold counts once, where it came first. */
@@ -29,7 +29,7 @@ export function filled(held: Pages, fresh: HeldPage[]): Pages {
   const pages = fresh.map((page, index) => {
     const isLast = index === fresh.length - 1;
     const { length } = waiting.filter(({ updatedAt }) => isLast || updatedAt >= endOf(page));
-    return { ...page, items: waiting.splice(0, length), headId: held.pages[0]?.headId };
+    return { ...page, items: waiting.splice(0, length), headAt: held.pages[0]?.headAt };
   });
   return { pages, pageParams: [null, ...fresh.slice(0, -1).map((page) => page.nextCursor)] };
 }

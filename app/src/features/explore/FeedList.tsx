@@ -63,11 +63,11 @@ export function FeedList({ feed, empty, header }: Props) {
 
   return (
     <QueryState query={pages} skeleton={skeleton}>
-      {({ cards, headId }) => (
+      {({ cards, headAt }) => (
         <>
           <FlashList
             // The list holds its place through any change, so a feed with a new head needs a new one.
-            key={headId}
+            key={headAt}
             ref={list}
             testID="feed"
             data={cards}
