@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
 import type { Page } from '@playwright/test';
-import { createLayers, expect, test, uploadPhoto, type TestServer } from './support';
+import { button, createLayers, expect, test, uploadPhoto, type TestServer } from './support';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -80,6 +82,78 @@ test('after a cold start with no network, the feed and an opened trail are there
   await expect(page.getByText('08:10').first()).toBeVisible();
   await server.start();
   await expect(page.getByText('You are offline. Showing')).toHaveCount(0);
+});
+
+test('what is saved shows at once on a line that hangs, and behind a proxy whose server is down', async ({
+  open,
+  context,
+  server,
+}) => {
+  const { ken, photo, trail } = await publishTrail(server);
+  const first = await open(await server.signUp('Mara'));
+  await readTrail(first, photo.id);
+  await first.close();
+  await ken.patch(`/trails/${trail.id}`, { title: 'Coast fortnight' });
+  await server.stop();
+
+  let answer: RequestListener = () => undefined;
+  const proxy = createServer((request, response) => answer(request, response));
+  await once(proxy.listen(Number(new URL(server.url).port), '127.0.0.1'), 'listening');
+  const page = await context.newPage();
+  async function expectSavedFeed() {
+    await page.goto('/');
+    await expect(page.getByText('Coast week')).toBeVisible();
+    await expect.poll(() => picturesShown(page, photo.id)).toBeGreaterThan(0);
+  }
+  try {
+    await expectSavedFeed();
+    answer = (_, response) => response.writeHead(502).end('Bad gateway');
+    proxy.closeAllConnections();
+    await expectSavedFeed();
+    await expect(page.getByText('You are offline. Showing')).toBeVisible();
+  } finally {
+    proxy.close().closeAllConnections();
+    await server.start();
+  }
+  await expect(page.getByText('Coast fortnight')).toBeVisible();
+});
+
+test('the map of an opened trail and a listed chat work offline, though neither was opened', async ({
+  open,
+  context,
+  server,
+}) => {
+  const { ken, photo, trail, album } = await publishTrail(server);
+  await uploadPhoto(ken, album.id, { localTime: '2026-05-06T09:00:00', lat: 43.548, lng: 10.31 });
+  const mara = await server.signUp('Mara');
+  const chat = await ken.post('/conversations', { userId: mara.id });
+  for (const text of ['Meet at the harbour', 'At nine'])
+    await ken.post(`/conversations/${chat.id}/messages`, { text });
+  const first = await open(mara);
+  await first.waitForFunction(() => navigator.serviceWorker.controller);
+  await first.getByRole('link', { name: 'Open Coast week' }).click();
+  await first.waitForResponse(/basemap\/world/);
+  await expect.poll(async () => (await savedOn(first)).pictures).toContain(`${photo.id}/thumb`);
+  await first.getByRole('tab', { name: 'Messages' }).click();
+  await expect.poll(async () => (await savedOn(first)).answers).toContain('Meet at the harbour');
+  await (await context.newCDPSession(first)).send('Network.clearBrowserCache');
+  await first.close();
+  await server.stop();
+  await context.setOffline(true);
+
+  const page = await context.newPage();
+  const tiles: boolean[] = [];
+  page.on('requestfinished', (request) => /basemap\/world/.test(request.url()) && tiles.push(true));
+  page.on('requestfailed', (request) => /basemap\/world/.test(request.url()) && tiles.push(false));
+  await page.goto(`/trails/${trail.id}?view=map`);
+  await expect(page.locator('.leaflet-marker-icon').first()).toBeVisible();
+  await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
+  await page.screenshot({ path: '.cache/map.png' });
+  expect(new Set(tiles)).toEqual(new Set([true]));
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await page.getByText('At nine').click();
+  await expect(page.getByText('Meet at the harbour')).toBeVisible();
+  await expect(button(page, 'Send')).toBeVisible();
 });
 
 test('trails that are no longer shared leave the device without being opened again', async ({

@@ -1,5 +1,5 @@
 import { WATCHED_AT_MOST } from '@travel-memory/core';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { transact } from '../src/foundation/db';
 import { trailChanged } from '../src/foundation/live';
 import { addCoEditor, befriend, createLayers } from './support';
@@ -8,13 +8,15 @@ import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
 const SOON = { timeout: 10_000 };
+const sockets: { close(): unknown }[] = [];
+afterAll(() => sockets.forEach((socket) => socket.close()));
 const MISSING = 'AAAAAAAAAAAA';
 
 /** `drain` gives what was heard since it was last called, once all that was under way has come. */
 async function watcher(user, trails: string[], people: string[] = []) {
   const marker = await user.post('/trails', { title: 'Marker' });
   const { socket } = await connectSocket(server.url, user.accessToken);
-  onTestFinished(() => void socket.close());
+  sockets.push(socket);
   let heard: any[] = [];
   socket.on('changed', (changes) => heard.push(...changes));
   const hears = (id: string) =>
@@ -35,42 +37,48 @@ async function watcher(user, trails: string[], people: string[] = []) {
 
 const pair = async () => [await server.signUp(), await server.signUp()] as const;
 
-test('a watcher hears of a trail until it is hidden, and again once it is not', async () => {
-  const [owner, reader] = await pair();
-  const { id } = await owner.post('/trails', { title: 'Open', visibility: 'public' });
-  const { onWatching, drain, kinds } = await watcher(reader, [id]);
-  expect(onWatching.filter(({ kind }) => kind !== 'trail')).toEqual([]);
+test.concurrent(
+  'a watcher hears of a trail until it is hidden, and again once it is not',
+  async () => {
+    const [owner, reader] = await pair();
+    const { id } = await owner.post('/trails', { title: 'Open', visibility: 'public' });
+    const { onWatching, drain, kinds } = await watcher(reader, [id]);
+    expect(onWatching.filter(({ kind }) => kind !== 'trail')).toEqual([]);
 
-  await owner.patch(`/trails/${id}`, { title: 'Renamed' });
-  expect(await drain()).toEqual([
-    { kind: 'trail', id, ownerId: owner.id, age: expect.any(Number) },
-  ]);
-  await owner.post(`/trails/${id}/comments`, { text: 'Mine' });
-  expect(await kinds()).toEqual(new Set([`reactions ${id}`]));
-  await owner.patch(`/trails/${id}`, { visibility: 'private' });
-  expect(await kinds()).toEqual(new Set([`trailGone ${id}`]));
-  await owner.patch(`/trails/${id}`, { title: 'Secret' });
-  await owner.put(`/trails/${id}/like`);
-  expect(await drain()).toEqual([]);
-  await owner.patch(`/trails/${id}`, { visibility: 'public' });
-  expect(await kinds()).toEqual(new Set([`trail ${id}`]));
-  await owner.delete(`/trails/${id}`);
-  expect(await kinds()).toEqual(new Set([`trailGone ${id}`]));
-});
+    await owner.patch(`/trails/${id}`, { title: 'Renamed' });
+    expect(await drain()).toEqual([
+      { kind: 'trail', id, ownerId: owner.id, age: expect.any(Number) },
+    ]);
+    await owner.post(`/trails/${id}/comments`, { text: 'Mine' });
+    expect(await kinds()).toEqual(new Set([`reactions ${id}`]));
+    await owner.patch(`/trails/${id}`, { visibility: 'private' });
+    expect(await kinds()).toEqual(new Set([`trailGone ${id}`]));
+    await owner.patch(`/trails/${id}`, { title: 'Secret' });
+    await owner.put(`/trails/${id}/like`);
+    expect(await drain()).toEqual([]);
+    await owner.patch(`/trails/${id}`, { visibility: 'public' });
+    expect(await kinds()).toEqual(new Set([`trail ${id}`]));
+    await owner.delete(`/trails/${id}`);
+    expect(await kinds()).toEqual(new Set([`trailGone ${id}`]));
+  },
+);
 
-test('watching a hidden trail, or its owner, tells no more than watching a missing one', async () => {
-  const [owner, stranger] = await pair();
-  const { id } = await owner.post('/trails', { title: 'Closed' });
-  const { onWatching, drain, kinds } = await watcher(stranger, [id], [owner.id]);
-  expect(onWatching).toEqual([{ kind: 'trailGone', id, age: 0 }]);
-  await owner.patch(`/trails/${id}`, { title: 'Still closed' });
-  await owner.post('/trails', { title: 'Another' });
-  expect(await drain()).toEqual([]);
-  const open = await owner.post('/trails', { title: 'Open', visibility: 'public' });
-  expect(await kinds()).toEqual(new Set([`trail ${open.id}`]));
-});
+test.concurrent(
+  'watching a hidden trail, or its owner, tells no more than watching a missing one',
+  async () => {
+    const [owner, stranger] = await pair();
+    const { id } = await owner.post('/trails', { title: 'Closed' });
+    const { onWatching, drain, kinds } = await watcher(stranger, [id], [owner.id]);
+    expect(onWatching).toEqual([{ kind: 'trailGone', id, age: 0 }]);
+    await owner.patch(`/trails/${id}`, { title: 'Still closed' });
+    await owner.post('/trails', { title: 'Another' });
+    expect(await drain()).toEqual([]);
+    const open = await owner.post('/trails', { title: 'Open', visibility: 'public' });
+    expect(await kinds()).toEqual(new Set([`trail ${open.id}`]));
+  },
+);
 
-test('an unfollow takes a friends-level trail away, and a block its owner', async () => {
+test.concurrent('an unfollow takes a friends-level trail away, and a block its owner', async () => {
   const [owner, friend] = await pair();
   await befriend(owner, friend);
   const { id } = await owner.post('/trails', { title: 'Ours', visibility: 'friends' });
@@ -88,7 +96,7 @@ test('an unfollow takes a friends-level trail away, and a block its owner', asyn
   expect(await kinds()).toContain(`personBack ${owner.id}`);
 });
 
-test('a new name is carried, and nothing private with it', async () => {
+test.concurrent('a new name is carried, and nothing private with it', async () => {
   const [owner, reader] = await pair();
   const { drain } = await watcher(reader, [], [owner.id]);
   await owner.patch('/me', { displayName: 'Mara Rossi' });
@@ -97,14 +105,17 @@ test('a new name is carried, and nothing private with it', async () => {
   ]);
 });
 
-test('a co-editor hears without watching, and 500 changes in a row are one event', async () => {
-  const [owner, editor] = await pair();
-  const { trail, album } = await createLayers(owner);
-  await addCoEditor(owner, editor, album.id);
-  const { socket, drain } = await watcher(editor, []);
-  socket.emit('watch', { trails: Array(WATCHED_AT_MOST + 1).fill(MISSING), people: 7 });
-  await transact(server.ctx.db, async (tx) => {
-    for (let count = 0; count < 500; count++) trailChanged(tx, trail.id);
-  });
-  expect(await drain()).toMatchObject([{ kind: 'trail', id: trail.id }]);
-});
+test.concurrent(
+  'a co-editor hears without watching, and 500 changes in a row are one event',
+  async () => {
+    const [owner, editor] = await pair();
+    const { trail, album } = await createLayers(owner);
+    await addCoEditor(owner, editor, album.id);
+    const { socket, drain } = await watcher(editor, []);
+    socket.emit('watch', { trails: Array(WATCHED_AT_MOST + 1).fill(MISSING), people: 7 });
+    await transact(server.ctx.db, async (tx) => {
+      for (let count = 0; count < 500; count++) trailChanged(tx, trail.id);
+    });
+    expect(await drain()).toMatchObject([{ kind: 'trail', id: trail.id }]);
+  },
+);
