@@ -83,7 +83,9 @@ test('a trail, its album and its comments follow a co-editor', async ({ server, 
   const page = await open(mara, `/trails/${trail.id}`);
   await expect(photos(page)).toHaveCount(1);
 
+  await sees(page, 'Only you can see this');
   await addCoEditor(mara, ken, album.id);
+  await sees(page, 'Only you and co-editors can see this');
   const photo = await uploadPhoto(ken, album.id, at(1));
   await expect(photos(page)).toHaveCount(2);
   await ken.patch(`/photos/${photo.id}`, { caption: 'Low tide' });
@@ -105,9 +107,8 @@ test('a trail, its album and its comments follow a co-editor', async ({ server, 
 
   const second = await mara.post(`/sub-trails/${album.subTrailId}/albums`, { title: 'Harbour' });
   await page.goto(`/albums/${second.id}`);
-  await sees(page, 'Only you can see this');
+  await sees(page, 'Harbour');
   await addCoEditor(mara, ken, second.id);
-  await misses(page, 'Only you can see this');
   await uploadPhoto(ken, second.id, at(2));
   await expect(photos(page)).toHaveCount(1);
   await mara.delete(`/albums/${second.id}`);

@@ -148,7 +148,6 @@ test('the map of an opened trail and a listed chat work offline, though neither 
   await page.goto(`/trails/${trail.id}?view=map`);
   await expect(page.locator('.leaflet-marker-icon').first()).toBeVisible();
   await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
-  await page.screenshot({ path: '.cache/map.png' });
   expect(new Set(tiles)).toEqual(new Set([true]));
   await page.getByRole('tab', { name: 'Messages' }).click();
   await page.getByText('At nine').click();

@@ -1,4 +1,4 @@
-import { WATCHED_AT_MOST } from '@travel-memory/core';
+import { allowances, WATCHED_AT_MOST } from '@travel-memory/core';
 import { afterAll, expect, test, vi } from 'vitest';
 import { transact } from '../src/foundation/db';
 import { trailChanged } from '../src/foundation/live';
@@ -119,3 +119,10 @@ test.concurrent(
     expect(await drain()).toMatchObject([{ kind: 'trail', id: trail.id }]);
   },
 );
+
+test.concurrent('an account may keep only so many sockets open', async () => {
+  const { accessToken } = await server.signUp();
+  for (let count = 0; count < allowances.sockets.most; count++)
+    sockets.push((await connectSocket(server.url, accessToken)).socket);
+  await expect(connectSocket(server.url, accessToken)).rejects.toThrow('limit_reached');
+});

@@ -2,6 +2,7 @@
 
 import { reactionsApi, type BodyOf, type Comment } from '@travel-memory/core';
 import { call } from '../services/api';
+import { sendDraft } from '../services/drafts';
 import { useAction } from './action';
 import { queryClient } from './client';
 import { showsReactions } from './contents';
@@ -16,10 +17,12 @@ export const useComments = (id: string) =>
     call(reactionsApi.listComments, { params: { id }, query: { cursor } }, { signal }),
   );
 
+export const commentDraft = (id: string) => `comment:${id}`;
+
 export const usePostComment = (id: string, onPosted: (text: string) => void) =>
   useAction({
     mutationFn: (body: BodyOf<typeof reactionsApi.postComment>) =>
-      call(reactionsApi.postComment, { params: { id }, body }),
+      sendDraft(commentDraft(id), () => call(reactionsApi.postComment, { params: { id }, body })),
     onSuccess({ text }) {
       onPosted(text);
       void refreshReactions(id);

@@ -4,6 +4,7 @@ import type { Server as HttpServer } from 'node:http';
 import { SECOND, type ClientEvents, type ServerEvents } from '@travel-memory/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { Server, type Socket } from 'socket.io';
+import { checkAllowance } from '../allowances';
 import { chunksOf, type Db, type Engine } from '../db';
 import { HttpError } from '../errors';
 import { authenticate, type Caller } from '../sessions/authenticate';
@@ -41,13 +42,15 @@ export async function createLive(http: HttpServer, needs: Needs) {
     io.adapter(createAdapter(needs.engine.pool, { errorHandler }));
   }
 
+  async function admit(socket: LiveSocket, token: string | undefined) {
+    socket.data = await authenticate(needs, 'access', token);
+    const open = io.sockets.adapter.rooms.get(`user:${socket.data.userId}`);
+    checkAllowance('sockets', (open?.size ?? 0) + 1);
+  }
   io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token;
-    authenticate(needs, 'access', typeof token === 'string' ? token : undefined).then(
-      (caller) => {
-        socket.data = caller;
-        next();
-      },
+    admit(socket, typeof token === 'string' ? token : undefined).then(
+      () => next(),
       (error: unknown) => next(new Error(error instanceof HttpError ? error.code : 'unavailable')),
     );
   });
