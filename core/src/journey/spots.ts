@@ -1,92 +1,80 @@
 // Finds the spots that someone keeps coming back to, as sets of small cells.
 
 import { RADIANS, type LatLng } from '../geo/sphere';
-import { localDayOf } from './days';
 
-type Sighting = LatLng & { takenAt: number; utcOffsetMinutes: number };
+/** A cell on a local date. Null for a day that does not count. */
+export type Sighting = { cell: number; day: number | null };
 
-const HOME_DAYS = 5;
-/** The shortest month. */
-export const HOME_SPREAD_DAYS = 28;
+export type FrequentSpot = {
+  centre: number;
+  cells: number[];
+  /** Its days span a month, as a holiday's seldom do. */
+  lasting: boolean;
+};
+
+const FREQUENT_DAYS = 5;
+/** The shortest month, from its first day to its last. */
+const LASTING_DAYS = 28;
 
 /** About 110 m. A spot is a cell with those around it, which allows for poor GPS indoors. */
 const CELL_DEGREES = 0.001;
 const MOST_COLUMNS = 360 / CELL_DEGREES;
 
-/** `days` stops growing at HOME_DAYS, which is all that the rule needs to know. */
-type Cell = { at: LatLng; firstDay: number; lastDay: number; days: number[] };
-
-const rowOf = (at: LatLng) => Math.round(at.lat / CELL_DEGREES);
 /** Rows nearer the poles have fewer columns, so that cells stay square. */
 const columnsIn = (row: number) =>
   Math.max(1, Math.floor(MOST_COLUMNS * Math.cos(row * CELL_DEGREES * RADIANS)));
-const columnOf = (at: LatLng, columns: number) => Math.floor(((at.lng + 180) / 360) * columns);
 const keyOf = (row: number, column: number, columns: number) =>
   row * MOST_COLUMNS + (((column % columns) + columns) % columns);
 
-export function cellKey(at: LatLng): number {
-  const columns = columnsIn(rowOf(at));
-  return keyOf(rowOf(at), columnOf(at, columns), columns);
+function addressOf(cell: number) {
+  const row = Math.floor(cell / MOST_COLUMNS);
+  return { row, column: cell - row * MOST_COLUMNS, columns: columnsIn(row) };
 }
 
-/** The cell of a position, and every cell within one cell's width of that cell. */
-export function spotAround(at: LatLng): number[] {
-  const ownColumns = columnsIn(rowOf(at));
-  const ownColumn = columnOf(at, ownColumns);
+/** These keys are stored, so a change to them needs a migration. */
+export function cellKey(at: LatLng): number {
+  const row = Math.round(at.lat / CELL_DEGREES);
+  const columns = columnsIn(row);
+  return keyOf(row, Math.floor(((at.lng + 180) / 360) * columns), columns);
+}
+
+export function cellCentre(cell: number): LatLng {
+  const { row, column, columns } = addressOf(cell);
+  return { lat: row * CELL_DEGREES, lng: ((column + 0.5) / columns) * 360 - 180 };
+}
+
+/** A cell, and every cell within one cell's width of it. */
+export function spotAround(cell: number): number[] {
+  const own = addressOf(cell);
   const keys = [];
-  for (let row = rowOf(at) - 1; row <= rowOf(at) + 1; row++) {
+  for (let row = own.row - 1; row <= own.row + 1; row++) {
     const columns = columnsIn(row);
-    const west = Math.floor(((ownColumn - 1) * columns) / ownColumns);
-    const east = Math.ceil(((ownColumn + 2) * columns) / ownColumns);
+    const west = Math.floor(((own.column - 1) * columns) / own.columns);
+    const east = Math.ceil(((own.column + 2) * columns) / own.columns);
     for (let column = west; column < east; column++) keys.push(keyOf(row, column, columns));
   }
   return keys;
 }
 
-function cellsOf(photos: readonly Sighting[]): Map<number, Cell> {
-  const cells = new Map<number, Cell>();
-  for (const photo of photos) {
-    const key = cellKey(photo);
-    const day = localDayOf(photo);
-    const cell = cells.get(key);
-    if (!cell) {
-      cells.set(key, { at: photo, firstDay: day, lastDay: day, days: [day] });
-      continue;
-    }
-    cell.firstDay = Math.min(cell.firstDay, day);
-    cell.lastDay = Math.max(cell.lastDay, day);
-    if (cell.days.length < HOME_DAYS && !cell.days.includes(day)) cell.days.push(day);
-  }
-  return cells;
-}
+export const spotsAround = (cells: Iterable<number>): number[] => [
+  ...new Set([...cells].flatMap(spotAround)),
+];
 
-function isLivedIn(spot: number[], cells: Map<number, Cell>): boolean {
-  let firstDay = Infinity;
-  let lastDay = -Infinity;
-  for (const key of spot) {
-    const cell = cells.get(key);
-    if (!cell) continue;
-    firstDay = Math.min(firstDay, cell.firstDay);
-    lastDay = Math.max(lastDay, cell.lastDay);
-  }
-  return (
-    lastDay - firstDay >= HOME_SPREAD_DAYS &&
-    new Set(spot.flatMap((key) => cells.get(key)?.days ?? [])).size >= HOME_DAYS
-  );
-}
+/** The spots photographed on five or more days. They overlap, and the busiest centre comes first. */
+export function frequentSpots(sightings: readonly Sighting[]): FrequentSpot[] {
+  const daysIn = new Map<number, Set<number>>();
+  for (const { cell, day } of sightings)
+    if (day !== null) daysIn.set(cell, (daysIn.get(cell) ?? new Set<number>()).add(day));
 
-/** The cells of each spot that was photographed on five or more days, spread over a month or more. */
-export function livedInCells(photos: readonly Sighting[]): Set<number> {
-  const found = new Set<number>();
-  const [first] = photos;
-  // Most trails are short, and a spread of a month puts some photo half a month from any other.
-  const isFar = (photo: Sighting) =>
-    Math.abs(localDayOf(photo) - localDayOf(first ?? photo)) >= HOME_SPREAD_DAYS / 2;
-  if (!photos.some(isFar)) return found;
-  const cells = cellsOf(photos);
-  for (const { at } of cells.values()) {
-    const spot = spotAround(at);
-    if (isLivedIn(spot, cells)) for (const key of spot) found.add(key);
+  const found = [];
+  for (const [centre, own] of daysIn) {
+    const cells = spotAround(centre);
+    const days = new Set<number>();
+    for (const cell of cells) daysIn.get(cell)?.forEach((day) => days.add(day));
+    if (days.size < FREQUENT_DAYS) continue;
+    const sorted = [...days].sort((a, b) => a - b);
+    const lasting = sorted.at(-1)! - sorted[0]! + 1 >= LASTING_DAYS;
+    found.push({ spot: { centre, cells, lasting }, busy: own.size });
   }
-  return found;
+  return found.sort((a, b) => b.busy - a.busy).map(({ spot }) => spot);
 }

@@ -1,12 +1,12 @@
 // Keeps the latest journey of each recently read trail. It is found only through a trail's row,
 // which the caller has just been allowed to see, and only while that row's version stands.
 
-import { MINUTE, noHomes, type Homes, type JourneyPhoto } from '@travel-memory/core';
+import { MINUTE, type JourneyPhoto } from '@travel-memory/core';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../foundation/context';
-import { readRows, toJourney, type Journey, type JourneyTrail } from './read';
+import { readRows, toJourney, type JourneyTrail } from './read';
 
-type Entry = { stamp: string; journey: Promise<Journey> };
+type Entry = { version: number; journey: Promise<JourneyPhoto[]> };
 
 /** About 400 bytes each. */
 const PHOTOS_KEPT = 150_000;
@@ -25,34 +25,26 @@ function cacheOf(ctx: Context) {
 /** Returns each trail's journey. Those not at hand are read together, in one query. */
 export function journeyLoader(ctx: Context, trails: JourneyTrail[]) {
   const cache = cacheOf(ctx);
-  const stampOf = ({ version, visibility }: JourneyTrail) => `${version} ${visibility}`;
   const known = new Map(
     trails.flatMap((trail) => {
       const entry = cache.get(trail.id);
-      return entry?.stamp === stampOf(trail) ? [[trail.id, entry.journey]] : [];
+      return entry?.version === trail.version ? [[trail.id, entry.journey]] : [];
     }),
   );
   const missingIds = trails.map(({ id }) => id).filter((id) => !known.has(id));
   let reading: ReturnType<typeof readRows> | undefined;
 
-  return (trail: JourneyTrail): Promise<Journey> => {
+  return (trail: JourneyTrail): Promise<JourneyPhoto[]> => {
     const cached = known.get(trail.id);
     if (cached) return cached;
     reading ??= readRows(ctx, missingIds);
-    const journey = reading.then((rows) => toJourney(ctx, trail, rows.get(trail.id) ?? []));
+    const journey = reading.then((rows) => toJourney(rows.get(trail.id) ?? []));
     const size = Math.min(PHOTOS_KEPT, trail.photoCount + PHOTOS_PER_EMPTY_ENTRY);
-    cache.set(trail.id, { stamp: stampOf(trail), journey }, { size });
+    cache.set(trail.id, { version: trail.version, journey }, { size });
     journey.catch(() => cache.delete(trail.id));
     return journey;
   };
 }
 
-/** In capture order, with hidden places concealed. Shared between callers: do not change it. */
-export async function loadJourney(ctx: Context, trail: JourneyTrail): Promise<JourneyPhoto[]> {
-  return (await journeyLoader(ctx, [trail])(trail)).photos;
-}
-
-/** For `shownPosition`. Only a public trail has homes, and only it costs a read. */
-export async function loadHomes(ctx: Context, trail: JourneyTrail): Promise<Homes> {
-  return trail.visibility === 'public' ? (await journeyLoader(ctx, [trail])(trail)).homes : noHomes;
-}
+/** In capture order, as anyone may see them. Shared between callers: do not change it. */
+export const loadJourney = (ctx: Context, trail: JourneyTrail) => journeyLoader(ctx, [trail])(trail);

@@ -44,7 +44,7 @@ async function rebuild(ctx: Context, trails: JourneyTrail[]) {
     trails.map(async (trail) => ({
       trailId: trail.id,
       version: trail.version,
-      json: JSON.stringify(digestOf((await load(trail)).photos)),
+      json: JSON.stringify(digestOf(await load(trail))),
     })),
   );
   await transact(ctx.db, async (tx) => {

@@ -1,22 +1,10 @@
-// Reads trails' photos and conceals them. No true position of a hidden photo gets past this file.
+// Reads trails' photos as anyone may see them. No true position of a hidden photo is ever read.
 
-import {
-  homesOf,
-  noHomes,
-  shownPosition,
-  type Homes,
-  type JourneyPhoto,
-  type PlaceName,
-} from '@travel-memory/core';
+import type { JourneyPhoto, PlaceName } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import { readBulk, type Row } from '../../foundation/db';
 
-export type JourneyTrail = Pick<
-  Row<'trails'>,
-  'id' | 'ownerId' | 'version' | 'visibility' | 'photoCount'
->;
-
-export type Journey = { photos: JourneyPhoto[]; homes: Homes };
+export type JourneyTrail = Pick<Row<'trails'>, 'id' | 'ownerId' | 'version' | 'photoCount'>;
 
 const COLUMNS = [
   'id',
@@ -26,21 +14,18 @@ const COLUMNS = [
   'takenAt',
   'utcOffsetMinutes',
   'timeSource',
-  'lat',
-  'lng',
+  'shownLat',
+  'shownLng',
+  'shownDistrict',
+  'placeHidden',
   'placeName',
-  'district',
+  'placeNear',
   'region',
   'country',
-  'townLat',
-  'townLng',
-  'placePrivacy',
-  'placedBy',
   'width',
   'height',
   'color',
   'caption',
-  'withheld',
 ] as const;
 
 type PhotoRow = Pick<Row<'photos'>, (typeof COLUMNS)[number]>;
@@ -50,8 +35,8 @@ export async function readRows(ctx: Context, trailIds: string[]): Promise<Map<st
     .selectFrom('photos')
     .select(COLUMNS)
     .where('trailId', 'in', trailIds)
+    .where('withheld', '=', 0)
     .orderBy('trailId')
-    .orderBy('withheld')
     .orderBy('takenAt')
     .orderBy('createdAt')
     .orderBy('id');
@@ -60,40 +45,32 @@ export async function readRows(ctx: Context, trailIds: string[]): Promise<Map<st
   return byTrail;
 }
 
-export function toJourney(ctx: Context, trail: JourneyTrail, rows: PhotoRow[]): Journey {
-  // Photos that are left out still count, or blocking a flatmate would reveal the flat.
-  const homes =
-    trail.visibility === 'public' ? homesOf(rows, trail.ownerId, ctx.places.adjoins) : noHomes;
+export function toJourney(rows: PhotoRow[]): JourneyPhoto[] {
   // Neighbours in one place share one object, so that later steps can compare them by identity.
   let place: PlaceName | undefined;
-  const placeOf = ({ placeName: name, region, country }: PhotoRow) => {
+  const placeOf = ({ placeName: name, region, country, placeNear, placeHidden }: PhotoRow) => {
     if (name === null) return null;
-    if (place?.name !== name || place.region !== region || place.country !== country)
-      place = { name, region, country };
-    return place;
+    const near = placeNear === 1 && !placeHidden;
+    const same = place?.name === name && place.region === region && place.country === country;
+    if (!same || !!place?.near !== near) place = { name, region, country, ...(near && { near }) };
+    return place ?? null;
   };
 
-  const photos = rows
-    .filter((row) => !row.withheld)
-    .map((row): JourneyPhoto => {
-      const { lat, lng, placeHidden } = shownPosition(row, homes);
-      return {
-        id: row.id,
-        albumId: row.albumId,
-        uploaderId: row.uploaderId,
-        takenAt: row.takenAt,
-        utcOffsetMinutes: row.utcOffsetMinutes,
-        timeSource: row.timeSource,
-        lat,
-        lng,
-        place: placeOf(row),
-        district: placeHidden ? null : row.district,
-        placeHidden,
-        width: row.width,
-        height: row.height,
-        color: row.color,
-        caption: row.caption,
-      };
-    });
-  return { photos, homes };
+  return rows.map((row) => ({
+    id: row.id,
+    albumId: row.albumId,
+    uploaderId: row.uploaderId,
+    takenAt: row.takenAt,
+    utcOffsetMinutes: row.utcOffsetMinutes,
+    timeSource: row.timeSource,
+    lat: row.shownLat,
+    lng: row.shownLng,
+    place: placeOf(row),
+    district: row.shownDistrict,
+    placeHidden: row.placeHidden === 1,
+    width: row.width,
+    height: row.height,
+    color: row.color,
+    caption: row.caption,
+  }));
 }

@@ -42,7 +42,6 @@ function answersFor(photos: JourneyPhoto[], { ownerId }: JourneyTrail): Answers 
 }
 
 export const journeys: Feature = (route, ctx) => {
-  /** Homes are found in the whole trail, and only then is it cut down to `albumIds`. */
   async function answer({ userId, subject, request, reply }: Asking, albumIds?: string[]) {
     const photos = await loadJourney(ctx, subject.trail);
     const { guestIds, bodies } = answersFor(photos, subject.trail);

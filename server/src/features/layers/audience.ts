@@ -7,11 +7,25 @@ import type { Row, Tx } from '../../foundation/db';
 import { notFound } from '../../foundation/errors';
 import { coEditorIds } from '../invites';
 import { notify } from '../../foundation/live';
-import { keepHomesHidden } from '../photos';
+import { hideInTrail } from '../homes';
 
 export async function setCustomList(tx: Tx, trail: Row<'trails'>, userIds: string[]) {
-  const wanted = [...new Set(userIds)].filter((id) => id !== trail.ownerId);
-  await tx.deleteFrom('trailViewers').where('trailId', '=', trail.id).execute();
+  const listed = tx.selectFrom('trailViewers').select('userId').where('trailId', '=', trail.id);
+  // The owner cannot see someone who is pending deletion, so a list without them does not remove them.
+  const leaving =
+    trail.visibility === 'custom'
+      ? await listed
+          .innerJoin('users', 'users.id', 'userId')
+          .where('status', '=', 'pendingDeletion')
+          .execute()
+      : [];
+  const kept = leaving.map(({ userId }) => userId);
+  const wanted = [...new Set(userIds)].filter((id) => id !== trail.ownerId && !kept.includes(id));
+  await tx
+    .deleteFrom('trailViewers')
+    .where('trailId', '=', trail.id)
+    .$if(kept.length > 0, (query) => query.where('userId', 'not in', kept))
+    .execute();
   if (wanted.length === 0) return;
   const users = await tx
     .selectFrom('users')
@@ -47,14 +61,13 @@ export async function changeAudience(ctx: Context, tx: Tx, trail: Row<'trails'>,
   const moved = visibility !== trail.visibility;
   if (!moved && !edit.allowedUserIds) return false;
 
-  // Homes are concealed only on a public trail, and that is for their uploaders to undo.
-  if (moved) await keepHomesHidden(ctx, tx, trail, trail.ownerId);
   const editors = await coEditorIds(tx, trail.id);
   const before = new Set([...editors, ...(await admitted(tx, trail, trail.visibility))]);
   // A list must not come back to life when the trail is made custom again, long after.
   const list = edit.allowedUserIds ?? (trail.visibility === 'custom' ? [] : undefined);
-  if (list) await setCustomList(tx, trail, list);
+  if (list) await setCustomList(tx, { ...trail, visibility }, list);
   await tx.updateTable('trails').set({ visibility }).where('id', '=', trail.id).execute();
+  if (moved) await hideInTrail(ctx, tx, { ...trail, visibility });
 
   const widened =
     trail.visibility !== 'public' &&

@@ -5,7 +5,7 @@ import { changeablePhotos, checkSelection, type Selection } from '../../foundati
 import type { Context } from '../../foundation/context';
 import { updateEach, type Db, type Row, type Tx } from '../../foundation/db';
 import { changeTrail, summarise } from '../../foundation/summaries';
-import { keepHomesHidden } from './homes';
+import { settlePlaces } from '../homes';
 import { retryNaming } from './naming';
 import type { Patch } from './patches';
 import { settleTimes, timesOf } from './times';
@@ -19,10 +19,7 @@ export function changePhotos<Subject extends InTrail, Result>(
   call: { userId: string; subject: Subject; recheck: (tx: Db) => Promise<Subject> },
   work: (tx: Tx, subject: Subject) => Promise<Result>,
 ): Promise<Result> {
-  return changeTrail(ctx, call.subject.trail.id, async (tx, trail) => {
-    await keepHomesHidden(ctx, tx, trail, call.userId);
-    return work(tx, await call.recheck(tx));
-  });
+  return changeTrail(ctx, call.subject.trail.id, async (tx) => work(tx, await call.recheck(tx)));
 }
 
 /** The same for the photos that a body names. A refusal comes before the trail is held. */
@@ -67,11 +64,13 @@ export async function patchPhotos(
   }
   await updateEach(ctx.engine, tx, 'photos', edits);
   const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
+  const ids = written.map(({ id }) => id);
+  await settlePlaces(ctx, tx, trailId, ids);
   await retryNaming(ctx, tx, trailId, written);
   await summarise(
     tx,
     trailId,
     [...written, ...moved].map(({ albumId }) => albumId),
   );
-  return written.map(({ id }) => id);
+  return ids;
 }

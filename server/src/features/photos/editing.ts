@@ -29,7 +29,7 @@ function placePatch(
   step: number,
 ): Patch {
   if (edit.lat === undefined) return {};
-  if (edit.lat === null) return removePlace(ctx);
+  if (edit.lat === null) return removePlace(ctx, photo);
   const at = positionOf(edit);
   if (!at) throw invalidField('lat', '0,0 is not a place. Send null to remove the place.');
   return setPlace(photo, userId, placeColumns(ctx, at), step);
@@ -66,7 +66,7 @@ export const editingRoutes: Feature = (route, ctx) => {
       await patchPhotos(ctx, tx, trail.id, [photo], () => ({ ...place, ...time, caption }));
       return call.recheck(tx);
     });
-    return photoDetail(ctx, userId, edited);
+    return photoDetail(userId, edited);
   });
 
   route(photosApi.deletePhoto, allow.changePhoto, (call) =>

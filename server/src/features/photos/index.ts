@@ -11,7 +11,6 @@ import { uploadRoute } from './upload';
 
 export { setCameraClock } from './clocks';
 export { changePhotos } from './change';
-export { keepHomesHidden } from './homes';
 export { previewTimes, type Origin } from './recorded';
 export { removePhotos } from './removal';
 

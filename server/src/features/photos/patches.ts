@@ -1,6 +1,6 @@
 // What each edit changes in a photo's row. Corrections pile up, so that each can be undone.
 
-import { isCaptureTime, isLocated, type LatLng, type ClockReading } from '@travel-memory/core';
+import { hidesPlace, isCaptureTime, isLocated, type LatLng, type ClockReading } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import type { Row } from '../../foundation/db';
 import { invalidField } from '../../foundation/errors';
@@ -29,6 +29,10 @@ export function setTime(photo: Photo, reading: ClockReading, step: number): Patc
   return { timeCorrections: listText(readings.slice(-UNDO_STEPS)) };
 }
 
+/** No move uncovers a photo. What was revealed, or shared with others, was the old position. */
+const privacyOnceMoved = ({ placePrivacy }: Photo): Photo['placePrivacy'] =>
+  placePrivacy === 'hidden' ? 'hidden' : hidesPlace(placePrivacy) ? 'home' : 'auto';
+
 export function setPlace(
   photo: Photo,
   by: string,
@@ -46,16 +50,15 @@ export function setPlace(
   return {
     ...place,
     placeBlanked: 0,
-    // The home was at the old position.
-    placePrivacy: placePrivacy === 'home' ? 'auto' : placePrivacy,
+    placePrivacy: privacyOnceMoved(photo),
     ...history(earlier),
   };
 }
 
-export const removePlace = (ctx: Context): Patch => ({
+export const removePlace = (ctx: Context, photo: Photo): Patch => ({
   ...placeColumns(ctx, null),
   placeBlanked: 0,
-  placePrivacy: 'auto',
+  placePrivacy: privacyOnceMoved(photo),
   ...history([]),
 });
 
@@ -73,7 +76,7 @@ export function undoPlace(ctx: Context, photo: Photo, userId: string): Patch {
     ...placeColumns(ctx, at, earlier.placeName),
     placeBlanked: earlier.placeBlanked ?? 0,
     // Revealing the newer place did not reveal this one.
-    placePrivacy: photo.placePrivacy === 'hidden' ? 'hidden' : earlier.placePrivacy,
+    placePrivacy: hidesPlace(photo.placePrivacy) ? privacyOnceMoved(photo) : earlier.placePrivacy,
     ...history(earlierPlacesOf(photo).slice(0, -1)),
   };
 }

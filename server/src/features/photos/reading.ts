@@ -5,7 +5,6 @@ import { allow, canSeeContribution, memberViewer } from '../../foundation/access
 import type { Context } from '../../foundation/context';
 import { readPage, type Row } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
-import { loadHomes } from '../journeys';
 import { undoablePlace } from './patches';
 import { photoView } from './view';
 
@@ -13,14 +12,13 @@ type Subject = { trail: Row<'trails'>; subTrail?: { id: string }; album?: { id: 
 
 const PHOTOS_PER_PAGE = 100;
 
-export async function photoDetail(
-  ctx: Context,
+export function photoDetail(
   userId: string,
   { trail, photo }: { trail: Row<'trails'>; photo: Row<'photos'> },
-): Promise<PhotoDetail> {
+): PhotoDetail {
   const editable = mayEditPhoto(userId, trail, photo);
   return {
-    ...photoView(photo, userId, await loadHomes(ctx, trail)),
+    ...photoView(photo, userId),
     canUndoPlace: editable && undoablePlace(photo, userId) !== undefined,
   };
 }
@@ -61,14 +59,13 @@ export const readingRoutes: Feature = (route, ctx) => {
       cursor: query.cursor,
       size: PHOTOS_PER_PAGE,
     });
-    const homes = await loadHomes(ctx, trail);
-    return { ...page, items: page.items.map((photo) => photoView(photo, userId, homes)) };
+    return { ...page, items: page.items.map((photo) => photoView(photo, userId)) };
   }
 
   route(photosApi.listTrailPhotos, allow.viewTrail, list);
   route(photosApi.listSubTrailPhotos, allow.viewSubTrail, list);
   route(photosApi.listAlbumPhotos, allow.viewAlbum, list);
   route(photosApi.getPhoto, allow.viewPhoto, ({ userId, subject }) =>
-    photoDetail(ctx, userId, subject),
+    photoDetail(userId, subject),
   );
 };

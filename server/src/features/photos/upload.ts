@@ -1,13 +1,12 @@
 // Adding a photo: files first, then one transaction for the row, its neighbours and the summaries.
 
 import {
-  noHomes,
   positionOf,
   uploadMetaSchema,
   uploadsApi,
   type UploadMeta,
 } from '@travel-memory/core';
-import { allow } from '../../foundation/access';
+import { allow, memberViewer } from '../../foundation/access';
 import { checkAllowance } from '../../foundation/allowances';
 import { refuseCancelled } from '../../foundation/clientIds';
 import type { Context } from '../../foundation/context';
@@ -15,7 +14,7 @@ import type { Db, Row, Tx } from '../../foundation/db';
 import { invalidInput, type Feature } from '../../foundation/http';
 import { chargeStorage, storeImage, withParts, type StoredImage } from '../pictures';
 import { changeTrail, summarise } from '../../foundation/summaries';
-import { markHomes } from './homes';
+import { settlePlaces } from '../homes';
 import { offerAsCover } from './covers';
 import { placeColumns, retryNaming } from './naming';
 import { metaToColumns } from './recorded';
@@ -24,14 +23,17 @@ import { photoView } from './view';
 
 type Upload = { trailId: string; albumId: string; uploaderId: string; meta: UploadMeta };
 
+/** Answers 404 for a photo that its uploader may no longer see. */
 async function findRepeat(db: Db, { trailId, uploaderId, meta: { clientId, sha256 } }: Upload) {
-  const own = db.selectFrom('photos').selectAll().where('uploaderId', '=', uploaderId);
+  const own = db.selectFrom('photos').select('id').where('uploaderId', '=', uploaderId);
   const retried = await own.where('clientId', '=', clientId).executeTakeFirst();
-  if (retried) return { photo: retried, repeat: 'retry' as const };
-  const same =
-    sha256 &&
-    (await own.where('trailId', '=', trailId).where('sha256', '=', sha256).executeTakeFirst());
-  return same ? { photo: same, repeat: 'duplicate' as const } : undefined;
+  const known =
+    retried ??
+    (sha256 &&
+      (await own.where('trailId', '=', trailId).where('sha256', '=', sha256).executeTakeFirst()));
+  if (!known) return undefined;
+  const { photo } = await allow.viewPhoto.check(db, memberViewer(uploaderId), known.id);
+  return { photo, repeat: retried ? ('retry' as const) : ('duplicate' as const) };
 }
 
 async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, image: StoredImage) {
@@ -45,6 +47,7 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
     ...columnsOf(meta),
     ...placeColumns(ctx, position),
     placeBlanked: Number(!position && !!meta.placeBlanked),
+    placePrivacy: position && meta.hidePlace ? ('hidden' as const) : undefined,
     clientId: meta.clientId,
     sha256: meta.sha256,
     caption: '',
@@ -55,6 +58,7 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
     .returningAll()
     .execute();
   const moved = await settleTimes(ctx, tx, trailId, { written });
+  await settlePlaces(ctx, tx, trailId, [image.id]);
   await retryNaming(ctx, tx, trailId, written);
   await offerAsCover(tx, { ...layers, id: image.id }, meta.coverOf);
   await summarise(tx, trailId, [albumId, ...moved.map((photo) => photo.albumId)]);
@@ -81,7 +85,6 @@ export const uploadRoute: Feature = (route, ctx) => {
             await recheck(tx);
             await refuseCancelled(tx, userId, meta.clientId);
             checkAllowance('photos', held.photoCount + 1);
-            await markHomes(ctx, tx, held, userId, positionOf(meta));
             return { photo: await insertPhoto(ctx, tx, upload, image) };
           });
         return storeImage(ctx, { table: 'photos', ownerId: userId, parts }, insert).catch(
@@ -94,7 +97,6 @@ export const uploadRoute: Feature = (route, ctx) => {
         );
       },
     );
-    // Finding homes would read the whole trail, and the uploader is shown the true position anyway.
-    return { ...photoView(result.photo, userId, noHomes), repeat: result.repeat };
+    return { ...photoView(result.photo, userId), repeat: result.repeat };
   });
 };

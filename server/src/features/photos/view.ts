@@ -1,12 +1,12 @@
 // A photo as the API shows it. The true position of a hidden one is only for its uploader.
 
-import { shownPosition, type Homes, type Photo } from '@travel-memory/core';
+import type { Photo } from '@travel-memory/core';
 import type { Row } from '../../foundation/db';
 import { isoTime } from '../../foundation/views';
 
-export function photoView(photo: Row<'photos'>, viewerId: string, homes: Homes): Photo {
-  const shown = shownPosition(photo, homes);
-  const { lat, lng } = photo.uploaderId === viewerId ? photo : shown;
+export function photoView(photo: Row<'photos'>, viewerId: string): Photo {
+  const { lat, lng } =
+    photo.uploaderId === viewerId ? photo : { lat: photo.shownLat, lng: photo.shownLng };
   return {
     id: photo.id,
     albumId: photo.albumId,
@@ -23,10 +23,11 @@ export function photoView(photo: Row<'photos'>, viewerId: string, homes: Homes):
     lat,
     lng,
     placeName: photo.placeName,
-    district: shown.placeHidden ? null : photo.district,
+    ...(photo.placeNear === 1 && !photo.placeHidden && { placeNear: true }),
+    district: photo.shownDistrict,
     region: photo.region,
     country: photo.country,
-    placeHidden: shown.placeHidden,
+    placeHidden: photo.placeHidden === 1,
     camera: photo.camera,
     caption: photo.caption,
     status: 'ready',

@@ -12,9 +12,23 @@ type StoredImage = {
   createdAt: number;
 };
 
+/** Only `features/homes` writes these. */
+type ShownPlace = {
+  /** All that may be told to anyone but the uploader. While hidden: the town's centre, if any. */
+  shownLat: number | null;
+  shownLng: number | null;
+  shownDistrict: string | null;
+  placeHidden: Generated<number>;
+  /** Who gave the position, its cell, and the day that it adds there. As secret as the position. */
+  placerId: string | null;
+  cell: number | null;
+  day: number | null;
+};
+
 export type PhotoTables = {
   photos: StoredImage &
-    TimeLinks & {
+    TimeLinks &
+ ShownPlace & {
       albumId: string;
       trailId: string;
       uploaderId: string;
@@ -46,8 +60,9 @@ export type PhotoTables = {
       country: string | null;
       townLat: number | null;
       townLng: number | null;
-      /** `auto` hides the position only where it looks like a home. */
       placePrivacy: Generated<PlacePrivacy>;
+      /** What `placePrivacy` was before the place was last revealed. */
+      earlierPrivacy: PlacePrivacy | null;
       /** Who set the position by hand: the uploader or the trail's owner. */
       placedBy: string | null;
       /** 1 if the file arrived with its position wiped, until someone sets or removes the place. */

@@ -1,0 +1,17 @@
+// Homes, and the position of each photo that others are shown.
+
+import type { Feature } from '../../foundation/http';
+import { previewRoute } from './preview';
+import { homeRoutes } from './routes';
+import { handleFirstSearch } from './settle';
+
+export { hiddenIfOpen } from './finding';
+export { hideInTrail } from './hiding';
+export { settlePlaces } from './settle';
+export { shownColumns } from './shown';
+
+export const homes: Feature = (route, ctx) => {
+  handleFirstSearch(ctx);
+  homeRoutes(route, ctx);
+  previewRoute(route, ctx);
+};
