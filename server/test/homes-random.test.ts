@@ -1,0 +1,165 @@
+// Several people change their trails at random. No answer gives a hidden position to anyone but its
+// uploader, and nobody else uncovers one.
+
+import { cellKey, DAY, unpackJourney } from '@travel-memory/core';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { uploadForm } from './support';
+import { CAFE, cast, FLORENCE, HOME, timeOn } from './support/homes';
+import { serverForFile } from './support/suite';
+
+const server = await serverForFile();
+const reader = await server.signUp('Reader');
+
+const SPOTS = [HOME, HOME, HOME, CAFE, FLORENCE, { lat: 30.6, lng: -102.6 }];
+const DAYS = [0, 1, 2, 3, 4, 5, 40, 80];
+
+const anyStep = fc.record({
+  action: fc.constantFrom(
+    ...Array(12).fill('upload'),
+    ...['delete', 'shift', 'undoTime', 'setPlace', 'setPlace', 'undoPlace', 'removePlace'],
+    ...['hidePlace', 'revealPlace', 'undoReveal', 'caption', 'merge', 'audience', 'audience'],
+    ...['mark', 'unmark', 'answer'],
+  ),
+  who: fc.nat(2),
+  where: fc.nat(1),
+  which: fc.nat(1000),
+  spot: fc.constantFrom(...SPOTS),
+  day: fc.constantFrom(...DAYS),
+});
+
+const storedPhotos = (trails) =>
+  server.ctx.db
+    .selectFrom('photos')
+    .selectAll()
+    .where(
+      'trailId',
+      'in',
+      trails.map(({ id }) => id),
+    )
+    .orderBy('clientId')
+    .execute();
+
+/** Everything about a trail that holds positions, as text. What is refused is read too. */
+async function answersTo(user, { path, album }) {
+  const text = async (url: string) => {
+    const { body } = await user.send('GET', url);
+    if (Buffer.isBuffer(body)) return body.toString();
+    const packed = body.journey ?? (url.endsWith('/journey') && !body.error && body);
+    return JSON.stringify([body, packed && unpackJourney(packed)]);
+  };
+  const parts = ['', '/photos', '/journey', '/route.gpx', '/photo-hints', '/public-preview'];
+  const urls = [...parts.map((part) => path + part), `/albums/${album.id}/photos`, '/feed'];
+  return (await Promise.all(urls.map(text))).join();
+}
+
+let positions = 0;
+/** Each latitude is used once, and still differs from all others when a digest rounds it. */
+const markedNear = ({ lat, lng }) => {
+  const step = positions++ % 90;
+  return { lat: Number((lat + (step + 1) * 1e-5).toFixed(5)), lng };
+};
+
+async function play(steps) {
+  const { trailOf, ...named } = await cast(server, reader);
+  const people = Object.values(named);
+  const trails = [await trailOf(people[0]), await trailOf(people[1], 'private')];
+  let before = [];
+  let hiddenSeen = 0;
+  positions = 0;
+
+  for (const [index, { action, who, where, which, spot, day }] of steps.entries()) {
+    const [user, trail, owner] = [people[who], trails[where], people[where]];
+    const inTrail = before.filter((photo) => photo.trailId === trail.id);
+    const mine = inTrail.filter((photo) => user === owner || photo.uploaderId === user.id);
+    const id = mine[which % mine.length]?.id ?? 'nothing-here';
+    const correct = (more = {}) =>
+      user.send('POST', `${trail.path}/corrections`, {
+        photoIds: [id],
+        correction: { action, ...more },
+      });
+    const onHome = async (list: string, send) => {
+      const [home] = await user.all(list);
+      return home ? send(`/homes/${home.id}`) : { status: 200 };
+    };
+    const actions = {
+      upload: async () => {
+        const meta = { clientId: String(1000 + index), localTime: timeOn(day), ...markedNear(spot) };
+        return user.send('POST', `/albums/${trail.album.id}/photos`, await uploadForm(meta));
+      },
+      delete: () => user.send('DELETE', `/photos/${id}`),
+      caption: () => user.send('PATCH', `/photos/${id}`, { caption: `Step ${index}` }),
+      shift: () => correct({ milliseconds: day * DAY }),
+      setPlace: () => correct(markedNear(spot)),
+      audience: () =>
+        owner.send('PATCH', trail.path, { visibility: ['public', 'friends', 'public'][which % 3] }),
+      async merge() {
+        const url = `/sub-trails/${trail.subTrail.id}/albums`;
+        const from = await owner.post(url, { title: 'For a moment' });
+        await owner.send('POST', `/albums/${from.id}/moves`, { photoIds: [id] });
+        return owner.send('POST', `/albums/${from.id}/merge`, { intoId: trail.album.id });
+      },
+      mark: () => user.send('POST', '/me/homes', spot),
+      unmark: () => onHome('/me/homes', (url) => user.send('DELETE', url)),
+      answer: () =>
+        onHome('/me/home-questions', (url) =>
+          user.send('PUT', `${url}/answer`, { isHome: which % 2 === 0 }),
+        ),
+    };
+    expect((await (actions[action] ?? correct)()).status).toBeLessThan(500);
+
+    const after = await storedPhotos(trails);
+    for (const photo of after) {
+      const wasHidden = before.find((each) => each.id === photo.id)?.placeHidden;
+      if (!wasHidden || photo.placeHidden || photo.lat === null) continue;
+      expect([action, user.id]).toEqual([expect.stringMatching(/^(revealPlace|answer)$/), photo.uploaderId]);
+    }
+    await expectFrequentHidden(after);
+    before = after;
+
+    if (index % 15 < 14) continue;
+    const hidden = after.filter((photo) => photo.placeHidden);
+    hiddenSeen += hidden.length;
+    for (const viewer of [reader, ...people]) {
+      const text = (await Promise.all(trails.map((each) => answersTo(viewer, each)))).join();
+      const numbers = new Set(text.match(/\d+\.\d+/g)?.map(Number));
+      for (const photo of hidden)
+        expect(numbers.has(photo.lat), photo.clientId).toBe(photo.uploaderId === viewer.id);
+    }
+  }
+  return hiddenSeen;
+}
+
+/** Nothing in a public trail is shown at a spot of its own person's, unless they chose so. */
+async function expectFrequentHidden(photos) {
+  const { db } = server.ctx;
+  const open = await db.selectFrom('trails').select('id').where('visibility', '=', 'public').execute();
+  const cells = await db
+    .selectFrom('homeCells')
+    .innerJoin('homes', 'id', 'homeId')
+    .select(['homes.userId', 'cell'])
+    .where('standing', '!=', 'declined')
+    .execute();
+  const exposed = photos.filter(
+    (photo) =>
+      photo.placePrivacy === 'auto' &&
+      photo.lat !== null &&
+      open.some(({ id }) => id === photo.trailId) &&
+      cells.some(
+        ({ userId, cell }) =>
+          userId === (photo.placedBy ?? photo.uploaderId) && cell === cellKey(photo),
+      ),
+  );
+  expect(exposed).toEqual([]);
+}
+
+test('no hidden position reaches anyone else, and only its uploader uncovers it', async () => {
+  let hiddenSeen = 0;
+  const numRuns = Number(process.env.HOMES_RUNS ?? 6);
+  const anyGame = fc.noBias(fc.array(anyStep, { minLength: 90, maxLength: 90 }));
+  await fc.assert(
+    fc.asyncProperty(anyGame, async (steps) => void (hiddenSeen += await play(steps))),
+    { seed: 2026, numRuns, endOnFailure: true },
+  );
+  expect(hiddenSeen).toBeGreaterThan(100);
+}, 600_000);
