@@ -53,12 +53,11 @@ async function answersTo(user, { path, album }) {
   return (await Promise.all(urls.map(text))).join();
 }
 
-let positions = 0;
-/** Each latitude is used once, and still differs from all others when a digest rounds it. */
-const markedNear = ({ lat, lng }) => {
-  const step = positions++ % 90;
-  return { lat: Number((lat + (step + 1) * 1e-5).toFixed(5)), lng };
-};
+/** A position of its own for each step, which outlasts a digest's rounding and is no mean of others. */
+const markedNear = ({ lat, lng }, step: number) => ({
+  lat: Number((lat + (step + 1) * 1e-5).toFixed(5)),
+  lng: Number((lng + ((step * step * step) % 101) * 1e-5).toFixed(5)),
+});
 
 async function play(steps) {
   const { trailOf, ...named } = await cast(server, reader);
@@ -66,7 +65,6 @@ async function play(steps) {
   const trails = [await trailOf(people[0]), await trailOf(people[1], 'private')];
   let before = [];
   let hiddenSeen = 0;
-  positions = 0;
 
   for (const [index, { action, who, where, which, spot, day }] of steps.entries()) {
     const [user, trail, owner] = [people[who], trails[where], people[where]];
@@ -84,19 +82,19 @@ async function play(steps) {
     };
     const actions = {
       upload: async () => {
-        const meta = { clientId: String(1000 + index), localTime: timeOn(day), ...markedNear(spot) };
+        const meta = { clientId: String(1000 + index), localTime: timeOn(day), ...markedNear(spot, index) };
         return user.send('POST', `/albums/${trail.album.id}/photos`, await uploadForm(meta));
       },
       delete: () => user.send('DELETE', `/photos/${id}`),
       caption: () => user.send('PATCH', `/photos/${id}`, { caption: `Step ${index}` }),
       shift: () => correct({ milliseconds: day * DAY }),
-      setPlace: () => correct(markedNear(spot)),
+      setPlace: () => correct(markedNear(spot, index)),
       audience: () =>
         owner.send('PATCH', trail.path, { visibility: ['public', 'friends', 'public'][which % 3] }),
       async merge() {
         const url = `/sub-trails/${trail.subTrail.id}/albums`;
         const from = await owner.post(url, { title: 'For a moment' });
-        await owner.send('POST', `/albums/${from.id}/moves`, { photoIds: [id] });
+        await owner.send('POST', `/albums/${from.id}/photo-moves`, { photoIds: [id] });
         return owner.send('POST', `/albums/${from.id}/merge`, { intoId: trail.album.id });
       },
       mark: () => user.send('POST', '/me/homes', spot),
@@ -124,9 +122,11 @@ async function play(steps) {
       const text = (await Promise.all(trails.map((each) => answersTo(viewer, each)))).join();
       const numbers = new Set(text.match(/\d+\.\d+/g)?.map(Number));
       for (const photo of hidden)
-        expect(numbers.has(photo.lat), photo.clientId).toBe(photo.uploaderId === viewer.id);
+        expect(numbers.has(photo.lat) && numbers.has(photo.lng), photo.clientId).toBe(photo.uploaderId === viewer.id);
     }
   }
+  // The next game uses the same positions, and reads the same feed.
+  for (const trail of trails) await trail.setAudience('private');
   return hiddenSeen;
 }
 

@@ -204,6 +204,6 @@ test('saving a custom list keeps a member who is pending deletion', async () => 
   await ken.send('DELETE', '/me', { handle: ken.handle });
   for (const allowedUserIds of [[ken.id], [ines.id]]) await mara.patch(path, { allowedUserIds });
   await ken.renew();
-  await ken.delete('/me/deletion');
+  await ken.post('/me/cancel-deletion');
   expect((await mara.get(path)).allowedUserIds.sort()).toEqual([ken.id, ines.id].sort());
 });

@@ -3,6 +3,7 @@
 import { expect, test } from 'vitest';
 import { addCoEditor, createLayers, uploadPhoto } from './support';
 import { lastMigrationOf, upgradedFrom } from './support/earlier';
+import { CAFE, cast, FLORENCE, HOME, MONTHS, WEEK } from './support/homes';
 import { scratchServer } from './support/scratch';
 
 /** `statements` put rows as 0.1.0 would have written them. */
@@ -13,7 +14,6 @@ async function upgrade(source, ...statements: string[]) {
 }
 
 test('a home stays hidden, and a position that the owner set stays the owner’s', async () => {
-  const HOME = { lat: 43.47412, lng: 11.86733 };
   const server = await scratchServer();
   const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
   const { trail, album } = await createLayers(mara, { visibility: 'public' });
@@ -101,4 +101,39 @@ test('every layer has its dates without guessed times, before an upgrade and aft
   });
   const after = await upgrade(server);
   expect(await read(after.as(mara))).toEqual(before);
+});
+
+test('what 0.2.0 hid only while it was read stays hidden, and what it gave away is hidden now', async () => {
+  const source = await scratchServer();
+  const reader = await source.signUp('Reader');
+  const { mara, ken, ines, trailOf } = await cast(source, reader);
+  const [flat, diary, ranch] = [await trailOf(mara), await trailOf(mara), await trailOf(ines)];
+  // Neither has five days there, so only the old rule takes them for residents.
+  const home = [...(await flat.add(ken, HOME, [0, 30, 60])), ...(await flat.add(ines, HOME, [90, 120]))];
+  const [visit, trip] = [...(await flat.add(mara, CAFE)), ...(await flat.add(mara, FLORENCE))];
+  const february = await diary.add(mara, { lat: 44.1371, lng: 9.6812 }, WEEK);
+  const [remote] = await ranch.add(ines, { lat: 30.6, lng: -102.6 }, MONTHS);
+  const closed = await trailOf(ken, 'private');
+  const [revealed] = await closed.add(ken, HOME);
+
+  const { server, as } = await upgradedFrom(
+    lastMigrationOf['0.2.0'],
+    source,
+    `update "photos" set "placePrivacy" = 'auto'`,
+    `update "photos" set "placePrivacy" = 'shown' where "id" = '${revealed.id}'`,
+    `update "photos" set "placeName" = 'Texas', "region" = null, "townLat" = 31, "townLng" = -98
+      where "lng" < 0`,
+  );
+  const read = (photos) => Promise.all(photos.map(({ id }) => as(reader).get(`/photos/${id}`)));
+  const { lat } = server.ctx.places.near(HOME);
+  for (const photo of await read([...home, visit]))
+    expect(photo).toMatchObject({ placeHidden: true, lat });
+  expect(await read([trip, remote])).toMatchObject([FLORENCE, { placeHidden: true, lat: null }]);
+  expect(await as(ken).all('/me/homes')).toMatchObject([{ place: { name: 'Arezzo' } }]);
+
+  await server.runJobs();
+  await as(ken).patch(closed.path, { visibility: 'public' });
+  const later = await uploadPhoto(as(mara), flat.album.id, HOME);
+  for (const photo of await read([...february, revealed, later, remote]))
+    expect(photo.placeHidden).toBe(true);
 });

@@ -38,9 +38,9 @@ const correctionSchema = z.discriminatedUnion('action', [
     /** One for each of `photoIds`, in the same order. */
     positions: z.array(z.object(position)).max(limits.photosPerSelection),
   }),
-  z.object({
-    action: z.enum(['removePlace', 'hidePlace', 'revealPlace']),
-  }),
+  z.object({ action: z.literal('removePlace') }),
+  /** For the uploader alone. `undoReveal` hides photos again for the reason that they had. */
+  z.object({ action: z.enum(['hidePlace', 'revealPlace', 'undoReveal']) }),
   z.object({ action: z.literal('undoTime'), step: stepField }),
   z.object({ action: z.literal('undoPlace'), step: stepField }),
 ]);

@@ -8,7 +8,7 @@ import { chunksOf, hold, type Db, type Row, type Tx } from '../../foundation/db'
 import { HttpError } from '../../foundation/errors';
 import { newId } from '../../foundation/ids';
 import { claimTrail } from '../../foundation/summaries';
-import { cellsOfHome, claimsOf, cover } from './cells';
+import { cellsOfHomes, claimsOf, cover } from './cells';
 import { hideAtHome } from './hiding';
 import { settlePlaces } from './settle';
 
@@ -76,7 +76,7 @@ export async function declineHome(tx: Tx, home: Home) {
     .selectFrom('photos')
     .select('id')
     .where('placerId', '=', home.userId)
-    .where('cell', 'in', cellsOfHome(tx, home.id))
+    .where('cell', 'in', cellsOfHomes(tx, [home.id]))
     .limit(1)
     .executeTakeFirst();
   if (photo) await answer(tx, home, 'declined');

@@ -34,8 +34,8 @@ export async function claimsOf(db: Db, userIds: string[], cells?: number[]) {
   return new Map(rows.map(({ id, userId, cell }) => [placedKey(userId, cell), byId.get(id)!]));
 }
 
-export const cellsOfHome = (db: Db, homeId: string) =>
-  db.selectFrom('homeCells').select('cell').where('homeId', '=', homeId);
+export const cellsOfHomes = (db: Db, homeIds: string[]) =>
+  db.selectFrom('homeCells').select('cell').where('homeId', 'in', homeIds);
 
 export async function cover(db: Db, rows: Row<'homeCells'>[]) {
   for (const chunk of chunksOf(rows))

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { hold, type Db, type Row, type Tx } from '../../foundation/db';
 import { claimTrail } from '../../foundation/summaries';
-import { claimsOf, inChunks, surroundings, type Claim } from './cells';
+import { cellsOfHomes, claimsOf, inChunks, surroundings, type Claim } from './cells';
 import { PLACE_COLUMNS, storeShown, type PlaceRow } from './shown';
 import { townAround } from './towns';
 
@@ -96,7 +96,20 @@ export async function hideInTrail(ctx: Context, tx: Tx, trail: Trail, nearby?: N
   return photos.length > 0;
 }
 
-/** For a person's spots that have gained `cells`, or have become homes. */
+/** For trails that the caller does not hold. With `cells`, only their surroundings have changed. */
+export async function hideInTrails(ctx: Context, tx: Tx, trailIds: string[], cells?: number[]) {
+  // Closed ones too: one that is being opened just now cannot see this change yet.
+  await hold(tx, { trails: trailIds });
+  const trails = await inChunks([...new Set(trailIds)], (ids) =>
+    tx.selectFrom('trails').selectAll().where('id', 'in', ids).execute(),
+  );
+  for (const trail of trails.filter(isOpenToStrangers)) {
+    const nearby = cells && { cells, homes: await homesIn(tx, trail.id) };
+    if (await hideInTrail(ctx, tx, trail, nearby)) await claimTrail(tx, trail.id);
+  }
+}
+
+/** For a person's spots that have become homes, or have gained `cells`. */
 export async function hideAtHome(
   ctx: Context,
   tx: Tx,
@@ -104,21 +117,11 @@ export async function hideAtHome(
   { cells = [], homeIds }: { cells?: number[]; homeIds: string[] },
 ) {
   const theirs = tx.selectFrom('photos').select('trailId').distinct().where('placerId', '=', userId);
+  const idsOf = (rows: { trailId: string }[]) => rows.map(({ trailId }) => trailId);
   const atHomes = await inChunks(homeIds, (ids) =>
-    theirs
-      .where('cell', 'in', tx.selectFrom('homeCells').select('cell').where('homeId', 'in', ids))
-      .execute(),
+    theirs.where('cell', 'in', cellsOfHomes(tx, ids)).execute(),
   );
+  await hideInTrails(ctx, tx, idsOf(atHomes));
   const inCells = await inChunks(cells, (chunk) => theirs.where('cell', 'in', chunk).execute());
-  const trailIds = [...new Set([...atHomes, ...inCells].map(({ trailId }) => trailId))];
-  // Closed ones too: one that is being opened just now cannot see this spot yet.
-  await hold(tx, { trails: trailIds });
-  const trails = await inChunks(trailIds, (ids) =>
-    tx.selectFrom('trails').selectAll().where('id', 'in', ids).execute(),
-  );
-  for (const trail of trails.filter(isOpenToStrangers)) {
-    const whole = atHomes.some(({ trailId }) => trailId === trail.id);
-    const nearby = whole ? undefined : { cells, homes: await homesIn(tx, trail.id) };
-    if (await hideInTrail(ctx, tx, trail, nearby)) await claimTrail(tx, trail.id);
-  }
+  await hideInTrails(ctx, tx, idsOf(inCells), cells);
 }

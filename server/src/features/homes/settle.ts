@@ -4,10 +4,9 @@ import { isOpenToStrangers } from '@travel-memory/core';
 import { group } from 'd3-array';
 import type { Context } from '../../foundation/context';
 import { hold, transact, type Tx } from '../../foundation/db';
-import { claimTrail } from '../../foundation/summaries';
 import { inChunks } from './cells';
 import { findHomes } from './finding';
-import { hideInTrail, homesIn } from './hiding';
+import { hideInTrail, hideInTrails, homesIn } from './hiding';
 import { PLACE_COLUMNS, storeShown } from './shown';
 
 const cellsOf = (photos: { cell: number | null }[]) => [
@@ -50,10 +49,8 @@ export function handleFirstSearch(ctx: Context) {
       await hold(tx, { users: [userId] });
       const theirs = tx.selectFrom('photos').distinct().where('placerId', '=', userId);
       await findHomes(ctx, tx, userId, cellsOf(await theirs.select('cell').execute()));
-      for (const { trailId } of await theirs.select('trailId').execute()) {
-        const trail = await claimTrail(tx, trailId);
-        if (trail) await hideInTrail(ctx, tx, trail);
-      }
+      const trailIds = (await theirs.select('trailId').execute()).map(({ trailId }) => trailId);
+      await hideInTrails(ctx, tx, trailIds);
     }),
   );
 }

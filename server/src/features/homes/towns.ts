@@ -4,7 +4,7 @@ import { cellCentre, metresBetween, placeKey, type Place } from '@travel-memory/
 import type { Places } from '../../foundation/places';
 
 /** No town reaches this far from its centre. */
-const FURTHEST_METRES = 60_000;
+const FURTHEST_METRES = 80_000;
 
 const keyOf = (place: Place | null) => place && placeKey(place);
 

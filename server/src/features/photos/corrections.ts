@@ -3,7 +3,6 @@
 import {
   correctionsApi,
   datesForUndated,
-  isLocated,
   isTimeGuessed,
   parseClock,
   rezonedReading,
@@ -12,15 +11,15 @@ import {
   zoneRules,
   type Correction,
 } from '@travel-memory/core';
-import { allow, changeablePhotos } from '../../foundation/access';
+import { allow } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import type { Row, Tx } from '../../foundation/db';
-import { forbidden } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { changePhotos, patchPhotos } from './change';
+import { changeSelection, patchPhotos } from './change';
 import { undoTime } from './clocks';
 import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, undoablePlace, undoPlace, type Patch } from './patches';
+import { changePrivacy, isPrivacyChange, type PrivacyChange } from './privacy';
 import { timedOf } from './times';
 import { photosOfStep } from './undo';
 
@@ -28,7 +27,7 @@ type Photo = Row<'photos'>;
 type Request = {
   userId: string;
   photoIds: string[];
-  correction: Exclude<Correction, { action: 'undoTime' }>;
+  correction: Exclude<Correction, { action: 'undoTime' } | PrivacyChange>;
   step: number;
 };
 
@@ -93,31 +92,25 @@ async function patcherFor(
         setPlace(photo, userId, placeColumns(ctx, positions.get(photo.id) ?? null), step);
     }
     case 'removePlace':
-      return () => removePlace(ctx);
+      return (photo) => removePlace(ctx, photo);
     case 'undoPlace': {
       const lastOf = (photo: Photo) => undoablePlace(photo, userId);
       const undone = new Set(photosOfStep(photos, lastOf, correction.step));
       return (photo) => (undone.has(photo) ? undoPlace(ctx, photo, userId) : {});
-    }
-    case 'hidePlace':
-    case 'revealPlace': {
-      if (photos.some((photo) => photo.uploaderId !== userId))
-        throw forbidden('Only the person who added a photo can hide or reveal its place.');
-      const placePrivacy = correction.action === 'hidePlace' ? 'hidden' : 'shown';
-      return (photo) => (isLocated(photo) ? { placePrivacy } : {});
     }
   }
 }
 
 export const correctionRoutes: Feature = (route, ctx) => {
   route(correctionsApi.correctPhotos, allow.viewTrail, (call) =>
-    changePhotos(ctx, call, async (tx, { trail }) => {
+    changeSelection(ctx, call, async (tx, trail, photos) => {
       const { userId, body } = call;
-      const photos = await changeablePhotos(tx, call.viewer, trail, body);
       const { correction, photoIds } = body;
       const step = trail.version;
       if (correction.action === 'undoTime')
         return { photoIds: await undoTime(ctx, tx, trail.id, photos, correction.step), step };
+      if (isPrivacyChange(correction))
+ return { photoIds: await changePrivacy(ctx, tx, trail.id, photos, { userId, ...correction }), step };
       const patchOf = await patcherFor(ctx, tx, photos, { userId, photoIds, correction, step });
       return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf), step };
     }),

@@ -11,6 +11,8 @@ import { uploadRoute } from './upload';
 
 export { setCameraClock } from './clocks';
 export { changePhotos } from './change';
+/** Does nothing now, and goes with its last caller. */
+export const keepHomesHidden = async (..._: unknown[]) => {};
 export { previewTimes, type Origin } from './recorded';
 export { removePhotos } from './removal';
 

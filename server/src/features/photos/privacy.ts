@@ -17,9 +17,9 @@ const PATCHES = {
     earlierPrivacy && !placeHidden ? { placePrivacy: earlierPrivacy, earlierPrivacy: null } : {},
 } satisfies Record<string, (photo: Photo) => Patch>;
 
-export const isPrivacyChange = <Correction extends { action: string }>(
-  correction: Correction,
-): correction is Extract<Correction, { action: keyof typeof PATCHES }> =>
+export type PrivacyChange = { action: keyof typeof PATCHES };
+
+export const isPrivacyChange = (correction: { action: string }): correction is PrivacyChange =>
   correction.action in PATCHES;
 
 /** Answers with the ids of the photos that changed. */
@@ -28,7 +28,7 @@ export async function changePrivacy(
   tx: Tx,
   trailId: string,
   photos: Photo[],
-  { userId, action }: { userId: string; action: keyof typeof PATCHES },
+  { userId, action }: PrivacyChange & { userId: string },
 ) {
   if (photos.some((photo) => photo.uploaderId !== userId))
     throw forbidden('Only the person who added a photo can hide or reveal its place.');

@@ -113,8 +113,7 @@ export const storedHomes: Migration = async ({ db, type, table, index }) => {
     `insert into "jobs" ("id", "kind", "payload", "runAt")
       select distinct 'find-homes ' || "placerId", 'find-homes', '"' || "placerId" || '"', 0
       from "photos" where "placerId" is not null`,
-    // Devices and digests keep routes by the trail's version.
-    'update "trails" set "version" = "version" + 1',
+    // Their routes may pass through the middle of a region.
     'delete from "digests"',
   ])
     await sql.raw(statement).execute(db);
