@@ -27,13 +27,13 @@ async function digestOf({ id }, viewerId?: string) {
 const storedDigests = ({ id }) =>
   server.ctx.db.selectFrom('digests').selectAll().where('trailId', '=', id).execute();
 
-async function lifeAtHome(visibility: string, dates = HOME_DATES) {
-  const layers = await createLayers(mara, { visibility });
+async function lifeAtHome(visibility: string, dates = HOME_DATES, owner = mara) {
+  const layers = await createLayers(owner, { visibility });
   const atHome = [];
-  for (const date of dates) atHome.push(await uploadPhoto(mara, layers.album.id, shot(date, HOME)));
-  const away = await uploadPhoto(mara, layers.album.id, shot('05-01', FLORENCE));
+  for (const date of dates) atHome.push(await uploadPhoto(owner, layers.album.id, shot(date, HOME)));
+  const away = await uploadPhoto(owner, layers.album.id, shot('05-01', FLORENCE));
   await server.runJobs();
-  return { ...layers, atHome, away, path: `/trails/${layers.trail.id}` };
+  return { ...layers, atHome, away, owner, path: `/trails/${layers.trail.id}` };
 }
 
 describe('a journey', () => {
@@ -162,16 +162,16 @@ describe('a home', () => {
 
   test('is hidden the moment that its trail goes public, or its fifth day arrives', async () => {
     const opened = await lifeAtHome('private');
-    const grown = await lifeAtHome('public', HOME_DATES.slice(1));
-    const starts = async ({ trail, path }) => [
-      (await journey(mara, path))[0].lat,
+    const grown = await lifeAtHome('public', HOME_DATES.slice(1), await server.signUp('Newcomer'));
+    const starts = async ({ trail, path, owner }) => [
+      (await journey(owner, path))[0].lat,
       (await digestOf(trail)).route[0].lat,
     ];
     for (const layers of [opened, grown])
       expect(await starts(layers)).toEqual([HOME.lat, HOME.lat]);
 
     await mara.patch(opened.path, { visibility: 'public' });
-    await uploadPhoto(mara, grown.album.id, shot('04-20', HOME));
+    await uploadPhoto(grown.owner, grown.album.id, shot('04-20', HOME));
     await server.runJobs();
     const { lat } = server.ctx.places.near(HOME);
     for (const layers of [opened, grown]) expect(await starts(layers)).toEqual([lat, lat]);

@@ -350,7 +350,7 @@ describe("a hidden photo's true position is only for its uploader", () => {
 
   test('when its uploader has moved it', async () => {
     const { add, correct } = await sharedTrail();
-    const photo = await add(AREZZO, ken);
+    const photo = await add(NEW_YORK, ken);
     await ken.patch(`/photos/${photo.id}`, TOKYO);
     await correct([photo], { action: 'undoPlace' });
     expect(await read(photo)).toMatchObject({ ...TOKYO, canUndoPlace: false });
