@@ -82,7 +82,11 @@ async function play(steps) {
     };
     const actions = {
       upload: async () => {
-        const meta = { clientId: String(1000 + index), localTime: timeOn(day), ...markedNear(spot, index) };
+        const meta = {
+          clientId: String(1000 + index),
+          localTime: timeOn(day),
+          ...markedNear(spot, index),
+        };
         return user.send('POST', `/albums/${trail.album.id}/photos`, await uploadForm(meta));
       },
       delete: () => user.send('DELETE', `/photos/${id}`),
@@ -110,7 +114,10 @@ async function play(steps) {
     for (const photo of after) {
       const wasHidden = before.find((each) => each.id === photo.id)?.placeHidden;
       if (!wasHidden || photo.placeHidden || photo.lat === null) continue;
-      expect([action, user.id]).toEqual([expect.stringMatching(/^(revealPlace|answer)$/), photo.uploaderId]);
+      expect([action, user.id]).toEqual([
+        expect.stringMatching(/^(revealPlace|answer)$/),
+        photo.uploaderId,
+      ]);
     }
     await expectFrequentHidden(after);
     before = after;
@@ -120,9 +127,11 @@ async function play(steps) {
     hiddenSeen += hidden.length;
     for (const viewer of [reader, ...people]) {
       const text = (await Promise.all(trails.map((each) => answersTo(viewer, each)))).join();
-      const numbers = new Set(text.match(/\d+\.\d+/g)?.map(Number));
+      const numbers = new Set(text.match(/-?\d+\.\d+/g)?.map(Number));
       for (const photo of hidden)
-        expect(numbers.has(photo.lat) && numbers.has(photo.lng), photo.clientId).toBe(photo.uploaderId === viewer.id);
+        expect(numbers.has(photo.lat) && numbers.has(photo.lng), photo.clientId).toBe(
+          photo.uploaderId === viewer.id,
+        );
     }
   }
   // The next game uses the same positions, and reads the same feed.
@@ -133,7 +142,11 @@ async function play(steps) {
 /** Nothing in a public trail is shown at a spot of its own person's, unless they chose so. */
 async function expectFrequentHidden(photos) {
   const { db } = server.ctx;
-  const open = await db.selectFrom('trails').select('id').where('visibility', '=', 'public').execute();
+  const open = await db
+    .selectFrom('trails')
+    .select('id')
+    .where('visibility', '=', 'public')
+    .execute();
   const cells = await db
     .selectFrom('homeCells')
     .innerJoin('homes', 'id', 'homeId')

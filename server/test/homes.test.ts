@@ -18,7 +18,11 @@ const answer = async (user, isHome: boolean) =>
 describe('a frequent spot', () => {
   test('takes five days in any trails, and is hidden in those that are open', async () => {
     const { mara, trailOf } = await people();
-    const [open, closed, trip] = [await trailOf(mara), await trailOf(mara, 'friends'), await trailOf(mara)];
+    const [open, closed, trip] = [
+      await trailOf(mara),
+      await trailOf(mara, 'friends'),
+      await trailOf(mara),
+    ];
     const shown = await open.add(mara, HOME, [0, 0, 1]);
     const friendly = await closed.add(mara, HOME, [2, 3]);
     await closed.add(mara, { ...HOME, localTime: null, fileDate: '2026-02-20T10:00:00Z' });
@@ -182,7 +186,9 @@ test('the preview is what strangers get once the trail is public, with the stops
   expect(JSON.stringify(preview.stops)).not.toMatch(/43\.474|43\.773/);
   expect(await hidden(stay)).toEqual(all(false, stay));
   await setAudience('public');
-  expect(unpackJourney(await reader.get(`${path}/journey`))).toEqual(unpackJourney(preview.journey));
+  expect(unpackJourney(await reader.get(`${path}/journey`))).toEqual(
+    unpackJourney(preview.journey),
+  );
 });
 
 test('a blocked co-editor who sends a photo again is told nothing of it', async () => {
@@ -192,7 +198,11 @@ test('a blocked co-editor who sends a photo again is told nothing of it', async 
   const [photo] = await shared.add(ken, meta);
   await mara.put(`/users/${ken.id}/block`);
   for (const { album } of [shared, own]) {
-    const { status, body } = await ken.send('POST', `/albums/${album.id}/photos`, await uploadForm(meta));
+    const { status, body } = await ken.send(
+      'POST',
+      `/albums/${album.id}/photos`,
+      await uploadForm(meta),
+    );
     expect([status, JSON.stringify(body).includes(photo.id)]).toEqual([404, false]);
   }
 });

@@ -30,7 +30,8 @@ const storedDigests = ({ id }) =>
 async function lifeAtHome(visibility: string, dates = HOME_DATES, owner = mara) {
   const layers = await createLayers(owner, { visibility });
   const atHome = [];
-  for (const date of dates) atHome.push(await uploadPhoto(owner, layers.album.id, shot(date, HOME)));
+  for (const date of dates)
+    atHome.push(await uploadPhoto(owner, layers.album.id, shot(date, HOME)));
   const away = await uploadPhoto(owner, layers.album.id, shot('05-01', FLORENCE));
   await server.runJobs();
   return { ...layers, atHome, away, owner, path: `/trails/${layers.trail.id}` };

@@ -85,7 +85,8 @@ test('every layer has its dates without guessed times, before an upgrade and aft
   await uploadPhoto(mara, album.id, { fileDate: '2019-01-01T00:00:00Z' });
   await uploadPhoto(mara, chat.id, { fileDate: '2026-11-01T00:00:00Z' });
   const paths = [`/trails/${trail.id}`, `/sub-trails/${subTrail.id}`, `/albums/${album.id}`];
-  const read = (user) => Promise.all([...paths, `/albums/${chat.id}`].map((path) => user.get(path)));
+  const read = (user) =>
+    Promise.all([...paths, `/albums/${chat.id}`].map((path) => user.get(path)));
 
   const before = await read(mara);
   const known = {
@@ -109,7 +110,10 @@ test('what 0.2.0 hid only while it was read stays hidden, and what it gave away 
   const { mara, ken, ines, trailOf } = await cast(source, reader);
   const [flat, diary, ranch] = [await trailOf(mara), await trailOf(mara), await trailOf(ines)];
   // Neither has five days there, so only the old rule takes them for residents.
-  const home = [...(await flat.add(ken, HOME, [0, 30, 60])), ...(await flat.add(ines, HOME, [90, 120]))];
+  const home = [
+    ...(await flat.add(ken, HOME, [0, 30, 60])),
+    ...(await flat.add(ines, HOME, [90, 120])),
+  ];
   const [visit, trip] = [...(await flat.add(mara, CAFE)), ...(await flat.add(mara, FLORENCE))];
   const february = await diary.add(mara, { lat: 44.1371, lng: 9.6812 }, WEEK);
   const [remote] = await ranch.add(ines, { lat: 30.6, lng: -102.6 }, MONTHS);

@@ -51,7 +51,10 @@ export function placesToHide(all: readonly Placed[], { standingOf, homes }: Home
   const shared = keysOf(all.filter(({ placePrivacy }) => placePrivacy === 'shared'));
   const returnsToShared = ({ placerId, cell }: Placed) =>
     shared.size > 0 && spotAround(cell).some((near) => shared.has(placedKey(placerId, near)));
-  hide('home', (placed) => isUndeclined(placed) && (!!standingOf(placed) || returnsToShared(placed)));
+  hide(
+    'home',
+    (placed) => isUndeclined(placed) && (!!standingOf(placed) || returnsToShared(placed)),
+  );
 
   if (homes.length > 0) {
     const shown = keysOf([...open, ...all.filter(({ placePrivacy }) => placePrivacy === 'shown')]);

@@ -6,7 +6,10 @@ const onHome = async (w: World) => ({
 
 export const table: RoleTable = {
   'GET /me/homes': { expect: anyMember },
-  'POST /me/homes': { expect: ownerOnly, request: async (w) => ({ body: { photoId: (await w.photo()).id } }) },
+  'POST /me/homes': {
+    expect: ownerOnly,
+    request: async (w) => ({ body: { photoId: (await w.photo()).id } }),
+  },
   'DELETE /homes/:id': { expect: only('owner'), request: onHome },
   'GET /me/home-questions': { expect: anyMember },
   'PUT /homes/:id/answer': {

@@ -85,14 +85,20 @@ export async function declineHome(tx: Tx, home: Home) {
 
 /** Those that another's home covers are hidden again at once. */
 export async function showPhotosAt(ctx: Context, tx: Tx, { id, userId }: Home) {
-  const hidden = hiddenAtHomes(tx, userId).select(['photos.id', 'trailId']).where('homeId', '=', id);
+  const hidden = hiddenAtHomes(tx, userId)
+    .select(['photos.id', 'trailId'])
+    .where('homeId', '=', id);
   await hold(tx, { trails: (await hidden.execute()).map(({ trailId }) => trailId) });
   // Read again, now that nobody can change them.
   for (const [trailId, photos] of group(await hidden.execute(), (photo) => photo.trailId)) {
     const ids = photos.map((photo) => photo.id);
     await claimTrail(tx, trailId);
     for (const chunk of chunksOf(ids))
-      await tx.updateTable('photos').set({ placePrivacy: 'auto' }).where('id', 'in', chunk).execute();
+      await tx
+        .updateTable('photos')
+        .set({ placePrivacy: 'auto' })
+        .where('id', 'in', chunk)
+        .execute();
     await settlePlaces(ctx, tx, trailId, ids);
   }
 }

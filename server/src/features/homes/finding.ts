@@ -54,7 +54,9 @@ export async function findHomes(ctx: Context, tx: Tx, userId: string, cells: num
   const promoted: string[] = [];
   for (const { centre, cells, visited, lasting } of spots) {
     // A spot that shares photos with a known one is the same, and is not asked about again.
-    let home = [centre, ...visited].map((cell) => claims.get(placedKey(userId, cell))).find(Boolean);
+    let home = [centre, ...visited]
+      .map((cell) => claims.get(placedKey(userId, cell)))
+      .find(Boolean);
     if (!home) added.push((home = { id: newId(), userId, centre, standing: 'frequent' }));
     for (const cell of cells.filter((cell) => !claims.has(placedKey(userId, cell)))) {
       claims.set(placedKey(userId, cell), home);

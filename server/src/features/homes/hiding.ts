@@ -116,7 +116,11 @@ export async function hideAtHome(
   userId: string,
   { cells = [], homeIds }: { cells?: number[]; homeIds: string[] },
 ) {
-  const theirs = tx.selectFrom('photos').select('trailId').distinct().where('placerId', '=', userId);
+  const theirs = tx
+    .selectFrom('photos')
+    .select('trailId')
+    .distinct()
+    .where('placerId', '=', userId);
   const idsOf = (rows: { trailId: string }[]) => rows.map(({ trailId }) => trailId);
   const atHomes = await inChunks(homeIds, (ids) =>
     theirs.where('cell', 'in', cellsOfHomes(tx, ids)).execute(),

@@ -17,7 +17,12 @@ function homeView(ctx: Context, { id, centre, answered, createdAt }: Row<'homes'
 }
 
 const homesOf = (db: Db, userId: string) =>
-  db.selectFrom('homes').selectAll().where('userId', '=', userId).orderBy('createdAt').orderBy('id');
+  db
+    .selectFrom('homes')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .orderBy('id');
 
 export const homeRoutes: Feature = (route, ctx) => {
   const changeHome = (
@@ -26,7 +31,10 @@ export const homeRoutes: Feature = (route, ctx) => {
   ) =>
     transact(ctx.db, async (tx) => {
       await hold(tx, { users: [userId] });
-      await work(tx, found(await homesOf(tx, userId).where('id', '=', params.id).executeTakeFirst()));
+      await work(
+        tx,
+        found(await homesOf(tx, userId).where('id', '=', params.id).executeTakeFirst()),
+      );
     });
 
   route(homesApi.listHomes, allow.member, async ({ userId }) => {

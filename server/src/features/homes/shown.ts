@@ -45,7 +45,8 @@ export type PlaceRow = Pick<Row<'photos'>, (typeof PLACE_COLUMNS)[number]>;
  * could make up the days that a hidden photo lacks, and so find it.
  */
 function countedDay(photo: Source, ownerId: string) {
-  if (isTimeGuessed(photo) || (photo.placedBy ?? photo.uploaderId) !== photo.uploaderId) return null;
+  if (isTimeGuessed(photo) || (photo.placedBy ?? photo.uploaderId) !== photo.uploaderId)
+    return null;
   if (photo.timeSource !== 'manual' || photo.uploaderId === ownerId) return localDayOf(photo);
   const clock = parseClock(photo.localTime);
   return clock === null ? null : Math.floor(clock / DAY);

@@ -47,4 +47,5 @@ export function journeyLoader(ctx: Context, trails: JourneyTrail[]) {
 }
 
 /** In capture order, as anyone may see them. Shared between callers: do not change it. */
-export const loadJourney = (ctx: Context, trail: JourneyTrail) => journeyLoader(ctx, [trail])(trail);
+export const loadJourney = (ctx: Context, trail: JourneyTrail) =>
+  journeyLoader(ctx, [trail])(trail);

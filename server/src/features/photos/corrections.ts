@@ -110,7 +110,10 @@ export const correctionRoutes: Feature = (route, ctx) => {
       if (correction.action === 'undoTime')
         return { photoIds: await undoTime(ctx, tx, trail.id, photos, correction.step), step };
       if (isPrivacyChange(correction))
- return { photoIds: await changePrivacy(ctx, tx, trail.id, photos, { userId, ...correction }), step };
+        return {
+          photoIds: await changePrivacy(ctx, tx, trail.id, photos, { userId, ...correction }),
+          step,
+        };
       const patchOf = await patcherFor(ctx, tx, photos, { userId, photoIds, correction, step });
       return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf), step };
     }),

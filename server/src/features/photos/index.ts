@@ -12,7 +12,7 @@ import { uploadRoute } from './upload';
 export { setCameraClock } from './clocks';
 export { changePhotos } from './change';
 /** Does nothing now, and goes with its last caller. */
-export const keepHomesHidden = async (..._: unknown[]) => {};
+export const keepHomesHidden: (...callers: unknown[]) => Promise<void> = async () => {};
 export { previewTimes, type Origin } from './recorded';
 export { removePhotos } from './removal';
 

@@ -6,6 +6,7 @@ import type { Context } from '../../foundation/context';
 import { chunksOf, transact, updateEach, type Db, type Row, type Tx } from '../../foundation/db';
 import { UNNAMED, type Naming } from '../../foundation/places';
 import { claimTrail, summarise } from '../../foundation/summaries';
+import { settlePlaces } from '../homes';
 import { settleTimes, timesOf } from './times';
 
 const NAME_PLACES = 'name-places';
@@ -56,17 +57,18 @@ type Names = Pick<Row<'photos'>, (typeof NAME_COLUMNS)[number]>;
 
 /** A hidden photo keeps the town that others have seen: a second one would show where the two meet. */
 function hiddenNames(seen: Names, now: Names): Partial<Names> {
-  if (seen.placePending || (seen.townLat === now.townLat && seen.townLng === now.townLng))
-    return now;
-  // The middle of a region is no town to stand at.
-  return seen.region === null ? { townLat: null, townLng: null } : {};
+  const same =
+    seen.townLat === null
+      ? seen.placeName === now.placeName
+      : seen.townLat === now.townLat && seen.townLng === now.townLng;
+  return seen.placePending || same ? now : {};
 }
 
 /** The trail's photos whose names are not those that the gazetteer gives now, with the new ones. */
 async function misnamed(ctx: Context, db: Db, trailId: string, pause?: () => Promise<void>) {
   const photos = await db
     .selectFrom('photos')
-    .select(['id', 'albumId', 'lat', 'lng', 'placedBy', 'placePrivacy', ...NAME_COLUMNS])
+    .select(['id', 'albumId', 'lat', 'lng', 'placedBy', 'placeHidden', ...NAME_COLUMNS])
     .where('trailId', '=', trailId)
     .execute();
   const found = [];
@@ -74,8 +76,7 @@ async function misnamed(ctx: Context, db: Db, trailId: string, pause?: () => Pro
     for (const photo of chunk) {
       const picked = photo.placedBy && (photo.district ?? photo.placeName);
       const now = nameColumns(ctx.places.name(photo, picked));
-      const isHidden = photo.placePrivacy === 'hidden' || photo.placePrivacy === 'home';
-      const patch = isHidden ? hiddenNames(photo, now) : now;
+      const patch = photo.placeHidden ? hiddenNames(photo, now) : now;
       if (differs(photo, patch)) found.push({ ...photo, patch });
     }
     await pause?.();
@@ -90,6 +91,12 @@ async function nameAgain(ctx: Context, trailId: string) {
     await claimTrail(tx, trailId);
     const photos = await misnamed(ctx, tx, trailId);
     await updateEach(ctx.engine, tx, 'photos', photos);
+    await settlePlaces(
+      ctx,
+      tx,
+      trailId,
+      photos.map(({ id }) => id),
+    );
     await summarise(
       tx,
       trailId,

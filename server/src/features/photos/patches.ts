@@ -1,6 +1,12 @@
 // What each edit changes in a photo's row. Corrections pile up, so that each can be undone.
 
-import { hidesPlace, isCaptureTime, isLocated, type LatLng, type ClockReading } from '@travel-memory/core';
+import {
+  hidesPlace,
+  isCaptureTime,
+  isLocated,
+  type LatLng,
+  type ClockReading,
+} from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import type { Row } from '../../foundation/db';
 import { invalidField } from '../../foundation/errors';

@@ -65,7 +65,5 @@ export const readingRoutes: Feature = (route, ctx) => {
   route(photosApi.listTrailPhotos, allow.viewTrail, list);
   route(photosApi.listSubTrailPhotos, allow.viewSubTrail, list);
   route(photosApi.listAlbumPhotos, allow.viewAlbum, list);
-  route(photosApi.getPhoto, allow.viewPhoto, ({ userId, subject }) =>
-    photoDetail(userId, subject),
-  );
+  route(photosApi.getPhoto, allow.viewPhoto, ({ userId, subject }) => photoDetail(userId, subject));
 };

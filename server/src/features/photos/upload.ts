@@ -1,11 +1,6 @@
 // Adding a photo: files first, then one transaction for the row, its neighbours and the summaries.
 
-import {
-  positionOf,
-  uploadMetaSchema,
-  uploadsApi,
-  type UploadMeta,
-} from '@travel-memory/core';
+import { positionOf, uploadMetaSchema, uploadsApi, type UploadMeta } from '@travel-memory/core';
 import { allow, memberViewer } from '../../foundation/access';
 import { checkAllowance } from '../../foundation/allowances';
 import { refuseCancelled } from '../../foundation/clientIds';

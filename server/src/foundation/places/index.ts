@@ -1,18 +1,11 @@
 // Place names and time zones, from data files that ship with the server.
 
-import {
-  metresBetween,
-  RADIANS,
-  type Adjoins,
-  type LatLng,
-  type Place,
-  type PlaceName,
-} from '@travel-memory/core';
+import { RADIANS, type LatLng, type Place, type PlaceName } from '@travel-memory/core';
 import { LRUCache } from 'lru-cache';
-import { cornersAround, namingAt, namingPicked, TOWN_REACH_METRES, type Naming } from './naming';
+import { cornersAround, namingAt, namingPicked, type Naming } from './naming';
 import { searchTowns } from './search';
 import { openShapes, type ShapeStore } from './shapes';
-import { MAX_RADIUS_METRES, openTowns, type TownStore } from './towns';
+import { openTowns, type TownStore } from './towns';
 import { isAtSea, zonesAt } from './zones';
 
 export { SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
@@ -27,8 +20,6 @@ export type Places = {
   name(at: LatLng, picked?: string | null): Naming;
   /** What a house at this position could be named. Null when the data cannot be read. */
   nextDoor(at: LatLng): (Place | null)[] | null;
-  /** Where `nextDoor` cannot tell, the answer is yes. */
-  adjoins: Adjoins;
   /** Towns by the start of their name, the likeliest first. */
   search(text: string): Place[];
   /** For search: what else its town and country are called, like Firenze, Köln and UK. */
@@ -45,8 +36,6 @@ const ANTARCTICA_LATITUDE = -60;
 const CELLS_PER_DEGREE = 1000;
 /** Two photos of one house can be this far apart, once each is moved to the middle of its cell. */
 const NEXT_DOOR_METRES = 300;
-/** From the centre of a town to the furthest house that can adjoin it. */
-const FURTHEST_METRES = MAX_RADIUS_METRES + TOWN_REACH_METRES + 2 * NEXT_DOOR_METRES;
 
 /** The middle of a cell of about 100 m, so that a name never depends on who asked first. */
 function cellOf(at: LatLng): LatLng & { key: number } {
@@ -82,24 +71,10 @@ export function openPlaces(dir: string): Places {
     }
   }
 
-  const adjoins: Adjoins = (photo, { townLat, townLng }) => {
-    const metresTo = (lat: number | null, lng: number | null) =>
-      lat === null || lng === null ? Infinity : metresBetween(photo, { lat, lng });
-    // Only a photo on its town's outskirts can adjoin a region, whose centre may be anywhere.
-    const fromOwn = metresTo(photo.townLat, photo.townLng);
-    const onOutskirts =
-      fromOwn > TOWN_REACH_METRES - 2 * NEXT_DOOR_METRES && fromOwn < FURTHEST_METRES;
-    if (!onOutskirts && metresTo(townLat, townLng) > FURTHEST_METRES) return false;
-    return (
-      nextDoor(photo)?.some((place) => place?.lat === townLat && place.lng === townLng) ?? true
-    );
-  };
-
   return {
     near,
     name: (at, picked) => (picked && namingPicked(picked, at, towns)) || nameCell(at),
     nextDoor,
-    adjoins,
     search: (text) => searchTowns(text, towns),
     otherNames: towns.otherNames,
     zoneAt(at) {

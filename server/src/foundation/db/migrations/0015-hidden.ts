@@ -35,7 +35,9 @@ function metresToTown({ lat, lng }: Photo, { townLat, townLng }: Photo) {
   if (townLat === null || townLng === null) return Infinity;
   const chord =
     Math.sin(((townLat - lat) * RADIANS) / 2) ** 2 +
-    Math.cos(lat * RADIANS) * Math.cos(townLat * RADIANS) * Math.sin(((townLng - lng) * RADIANS) / 2) ** 2;
+    Math.cos(lat * RADIANS) *
+      Math.cos(townLat * RADIANS) *
+      Math.sin(((townLng - lng) * RADIANS) / 2) ** 2;
   return 2 * 6_371_008.8 * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
@@ -80,7 +82,8 @@ export function ruleOf(photos: Photo[], ownerId: string): Rule {
   for (const person of people) {
     const theirs = suspects.filter(
       (photo) =>
-        photo.placerId === person && (photo.timeSource !== 'manual' || photo.uploaderId === ownerId),
+        photo.placerId === person &&
+        (photo.timeSource !== 'manual' || photo.uploaderId === ownerId),
     );
     for (const cell of livedInCells(theirs)) counted.add(`${person} ${cell}`);
   }

@@ -42,7 +42,9 @@ async function migrateTrail(db: Db, homeIds: Map<string, string>, trail: Trail) 
     select "id", "uploaderId", coalesce("placedBy", "uploaderId") as "placerId", "takenAt",
       "utcOffsetMinutes", "timeSource", "localTime", "lat", "lng", "region", "townLat", "townLng",
       "placePrivacy", "createdAt"
-    from "photos" where "trailId" = ${trail.id} and "lat" is not null and "lng" is not null`.execute(db);
+    from "photos" where "trailId" = ${trail.id} and "lat" is not null and "lng" is not null`.execute(
+    db,
+  );
   const isPublic = trail.visibility === 'public';
   const rule = isPublic ? ruleOf(photos, trail.ownerId) : () => null;
 

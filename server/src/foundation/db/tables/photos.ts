@@ -28,7 +28,7 @@ type ShownPlace = {
 export type PhotoTables = {
   photos: StoredImage &
     TimeLinks &
- ShownPlace & {
+    ShownPlace & {
       albumId: string;
       trailId: string;
       uploaderId: string;
