@@ -9,6 +9,7 @@ import { feed } from './feed';
 import { filing } from './filing';
 import { gpx } from './gpx';
 import { invites } from './invites';
+import { homes } from './homes';
 import { journeys } from './journeys';
 import { layers } from './layers';
 import { notifications } from './notifications';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   feed,
   filing,
   gpx,
+  homes,
   invites,
   journeys,
   layers,

@@ -20,6 +20,7 @@ import { writeKeys } from './0016-write-keys';
 import { cancellations } from './0017-cancellations';
 import { nearPlaces } from './0018-near-places';
 import { clockSteps } from './0020-clock-steps';
+import { storedHomes } from './0015-homes';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -38,6 +39,7 @@ export const migrations: Record<string, Migration> = {
   '0013-known-dates': knownDates,
   '0014-withheld': withheld,
   '0015-comment-notices': commentNotices,
+  '0015-homes': storedHomes,
   '0015-unseen-blocks': unseenBlocks,
   '0016-write-keys': writeKeys,
   '0017-cancellations': cancellations,

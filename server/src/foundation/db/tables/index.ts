@@ -5,6 +5,7 @@ import type { AccountTables } from './accounts';
 import type { CancellationTables } from './cancellations';
 import type { ChatTables } from './chat';
 import type { DigestTables } from './digests';
+import type { HomeTables } from './homes';
 import type { JobTables } from './jobs';
 import type { LayerColumns, LayerTables } from './layers';
 import type { NotificationTables } from './notifications';
@@ -16,6 +17,7 @@ import type { WriteKeyTables } from './writeKeys';
 export type Tables = AccountTables &
   ChatTables &
   DigestTables &
+  HomeTables &
   JobTables &
   LayerTables &
   NotificationTables &
@@ -37,6 +39,8 @@ export const tableNames = Object.keys({
   writeKeys: true,
   follows: true,
   blocks: true,
+  homes: true,
+  homeCells: true,
   trails: true,
   trailViewers: true,
   subTrails: true,
