@@ -233,7 +233,7 @@ test.each([
   expect([(await read()).status, (await upload()).status]).toEqual([200, 200]);
   server.advanceClock(DAY);
   await server.runJobs();
-  expect((await runCommand(['check'], env)).stdout).toBe('2 files, 0 missing, 0 stray.\n');
+  expect((await runCommand(['check'], env)).stdout).toBe('4 files, 0 missing, 0 stray.\n');
 });
 
 test('a query that is only slow is left to finish', async () => {
