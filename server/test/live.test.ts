@@ -2,7 +2,7 @@ import { allowances, WATCHED_AT_MOST } from '@travel-memory/core';
 import { afterAll, expect, test, vi } from 'vitest';
 import { transact } from '../src/foundation/db';
 import { trailChanged } from '../src/foundation/live';
-import { addCoEditor, befriend, createLayers } from './support';
+import { addCoEditor, befriend, createLayers, startTestServer } from './support';
 import { connectSocket } from './support/sockets';
 import { serverForFile } from './support/suite';
 
@@ -14,16 +14,14 @@ const MISSING = 'AAAAAAAAAAAA';
 
 /** `drain` gives what was heard since it was last called, once all that was under way has come. */
 async function watcher(user, trails: string[], people: string[] = []) {
-  const marker = await user.post('/trails', { title: 'Marker' });
   const { socket } = await connectSocket(server.url, user.accessToken);
   sockets.push(socket);
-  let heard: any[] = [];
+  const heard: any[] = [];
   socket.on('changed', (changes) => heard.push(...changes));
   const hears = (id: string) =>
     vi.waitFor(() => expect(heard.map((change) => change.id)).toContain(id), SOON);
   async function drain() {
-    heard = heard.filter(({ id }) => id !== marker.id);
-    await transact(server.ctx.db, async (tx) => trailChanged(tx, marker.id));
+    const marker = await user.post('/trails', { title: 'Marker' });
     await hears(marker.id);
     return heard.splice(0).filter(({ id }) => id !== marker.id && id !== MISSING);
   }
@@ -32,7 +30,7 @@ async function watcher(user, trails: string[], people: string[] = []) {
   await hears(MISSING);
   const onWatching = await drain();
   const kinds = async () => new Set((await drain()).map(({ kind, id }) => `${kind} ${id}`));
-  return { socket, onWatching, drain, kinds };
+  return { socket, hears, onWatching, drain, kinds };
 }
 
 const pair = async () => [await server.signUp(), await server.signUp()] as const;
@@ -125,4 +123,21 @@ test.concurrent('an account may keep only so many sockets open', async () => {
   for (let count = 0; count < allowances.sockets.most; count++)
     sockets.push((await connectSocket(server.url, accessToken)).socket);
   await expect(connectSocket(server.url, accessToken)).rejects.toThrow('limit_reached');
+});
+
+test.runIf(server.databaseUrl)('a change on one node reaches a watcher on another', async () => {
+  const other = await startTestServer({
+    postgres: null,
+    env: { DATABASE_URL: server.databaseUrl! },
+  });
+  try {
+    const [owner, reader] = [await other.signUp('Far'), await server.signUp()];
+    const { id } = await owner.post('/trails', { title: 'Open', visibility: 'public' });
+    const { hears, kinds } = await watcher(reader, [id]);
+    await owner.patch(`/trails/${id}`, { visibility: 'private' });
+    await hears(id);
+    expect(await kinds()).toContain(`trailGone ${id}`);
+  } finally {
+    await other.close();
+  }
 });

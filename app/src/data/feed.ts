@@ -26,6 +26,9 @@ export function doubtFeeds(age = 0) {
   doubtedAt = Math.max(doubtedAt, performance.now() - age);
 }
 
+export const isInDoubt = (choice: FeedChoice) =>
+  (readAt.get(hashKey(pagesKey(choice))) ?? -Infinity) <= doubtedAt;
+
 async function fetchPage(
   choice: FeedChoice,
   cursor: string | null,
@@ -85,24 +88,22 @@ function applyChanges(choice: FeedChoice, goneIds: string[], changed: FeedCard[]
 }
 
 /** Reads the feed as far as it is held, and takes from it whatever moves no card. */
-async function fillFeed(choice: FeedChoice, signal: AbortSignal) {
-  const oldest = cardsOf(heldPages(choice)).at(-1)?.updatedAt;
-  if (!oldest) return;
-  const fresh = [await fetchPage(choice, null, signal)];
-  for (let last; (last = fresh.at(-1))?.nextCursor && endOf(last) > oldest;)
-    fresh.push(await fetchPage(choice, last.nextCursor, signal));
-  await queryClient.cancelQueries({ queryKey: pagesKey(choice) });
-  queryClient.setQueryData<Pages>(pagesKey(choice), (held) => held && filled(held, fresh));
+export async function fillFeed(choice: FeedChoice) {
+  const oldest = cardsOf(heldPages(choice)).at(-1)?.updatedAt ?? '';
+  try {
+    let last = await fetchPage(choice, null);
+    const fresh = [last];
+    while (oldest && last.nextCursor && endOf(last) > oldest)
+      fresh.push((last = await fetchPage(choice, last.nextCursor)));
+    await queryClient.cancelQueries({ queryKey: pagesKey(choice) });
+    queryClient.setQueryData<Pages>(pagesKey(choice), (held) => held && filled(held, fresh));
+  } catch {
+    // Still in doubt, so the next check tries again.
+    readAt.delete(hashKey(pagesKey(choice)));
+  }
 }
 
 async function checkFeed(choice: FeedChoice, signal: AbortSignal) {
-  const hash = hashKey(pagesKey(choice));
-  const doubted = (readAt.get(hash) ?? -Infinity) <= doubtedAt;
-  if (doubted)
-    await fillFeed(choice, signal).catch((error: unknown) => {
-      readAt.delete(hash);
-      throw error;
-    });
   const cards = cardsOf(heldPages(choice));
   for (let start = 0; ;) {
     const held = cards
@@ -121,7 +122,7 @@ async function checkFeed(choice: FeedChoice, signal: AbortSignal) {
     // Started first: the saved cards say which pictures go with them.
     if (goneIds.length > 0) void forgetUnavailableTrails();
     if (goneIds.length + changed.length > 0) applyChanges(choice, goneIds, changed);
-    if (start >= cards.length) return { newest, doubted };
+    if (start >= cards.length) return { newest };
   }
 }
 

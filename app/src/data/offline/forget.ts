@@ -11,7 +11,7 @@ import {
 import { t } from '../../i18n';
 import { ApiError, call } from '../../services/api';
 import { forgetPictures } from '../../services/offline/pictures';
-import type { Pictured } from '../../services/offline/pictureUrls';
+import { PICTURE_URL, type Pictured } from '../../services/offline/pictureUrls';
 import { newestFirst } from '../cache';
 import {
   belongsTo,
@@ -48,6 +48,8 @@ function picturesOf(inside: Set<unknown>, held: Held): Pictured[] {
 
 /** As if it had asked, and been told. */
 function showNotAvailable(query: Query) {
+  // Or asking again would bring the saved answer back first.
+  if (query.state.data !== undefined) void removeAnswer(query);
   void query.cancel({ revert: true });
   const error = new ApiError(404, 'not_found', t('common.notAvailable.title'));
   query.setState({ data: undefined, status: 'error', error, fetchStatus: 'idle' });
@@ -90,7 +92,13 @@ export async function forgetTrails(trailIds: string[]) {
 
 /** The lists that show them are saved anew when they are next read. */
 export async function forgetPerson(id: string) {
-  for (const query of newestFirst()) if (isOfPerson(query.queryKey, id)) showNotAvailable(query);
+  const queries = newestFirst();
+  const person = queries
+    .flatMap((query) => contentsOf(query).people)
+    .find((each) => each.id === id);
+  const avatarId = PICTURE_URL.exec(person?.avatarUrl ?? '')?.[1];
+  for (const query of queries) if (isOfPerson(query.queryKey, id)) showNotAvailable(query);
+  if (avatarId) await forgetPictures([{ kind: 'picture', id: avatarId }]);
   await forgetUnavailableTrails();
   for (const answer of await savedButJourneys()) {
     const lists = !isInTrail(answer.queryKey) && holds(answer, 'people', id);

@@ -5,7 +5,7 @@ import type { FeedCard, FeedChoice } from '@travel-memory/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { coverPath, prefetchPictures } from '../../data/pictures';
 import { useAction } from '../../data/action';
-import { restartFeed, useFeedCheck, useFeedPages } from '../../data/feed';
+import { fillFeed, isInDoubt, restartFeed, useFeedCheck, useFeedPages } from '../../data/feed';
 import { useAccount } from '../../services/api';
 
 /** How many cards below the last one in view have their covers fetched. */
@@ -36,10 +36,12 @@ export function useFeed(choice: FeedChoice) {
   const checkedBefore = useRef(false);
   const afterCheck = useEffectEvent(() => {
     const atTop = (list.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0;
-    const expected = !checkedBefore.current || check.data?.doubted || newest?.ownerId === me.id;
+    const expected = !checkedBefore.current || isInDoubt(choice) || newest?.ownerId === me.id;
     checkedBefore.current = true;
     const replaceable = cards.length === 0 || (hasNewer && atTop && expected);
-    if (replaceable && check.isFetchedAfterMount) restartFeed(choice).catch(() => undefined);
+    if (!check.isFetchedAfterMount) return;
+    if (replaceable) restartFeed(choice).catch(() => undefined);
+    else if (isInDoubt(choice)) void fillFeed(choice);
   });
   useEffect(() => {
     if (check.dataUpdatedAt) afterCheck();
