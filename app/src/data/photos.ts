@@ -16,7 +16,7 @@ import { keyOf } from './keys';
 import { useRead } from './read';
 
 /** Waits for the screens to catch up, so that a closing sheet never uncovers the old state. */
-async function refreshed<Result>(write: Promise<Result>): Promise<Result> {
+export async function refreshed<Result>(write: Promise<Result>): Promise<Result> {
   const result = await write;
   await refreshContent();
   return result;
