@@ -80,6 +80,48 @@ test('with the socket down, messages wait or are retried, and missed ones are fe
   }).toPass();
 });
 
+test('a message waits unread below, and a comment sent just before Back posts once', async ({
+  server,
+  page,
+  open,
+}) => {
+  const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
+  const { id } = await ken.post('/conversations', { userId: mara.id });
+  const say = (words: string) => ken.post(`/conversations/${id}/messages`, { text: words });
+  const unread = async () => (await mara.get('/me/unread')).conversations;
+  for (let at = 1; at <= 30; at++) await say(`old ${at}`);
+  await open(mara, `/messages/${id}`);
+  await expect.poll(unread).toBe(0);
+  await bubble(page, /^Ken: old 30,/).hover();
+  await page.mouse.wheel(0, -400);
+  await expect(bubble(page, /^Ken: old 30,/)).not.toBeInViewport();
+  await say('news');
+  await expect(button(page, 'New message')).toBeVisible();
+  expect(await unread()).toBe(1);
+  await button(page, 'New message').click();
+  await expect(bubble(page, /^Ken: news/)).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+
+  const { trail } = await createLayers(ken, { visibility: 'public' });
+  const comments = `/trails/${trail.id}/comments`;
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.goto(`/trails/${trail.id}`);
+  await page.context().route(`**/api${comments}`, async (route) => {
+    if (route.request().method() === 'POST') await released;
+    await route.continue();
+  });
+  await button(page, /comment/i).click();
+  await page.getByLabel('Add a comment').fill('Lovely');
+  await button(page, 'Send').click();
+  await button(page, 'Back').click();
+  await button(page, /comment/i).click();
+  release();
+  await expect.poll(() => ken.all(comments)).toHaveLength(1);
+  await expect(button(page, 'Delete comment by Mara')).toBeVisible();
+  await expect(page.getByLabel('Add a comment')).toHaveValue('');
+});
+
 test('acceptance 11: Account deletion and purge', async ({ server, open, openElsewhere }) => {
   const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
   const { trail, album } = await createLayers(mara, { visibility: 'public' });

@@ -153,3 +153,18 @@ test('a message that arrives while scrolled up stays unread until it is in view'
   await scrollTo(0);
   await waitFor(async () => expect(await unread()).toBe(0));
 });
+
+test('a conversation that was only listed opens offline, and takes a message', async () => {
+  const { ken, id, say } = await pair();
+  await say(ken, 'Kyoto');
+  const { unmount } = renderScreen(MessagesScreen, 'Messages');
+  await shows('Kyoto');
+  unmount();
+  setOffline(true);
+  const disconnect = connectChat({ connected: false, on: jest.fn() } as never);
+  renderScreen(ConversationScreen, 'Conversation', { id });
+  expect(await screen.findByLabelText(/^Ken: Kyoto/)).toBeOnTheScreen();
+  await write('On my way');
+  await shows('Pending');
+  disconnect();
+});
