@@ -5,7 +5,7 @@ import { allow, type Checked } from '../../foundation/access';
 import { chunksOf, type Row, type Tx } from '../../foundation/db';
 import { HttpError } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { keepHomesHidden, removePhotos } from '../photos';
+import { removePhotos } from '../photos';
 import { noticesChanged } from '../../foundation/live';
 import { changeTrail, claimTrail } from '../../foundation/summaries';
 import { unseat } from './editors';
@@ -87,7 +87,6 @@ export const invites: Feature = (route, ctx) => {
       const { trail, album } = await call.recheck(tx);
       await unseat(ctx, tx, trail.id, call.userId, album?.id);
       if (!call.body.removePhotos) return;
-      await keepHomesHidden(ctx, tx, trail, call.userId);
       const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };
       if ((await removePhotos(ctx, tx, theirs)).length > 0)
         await claimTrail(tx, trail.id, ctx.now());

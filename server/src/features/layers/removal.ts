@@ -7,7 +7,7 @@ import { chunksOf, type Row, type Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
 import { coEditorIds, revokeEmptyInvites } from '../invites';
 import { eraseNotifications, notify } from '../../foundation/live';
-import { keepHomesHidden, removePhotos } from '../photos';
+import { removePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { changeTrail } from '../../foundation/summaries';
 import { closeGaps } from './order';
@@ -39,7 +39,6 @@ export async function removeAlbums(
   albums: Pick<Row<'albums'>, 'id' | 'pictureId'>[],
 ) {
   const albumIds = albums.map(({ id }) => id);
-  await keepHomesHidden(ctx, tx, trail, trail.ownerId);
   const uploaderIds = await removePhotos(ctx, tx, { trailId: trail.id, albumIds });
   // While they are still co-editors, and so may be told the trail's title.
   await notify(ctx, tx, uploaderIds, { type: 'photosDeleted', ...about(trail) });
