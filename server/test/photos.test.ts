@@ -1,6 +1,6 @@
 import { formatClock, HOUR, resolveTimes, shownClock } from '@travel-memory/core';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { previewTimes } from '../src/features/photos';
 import { timedOf } from '../src/features/photos/times';
 import { addCoEditor, createLayers, uploadPhoto, type TestUser } from './support';
@@ -309,6 +309,30 @@ test("matching a camera's clock moves its photos, later ones too, and not anothe
   expect(await times()).toEqual(
     ['15:00', '21:03', '22:03', '23:00', '23:03', '23:30'].map((time) => `05-05 ${time} -240`),
   );
+});
+
+test("a stranger's correction or deletion is refused before any transaction", async () => {
+  const { add, correct, remove } = await sharedTrail();
+  const photos = [await add(AREZZO)];
+  await server.runJobs();
+  const transaction = vi.spyOn(server.ctx.db, 'transaction');
+  expect((await correct(photos, { action: 'removePlace' }, stranger)).status).toBe(403);
+  expect((await remove(photos, stranger)).status).toBe(403);
+  expect(transaction).not.toHaveBeenCalled();
+  await remove(photos);
+  expect(transaction).toHaveBeenCalled();
+  transaction.mockRestore();
+});
+
+test('a deletion can pass over photos that are gone, and still takes none from another trail', async () => {
+  const { path, add, remove } = await newTrail();
+  const [gone, left, elsewhere] = [await add(), await add(), await (await newTrail()).add()];
+  await remove([gone]);
+  expect((await remove([gone, left])).status).toBe(404);
+  const photoIds = [gone.id, left.id, elsewhere.id];
+  await mara.post(`${path}/photo-deletions`, { photoIds, skipMissing: true });
+  expect(await mara.all(`${path}/photos`)).toEqual([]);
+  expect(await read(elsewhere)).toMatchObject({ id: elsewhere.id });
 });
 
 describe("a hidden photo's true position is only for its uploader", () => {

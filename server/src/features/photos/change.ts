@@ -1,7 +1,12 @@
 // The transaction that every edit and deletion of photos runs in, and the writing of edits.
 
-import type { Checked, Viewer } from '../../foundation/access';
-import { changeablePhotos, checkSelection, type Selection } from '../../foundation/access/photos';
+import {
+  changeablePhotos,
+  checkSelection,
+  type Checked,
+  type Selection,
+  type Viewer,
+} from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import { updateEach, type Db, type Row, type Tx } from '../../foundation/db';
 import { changeTrail, summarise } from '../../foundation/summaries';
