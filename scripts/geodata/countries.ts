@@ -1,7 +1,7 @@
 // Countries: what travellers call them, and which time zones they keep.
 
 import { rollup } from 'd3-array';
-import { isAtSea, zonesAt } from '../../server/src/foundation/places/zones';
+import { isAtSea, type ZoneStore } from '../../server/src/foundation/places/zones';
 import type { Entry } from './gazetteer';
 
 /** Where the official English name is not the one that a traveller would write. */
@@ -50,8 +50,11 @@ const TOWNLESS_ZONES = {
 const LEAST_SHARE = 0.1;
 
 /** Nearly every zone has one country. */
-export function zonesOfCountries(towns: Entry[]): [zone: string, countryCode: string][] {
-  const placed = towns.map((town) => ({ code: town.countryCode, zones: zonesAt(town) }));
+export function zonesOfCountries(
+  towns: Entry[],
+  store: ZoneStore,
+): [zone: string, countryCode: string][] {
+  const placed = towns.map((town) => ({ code: town.countryCode, zones: store.at(town) }));
   // Where zones overlap, a town counts only for the one in use.
   const counts = rollup(
     placed.filter(({ zones }) => !isAtSea(zones[0])),

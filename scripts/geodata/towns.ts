@@ -4,6 +4,7 @@ import { lngNear, type LatLng } from '@travel-memory/core';
 import { group } from 'd3-array';
 import { boxAround } from '../../server/src/foundation/places/nearby';
 import { NAME_SEPARATOR, searchKey } from '../../server/src/foundation/places/towns';
+import { openZones } from '../../server/src/foundation/places/zones';
 import { countryName, OTHER_COUNTRY_NAMES, zonesOfCountries } from './countries';
 import { readRegionNames, writeGeodata } from './files';
 import { readGazetteer, standsAlone, type Entry } from './gazetteer';
@@ -65,6 +66,7 @@ const renownOf = ({ namesWard, otherNames }: Entry) =>
 
 export function writeTowns(dir: string): void {
   const towns = readGazetteer();
+  const zones = openZones(dir);
   const regionNames = readRegionNames();
   const regions = group(towns, (town) => `${town.countryCode}.${town.divisions[0]}`);
   // Numbered by region, so that neighbours share pages of the file.
@@ -93,7 +95,7 @@ export function writeTowns(dir: string): void {
         lat,
         lng,
       );
-    for (const pair of zonesOfCountries([...ids.keys()])) addZone.run(pair);
+    for (const pair of zonesOfCountries([...ids.keys()], zones)) addZone.run(pair);
 
     for (const [key, members] of regions) {
       const { countryCode: code, divisions } = members[0]!;
@@ -122,4 +124,5 @@ export function writeTowns(dir: string): void {
     }
     db.exec(INDEXES);
   });
+  zones.close();
 }

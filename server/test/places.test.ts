@@ -1,6 +1,10 @@
 // Place names, search and time zones, on the real gazetteer.
 
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { metresBetween, placeKey, unpackJourney } from '@travel-memory/core';
+import fc from 'fast-check';
+import { find } from 'geo-tz/all';
 import { describe, expect, test } from 'vitest';
 import { openPlaces } from '../src/foundation/places';
 import { createLayers, uploadPhoto } from './support';
@@ -188,6 +192,16 @@ describe('time zones', () => {
     expect(zoneAt({ lat: 0, lng: -150 }).onLand).toBe(false);
   });
 
+  test('are those of the source', () => {
+    const degrees = (most: number) =>
+      fc.integer({ min: -most * 997, max: most * 997 }).map((n) => (n + 0.4) / 998);
+    const agrees = fc.property(degrees(90), degrees(180), (lat, lng) => {
+      const zone = server.ctx.places.zoneAt({ lat, lng }).zone.replace('GMT+0', 'GMT');
+      expect(find(lat, lng)).toContain(zone);
+    });
+    fc.assert(agrees, { seed: 1, numRuns: 2000 });
+  });
+
   test('a photo on the open sea takes the clock of its neighbours', async () => {
     const { album } = await createLayers(user);
     await uploadPhoto(user, album.id, { localTime: '2026-07-01T09:00', lat: 54.35, lng: 18.65 });
@@ -199,7 +213,11 @@ describe('time zones', () => {
     expect(ferry).toMatchObject({ placeName: null, utcOffsetMinutes: 120 });
   });
 
-  test('without its data, naming fails so that it can be retried, and zones still work', () => {
+  test('without its towns, naming fails so that it can be retried, and zones still work', () => {
+    copyFileSync(
+      new URL('../../dist/geodata/zones.sqlite', import.meta.url),
+      join(server.dataDir, 'zones.sqlite'),
+    );
     const places = openPlaces(server.dataDir);
     expect(() => places.near({ lat: 44, lng: 9.9 })).toThrow();
     expect(places.zoneAt({ lat: 44, lng: 11 })).toEqual({ zone: 'Europe/Rome', onLand: true });

@@ -3,7 +3,11 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
-export const GEODATA_FILES = { towns: 'towns.sqlite', shapes: 'shapes.sqlite' } as const;
+export const GEODATA_FILES = {
+  towns: 'towns.sqlite',
+  shapes: 'shapes.sqlite',
+  zones: 'zones.sqlite',
+} as const;
 
 export type GeodataFile<Queries> = { queries(): Queries; close(): void };
 

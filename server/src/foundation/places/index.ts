@@ -6,7 +6,7 @@ import { cornersAround, namingAt, namingPicked, type Naming } from './naming';
 import { searchTowns } from './search';
 import { openShapes, type ShapeStore } from './shapes';
 import { openTowns, type TownStore } from './towns';
-import { isAtSea, zonesAt } from './zones';
+import { isAtSea, openZones } from './zones';
 
 export { SHAPES_MAX_ZOOM, TILE_EXTENT } from './shapes';
 export type { Path, Shapes, ShapeStore, TileAddress } from './shapes';
@@ -49,13 +49,14 @@ function cellOf(at: LatLng): LatLng & { key: number } {
 export function openPlaces(dir: string): Places {
   const towns = openTowns(dir);
   const shapes = openShapes(dir);
+  const zones = openZones(dir);
   const cells = new LRUCache<string, Naming>({ max: 10_000 });
 
   function nameCell(at: LatLng): Naming {
     const cell = cellOf(at);
     // A border can run through a cell.
     const countries =
-      at.lat < ANTARCTICA_LATITUDE ? ['AQ'] : zonesAt(at).flatMap(towns.countriesIn);
+      at.lat < ANTARCTICA_LATITUDE ? ['AQ'] : zones.at(at).flatMap(towns.countriesIn);
     const key = `${cell.key} ${countries.join()}`;
     let known = cells.get(key);
     if (!known) cells.set(key, (known = namingAt(cell, countries, towns, shapes)));
@@ -78,7 +79,7 @@ export function openPlaces(dir: string): Places {
     search: (text) => searchTowns(text, towns),
     otherNames: towns.otherNames,
     zoneAt(at) {
-      const [zone] = zonesAt(at);
+      const [zone] = zones.at(at);
       return { zone, onLand: !isAtSea(zone) };
     },
     shapes,
@@ -86,6 +87,7 @@ export function openPlaces(dir: string): Places {
     close() {
       towns.close();
       shapes.close();
+      zones.close();
     },
   };
 }
