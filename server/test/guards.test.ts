@@ -160,6 +160,12 @@ describe('a list that is too long is refused without a look at its entries', () 
   });
 });
 
+test('a long list of bad entries is refused at the first', async () => {
+  const body = { clientId: 'one', subTrails: Array(2000).fill({}) };
+  const answer = await mara.send('POST', `/trails/${trail.id}/layers`, body);
+  expect(Object.keys(answer.body.error.fields)).toEqual(['subTrails.0']);
+});
+
 test('an upload’s meta may be a file part, and has the same limit as a field', async () => {
   async function upload(meta: Blob | string) {
     const form = await uploadForm();

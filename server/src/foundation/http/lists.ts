@@ -14,6 +14,10 @@ export const META_BYTES = 16 * 1024;
 /** What the lists of one body that declare no limit may hold together: twice a full trail's layers. */
 const SHARED_ENTRIES = 2 * (limits.subTrailsPerTrail + limits.albumsPerTrail);
 
+/** With more entries than this, a body is refused at its first fault rather than told them all. */
+const FEW_ENTRIES = 200;
+const FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
+
 const tooLong = (path: Path, most: number) =>
   invalidInput([{ path, message: `Too many entries: send at most ${most}` }]);
 
@@ -29,6 +33,7 @@ export function listCheckFor(schema: z.ZodType): (body: unknown) => void {
   let root: Shape[] | undefined;
   return (body) => {
     let shared = 0;
+    let entries = 0;
     function visit(value: unknown, shapes: Shape[], path: Path) {
       if (typeof value !== 'object' || value === null) return;
       if (!Array.isArray(value)) {
@@ -46,10 +51,13 @@ export function listCheckFor(schema: z.ZodType): (body: unknown) => void {
       if (value.length > most) throw tooLong(path, most);
       if (most === Infinity && (shared += value.length) > SHARED_ENTRIES)
         throw tooLong(path, SHARED_ENTRIES);
+      entries += value.length;
       const inner = lists.flatMap(({ items }) => choicesOf(items));
       value.forEach((entry, index) => visit(entry, inner, [...path, index]));
     }
     root ??= choicesOf(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }));
     visit(body, root, []);
+    const fault = entries > FEW_ENTRIES && schema.safeParse(body, FIRST_FAULT).error;
+    if (fault) throw invalidInput(fault.issues);
   };
 }
