@@ -23,13 +23,21 @@ export function gateOf({ status, account }: ReturnType<typeof useSession.getStat
   return account?.status === 'pendingDeletion' ? 'PendingDeletion' : undefined;
 }
 
+/** The link that the app was last opened with while someone was signed in. */
+let opened: string | undefined;
+
+function destinationAfter(ended: ReturnType<typeof useSession.getState>): typeof destination {
+  const state = navigator.isReady() && navigator.getRootState();
+  if (!state || gateOf(ended)) return undefined;
+  const path = pathTo(screenIn(state));
+  // A session that had ended before the link was opened has no screens of its own.
+  if (!ended.accessToken && path === opened) return { path, state: stateAt(path) };
+  return { path, state, onlyFor: ended.account?.id };
+}
+
 useSession.subscribe((now, before) => {
   if (before.status !== 'signedIn' || now.status === 'signedIn') return;
-  const state = now.status === 'expired' && navigator.isReady() && navigator.getRootState();
-  destination =
-    state && !gateOf(before)
-      ? { path: pathTo(screenIn(state)), state, onlyFor: before.account?.id }
-      : undefined;
+  destination = now.status === 'expired' ? destinationAfter(before) : undefined;
 });
 
 /** Once the gate has opened. */
@@ -44,7 +52,10 @@ export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['travelmemory://'],
   getStateFromPath(path) {
     const gate = gateOf(useSession.getState());
-    if (!gate) return stateAt(path);
+    if (!gate) {
+      opened = pathTo(screenAt(path));
+      return stateAt(path);
+    }
     const { name } = screenAt(path);
     if (!isGateScreen(name) && name !== 'Explore') destination = { path, state: stateAt(path) };
     return { routes: [{ name: gate === 'SignIn' && name === 'SignUp' ? name : gate }] };
