@@ -117,7 +117,13 @@ test('waiting photos are announced clear of the message box, and Discard takes b
   const chat = page.url();
 
   await page.goto('/create');
-  await pickFiles(button(page, /^From photos/), await shots(GENOA, '05-03', 2));
+  await pickFiles(button(page, /^From photos/), await shots(GENOA, '05-03', 3));
+  await album(page, 'Sunday', 3).click();
+  await page.getByRole('checkbox').first().click();
+  await button(page, 'Leave out').click();
+  await button(page, 'Back').click();
+  await expect(page.getByText('2 photos are waiting for albums')).toBeVisible();
+  await button(page, /^Continue/).click();
   await page.route('**/api/filing/trails', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Create trail and upload').click();
   await expect(page.getByText('The server did not confirm this')).toBeVisible();

@@ -3,6 +3,7 @@
 import { captionField, limits } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { RestoredNotice } from '../../../components/forms/RestoredNotice';
 import { TextField } from '../../../components/forms/TextField';
 import { useForm } from '../../../components/forms/useForm';
 import { editPhoto } from '../../../data/photos';
@@ -17,7 +18,8 @@ export function CaptionStep({ photos: [photo], onClose }: StepProps) {
     schema,
     initialValues: { caption: photo.caption },
     draft: `caption ${photo.id}`,
-    onSubmit: (edit) => editPhoto(photo.id, edit).then(onClose),
+    onSubmit: async (_, changes) => 'caption' in changes && editPhoto(photo.id, changes),
+    onDone: () => onClose(),
   });
   return (
     <StepSheet
@@ -26,6 +28,7 @@ export function CaptionStep({ photos: [photo], onClose }: StepProps) {
       busy={form.isSubmitting}
       onApply={form.submitForm}
       onClose={onClose}>
+      {form.restored && <RestoredNotice onDiscard={form.resetForm} />}
       <TextField
         form={form}
         name="caption"

@@ -28,8 +28,8 @@ export function PhotosSheet({ album, onMove, onLeaveOut, onDismiss }: Props) {
     });
 
   function leaveOut() {
-    if (chosen.length === album.photos.length) onDismiss();
     onLeaveOut(chosen.map(({ id }) => id));
+    onDismiss();
   }
 
   const none = chosen.length === 0;
