@@ -18,14 +18,19 @@ export function useOwnerActions(outline: Outline, onGone?: (mergedInto?: string)
   const go = useGo();
   const [asking, setAsking] = useState<{ action: 'move' | 'merge'; album: Album }>();
 
+  // Asking is apart from doing, so that Retry after a lost answer asks nothing about what has gone.
   const remove = useAction({
-    async mutationFn(scope: Scope) {
-      const title = layerOf(outline, scope)?.title ?? '';
-      const contents = await fetchContents(scope);
-      if (!(await confirm(deletionQuestion(title, contents, outline.trail.ownerId)))) return;
-      await deleteLayer(scope);
+    mutationFn: ({ scope }: { scope: Scope; title: string }) => deleteLayer(scope),
+    onSuccess(_, { title }) {
       onGone?.();
       toast(t('layers.deletion.done', { title }));
+    },
+  });
+  const askToRemove = useAction({
+    async mutationFn(scope: Scope) {
+      const title = layerOf(outline, scope)?.title ?? '';
+      const question = deletionQuestion(title, await fetchContents(scope), outline.trail.ownerId);
+      if (await confirm(question)) await remove.run({ scope, title });
     },
   });
   const move = useAction({
@@ -35,7 +40,6 @@ export function useOwnerActions(outline: Outline, onGone?: (mergedInto?: string)
   });
   const merge = useAction({
     async mutationFn({ album, into }: { album: Album; into: Album }) {
-      if (!(await confirm(mergeQuestion(outline, album, into)))) return;
       await mergeAlbum(album.id, into.id);
       onGone?.(into.id);
       toast(t('layers.merge.done', { title: into.title }));
@@ -75,7 +79,7 @@ export function useOwnerActions(outline: Outline, onGone?: (mergedInto?: string)
     label: t(`layers.delete.${scope.kind}`),
     icon: 'delete-outline',
     destructive: true,
-    onPress: () => remove.run(scope),
+    onPress: () => askToRemove.run(scope),
   });
 
   function sheet() {
@@ -94,7 +98,9 @@ export function useOwnerActions(outline: Outline, onGone?: (mergedInto?: string)
         title={t('layers.merge.pick', { title: album.title })}
         choices={outline.albums.filter(({ id }) => id !== album.id)}
         subTrails={outline.subTrails}
-        onPick={(into) => merge.run({ album, into })}
+        onPick={async (into) =>
+          (await confirm(mergeQuestion(outline, album, into))) && merge.run({ album, into })
+        }
         onDismiss={close}
       />
     );
