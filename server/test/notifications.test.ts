@@ -2,6 +2,8 @@
 
 import { expect, onTestFinished, test } from 'vitest';
 import { addCoEditor, connectSocket, createLayers, uploadPhoto } from './support';
+import { lastMigrationOf, upgradedFrom } from './support/earlier';
+import { scratchServer } from './support/scratch';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
@@ -79,6 +81,27 @@ test('none outlives its subject, in the list or in the count', async () => {
     await user.delete(path);
     expect(await shown()).toBe(left);
   }
+});
+
+test('those stored by 0.2.0 find their comments, or go if it has', async () => {
+  const source = await scratchServer();
+  const [mara, ken] = [await source.signUp('Mara'), await source.signUp('Ken')];
+  const { trail } = await createLayers(mara, { visibility: 'public' });
+  const comments = [];
+  for (const text of ['Gone', 'Kept', 'Deleted later']) {
+    comments.push(await ken.post(`/trails/${trail.id}/comments`, { text }));
+    source.advanceClock(10_000);
+  }
+  const after = await upgradedFrom(
+    lastMigrationOf['0.2.0'],
+    source,
+    // It made the notification first.
+    `update "notifications" set "createdAt" = "createdAt" - 1000`,
+    `delete from "comments" where "text" = 'Gone'`,
+  );
+  expect(await unread(after.as(mara))).toBe(2);
+  await after.as(ken).delete(`/comments/${comments[2].id}`);
+  expect(await unread(after.as(mara))).toBe(1);
 });
 
 test('those of someone blocked or leaving are hidden, and come back with them', async () => {
