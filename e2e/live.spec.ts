@@ -8,7 +8,7 @@ const shown = (page: Page, text: string | RegExp) =>
 const sees = (page: Page, text: string | RegExp) => expect(shown(page, text).first()).toBeVisible();
 const misses = (page: Page, text: string | RegExp) => expect(shown(page, text)).toHaveCount(0);
 const tab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const photos = (page: Page) => page.getByRole('button', { name: /^Photo at/ });
+const photos = (page: Page) => page.getByRole('button', { name: /^Photo (at|by)/ });
 const at = (minute: number) => ({ localTime: `2026-05-05T08:${10 + minute}:00` });
 
 /** The requests for data that `change` sets off, until the page has been quiet for two batches of events. */

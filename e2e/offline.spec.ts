@@ -177,6 +177,20 @@ test('trails that are no longer shared leave the device without being opened aga
     });
 });
 
+test('a saved album that was deleted meanwhile gives way to "not available"', async ({
+  open,
+  server,
+}) => {
+  const { ken, album } = await publishTrail(server);
+  const page = await open(await server.signUp('Mara'), `/albums/${album.id}`);
+  await expect.poll(async () => (await savedOn(page)).answers).toContain('"journey"');
+  await page.goto('about:blank');
+  await ken.delete(`/albums/${album.id}`);
+  await page.goto(`/albums/${album.id}`);
+  await expect(page.getByText(/not available/i)).toBeVisible();
+  await expect.poll(async () => (await savedOn(page)).answers).not.toContain(album.id);
+});
+
 test('signing out wipes what was saved', async ({ open, server }) => {
   const { photo } = await publishTrail(server);
   const page = await open(await server.signUp('Mara'));

@@ -94,6 +94,8 @@ export const persister = experimental_createQueryPersister({
   },
   prefix: '',
   maxAge: Infinity,
+  // Its own refetch leaves a failure uncaught: see `refreshRestored`.
+  refetchOnRestore: false,
   filters: { predicate: ({ queryKey }) => isSaved(queryKey) },
   serialize,
 });

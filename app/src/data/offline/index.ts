@@ -33,6 +33,13 @@ function saveSoon(query: Query) {
     setTimeout(() => void persister.persistQuery(query));
 }
 
+/** The persister ends a restore by setting the saved answer's time. */
+const refreshRestored = (query: Query) =>
+  void queryClient.refetchQueries(
+    { predicate: (each) => each === query, type: 'active', stale: true },
+    { cancelRefetch: false },
+  );
+
 function watchAnswers() {
   return queryClient.getQueryCache().subscribe((event) => {
     const query = event.query as Query;
@@ -42,6 +49,7 @@ function watchAnswers() {
     const { action } = event;
     if (action.type === 'success' && action.manual) saveSoon(query);
     if (action.type === 'setState' && action.state.data) saveSoon(query);
+    if (action.type === 'setState' && action.state.dataUpdatedAt) refreshRestored(query);
     if (action.type === 'error' && hasStatus(action.error, 404)) {
       // In this order: the saved answer says which other answers and pictures belong to its trail.
       const others = isInTrail(query.queryKey) ? forgetUnavailableTrails() : Promise.resolve();
