@@ -188,7 +188,9 @@ test('a saved album that was deleted meanwhile gives way to "not available"', as
   await ken.delete(`/albums/${album.id}`);
   await page.goto(`/albums/${album.id}`);
   await expect(page.getByText(/not available/i)).toBeVisible();
-  await expect.poll(async () => (await savedOn(page)).answers).not.toContain(album.id);
+  await expect
+    .poll(async () => (await savedOn(page)).answers)
+    .not.toContain(`["album","${album.id}"`);
 });
 
 test('signing out wipes what was saved', async ({ open, server }) => {

@@ -54,6 +54,7 @@ function watchAnswers() {
       // In this order: the saved answer says which other answers and pictures belong to its trail.
       const others = isInTrail(query.queryKey) ? forgetUnavailableTrails() : Promise.resolve();
       void others.then(() => removeAnswer(query));
+      void forgetPictures(photosIn(query));
       query.setState({ data: undefined });
     }
   });
