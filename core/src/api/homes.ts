@@ -3,9 +3,10 @@
 import * as z from 'zod';
 import { placeNameSchema } from '../journey/digest';
 import { packedJourneySchema } from '../journey/wire';
+import { limits } from '../limits';
 import { endpoint, pageOf } from './endpoint';
 import { idField, latField, lngField } from './fields';
-import { timeSchema } from './models';
+import { timeSchema, timeSources } from './models';
 
 /** A home, or a spot that may be one. Only its person ever gets it. */
 export const homeSchema = z.object({
@@ -48,6 +49,15 @@ export const telltaleStopSchema = z.object({
 });
 export type TelltaleStop = z.infer<typeof telltaleStopSchema>;
 
+const pickedSchema = z.object({
+  lat: latField,
+  lng: lngField,
+  /** Milliseconds since 1970. */
+  takenAt: z.int(),
+  utcOffsetMinutes: z.int(),
+  timeSource: z.enum(timeSources),
+});
+
 export const homesApi = {
   listHomes: endpoint({
     method: 'GET',
@@ -84,5 +94,22 @@ export const homesApi = {
     path: '/trails/:id/public-preview',
     summary: 'Your trail as strangers would see it, and the stops to check first. Changes nothing',
     response: z.object({ journey: packedJourneySchema, stops: z.array(telltaleStopSchema) }),
+  }),
+  previewPickedPlaces: endpoint({
+    method: 'POST',
+    path: '/me/public-preview',
+    summary:
+      'Which of these photos a new public trail would hide, in the same order. Stores nothing',
+    body: z.object({ photos: z.array(pickedSchema).max(limits.photosPerPreview) }),
+    response: z.object({
+      photos: z.array(
+        z.object({
+          placeHidden: z.boolean(),
+          /** Where it stands once hidden. */
+          town: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+          district: z.string().nullable(),
+        }),
+      ),
+    }),
   }),
 };

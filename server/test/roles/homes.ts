@@ -16,5 +16,6 @@ export const table: RoleTable = {
     expect: only('owner'),
     request: async (w) => ({ ...(await onHome(w)), body: { isHome: true } }),
   },
+  'POST /me/public-preview': { expect: anyMember, request: () => ({ body: { photos: [] } }) },
   'GET /trails/:id/public-preview': { expect: ownerOnly, request: (w) => ({ id: w.trail.id }) },
 };

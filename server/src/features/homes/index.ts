@@ -5,7 +5,6 @@ import { previewRoute } from './preview';
 import { homeRoutes } from './routes';
 import { handleFirstSearch } from './settle';
 
-export { hiddenIfOpen } from './finding';
 export { hideInTrail } from './hiding';
 export { settlePlaces } from './settle';
 export { shownColumns } from './shown';

@@ -4,6 +4,7 @@ import { homesApi, packJourney, telltaleStops } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
 import type { Feature } from '../../foundation/http';
 import { loadJourney } from '../journeys';
+import { hiddenIfOpen } from './finding';
 import { photosToHide } from './hiding';
 import { shownColumns } from './shown';
 
@@ -18,5 +19,15 @@ export const previewRoute: Feature = (route, ctx) => {
       return { ...photo, lat: shownLat, lng: shownLng, district: shownDistrict, placeHidden: true };
     });
     return { journey: packJourney(photos), stops: telltaleStops(photos, trail.ownerId) };
+  });
+
+  route(homesApi.previewPickedPlaces, allow.member, async ({ userId, body: { photos } }) => {
+    const hidden = await hiddenIfOpen(ctx.db, userId, photos);
+    return {
+      photos: photos.map((photo, index) => {
+        const { town, district } = ctx.places.name(photo);
+        return { placeHidden: hidden[index]!, town, district };
+      }),
+    };
   });
 };
