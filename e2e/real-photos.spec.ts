@@ -5,7 +5,7 @@ import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
-import { createLayers, expect, pickFiles, test } from './support';
+import { button, createLayers, expect, pickFiles, test } from './support';
 
 const root = process.env.PHOTO_SAMPLES!;
 const samples = readdirSync(root)
@@ -90,12 +90,13 @@ for (let start = 0; start < samples.length; start += BATCH) {
   });
 }
 
+const walk = samples.filter(({ file }) => file.startsWith('walk/'));
+
 test('a walk picked in shuffled order becomes a timeline and a route that outlast a restart', async ({
   server,
   open,
   openElsewhere,
 }) => {
-  const walk = samples.filter(({ file }) => file.startsWith('walk/'));
   test.skip(walk.length === 0, 'The samples have no walk/ folder');
   const times = walk.map(({ localTime }) => localTime.slice(11, 16)).sort();
   // Renamed too, since the queue works through a batch by name.
@@ -123,4 +124,39 @@ test('a walk picked in shuffled order becomes a timeline and a route that outlas
   await page.getByRole('button', { name: 'Map', exact: true }).click();
   await expect(page.locator('.map-route').first()).toBeVisible();
   await expect(page.getByText(/^No location/)).toBeHidden();
+});
+
+test('the walk goes from picked to published, with its first stop hidden', async ({
+  server,
+  open,
+  openElsewhere,
+}) => {
+  test.skip(walk.length === 0, 'The samples have no walk/ folder');
+  const [mara, sam] = await Promise.all(['Mara', 'Sam'].map(server.signUp));
+  const page = await open(mara, '/create');
+  await pickFiles(
+    button(page, /^From photos/),
+    walk.map(({ path }) => path),
+  );
+  await button(page, 'Who can see this trail: Private').click();
+  await page.getByRole('radio', { name: /^Public/ }).click();
+  await button(page, /^Hide: .*First stop/).click();
+  await button(page, 'Choose Public').click();
+  await button(page, 'Create trail and upload').click();
+  await expect(page.getByText('Anyone signed in can see this')).toBeVisible();
+  await expect.poll(async () => (await sam.all('/feed'))[0]?.photoCount).toBe(walk.length);
+
+  const [trail] = await sam.all('/feed');
+  const photos = await sam.all(`/trails/${trail.id}/photos`);
+  const inOrder = walk.toSorted((a, b) => a.localTime.localeCompare(b.localTime));
+  expect(photos[0].placeHidden).toBe(true);
+  expect(photos.some(({ placeHidden }) => !placeHidden)).toBe(true);
+  for (const [index, photo] of photos.entries()) {
+    if (photo.placeHidden) expect(photo.lat).not.toBeCloseTo(inOrder[index].lat, 5);
+    else checkPlace(photo, inOrder[index]);
+  }
+
+  const reader = await openElsewhere(sam);
+  await reader.getByRole('link', { name: /^Open .*Arezzo/ }).click();
+  await expect(reader.getByText(/Exact place hidden/).first()).toBeVisible();
 });

@@ -53,6 +53,7 @@ test('the whole app opens every screen, with its content and without a complaint
     EditProfile: ['Save'],
     ChangePassword: ['Save'],
     BlockedUsers: ['You have not blocked anyone'],
+    Homes: ['No homes yet'],
     Credits: ['GeoNames'],
     DeleteAccount: ['Delete my account'],
   };

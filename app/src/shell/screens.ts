@@ -9,6 +9,7 @@ import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { PlaceFeedScreen } from '../features/explore/PlaceFeedScreen';
 import { CreateScreen } from '../features/filing/CreateScreen';
 import { ProposalScreen } from '../features/filing/ProposalScreen';
+import { HomesScreen } from '../features/homes/HomesScreen';
 import { LayerFormScreen } from '../features/layers/LayerFormScreen';
 import { OrganiseScreen } from '../features/layers/OrganiseScreen';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
@@ -59,6 +60,7 @@ export const sharedScreens = {
   Settings: SettingsScreen,
   EditProfile: EditProfileScreen,
   ChangePassword: ChangePasswordScreen,
+  Homes: HomesScreen,
   BlockedUsers: BlockedUsersScreen,
   Credits: CreditsScreen,
   DeleteAccount: DeleteAccountScreen,

@@ -5,9 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDraft } from '../../components/forms/useDraft';
+import { useHomeQuestions } from '../../data/homes';
 import { useOutline } from '../../data/outline';
 import { usePhotoHints } from '../../data/photos';
 import { useAccount } from '../../services/api';
+import { HomeQuestionCard } from '../homes';
 import { cameraSubject, dismissalsOf } from './dismissals';
 import { HintBanner, type Hint } from './HintBanner';
 import { useCorrect } from './useCorrect';
@@ -21,6 +23,7 @@ type Dismissible = Hint & { subjects: string[] };
 function Hints({ trailId, scope }: Props & { trailId: string }) {
   const { t } = useTranslation();
   const { data } = usePhotoHints(trailId, scope);
+  const [question] = useHomeQuestions(trailId).data ?? [];
   const { open, element } = useCorrections(trailId);
   const { correct } = useCorrect(trailId);
   const [dismissed, setDismissed] = useState<string[]>();
@@ -57,7 +60,8 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
   const hint = hints.find(({ subjects }) => subjects.some((subject) => !seen.has(subject)));
   return (
     <>
-      {hint && (
+      {question && <HomeQuestionCard question={question} />}
+      {hint && !question && (
         <HintBanner
           {...hint}
           style={styles.banner}

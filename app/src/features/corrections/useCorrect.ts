@@ -28,7 +28,8 @@ const outcomes = {
   removePlace: { message: 'placeRemoved' },
   // Undoing it would show a place without asking.
   hidePlace: { message: 'placeHidden' },
-  revealPlace: { message: 'placeRevealed', undo: 'hidePlace' },
+  revealPlace: { message: 'placeRevealed', undo: 'undoReveal' },
+  undoReveal: { message: 'placeHidden' },
   undoTime: { message: 'undone' },
   undoPlace: { message: 'undone' },
 } as const satisfies Record<Action | 'matchClock', object>;

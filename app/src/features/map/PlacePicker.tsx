@@ -1,4 +1,4 @@
-// Chooses a position, by a town's name or by a tap on the map.
+// Chooses a position, by a town's name, a tap on the map, or pasted coordinates.
 
 import { placeKey, type LatLng, type Place } from '@travel-memory/core';
 import { useState } from 'react';
@@ -17,6 +17,7 @@ import { TOWN_ZOOM, WORLD } from './framing';
 import { MapFrame } from './MapFrame';
 import { plotOf } from './plot';
 import { createCursor } from './replay/useReplay';
+import { parsePosition, positionLabel } from './position';
 import { useCamera } from './useCamera';
 import { whereIs } from './words';
 
@@ -24,6 +25,8 @@ type Props = {
   visible: boolean;
   /** Where the map starts. */
   near?: LatLng | null;
+  /** A town is not close enough: picking one only takes the map there. */
+  exact?: boolean;
   onPick: (at: LatLng, place: Place | null) => void;
   onDismiss: () => void;
 };
@@ -31,7 +34,7 @@ type Props = {
 const NO_ROUTE = plotOf([]);
 const SHORTEST_SEARCH = 2;
 
-function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
+function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
   const { t } = useTranslation();
   const colors = useColors();
   const [start] = useState(
@@ -41,7 +44,8 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
   const [cursor] = useState(createCursor);
   const [text, setText] = useState('');
   const [choice, setChoice] = useState<{ at: LatLng; town?: Place }>();
-  const searching = text.trim().length >= SHORTEST_SEARCH;
+  const typed = parsePosition(text);
+  const searching = !typed && text.trim().length >= SHORTEST_SEARCH;
   const search = usePlaceSearch(searching ? text.trim() : '');
   const named = usePlaceNear(choice?.town ? undefined : choice?.at);
   const place = choice?.town ?? named.data?.place ?? null;
@@ -50,17 +54,25 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
   function choose({ lat, lng }: LatLng, town?: Place) {
     Keyboard.dismiss();
     setText('');
-    setChoice({ at: { lat, lng }, town });
-    cursor.setState({ at: { lat, lng } });
+    const at = exact && town ? null : { lat, lng };
+    setChoice(at ? { at, town } : undefined);
+    cursor.setState({ at });
     if (town) camera.steer.go({ centre: { lat, lng }, zoom: TOWN_ZOOM });
   }
 
-  const position = choice && `${choice.at.lat.toFixed(4)}, ${choice.at.lng.toFixed(4)}`;
+  function chooseTyped(at: LatLng) {
+    choose(at);
+    camera.steer.go({ centre: at, zoom: TOWN_ZOOM });
+  }
+
+  const position = choice && positionLabel(choice.at);
   const footer = (
     <>
       <View aria-live="polite" style={styles.choice}>
         <Text variant={choice ? 'titleSmall' : 'bodyMedium'} numberOfLines={2}>
-          {place ? placeLabel(place) : (position ?? t('map.picker.hint'))}
+          {place
+            ? placeLabel(place)
+            : (position ?? t(exact ? 'map.picker.exactHint' : 'map.picker.hint'))}
         </Text>
         {place && (
           <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
@@ -83,9 +95,10 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
         value={text}
         label={t('map.picker.search')}
         onChange={setText}
-        onSubmit={() =>
-          searching && !search.isPlaceholderData && towns?.[0] && choose(towns[0], towns[0])
-        }
+        onSubmit={() => {
+          if (typed) chooseTyped(typed);
+          else if (searching && !search.isPlaceholderData && towns?.[0]) choose(towns[0], towns[0]);
+        }}
         style={styles.search}
       />
       <View style={styles.fill}>
@@ -97,6 +110,14 @@ function Picker({ near, onPick, onDismiss }: Omit<Props, 'visible'>) {
           zoomButtons
           onPressGround={choose}
         />
+        {typed && (
+          <List.Item
+            role="button"
+            title={positionLabel(typed)}
+            style={[styles.results, { backgroundColor: colors.elevation.level1 }]}
+            onPress={() => chooseTyped(typed)}
+          />
+        )}
         {searching && (
           <ScrollView
             keyboardShouldPersistTaps="handled"

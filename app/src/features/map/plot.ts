@@ -3,7 +3,8 @@
 import { isLocated, routeBounds, routeLines } from '@travel-memory/core';
 import type { Bounds, JourneyPhoto, LatLng, RouteLine } from '@travel-memory/core';
 
-export type MapPhoto = JourneyPhoto & LatLng;
+/** The server has no picture of an `unsent` photo, so its pin is plain. */
+export type MapPhoto = JourneyPhoto & LatLng & { unsent?: boolean };
 
 export type Plot = {
   /** In capture order. */

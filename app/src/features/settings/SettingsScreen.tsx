@@ -32,6 +32,12 @@ export function SettingsScreen() {
         onPress={() => go.navigate('ChangePassword')}
       />
       <Row
+        icon="home-lock"
+        title={t('homes.title')}
+        description={t('homes.settingsHint')}
+        onPress={() => go.navigate('Homes')}
+      />
+      <Row
         icon="cancel"
         title={t('settings.blocked')}
         description={t('settings.blockedHint')}

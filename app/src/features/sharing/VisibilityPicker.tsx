@@ -1,24 +1,33 @@
 // Chooses who can see a trail: one of the four levels, and the people for the custom one.
 
 import { visibilities } from '@travel-memory/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { ChoiceRow } from '../../components/controls/ChoiceRow';
 import { useColors } from '../../theme';
+import { TrailReview } from '../homes';
 import { CustomList } from './CustomList';
 import { levelIcons, type Audience } from './levels';
 
 type Props = {
-  /** The trail, if it is saved already. */
-  trailId?: string;
   value: Audience;
   onChange: (value: Audience) => void;
+  /** The trail, if it is saved already. Public is chosen only once its owner has checked its map. */
+  trailId?: string;
 };
 
-export function VisibilityPicker({ value, onChange }: Props) {
+export function VisibilityPicker({ value, onChange, trailId }: Props) {
+  const [reviewing, setReviewing] = useState(false);
   const { t } = useTranslation();
   const colors = useColors();
+
+  function choose(visibility: Audience['visibility']) {
+    if (trailId && visibility === 'public' && value.visibility !== 'public') setReviewing(true);
+    else onChange({ ...value, visibility });
+  }
+
   return (
     <View style={styles.picker}>
       <View role="radiogroup" aria-label={t('sharing.whoCanSee')}>
@@ -29,8 +38,8 @@ export function VisibilityPicker({ value, onChange }: Props) {
             icon={levelIcons[visibility]}
             label={t(`sharing.levels.${visibility}`)}
             hint={t(`sharing.levelHints.${visibility}`)}
-            checked={visibility === value.visibility}
-            onPress={() => onChange({ ...value, visibility })}
+            checked={visibility === (reviewing ? 'public' : value.visibility)}
+            onPress={() => choose(visibility)}
           />
         ))}
       </View>
@@ -46,6 +55,17 @@ export function VisibilityPicker({ value, onChange }: Props) {
           {t('sharing.placesAreSeen')}
         </Text>
       </View>
+      {trailId && reviewing && (
+        <TrailReview
+          trailId={trailId}
+          confirmLabel={t('homes.review.choosePublic')}
+          onConfirm={() => {
+            setReviewing(false);
+            onChange({ ...value, visibility: 'public' });
+          }}
+          onDismiss={() => setReviewing(false)}
+        />
+      )}
     </View>
   );
 }

@@ -42,7 +42,11 @@ export function VisibilityScreen({ route }: ScreenProps<'Visibility'>) {
             {albums.some(({ editorIds }) => editorIds.length > 0) &&
               ` ${t('sharing.coEditorsAreTold')}`}
           </Text>
-          <VisibilityPicker value={chosen ?? audienceOf(trail)} onChange={setChosen} />
+          <VisibilityPicker
+            trailId={trail.id}
+            value={chosen ?? audienceOf(trail)}
+            onChange={setChosen}
+          />
         </Screen>
       )}
     </OwnerGate>

@@ -1,18 +1,26 @@
 // What the owner and the uploader can change about a stop.
 
-import { isLocated, mayEditPhoto, type Outline, type StoryStop } from '@travel-memory/core';
+import { isLocated, mayEditPhoto, metresBetween } from '@travel-memory/core';
+import type { JourneyPhoto, LatLng, Outline, StoryStop } from '@travel-memory/core';
+import { least } from 'd3-array';
 import { useCallback } from 'react';
 import type { MenuItem } from '../../components/controls/PopupMenu';
 import { t } from '../../i18n';
 import { useAccount } from '../../services/api';
 import { idsOf, useCorrect } from '../corrections';
+import { useMarkHome } from '../homes';
+
+/** A stop is wider than a house, and one stray fix should not decide where that is. */
+const midmost = (photos: JourneyPhoto[], centre: LatLng | null) =>
+  least(photos, (photo) => (centre && isLocated(photo) ? metresBetween(photo, centre) : 0))!;
 
 export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: string[]) => void) {
   const userId = useAccount().id;
   const { correct } = useCorrect(outline?.trail.id ?? '');
+  const { markByPhoto } = useMarkHome();
 
   return useCallback(
-    ({ photos, placeHidden }: StoryStop): MenuItem[] => {
+    ({ photos, centre, placeHidden }: StoryStop): MenuItem[] => {
       if (!outline) return [];
       const editable = photos.filter((photo) => mayEditPhoto(userId, outline.trail, photo));
       if (editable.length === 0) return [];
@@ -27,6 +35,11 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
           icon: placeHidden ? 'lock-open-variant-outline' : 'lock-outline',
           onPress: () => correct(idsOf(placed), { action }),
         },
+        {
+          label: t('homes.mark.menu'),
+          icon: 'home-outline',
+          onPress: () => markByPhoto(midmost(placed, centre).id),
+        },
       ];
       return [
         ...(placed.length > 0 ? privacy : []),
@@ -37,6 +50,6 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
         },
       ];
     },
-    [outline, userId, correct, onCorrect],
+    [outline, userId, correct, markByPhoto, onCorrect],
   );
 }

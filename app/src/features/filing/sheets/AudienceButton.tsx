@@ -1,29 +1,32 @@
-// Shows who will see the new trail, and opens the choice.
+// Shows who will see the new trail, and opens the choice. Public stands only once its map is checked.
 
-import type { ProposalPhoto } from '@travel-memory/core';
+import { isLocated } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { OutlinedButton } from '../../../components/controls/FilterButton';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { levelIcons, VisibilityPicker, type Audience } from '../../sharing';
+import { PickedReview, type PickedPhotos } from '../../homes';
+import { audienceOf, levelIcons, VisibilityPicker, type Audience } from '../../sharing';
+import { PhotoThumb } from '../thumbs';
 
-type Props = {
-  value: Audience;
-  onChange: (value: Audience) => void;
-  photos?: ProposalPhoto[];
-  /** The picked photos whose place is to be hidden from their upload on. */
-  hiddenIds?: string[];
-  onHiddenChange?: (hiddenIds: string[]) => void;
-};
+type Props = PickedPhotos & { value: Audience; onChange: (value: Audience) => void };
 
-export function AudienceButton({ value, onChange }: Props) {
+export function AudienceButton({ value, onChange, ...picked }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  const [beforePublic, setBeforePublic] = useState(audienceOf());
+  const [checkedIds, setCheckedIds] = useState(new Set<string>());
   const [title, level] = [t('sharing.whoCanSee'), t(`sharing.levels.${value.visibility}`)];
   const close = () => setOpen(false);
+  // Photos that are picked later bring the map back.
+  const reviewing =
+    value.visibility === 'public' &&
+    picked.photos.some((photo) => isLocated(photo) && !checkedIds.has(photo.id));
 
   function choose(next: Audience) {
+    if (value.visibility !== 'public') setBeforePublic(value);
+    setCheckedIds(new Set());
     onChange(next);
     if (next.visibility !== 'custom') close();
   }
@@ -37,7 +40,7 @@ export function AudienceButton({ value, onChange }: Props) {
         {level}
       </OutlinedButton>
       <Sheet
-        visible={open}
+        visible={open && !reviewing}
         title={title}
         onDismiss={close}
         footer={
@@ -49,6 +52,15 @@ export function AudienceButton({ value, onChange }: Props) {
         }>
         <VisibilityPicker value={value} onChange={choose} />
       </Sheet>
+      {reviewing && (
+        <PickedReview
+          {...picked}
+          picture={(id) => <PhotoThumb id={id} />}
+          confirmLabel={t('homes.review.choosePublic')}
+          onConfirm={() => setCheckedIds(new Set(picked.photos.map(({ id }) => id)))}
+          onDismiss={() => onChange(beforePublic)}
+        />
+      )}
     </>
   );
 }

@@ -41,7 +41,7 @@ export function pinMark({ first, count }: Pin, at: LatLng): L.Marker {
   const image = L.DomUtil.create('img', '', button);
   Object.assign(image, { alt: '', decoding: 'async', draggable: false });
   image.style.backgroundColor = first.color;
-  image.src = imageSource(photoPath(first.id, 'thumb')).uri;
+  if (!first.unsent) image.src = imageSource(photoPath(first.id, 'thumb')).uri;
 
   L.DomUtil.create('span', count > 1 ? 'map-count' : 'map-time', button).textContent =
     count > 1 ? pinCount(count) : formatTime(first.takenAt, first.utcOffsetMinutes);

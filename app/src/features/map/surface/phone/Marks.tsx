@@ -28,13 +28,17 @@ export function PinMark({ photo, count, onDisplay }: Props) {
     <View collapsable={false} style={PIN_BOX}>
       <View style={[styles.tip, { backgroundColor: frame }]} />
       <View style={[styles.frame, { backgroundColor: frame }]}>
-        <Picture
-          path={photoPath(photo.id, 'thumb')}
-          color={photo.color}
-          transition={0}
-          onDisplay={onDisplay}
-          style={styles.picture}
-        />
+        {photo.unsent ? (
+          <View style={[styles.picture, { backgroundColor: photo.color }]} />
+        ) : (
+          <Picture
+            path={photoPath(photo.id, 'thumb')}
+            color={photo.color}
+            transition={0}
+            onDisplay={onDisplay}
+            style={styles.picture}
+          />
+        )}
       </View>
       {count > 1 && (
         <View style={[styles.badge, styles.count, badge]}>
