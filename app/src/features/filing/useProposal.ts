@@ -1,6 +1,5 @@
 // Everything that the proposal screen shows: the held photos, placed and arranged as last edited.
 
-import { useQuery } from '@tanstack/react-query';
 import {
   arrangePhotos,
   byDateKnown,
@@ -13,6 +12,7 @@ import { toast } from '../../services/notices';
 import { usePlacedPhotos } from '../../data/filing';
 import { journeyQuery } from '../../data/journey';
 import { outlineQuery } from '../../data/outline';
+import { useRead } from '../../data/read';
 import { t } from '../../i18n';
 import { hasStatus, useAccount } from '../../services/api';
 import { audienceOf, type Audience } from '../sharing';
@@ -25,8 +25,8 @@ import { vocabulary } from './words';
 function useTarget(trailId?: string, subTrailId?: string) {
   const { id: userId } = useAccount();
   const scope = { kind: 'trail', id: trailId ?? '' } as const;
-  const outline = useQuery({ ...outlineQuery(scope), enabled: !!trailId });
-  const journey = useQuery({ ...journeyQuery(scope), enabled: !!trailId });
+  const outline = useRead({ ...outlineQuery(scope), enabled: !!trailId });
+  const journey = useRead({ ...journeyQuery(scope), enabled: !!trailId });
   const target = useMemo(() => {
     if (!trailId) return NEW_TRAIL;
     return outline.data && journey.data && targetIn(outline.data, userId, subTrailId, journey.data);

@@ -1,6 +1,6 @@
 // The user's picture, which is saved when picked, and their name, handle and bio.
 
-import { accountsApi, limits, profileEditSchema, settingsApi } from '@travel-memory/core';
+import { limits, profileEditSchema, settingsApi } from '@travel-memory/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,22 +11,12 @@ import { Screen } from '../../components/frame/Screen';
 import { RestoredNotice } from '../../components/forms/RestoredNotice';
 import { TextField } from '../../components/forms/TextField';
 import { useForm } from '../../components/forms/useForm';
-import { showAccount, useSetAvatar } from '../../data/account';
+import { refreshAccount, showAccount, useSetAvatar } from '../../data/account';
 import { requireOnline } from '../../data/action';
 import { useGo } from '../../navigation/routes';
-import { call, setAccount, useAccount } from '../../services/api';
+import { call, useAccount } from '../../services/api';
 import { pickPicture } from '../uploads';
 import { SubmitButton } from './SubmitButton';
-
-/** The session's copy may be older than a change made on another device. Offline, it has to do. */
-function useFreshAccount() {
-  useEffect(() => {
-    const stop = new AbortController();
-    call(accountsApi.me, {}, { signal: stop.signal }).then(setAccount, () => undefined);
-    return () => stop.abort();
-  }, []);
-  return useAccount();
-}
 
 function AvatarEditor() {
   const { t } = useTranslation();
@@ -54,7 +44,9 @@ function AvatarEditor() {
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const go = useGo();
-  const { displayName, handle, bio } = useFreshAccount();
+  const { displayName, handle, bio } = useAccount();
+  // The session's copy may be older than a change made on another device.
+  useEffect(() => void refreshAccount(), []);
   const form = useForm({
     schema: profileEditSchema,
     initialValues: { displayName, handle, bio },
