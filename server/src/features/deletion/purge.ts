@@ -8,7 +8,7 @@ import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
 import { eraseNotifications } from '../../foundation/live';
 import { removeTrail } from '../layers';
-import { keepHomesHidden, removePhotos } from '../photos';
+import { removePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { applyWithholding, claimTrail, holdWithTrails } from '../../foundation/summaries';
 
@@ -23,9 +23,7 @@ async function withdrawPhotos(ctx: Context, tx: Tx, trailId: string, uploaderId:
     .selectFrom('photos')
     .select('id')
     .where((eb) => eb.and({ trailId, uploaderId }));
-  const trail = await claimTrail(tx, trailId);
-  if (!trail) return;
-  await keepHomesHidden(ctx, tx, trail, uploaderId);
+  if (!(await claimTrail(tx, trailId))) return;
   for (const table of ['trails', 'subTrails', 'albums'] as const)
     await tx
       .updateTable(table)

@@ -11,8 +11,6 @@ import { uploadRoute } from './upload';
 
 export { setCameraClock } from './clocks';
 export { changePhotos } from './change';
-/** Does nothing now, and goes with its last caller. */
-export const keepHomesHidden: (...callers: unknown[]) => Promise<void> = async () => {};
 export { previewTimes, type Origin } from './recorded';
 export { removePhotos } from './removal';
 
