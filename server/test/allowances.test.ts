@@ -3,7 +3,7 @@
 import { allowances } from '@travel-memory/core';
 import { expect, test } from 'vitest';
 import { chunksOf } from '../src/foundation/db';
-import { createLayers } from './support';
+import { createLayers, uploadForm, uploadPhoto } from './support';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
@@ -69,4 +69,17 @@ test('invites that wait for an answer', async () => {
   expect(await invite(jo)).toMatchObject(refused('At most 2,000 of your invites'));
   await ken.post(`/invites/${id}/accept`);
   expect((await invite(jo)).status).toBe(200);
+});
+
+test('photos in a trail', async () => {
+  const mara = await server.signUp();
+  const { trail, album } = await createLayers(mara);
+  const holding = (photoCount: number) =>
+    db.updateTable('trails').set({ photoCount }).where('id', '=', trail.id).execute();
+  await holding(allowances.photos.most - 1);
+  await uploadPhoto(mara, album.id);
+  await holding(allowances.photos.most);
+  expect(await mara.send('POST', `/albums/${album.id}/photos`, await uploadForm())).toMatchObject(
+    refused('at most 100,000 photos'),
+  );
 });
