@@ -83,3 +83,16 @@ test('photos in a trail', async () => {
     refused('at most 100,000 photos'),
   );
 });
+
+test('camera clocks, where setting one again needs no room', async () => {
+  const mara = await server.signUp();
+  const { trail } = await createLayers(mara);
+  const set = (...cameras: number[]) =>
+    mara.send('POST', `/trails/${trail.id}/camera-clocks`, {
+      clocks: cameras.map((n) => ({ camera: `Camera ${n}`, aheadOfUtc: 0, utcOffsetMinutes: 0 })),
+    });
+  const { most } = allowances.cameraClocks;
+  for (const cameras of [...chunksOf([...Array(most).keys()], 50), [0]])
+    expect((await set(...cameras)).status).toBe(204);
+  expect(await set(most)).toMatchObject(refused('at most 100 cameras'));
+});
