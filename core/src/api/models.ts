@@ -142,6 +142,9 @@ export const photoSchema = z.object({
   country: z.string().nullable(),
   /** Everyone but the uploader gets the centre of the town in place of the position. */
   placeHidden: z.boolean(),
+  placeStale: z.boolean().describe('The position is an old GPS fix: a pin, but not on the route'),
+  stopName: z.string().nullable().describe('Null while the place is hidden'),
+  starred: z.boolean(),
   camera: z.string().nullable(),
   caption: z.string(),
   status: z.enum(['uploading', 'ready', 'failed']),

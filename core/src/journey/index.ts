@@ -6,6 +6,7 @@ export * from './homes';
 export * from './photo';
 export * from './runs';
 export * from './spots';
+export * from './stacks';
 export * from './stops';
 export * from './story';
 export * from './telltale';

@@ -28,9 +28,12 @@ export function photoView(photo: Row<'photos'>, viewerId: string): Photo {
     region: photo.region,
     country: photo.country,
     placeHidden: photo.placeHidden === 1,
+    placeStale: photo.placeStale === 1,
+    stopName: photo.placeHidden ? null : photo.stopName,
+    starred: photo.starred === 1,
     camera: photo.camera,
     caption: photo.caption,
-    status: 'ready',
+    status: photo.uploading ? 'uploading' : 'ready',
     createdAt: isoTime(photo.createdAt),
   };
 }

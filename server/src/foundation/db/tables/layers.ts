@@ -28,6 +28,8 @@ export type LayerColumns = Summary & {
   /** The owner's choice of cover: one of the layer's photos, or a picture, which wins. */
   pickedPhotoId: string | null;
   pictureId: string | null;
+  /** The automatic cover that the proposal showed. It gives way to those, and to a star. */
+  proposedPhotoId: string | null;
   createdAt: number;
 };
 

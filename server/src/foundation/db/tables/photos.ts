@@ -36,8 +36,13 @@ export type PhotoTables = {
       sha256: string | null;
       width: number;
       height: number;
-      /** The highest becomes the automatic cover. */
+      /** The highest becomes the automatic cover, unless another photo is starred. */
       coverScore: number;
+      starred: Generated<number>;
+      /** Differs little between near-identical shots. Null until the photo has today's score. */
+      likeness: string | null;
+      /** 1 while only the thumbnail has arrived. */
+      uploading: Generated<number>;
       takenAt: number;
       utcOffsetMinutes: number;
       timeSource: TimeSource;
@@ -47,6 +52,9 @@ export type PhotoTables = {
       fileDate: string | null;
       deviceZone: string | null;
       nameTime: string | null;
+      /** The camera's own clock less its offset tag, and the GPS stamp. No correction moves them. */
+      cameraAt: number | null;
+      gpsAt: number | null;
       /** A JSON list of readings. The last is in force. */
       timeCorrections: string | null;
       lat: number | null;
@@ -69,6 +77,11 @@ export type PhotoTables = {
       placeBlanked: Generated<number>;
       /** 1 while the name of the place could not be looked up. */
       placePending: Generated<number>;
+      /** 1 if the position is a stale fix. Never while the uploader has confirmed it. */
+      placeStale: Generated<number>;
+      placeConfirmed: Generated<number>;
+      /** What someone called the photo's stop. It is as secret as the position. */
+      stopName: string | null;
       /** A JSON list of the places that corrections replaced, the camera's own first. */
       earlierPlaces: string | null;
       camera: string | null;
