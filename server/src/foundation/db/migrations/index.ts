@@ -15,12 +15,13 @@ import { districts } from './0012-districts';
 import { knownDates } from './0013-known-dates';
 import { withheld } from './0014-withheld';
 import { commentNotices } from './0015-comment-notices';
+import { storedHomes } from './0015-homes';
 import { unseenBlocks } from './0015-unseen-blocks';
 import { writeKeys } from './0016-write-keys';
 import { cancellations } from './0017-cancellations';
 import { nearPlaces } from './0018-near-places';
 import { clockSteps } from './0020-clock-steps';
-import { storedHomes } from './0015-homes';
+import { looks } from './0021-looks';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, Migration> = {
   '0017-cancellations': cancellations,
   '0018-near-places': nearPlaces,
   '0020-clock-steps': clockSteps,
+  '0021-looks': looks,
 };
