@@ -1,6 +1,7 @@
 export { diskStore, syncFolder } from './disk';
 export {
   allKeysOf,
+  awaitsImage,
   cardKeyOf,
   fileOwners,
   requiredKeysOf,
