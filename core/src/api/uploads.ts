@@ -7,12 +7,16 @@ import { clientIdField, textField } from './fields';
 
 export type LayerKind = Scope['kind'];
 
+const layerKindsField = z.array(z.enum(scopeKinds)).max(scopeKinds.length);
+
 /** What the device read from the original. A date or position that makes no sense counts as absent. */
 export const uploadMetaSchema = z.object({
   clientId: clientIdField,
   /** The camera's clock, like `2026-05-05T08:10:00.250`. */
   localTime: z.string().max(64).nullish(),
   offsetMinutes: z.number().nullish(),
+  /** The GPS stamp, an instant. */
+  gpsTime: z.string().max(64).nullish(),
   fileDate: z.string().max(64).nullish(),
   deviceZone: z.string().max(64).nullish(),
   lat: z.number().nullish(),
@@ -30,7 +34,9 @@ export const uploadMetaSchema = z.object({
   /** The exact place is hidden from the start, as by `hidePlace`. */
   hidePlace: z.boolean().nullish(),
   /** Makes the owner's photo the cover of these layers around it, where none has been chosen. */
-  coverOf: z.array(z.enum(scopeKinds)).max(scopeKinds.length).nullish(),
+  coverOf: layerKindsField.nullish(),
+  /** The same for a cover that a proposal chose by itself. It stays automatic. */
+  proposedCoverOf: layerKindsField.nullish(),
 });
 export type UploadMeta = z.infer<typeof uploadMetaSchema>;
 
