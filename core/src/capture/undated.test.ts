@@ -42,3 +42,13 @@ test('never spills into the next day', () => {
     '05-05T23:59:59',
   ]);
 });
+
+test("an album of undated photos takes a day of the trip, so the trip's dates stay", () => {
+  const ends = [at('2026-05-04T09:00'), at('2026-05-09T22:30')];
+  const dayOf = (arrived: string) => dates([at(arrived)], [], 'album', ends)[0]?.slice(0, 5);
+  expect(['2027-04-01T08:00', '2026-05-06T08:00', '2020-01-01T08:00'].map(dayOf)).toEqual([
+    '05-09',
+    '05-06',
+    '05-04',
+  ]);
+});

@@ -19,11 +19,13 @@ function busiestDay(photos: readonly Timed[]): number | undefined {
 /**
  * Local clock times for one album's undated photos, given in timeline order; null where there is
  * nothing to go by. With only a day known, they follow that day's last dated photo, in their order.
+ * `tripEnds` are the trail's first and last dated photos, if it has any.
  */
 export function datesForUndated(
   undated: readonly Undated[],
   dated: readonly Timed[],
   from: 'names' | 'album',
+  tripEnds: readonly Timed[] = [],
 ): (number | null)[] {
   const lastOnDay = new Map<number, number>();
   for (const photo of dated) {
@@ -37,8 +39,13 @@ export function datesForUndated(
     return Math.min(next, (day + 1) * DAY - 1);
   }
 
-  // With no dated photo, the first to be received is the nearest to the event.
-  const albumDay = busiestDay(dated) ?? busiestDay(undated.slice(0, 1));
+  // With no dated photo, the first to be received is the nearest to the event, within the trip.
+  function arrivalDay() {
+    const day = busiestDay(undated.slice(0, 1));
+    const [first, last = first] = tripEnds.map(localDayOf);
+    return day === undefined ? day : Math.min(Math.max(day, first ?? day), last ?? day);
+  }
+  const albumDay = busiestDay(dated) ?? arrivalDay();
   return undated.map(({ nameTime }) => {
     if (from === 'album') return albumDay === undefined ? null : nextOn(albumDay);
     const clock = parseClock(nameTime);

@@ -31,11 +31,24 @@ type Request = {
   step: number;
 };
 
+async function tripEnds(tx: Tx, trailId: string) {
+  const trail = await tx
+    .selectFrom('trails')
+    .select(['knownStartAt', 'knownStartOffsetMinutes', 'knownEndAt', 'knownEndOffsetMinutes'])
+    .where('id', '=', trailId)
+    .executeTakeFirstOrThrow();
+  return (['knownStart', 'knownEnd'] as const).flatMap((end) => {
+    const takenAt = trail[`${end}At`];
+    return takenAt === null ? [] : { takenAt, utcOffsetMinutes: trail[`${end}OffsetMinutes`] ?? 0 };
+  });
+}
+
 async function clocksForUndated(tx: Tx, photos: Photo[], from: 'names' | 'album') {
   const guessed = photos
     .filter(isTimeGuessed)
     .sort((a, b) => a.takenAt - b.takenAt || a.createdAt - b.createdAt);
   const clocks = new Map<string, number | null | undefined>();
+  const ends = guessed[0] ? await tripEnds(tx, guessed[0].trailId) : [];
   for (const albumId of new Set(guessed.map((photo) => photo.albumId))) {
     const undated = guessed.filter((photo) => photo.albumId === albumId);
     const dated = await tx
@@ -45,7 +58,7 @@ async function clocksForUndated(tx: Tx, photos: Photo[], from: 'names' | 'album'
       .where('withheld', '=', 0)
       .where('timeSource', 'in', ['exif', 'manual'])
       .execute();
-    const dates = datesForUndated(undated, dated, from);
+    const dates = datesForUndated(undated, dated, from, ends);
     undated.forEach(({ id }, index) => clocks.set(id, dates[index]));
   }
   return clocks;
