@@ -1,6 +1,12 @@
 // Reads trails' photos as anyone may see them. No true position of a hidden photo is ever read.
 
-import type { JourneyPhoto, PlaceName } from '@travel-memory/core';
+import {
+  gradeOf,
+  markStacks,
+  markStale,
+  type JourneyPhoto,
+  type PlaceName,
+} from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import { readBulk, type Row } from '../../foundation/db';
 
@@ -26,6 +32,12 @@ const COLUMNS = [
   'height',
   'color',
   'caption',
+  'coverScore',
+  'likeness',
+  'starred',
+  'uploading',
+  'stopName',
+  'placeStale',
 ] as const;
 
 type PhotoRow = Pick<Row<'photos'>, (typeof COLUMNS)[number]>;
@@ -56,7 +68,7 @@ export function toJourney(rows: PhotoRow[]): JourneyPhoto[] {
     return place ?? null;
   };
 
-  return rows.map((row) => ({
+  const photos = rows.map((row): JourneyPhoto => ({
     id: row.id,
     albumId: row.albumId,
     uploaderId: row.uploaderId,
@@ -72,5 +84,13 @@ export function toJourney(rows: PhotoRow[]): JourneyPhoto[] {
     height: row.height,
     color: row.color,
     caption: row.caption,
+    grade: gradeOf(row.coverScore),
+    starred: row.starred === 1,
+    uploading: row.uploading === 1,
+    stopName: row.placeHidden ? undefined : (row.stopName ?? undefined),
+    stackId: undefined,
   }));
+  rows.forEach((row, index) => row.placeStale && markStale(photos[index]!));
+  markStacks(photos, (index) => rows[index]!.likeness);
+  return photos;
 }
