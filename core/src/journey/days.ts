@@ -34,9 +34,12 @@ export function daySpanOf(photos: readonly Timed[]): { firstDay: number; days: n
   return { firstDay, days: Math.max(0, lastDay - firstDay + 1) };
 }
 
-/** Takes photos in capture order, and keeps that order. */
-export function daysOf<P extends Timed>(photos: readonly P[]): Day<P>[] {
-  const { firstDay, days } = daySpanOf(photos);
+/** Takes photos in capture order, and keeps that order. Only `counted` decides which is day 1. */
+export function daysOf<P extends Timed>(
+  photos: readonly P[],
+  counted: readonly Timed[] = photos,
+): Day<P>[] {
+  const { firstDay, days } = daySpanOf(counted);
   return runsOf(photos, (photo, run) => localDayOf(photo) !== localDayOf(run.last)).map((run) => {
     const day = localDayOf(run.first);
     const number = day - firstDay + 1;

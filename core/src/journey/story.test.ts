@@ -6,7 +6,7 @@ import { daysOf } from './days';
 import { isTimeGuessed } from './photo';
 import { storyOf } from './story';
 
-const stopsIn = (photos) => storyOf(photos).flatMap((day) => day.stops);
+const stopsIn = (photos) => storyOf(photos).flatMap((day) => day.entries);
 
 describe('days', () => {
   test('are the dates on the clock where each photo was taken', () => {
@@ -70,6 +70,20 @@ describe('a story', () => {
       }),
       seeded,
     );
+  });
+
+  test('places inserts by their time, on days of their own if need be, and counts days by photos', () => {
+    const note = (time: string) => ({ ...photoAt(time), kind: 'note', authorId: 'owner' }) as const;
+    const story = storyOf(
+      ['05T09:00', '05T09:30', '07T09:00'].map((time) => photoAt(`2026-05-${time}Z`)),
+      ['06T20:00', '05T09:00', '05T08:00', '01T12:00'].map((time) => note(`2026-05-${time}Z`)),
+    );
+    expect(story.map((day) => [day.number, day.entries.map(({ kind }) => kind)])).toEqual([
+      [null, ['note']],
+      [1, ['note', 'stop', 'note']],
+      [2, ['note']],
+      [3, ['stop']],
+    ]);
   });
 
   test('names a stop after the district with most of its photos in its town', () => {

@@ -5,7 +5,14 @@ import { isTimeGuessed, type JourneyPhoto, type PlaceName } from './photo';
 import { runsOf } from './runs';
 import { legBetween, stopsOf, type Leg, type Stop } from './stops';
 
+/** A point in an album's time. A photo is one. */
+export type Moment = Pick<JourneyPhoto, 'id' | 'albumId' | 'takenAt' | 'utcOffsetMinutes'>;
+
+/** What stands between the photos by its time. It adds nothing to the dates or the route. */
+export type Insert = Moment & { kind: 'note' | 'track'; authorId: string };
+
 export type StoryStop = Stop<JourneyPhoto> & {
+  kind: 'stop';
   place: PlaceName | null;
   /** The one with most of its photos. */
   district: string | null;
@@ -18,11 +25,24 @@ export type StoryStop = Stop<JourneyPhoto> & {
   clockChangeMinutes: number;
 };
 
-export type StoryDay = Day<JourneyPhoto> & {
-  stops: StoryStop[];
-  /** Whole days without a photo since the day before. */
+export type Entry<I extends Insert = Insert> = StoryStop | I;
+
+export type StoryDay<I extends Insert = Insert> = Pick<Day<Moment>, 'date' | 'number' | 'first'> & {
+  /** Empty on a day with inserts alone. */
+  photos: JourneyPhoto[];
+  /** In order. An insert follows the stop during which it falls. */
+  entries: Entry<I>[];
+  /** Whole days with nothing to tell since the day before. */
   daysSkipped: number;
 };
+
+export const hasPhotos = (entry: Entry): entry is StoryStop => 'photos' in entry;
+
+export const startOf = (entry: Entry): Moment => (hasPhotos(entry) ? entry.first : entry);
+
+/** `main` is in order already, and goes first among equals. */
+const interleave = <T>(main: readonly T[], others: readonly T[], timeOf: (item: T) => number) =>
+  others.length === 0 ? main : [...main, ...others].sort((a, b) => timeOf(a) - timeOf(b));
 
 /** Whether one card could not tell the truth about both photos. */
 function differ(a: JourneyPhoto, b: JourneyPhoto): boolean {
@@ -56,7 +76,10 @@ function albumOpeners(photos: readonly JourneyPhoto[]): Set<JourneyPhoto> {
  * Stops are cut further at midnight, and where an album begins, so that each heading stands at its
  * own photos. Albums that overlap in time share their stops from then on.
  */
-export function storyOf(photos: readonly JourneyPhoto[]): StoryDay[] {
+export function storyOf<I extends Insert = never>(
+  photos: readonly JourneyPhoto[],
+  inserts: readonly I[] = [],
+): StoryDay<I>[] {
   const openers = albumOpeners(photos);
   let previous: Stop<JourneyPhoto> | undefined;
   let knownOffset: number | undefined;
@@ -72,6 +95,7 @@ export function storyOf(photos: readonly JourneyPhoto[]): StoryDay[] {
     previous = stop;
     const place = stop.photos.find((photo) => photo.place)?.place ?? null;
     return {
+      kind: 'stop',
       photos: stop.photos,
       first,
       last: stop.last,
@@ -85,14 +109,27 @@ export function storyOf(photos: readonly JourneyPhoto[]): StoryDay[] {
     };
   };
 
-  return daysOf(photos).map((day, index, days) => {
+  const isInsert = (item: JourneyPhoto | I): item is I => 'kind' in item;
+  const moments = interleave<JourneyPhoto | I>(photos, inserts, ({ takenAt }) => takenAt);
+  return daysOf(moments, photos).map((day, index, days) => {
     const dayBefore = days[index - 1] ?? day;
+    const taken = day.photos.filter((item): item is JourneyPhoto => !isInsert(item));
+    const stops = runsOf(taken, (photo, run) => openers.has(photo) || differ(photo, run.last))
+      .flatMap((run) => stopsOf(run.photos))
+      .map(tell);
     return {
-      ...day,
+      date: day.date,
+      number: day.number,
+      first: day.first,
+      photos: taken,
       daysSkipped: Math.max(0, localDayOf(day.first) - localDayOf(dayBefore.first) - 1),
-      stops: runsOf(day.photos, (photo, run) => openers.has(photo) || differ(photo, run.last))
-        .flatMap((run) => stopsOf(run.photos))
-        .map(tell),
+      entries: [
+        ...interleave<Entry<I>>(
+          stops,
+          day.photos.filter(isInsert),
+          (entry) => startOf(entry).takenAt,
+        ),
+      ],
     };
   });
 }

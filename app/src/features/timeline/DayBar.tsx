@@ -1,6 +1,6 @@
 // The heading that sticks to the top: the day being read, a way to any other, and the map.
 
-import type { Outline, StoryDay } from '@travel-memory/core';
+import { startOf, type Outline, type StoryDay } from '@travel-memory/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ export function DayBar({ story, outline, position, onPickDay, onTop, onMap }: Pr
   const colors = useColors();
   const [picking, setPicking] = useState(false);
   const dayIndex = useStore(position, ({ row }) => row?.dayIndex ?? -1);
-  const albumId = useStore(position, ({ row }) => row?.stop.first.albumId ?? '');
+  const albumId = useStore(position, ({ row }) => (row ? startOf(row.entry).albumId : ''));
   const layers = useMemo(() => layersByAlbum(outline), [outline]);
   const day = story[dayIndex];
   if (!day) return null;

@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { StoryDay } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { joined } from '../../services/format';
 import { Picture } from '../../components/pictures/Picture';
 import { photoPath } from '../../data/pictures';
@@ -28,7 +28,10 @@ export function DayPicker({ visible, story, current, onPick, onDismiss }: Props)
   const { t } = useTranslation();
   const colors = useColors();
   const detailOf = (day: StoryDay) =>
-    joined([t('common.photos', { count: day.photos.length }), placesOn(day)]);
+    joined([
+      day.photos.length > 0 && t('common.photos', { count: day.photos.length }),
+      placesOn(day),
+    ]);
   return (
     <Sheet tall visible={visible} title={t('timeline.jumpToDay')} onDismiss={onDismiss}>
       <FlashList
@@ -41,11 +44,17 @@ export function DayPicker({ visible, story, current, onPick, onDismiss }: Props)
             aria-current={index === current}
             onPress={() => onPick(index)}
             style={[styles.row, index === current && { backgroundColor: colors.stop }]}>
-            <Picture
-              path={photoPath(day.first.id, 'thumb')}
-              color={day.first.color}
-              style={styles.thumb}
-            />
+            {day.photos[0] ? (
+              <Picture
+                path={photoPath(day.photos[0].id, 'thumb')}
+                color={day.photos[0].color}
+                style={styles.thumb}
+              />
+            ) : (
+              <View style={[styles.thumb, { backgroundColor: colors.stop }]}>
+                <Icon source="text" size={24} color={colors.primary} />
+              </View>
+            )}
             <View style={styles.texts}>
               <Text variant="titleSmall">{dayLabel(day)}</Text>
               <Text
@@ -70,6 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: 16,
   },
-  thumb: { width: 48, height: 48, borderRadius: 8 },
+  thumb: { width: 48, height: 48, borderRadius: 8, alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1 },
 });

@@ -1,7 +1,14 @@
 // A journey as a story to scroll through: days, stops and the legs between them.
 
 import { FlashList } from '@shopify/flash-list';
-import { storyOf, type JourneyPhoto, type Outline, type Scope } from '@travel-memory/core';
+import {
+  hasPhotos,
+  startOf,
+  storyOf,
+  type JourneyPhoto,
+  type Outline,
+  type Scope,
+} from '@travel-memory/core';
 import {
   useEffect,
   useImperativeHandle,
@@ -20,13 +27,13 @@ import { Passage } from './cards/Passage';
 import { StopCard, StopEnd, StopLine } from './cards/StopCard';
 import { DayBar } from './DayBar';
 import { CARD_MARGIN, CARD_PADDING, RowContext, type RowTools } from './rowContext';
-import { MOSAIC_TILES, rowsOf, type Row } from './rows';
+import { MOSAIC_TILES, rowsOf, type Row, type TimelineInsert } from './rows';
 import { Scrubber } from './Scrubber';
 import { usePosition } from './usePosition';
 import { useStopMenu } from './useStopMenu';
 
 export type TimelineControls = {
-  /** Goes to the photo itself, opening its stop if need be. */
+  /** Goes to the photo itself, opening its stop if need be. An insert's id works too. */
   showPhoto: (photoId: string) => void;
   /** Goes to the photo's stop. */
   follow: (photoId: string) => void;
@@ -39,6 +46,8 @@ type Props = {
   /** The header shows while these two are still loading. */
   outline?: Outline;
   photos?: JourneyPhoto[];
+  /** Keep the array the same between renders. */
+  inserts?: TimelineInsert[];
   header: ReactElement;
   /** Shown while there are no rows. */
   fallback: ReactElement;
@@ -61,21 +70,24 @@ function renderRow({ item: row }: { item: Row }) {
       return <Passage row={row} />;
     case 'chapter':
       return <Chapter row={row} />;
+    case 'insert':
+      return row.entry.card;
     case 'stop':
-      return <StopCard stop={row.stop} open={row.open} />;
+      return <StopCard stop={row.entry} open={row.open} />;
     case 'photos':
       return <StopLine photos={row.photos} />;
     case 'stopEnd':
-      return <StopEnd stop={row.stop} />;
+      return <StopEnd stop={row.entry} />;
   }
 }
 
 const keyOf = (row: Row) => row.key;
 /** A card is recycled for one with as many tiles. */
 const typeOf = (row: Row) =>
-  row.kind === 'stop' && !row.open ? Math.min(MOSAIC_TILES, row.stop.photos.length) : row.kind;
+  row.kind === 'stop' && !row.open ? Math.min(MOSAIC_TILES, row.entry.photos.length) : row.kind;
 
-export function Timeline({ ref, scope, width, outline, photos, header, fallback, ...on }: Props) {
+export function Timeline({ ref, scope, width, outline, photos, ...props }: Props) {
+  const { inserts, header, fallback, ...on } = props;
   const go = useGo();
   // A browser's scroll bar takes some of the width.
   const [gutter, setGutter] = useState(0);
@@ -83,7 +95,7 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
   const photosWidth = width - gutter - 2 * (CARD_MARGIN + CARD_PADDING);
   const columns = Math.max(3, Math.floor(photosWidth / LEAST_TILE_WIDTH));
 
-  const story = useMemo(() => storyOf(photos ?? []), [photos]);
+  const story = useMemo(() => storyOf(photos ?? [], inserts), [photos, inserts]);
   const rows = useMemo(
     () => (outline ? rowsOf(story, { scope, outline, opened, columns }) : []),
     [story, scope, outline, opened, columns],
@@ -99,7 +111,8 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
   }, [toPhoto]);
 
   const setOpen = useLatestCallback<RowTools['setOpen']>(({ first }, open) => {
-    if (!open && position.getState().row?.stop.first === first) destination.current = first.id;
+    const { row } = position.getState();
+    if (!open && row && startOf(row.entry) === first) destination.current = first.id;
     const others = [...opened].filter((id) => id !== first.id);
     setOpened(new Set(open ? [...others, first.id] : others));
   });
@@ -107,10 +120,11 @@ export function Timeline({ ref, scope, width, outline, photos, header, fallback,
   useImperativeHandle(ref, () => ({
     follow: toPhoto,
     showPhoto(photoId) {
-      const stop = rows.find(
-        (row) => row.kind === 'stop' && row.stop.photos.some(({ id }) => id === photoId),
-      )?.stop;
-      if (!stop) return;
+      const stop = story
+        .flatMap((day) => day.entries)
+        .filter(hasPhotos)
+        .find((entry) => entry.photos.some(({ id }) => id === photoId));
+      if (!stop) return toPhoto(photoId);
       destination.current = photoId;
       setOpen(stop, stop.first.id !== photoId || opened.has(photoId));
     },

@@ -2,6 +2,7 @@
 
 import {
   DAY,
+  hasPhotos,
   isTimeGuessed,
   MINUTE,
   type JourneyPhoto,
@@ -39,7 +40,7 @@ export function dayLabel({ number, first: { takenAt, utcOffsetMinutes } }: Story
     : t('timeline.numberedDay', { number, date: formatDay(takenAt, utcOffsetMinutes) });
 }
 
-export const placesOn = (day: StoryDay) => placeLabels(day.stops).join(', ');
+export const placesOn = (day: StoryDay) => placeLabels(day.entries.filter(hasPhotos)).join(', ');
 
 export function timeLabel(photo: JourneyPhoto): string {
   const time = formatTime(photo.takenAt, photo.utcOffsetMinutes);
@@ -73,7 +74,7 @@ export function stopDetail({ place, district, placeHidden, first, photos }: Stor
 const daysInWords = (days: number) =>
   humanizeDuration(days * DAY, { units: days < 60 ? ['d'] : ['y', 'mo'], round: true });
 
-export function passageLabels({ stop: from, to, daysSkipped }: RowOf<'passage'>, units: Units) {
+export function passageLabels({ from, to, daysSkipped }: RowOf<'passage'>, units: Units) {
   const { leg, clockChangeMinutes: change, first } = to;
   const exact = leg?.metres && hasMoved(to) && formatDistance(leg.metres, units);
   // A hidden place stands at the centre of its town.

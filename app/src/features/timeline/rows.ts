@@ -2,9 +2,13 @@
 // at one party are drawn only as they come into view.
 
 import {
+  hasPhotos,
   runsOf,
+  startOf,
   STOP_RADIUS_METRES,
   type Album,
+  type Entry,
+  type Insert,
   type JourneyPhoto,
   type Outline,
   type Scope,
@@ -12,14 +16,19 @@ import {
   type StoryStop,
   type SubTrail,
 } from '@travel-memory/core';
+import type { ReactElement } from 'react';
 
-export type Row = { key: string; dayIndex: number; stop: StoryStop } & (
+/** Another feature's entry, which brings its own card. */
+export type TimelineInsert = Insert & { card: ReactElement };
+
+export type Row = { key: string; dayIndex: number; entry: Entry } & (
   | { kind: 'day'; day: StoryDay }
-  | { kind: 'passage'; to: StoryStop; daysSkipped: number }
+  | { kind: 'passage'; from: StoryStop; to: StoryStop; daysSkipped: number }
   | { kind: 'chapter'; subTrail?: SubTrail; album?: Album }
-  | { kind: 'stop'; open: boolean }
+  | { kind: 'insert'; entry: TimelineInsert }
+  | { kind: 'stop'; entry: StoryStop; open: boolean }
   | { kind: 'photos'; photos: JourneyPhoto[] }
-  | { kind: 'stopEnd' }
+  | { kind: 'stopEnd'; entry: StoryStop }
 );
 
 export type RowOf<Kind extends Row['kind']> = Extract<Row, { kind: Kind }>;
@@ -48,16 +57,26 @@ export function layersByAlbum({ albums, subTrails }: Outline) {
 const adds = (layer: Album | SubTrail, above: { title: string }) =>
   layer.title !== above.title || layer.description !== '';
 
-export function rowsOf(story: StoryDay[], { scope, outline, opened, columns }: Options): Row[] {
+export function rowsOf(
+  story: StoryDay<TimelineInsert>[],
+  { scope, outline, opened, columns }: Options,
+): Row[] {
   const layers = layersByAlbum(outline);
   const begun = new Set([scope.id]);
   const rows: Row[] = [];
   let previous: StoryStop | undefined;
 
   story.forEach((day, dayIndex) => {
-    for (const stop of day.stops) {
-      const { id, albumId } = stop.first;
-      const opensDay = stop === day.stops[0];
+    for (const entry of day.entries) {
+      const { id, albumId } = startOf(entry);
+      const opensDay = entry === day.entries[0];
+      const heading: Row = { kind: 'day', key: `day ${id}`, dayIndex, entry, day };
+      if (!hasPhotos(entry)) {
+        if (opensDay) rows.push(heading);
+        rows.push({ kind: 'insert', key: id, dayIndex, entry });
+        continue;
+      }
+      const stop = entry;
       const daysSkipped = opensDay ? day.daysSkipped : 0;
 
       // A night in the same place needs no more than the next day's heading.
@@ -67,12 +86,13 @@ export function rowsOf(story: StoryDay[], { scope, outline, opened, columns }: O
           kind: 'passage',
           key: `to ${id}`,
           dayIndex: opensDay ? dayIndex - 1 : dayIndex,
-          stop: previous ?? stop,
+          entry: previous ?? stop,
+          from: previous ?? stop,
           to: stop,
           daysSkipped,
         });
       }
-      if (opensDay) rows.push({ kind: 'day', key: `day ${id}`, dayIndex, stop, day });
+      if (opensDay) rows.push(heading);
 
       const { album, subTrail } = (stop.opensAlbum && layers.get(albumId)) || {};
       if (album && subTrail) {
@@ -82,16 +102,16 @@ export function rowsOf(story: StoryDay[], { scope, outline, opened, columns }: O
         };
         begun.add(subTrail.id);
         if (named.subTrail || named.album)
-          rows.push({ kind: 'chapter', key: album.id, dayIndex, stop, ...named });
+          rows.push({ kind: 'chapter', key: album.id, dayIndex, entry, ...named });
       }
 
       const open = opened.has(id) && stop.photos.length > MOSAIC_TILES;
-      rows.push({ kind: 'stop', key: id, dayIndex, stop, open });
+      rows.push({ kind: 'stop', key: id, dayIndex, entry, open });
       if (open) {
         for (const { first, photos } of linesOf(stop.photos, columns)) {
-          rows.push({ kind: 'photos', key: `from ${first.id}`, dayIndex, stop, photos });
+          rows.push({ kind: 'photos', key: `from ${first.id}`, dayIndex, entry, photos });
         }
-        rows.push({ kind: 'stopEnd', key: `end ${id}`, dayIndex, stop });
+        rows.push({ kind: 'stopEnd', key: `end ${id}`, dayIndex, entry });
       }
       previous = stop;
     }
@@ -108,8 +128,11 @@ const linesOf = (photos: JourneyPhoto[], columns: number) =>
 
 function photosIn(row: Row): JourneyPhoto[] {
   if (row.kind === 'photos') return row.photos;
-  return row.kind === 'stop' && !row.open ? row.stop.photos : [];
+  return row.kind === 'stop' && !row.open ? row.entry.photos : [];
 }
 
-export const rowIndexOfPhoto = (rows: Row[], photoId: string) =>
-  rows.findIndex((row) => photosIn(row).some((photo) => photo.id === photoId));
+/** Takes the id of a photo or of an insert. */
+export const rowIndexOf = (rows: Row[], id: string) =>
+  rows.findIndex((row) =>
+    row.kind === 'insert' ? row.entry.id === id : photosIn(row).some((photo) => photo.id === id),
+  );

@@ -2,11 +2,11 @@
 // so that scrolling redraws the day bar and the scrubber and never the list.
 
 import type { FlashListRef } from '@shopify/flash-list';
-import { isLocated } from '@travel-memory/core';
+import { hasPhotos, isLocated } from '@travel-memory/core';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { DAY_BAR_HEIGHT } from './rowContext';
-import { rowIndexOfPhoto, type Row } from './rows';
+import { rowIndexOf, type Row } from './rows';
 
 /** Null while the header is in view. */
 export type Position = StoreApi<{ row: Row | null }>;
@@ -70,7 +70,7 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
         if (row !== position.getState().row) position.setState({ row });
         if (!onRead || jumping.current?.quiet) return;
         const read = row && rows[rowIndexAt(view, view.getWindowSize().height * READING_LINE)];
-        const photo = read?.stop.photos.find(isLocated);
+        const photo = read && hasPhotos(read.entry) ? read.entry.photos.find(isLocated) : undefined;
         if (!row || photo) onRead(photo?.id);
       },
       toDay: (dayIndex: number) =>
@@ -80,7 +80,7 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
         }),
       /** Whoever asks already knows which photo is being read, and is not told again. */
       toPhoto: (photoId: string) =>
-        jump({ index: rowIndexOfPhoto(rows, photoId), margin: DAY_BAR_HEIGHT + 8 }, true),
+        jump({ index: rowIndexOf(rows, photoId), margin: DAY_BAR_HEIGHT + 8 }, true),
       toTop: () => list.current?.scrollToTop({ animated: false }),
     };
   }, [rows, onRead, position]);
