@@ -85,7 +85,7 @@ export default defineConfig(
   },
   { files: ['server/src/**'], rules: restrict(notFrom('app')) },
   {
-    files: ['server/src/foundation/db/migrations/0*'],
+    files: ['server/src/foundation/db/migrations/[0-9]*'],
     rules: restrict({
       regex: '^(\\.\\./|@travel-memory/)',
       message: 'A migration must do the same for ever, so it uses no code that may change.',
