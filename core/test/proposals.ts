@@ -1,10 +1,22 @@
 // Photos from named towns, and an English vocabulary, for trying out proposals.
 
 import { DateTime } from 'luxon';
-import { arrangePhotos, describePlan, type ProposalPhoto, type Vocabulary } from '../src';
+import {
+  arrangePhotos,
+  describePlan,
+  type ProposalPhoto,
+  type TripKind,
+  type Vocabulary,
+} from '../src';
 
 const PHRASES = {
   and: '{first} and {last}',
+  list: '{first}, {last}',
+  before: 'Before the trip',
+  after: 'After the trip',
+  home: 'At home',
+  homeIn: 'At home in {place}',
+  other: 'Other photos',
   to: '{first} to {last}',
   span: '{first}–{last}',
   around: 'Around {place}',
@@ -89,12 +101,25 @@ export const undated = (count: number, more: Partial<ProposalPhoto> = {}): Propo
     ...more,
   }));
 
+/** `count` photos on the way from a town, each `metres` north of the last and in the next village. */
+export const along = (town: Town, at: string, count: number, every: number, metres: number) =>
+  taken(town, at, count, every).map((photo, index) => ({
+    ...photo,
+    lat: photo.lat! + (index * metres) / 111_000,
+    place: { ...photo.place!, name: index < 4 ? town : `Village ${index >> 2}` },
+  }));
+
 export function propose(
   photos: ProposalPhoto[],
-  options: Parameters<typeof arrangePhotos>[1] = {},
+  options: Parameters<typeof arrangePhotos>[1] & { kind?: TripKind } = {},
 ) {
-  const arranged = arrangePhotos(photos, options);
-  const proposal = describePlan(photos, arranged, english, options.target);
+  const arranged = arrangePhotos(photos, { ...options, words: english });
+  const proposal = describePlan(
+    photos,
+    { ...arranged, kind: options.kind },
+    english,
+    options.target,
+  );
   const lines = proposal.subTrails
     .filter((subTrail) => subTrail.photos.length > 0)
     .map(({ title, albums }) => {

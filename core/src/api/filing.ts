@@ -44,6 +44,10 @@ const previewMetaSchema = uploadMetaSchema.pick({
   camera: true,
 });
 
+const previewedPlaceSchema = placeNameSchema.extend({
+  isTown: z.boolean().optional().describe('Set for a town that lies in no region'),
+});
+
 const WIDEST_ERROR = LATEST_CAPTURE - EARLIEST_CAPTURE;
 
 const cameraClockSchema = z.object({
@@ -71,7 +75,7 @@ export const filingApi = {
       photos: z.array(
         photoSchema
           .pick({ takenAt: true, utcOffsetMinutes: true, timeSource: true, lat: true, lng: true })
-          .extend({ place: placeNameSchema.nullable() }),
+          .extend({ place: previewedPlaceSchema.nullable() }),
       ),
     }),
   }),

@@ -2,6 +2,7 @@
 
 import { maxIndex } from 'd3-array';
 import { metresBetween, type LatLng } from '../geo/sphere';
+import { DAY } from '../units';
 import { localDayOf } from './days';
 import type { JourneyPhoto } from './photo';
 
@@ -11,6 +12,8 @@ type Located = LatLng & Pick<JourneyPhoto, 'takenAt' | 'utcOffsetMinutes' | 'pla
 const END_SHARE = 0.15;
 const JOURNEY_METRES = 150_000;
 const HOME_METRES = 50_000;
+/** More time at home than this makes a trail about home. */
+const LONGEST_END = 14 * DAY;
 
 const perDay = (photos: readonly Located[]) => photos.length / new Set(photos.map(localDayOf)).size;
 
@@ -25,8 +28,10 @@ export function awayFromHome<Photo extends Located>(photos: readonly Photo[]): r
   const out = maxIndex(hops.slice(0, most));
   const back = hops.length - 1 - maxIndex(hops.slice(-most).reverse());
   const longest = hops.slice(out + 1, back).reduce((a, b) => Math.max(a, b), JOURNEY_METRES);
-  const start = hops[out]! >= longest ? out + 1 : 0;
-  const end = hops[back]! >= longest ? back + 1 : photos.length;
+  const leaves = photos[out + 1]!.takenAt - photos[0]!.takenAt <= LONGEST_END;
+  const arrives = photos.at(-1)!.takenAt - photos[back]!.takenAt <= LONGEST_END;
+  const start = leaves && hops[out]! >= longest ? out + 1 : 0;
+  const end = arrives && hops[back]! >= longest ? back + 1 : photos.length;
   if (start === 0 && end === photos.length) return photos;
 
   const trip = photos.slice(start, end);

@@ -3,10 +3,10 @@
 import { foldText } from '../text';
 import { HOUR } from '../units';
 import { chooseGrouping, groupShots } from './grouping';
-import { cheapest, firstFrom, isFilled, lastOf, type Filled } from './lists';
+import { bucketsOf, cheapest, firstFrom, isFilled, lastOf, type Filled } from './lists';
 import { albumsInPlan, refreshedPlan } from './plan';
 import { buildPlan, type PlanBuilder } from './planBuilder';
-import { metresApart, shotsOf, timeBetween, type Shot } from './shots';
+import { metresApart, shotsOfTrail, timeBetween, type Shot } from './shots';
 import { NEW_TRAIL } from './types';
 import type {
   FilingTarget,
@@ -16,7 +16,9 @@ import type {
   PlannedSubTrail,
   ProposalPhoto,
 } from './types';
+import { savedAlbumFit } from './savedAlbums';
 import { fileUndated } from './undated';
+import type { Vocabulary } from './vocabulary';
 
 type Options = {
   /** The one that fits, unless given. */
@@ -24,6 +26,8 @@ type Options = {
   /** A plan that the user has edited. Its photos stay where they are. */
   kept?: Plan | null;
   target?: FilingTarget;
+  /** To know a saved album's name for one of ours, like "Monday morning". */
+  words?: Vocabulary;
 };
 
 /** Ten kilometres between two photos weigh as much as an hour. */
@@ -36,9 +40,11 @@ function neighboursOf({ photo }: Shot, filed: Shot[]): Shot[] {
   return filed.slice(Math.max(0, next - 1), next + 1);
 }
 
-function closestAlbum(builder: PlanBuilder, shot: Shot, filed: Shot[]) {
+type Fit = ReturnType<typeof savedAlbumFit>;
+
+function closestAlbum(builder: PlanBuilder, shot: Shot, filed: Shot[], fits?: Fit) {
   const closest = cheapest(
-    neighboursOf(shot, filed),
+    neighboursOf(shot, filed).filter((other) => fits?.(shot, other) ?? true),
     (other) => timeBetween(shot.photo, other.photo) + metresApart(shot, other) * TIME_PER_METRE,
   );
   return closest && builder.albumOf(closest.photo);
@@ -62,10 +68,13 @@ function waitingAlbum(builder: PlanBuilder, group: Filled<Shot>, titled: Planned
   );
 }
 
-function fileDated(builder: PlanBuilder, shots: Shot[], grouping: Grouping, target: FilingTarget) {
+type Setting = { grouping: Grouping; target: FilingTarget; words?: Vocabulary };
+
+function fileDated(builder: PlanBuilder, shots: Shot[], { grouping, target, words }: Setting) {
   const isFiled = (shot: Shot) => builder.albumOf(shot.photo) !== undefined;
   const filed = shots.filter(isFiled);
   const stages = groupShots(shots, grouping);
+  const fits = savedAlbumFit(builder, filed, grouping, words);
 
   // A trail made by hand and still empty takes photos that fit its only sub-trail or album.
   const sole = <T>(layers: T[], groups: unknown[] = []) =>
@@ -86,14 +95,21 @@ function fileDated(builder: PlanBuilder, shots: Shot[], grouping: Grouping, targ
 
     for (const group of stage) {
       const filedInGroup = group.filter(isFiled);
-      let shared = enclosingAlbum(builder, group, filed) ?? waitingAlbum(builder, group, titled);
-      for (const shot of group.filter((other) => !isFiled(other))) {
-        const album =
-          closestAlbum(builder, shot, filedInGroup) ??
-          (shared ??= soleAlbum) ??
-          (target.mayAdd === 'nothing' ? (closestAlbum(builder, shot, filed) ?? anyAlbum) : null) ??
-          (shared = builder.addAlbum(parentFor(shot), shot.photo));
-        builder.put(album, shot.photo);
+      const fresh = group.filter((shot) => !isFiled(shot));
+      // Beside an album that is there, the later days of a stay get one each.
+      const byDay = filedInGroup.length > 0 && grouping !== 'month';
+      for (const part of bucketsOf(fresh, (shot) => byDay && shot.day)) {
+        let shared = enclosingAlbum(builder, part, filed) ?? waitingAlbum(builder, part, titled);
+        for (const shot of part) {
+          const album =
+            closestAlbum(builder, shot, filedInGroup, fits) ??
+            (shared ??= soleAlbum) ??
+            (target.mayAdd === 'nothing'
+              ? (closestAlbum(builder, shot, filed) ?? anyAlbum)
+              : null) ??
+            (shared = builder.addAlbum(parentFor(shot), shot.photo));
+          builder.put(album, shot.photo);
+        }
       }
     }
   }
@@ -101,14 +117,14 @@ function fileDated(builder: PlanBuilder, shots: Shot[], grouping: Grouping, targ
 
 export function arrangePhotos(
   photos: readonly ProposalPhoto[],
-  { grouping, kept, target = NEW_TRAIL }: Options = {},
+  { grouping, kept, target = NEW_TRAIL, words }: Options = {},
 ): { plan: Plan; grouping: Grouping } {
   const plan = refreshedPlan(kept ?? [], target, new Set(photos.map((photo) => photo.id)));
   const builder = buildPlan(plan, target, photos);
   // The trail's photos outside the target's albums have no say.
-  const shots = shotsOf([...target.photos.filter(builder.albumOf), ...photos]);
+  const shots = shotsOfTrail(target.photos.filter(builder.albumOf), photos);
   const chosen = grouping ?? chooseGrouping(shots);
-  fileDated(builder, shots, chosen, target);
+  fileDated(builder, shots, { grouping: chosen, target, words });
   fileUndated(builder, photos, target);
   return { plan, grouping: chosen };
 }

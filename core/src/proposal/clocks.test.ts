@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { taken } from '../../test/proposals';
 import { DAY, HOUR, MINUTE } from '../units';
 import { clockFrom, doubtedCameras, guessClock, type ProposalPhoto } from '.';
@@ -66,5 +66,29 @@ test('a clock is told by its reading and the true instant', () => {
     camera: 'Canon',
     aheadOfUtc: HOUR,
     utcOffsetMinutes: 120,
+  });
+});
+
+describe('a camera that is right in the first zone', () => {
+  const later = <T extends ProposalPhoto>(photo: T, error = 0): T => ({
+    ...photo,
+    id: `${photo.id}b`,
+    takenAt: photo.takenAt + 7 * DAY + error,
+    utcOffsetMinutes: 540,
+  });
+  const both = [...phone, ...phone.map((photo) => later(photo))];
+  const left = canon(2 * MINUTE).map((photo) => later(photo, -7 * HOUR));
+
+  test.each([left.length, 4])('is doubted when left on it for %i photos, to the hour', (count) => {
+    const [{ guess }] = doubtedCameras([...both, ...canon(2 * MINUTE), ...left.slice(0, count)]);
+    expect([guess.shift, guess.reference.takenAt - guess.photo.takenAt]).toEqual([
+      7 * HOUR,
+      7 * HOUR,
+    ]);
+  });
+
+  test('is not doubted when it was set to the second', () => {
+    const set = canon(2 * MINUTE).map((photo) => later(photo));
+    expect(doubtedCameras([...both, ...canon(2 * MINUTE), ...set])).toEqual([]);
   });
 });

@@ -3,9 +3,9 @@
 import { limits } from '../limits';
 import { bucketsOf } from './lists';
 import { namerFor, type Namer } from './names';
-import { byDateKnown, shotsOf, type Shot } from './shots';
+import { byDateKnown, shotsOfTrail, type Shot } from './shots';
 import { NEW_TRAIL } from './types';
-import type { FilingTarget, Grouping, Plan, ProposalPhoto } from './types';
+import type { FilingTarget, Grouping, Plan, ProposalPhoto, TripKind } from './types';
 import type { Vocabulary } from './vocabulary';
 
 type ProposedLayer = {
@@ -34,11 +34,15 @@ function fillTitles(layers: Unnamed[], suggest: (shots: Shot[]) => string, namer
     ...entry,
     name: entry.layer.title || suggest(entry.shots),
   }));
+  const saved = named.filter(({ layer }) => layer.saved);
   for (const namesakes of bucketsOf(named, ({ name }) => name)) {
     const given: string[] = [];
     for (const [index, { layer, shots, parent, name }] of namesakes.entries()) {
       if (layer.title) continue;
-      const alone = !namesakes.some((other) => other.layer !== layer && other.parent === parent);
+      // A saved "Kyoto, Wed 6 May" is a namesake of the next day in Kyoto.
+      const alone =
+        !namesakes.some((other) => other.layer !== layer && other.parent === parent) &&
+        !saved.some((other) => other.parent === parent && other.name.startsWith(name));
       const title = alone && index === 0 ? name : namer.again(name, shots, alone && index === 1);
       const count = given.filter((other) => other === title).length + 1;
       given.push(title);
@@ -49,11 +53,11 @@ function fillTitles(layers: Unnamed[], suggest: (shots: Shot[]) => string, namer
 
 export function describePlan(
   photos: readonly ProposalPhoto[],
-  { plan, grouping }: { plan: Plan; grouping: Grouping },
+  { plan, grouping, kind = 'trip' }: { plan: Plan; grouping: Grouping; kind?: TripKind },
   words: Vocabulary,
   target: FilingTarget = NEW_TRAIL,
 ): Proposal {
-  const all = shotsOf([...target.photos, ...photos]);
+  const all = shotsOfTrail(target.photos, photos);
   const namer = namerFor(all, grouping, words);
   const photoById = new Map(photos.map((photo) => [photo.id, photo]));
   const shotById = new Map(all.map((shot) => [shot.photo.id, shot]));
@@ -89,5 +93,5 @@ export function describePlan(
     namer.album,
     namer,
   );
-  return { title: withinLimit(namer.trail()), subTrails };
+  return { title: withinLimit(namer.trail(kind)), subTrails };
 }

@@ -38,7 +38,7 @@ describe('adding to a trail', () => {
       ...taken('Berlin', '2026-04-20T12:00', 3),
     ];
     const { lines, subTrails } = propose(photos, { target: coast });
-    expect(lines).toEqual(['Berlin: Berlin (3)', 'East: Manarola (4)']);
+    expect(lines).toEqual(['Germany: Berlin (3)', 'East: Manarola (4)']);
     expect(subTrails[2].albums.map(({ title }) => title)).toEqual(['Cliff path', 'Manarola']);
   });
 
@@ -100,6 +100,47 @@ describe('adding to a trail', () => {
       photos: coast.photos.slice(0, 12),
     };
     expect(propose(photos, { target, kept }).lines).toEqual(['West: Vernazza (3)']);
+  });
+});
+
+describe('later photos', () => {
+  const trailOf = (title: string, photos: ProposalPhoto[]): FilingTarget => ({
+    mayAdd: 'subTrails',
+    subTrails: [{ ...layer('Italy'), albums: [layer('Genoa'), layer(title)] }],
+    photos: [...into('Genoa', taken('Genoa', '2026-05-15T10:00', 9)), ...into(title, photos)],
+  });
+
+  test('from later days of a stay get an album a day, however few they are', () => {
+    const target = trailOf('Rome, Sun 17 May', taken('Rome', '2026-05-17T10:00', 9));
+    const on = (...days: number[]) =>
+      days.flatMap((day) => taken('Rome', `2026-05-${day}T15:00`, 2));
+    expect(propose(on(17, 18, 19), { target }).lines).toEqual([
+      'Italy: Rome, Sun 17 May (2); Rome, Mon 18 May (2); Rome, Tue 19 May (2)',
+    ]);
+    expect(propose(on(18), { target }).lines).toEqual(['Italy: Rome, Mon 18 May (2)']);
+  });
+
+  test('from the evening stay out of an album that we named after the morning', () => {
+    const morning = into('Monday morning', taken('Rome', '2026-05-04T09:00', 6));
+    const subTrails = [{ ...layer('Rome'), albums: [layer('Monday morning')] }];
+    const photos = [...taken('Rome', '2026-05-04T11:00'), ...taken('Rome', '2026-05-04T19:00', 3)];
+    expect(propose(photos, { target: { ...coast, subTrails, photos: morning } }).lines).toEqual([
+      'Rome: Monday morning (1); Monday evening (3)',
+    ]);
+  });
+
+  test('join their month in a trail of months', () => {
+    const months = ['January', 'February', 'March'];
+    const target: FilingTarget = {
+      mayAdd: 'subTrails',
+      subTrails: [{ ...layer('Garden'), albums: months.map(layer) }],
+      photos: months.flatMap((id, index) =>
+        into(id, taken('Ludlow', `2025-0${index + 1}-02T10:00`)),
+      ),
+    };
+    expect(propose(taken('Ludlow', '2025-03-20T10:00'), { target }).lines).toEqual([
+      'Garden: March (1)',
+    ]);
   });
 });
 

@@ -28,7 +28,16 @@ export function isOneEvening(shots: Filled<Shot>): boolean {
   );
 }
 
-export function chooseGrouping(shots: Shot[]): Grouping {
+/** The part of the day that a set of photos from one day keeps to. */
+export function partOfDay(shots: Filled<Shot>) {
+  const [from, to] = [hourOf(shots[0].photo), hourOf(lastOf(shots).photo)];
+  if (isOneEvening(shots)) return 'evening';
+  if (from >= 4 && to >= from && to < 12) return 'morning';
+  return from >= 12 && to >= from && to < 19 ? 'afternoon' : 'daytime';
+}
+
+export function chooseGrouping(all: Shot[]): Grouping {
+  const shots = all.filter((shot) => !shot.atHome);
   if (!isFilled(shots) || isOneEvening(shots)) return 'day';
 
   const days = daysIn(shots);
@@ -47,8 +56,11 @@ export function chooseGrouping(shots: Shot[]): Grouping {
   return days > THIN_DAYS && shots.length < days * 3 ? 'month' : 'day';
 }
 
-/** The albums of each sub-trail, in time order. */
+/** The albums of each sub-trail, in time order. The days at home at either end are one album. */
 export function groupShots(shots: Shot[], grouping: Grouping): Filled<Shot>[][] {
   if (!isFilled(shots)) return [];
-  return { place: groupByPlace, day: groupByDay, month: groupByMonth }[grouping](shots);
+  if (grouping === 'month') return groupByMonth(shots);
+  return bucketsOf(shots, (shot) => shot.atHome).flatMap((part) =>
+    part[0].atHome ? [[part]] : { place: groupByPlace, day: groupByDay }[grouping](part),
+  );
 }

@@ -9,5 +9,6 @@ export * from './requests';
 export { weave } from './plan';
 export { byDateKnown, isDated } from './shots';
 export * from './misfiled';
+export * from './trips';
 export * from './types';
 export * from './vocabulary';

@@ -1,6 +1,6 @@
 // List operations that grouping needs.
 
-import { group } from 'd3-array';
+import { greatest, group, rollup } from 'd3-array';
 
 export type Filled<T> = [T, ...T[]];
 
@@ -21,6 +21,13 @@ export function cheapest<T>(items: readonly T[], costOf: (item: T) => number): T
     if (cost < lowest) [best, lowest] = [item, cost];
   }
   return best;
+}
+
+/** The value that most items have, the earliest on a tie. Those without one do not count. */
+export function commonest<T, Value>(items: readonly T[], valueOf: (item: T) => Value | undefined) {
+  const counts = rollup(items, (same) => same.length, valueOf);
+  counts.delete(undefined);
+  return greatest(counts, ([, count]) => count)?.[0];
 }
 
 /** In items that rise in time, the index of the first at `time` or later. */

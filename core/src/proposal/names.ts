@@ -1,12 +1,14 @@
 // Suggests the title of each layer from the places and dates of its photos.
 
+import { rollup } from 'd3-array';
 import { DAY } from '../units';
-import { isOneEvening } from './grouping';
+import { isOneEvening, partOfDay } from './grouping';
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
 import { monthOf, monthsSpanned, seasonOf, SEASONS_SPAN_MONTHS, yearOf } from './periods';
-import { areaName, isOnlyNear, routeName, townsOf } from './placeNames';
-import { hourOf, isTown, townOf, type Shot } from './shots';
-import type { Grouping } from './types';
+import { areaName, isOnlyNear, openCountryOf, routeName, townsOf } from './placeNames';
+import { isTown, townOf, type Shot } from './shots';
+import type { Grouping, TripKind } from './types';
+import { tourOf } from './visits';
 import type { Vocabulary } from './vocabulary';
 
 const SEASONS = ['winter', 'spring', 'summer', 'autumn'] as const;
@@ -20,8 +22,15 @@ const monthlyStay = (shot: Shot) => `${monthOf(shot)} ${townOf(shot)}`;
 
 export type Namer = ReturnType<typeof namerFor>;
 
-/** `all` is every dated photo of the trail: a name says what sets its photos apart from those. */
-export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
+/** `withHome` is every dated photo of the trail: a name says what sets its photos apart from those. */
+export function namerFor(withHome: Shot[], grouping: Grouping, words: Vocabulary) {
+  const all = grouping === 'month' ? withHome : withHome.filter((shot) => !shot.atHome);
+  const tour = grouping === 'month' ? [] : tourOf(all);
+  const photosOnDay = rollup(
+    all,
+    (shots) => shots.length,
+    (shot) => shot.day,
+  );
   const span = (first: string, last: string) =>
     first === last ? first : words.say('span', { first, last });
   const dated = (name: string | null, date: string) =>
@@ -54,24 +63,40 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
     });
   }
 
-  function partOfDay(shots: Filled<Shot>) {
-    const [from, to] = [hourOf(shots[0].photo), hourOf(lastOf(shots).photo)];
-    const weekday = words.date(startOf(shots), 'weekday');
-    if (isOneEvening(shots)) return words.say('evening', { weekday });
-    if (from >= 4 && to >= from && to < 12) return words.say('morning', { weekday });
-    return words.say(from >= 12 && to >= from && to < 19 ? 'afternoon' : 'daytime', { weekday });
+  const weekdayName = (shots: Filled<Shot>) =>
+    words.say(partOfDay(shots), { weekday: words.date(startOf(shots), 'weekday') });
+
+  function homeName(shots: Filled<Shot>) {
+    const [{ atHome }] = shots;
+    const together = grouping !== 'month' && shots.every((shot) => shot.atHome === atHome);
+    return atHome && together ? words.say(atHome, {}) : null;
+  }
+
+  /** Of a sub-trail that holds a tour's whole time in one country. */
+  function countryName(shots: Filled<Shot>) {
+    const stretch = tour.find((other) => other.shots.includes(shots[0]));
+    const inside = new Set(shots);
+    const whole =
+      stretch?.shots.length === shots.length && stretch.shots.every((shot) => inside.has(shot));
+    return whole ? stretch.country : null;
   }
 
   return {
-    trail(): string {
-      if (!isFilled(all)) return words.say('untitled', {});
+    trail(kind: TripKind): string {
+      if (!isFilled(all)) return words.say(kind === 'trip' ? 'untitled' : 'undated', {});
+      if (kind !== 'trip') {
+        const [place, another] = townsOf(all);
+        const home = place && !another ? words.say('homeIn', { place }) : words.say('home', {});
+        const period = monthsSpanned(all) <= 4 ? months(all, true) : years(all);
+        return dated(kind === 'home' ? home : words.say('other', {}), period);
+      }
       // Over many months, a fortnight's holiday should not outweigh home by its number of photos.
       const counted =
         grouping === 'month' ? bucketsOf(located, monthlyStay).map(([shot]) => shot) : all;
-      const place = areaName(counted, words);
+      const place = areaName(counted, [...new Set(tour.map(({ country }) => country))], words);
       if (isOneDay(all)) {
         const evening = all.length > 1 && isOneEvening(all) && !isOnlyNear(all);
-        const name = place ? words.say('eveningIn', { place }) : partOfDay(all);
+        const name = place ? words.say('eveningIn', { place }) : weekdayName(all);
         return dated(evening ? name : place, days(all, 'date'));
       }
       const length = monthsSpanned(all);
@@ -92,24 +117,30 @@ export function namerFor(all: Shot[], grouping: Grouping, words: Vocabulary) {
         if (wholeYear) return years(shots);
         return (isAll ? null : season(shots)) ?? months(shots, true);
       }
-      const route = grouping === 'place' || isAll || severalTowns ? routeName(shots, words) : null;
-      return route ?? days(shots, 'date');
+      const byPlace = grouping === 'place' || isAll || severalTowns;
+      const route = byPlace ? (routeName(shots, words) ?? openCountryOf(shots)?.name) : null;
+      return homeName(shots) ?? countryName(shots) ?? route ?? days(shots, 'date');
     },
 
     album(shots: Shot[]): string {
       if (!isFilled(shots)) return words.say('undated', {});
       if (grouping === 'month') return months(shots, overAYear);
-      if (grouping === 'place') return routeName(shots, words) ?? days(shots, 'longDay');
-      if (shots.length === all.length && isOneDay(shots)) return partOfDay(shots);
-      const route = severalTowns ? routeName(shots, words) : null;
-      return dated(route, days(shots, route ? 'shortDay' : 'longDay'));
+      const route = grouping === 'place' || severalTowns ? routeName(shots, words) : null;
+      if (route) return grouping === 'place' ? route : dated(route, days(shots, 'shortDay'));
+      // A province alone would say too little about one album.
+      const area = grouping === 'place' ? openCountryOf(shots) : null;
+      if (area?.country) return dated(area.name, days(shots, 'shortDay'));
+      const sharesDay = (photosOnDay.get(shots[0].day) ?? 0) > shots.length && !shots[0].atHome;
+      const byHours = isOneDay(shots) && (shots.length === all.length || sharesDay);
+      return byHours ? weekdayName(shots) : days(shots, 'longDay');
     },
 
     /** Tells apart layers that would share a name. `returning`: the journey has been away. */
     again(name: string, shots: Shot[], returning: boolean): string {
       if (!isFilled(shots)) return name;
       const inTown = shots.some(({ spot }) => spot?.place?.name === name && isTown(spot.place));
-      if (returning && inTown) return words.say('backIn', { place: name });
+      if (returning && (inTown || countryName(shots) === name))
+        return words.say('backIn', { place: name });
       return dated(name, days(shots, overAYear ? 'date' : 'shortDay'));
     },
   };

@@ -1,42 +1,56 @@
 // Says where a set of photos was taken, in as few words as stay true.
 
-import type { PlaceName } from '../journey/photo';
 import { bucketsOf, isFilled, lastOf, type Filled } from './lists';
 import { monthsSpanned } from './periods';
 import { isTown, type Shot } from './shots';
+import type { ProposalPlace } from './types';
 import type { Vocabulary } from './vocabulary';
 
 /** A place with at most a fifth of the photos of the busiest one is left out of a name. */
 const MENTION_SHARE = 0.2;
+/** A town or a region names a whole trip when it has this share of the photos. */
+const NEARLY_ALL = 0.7;
+const LISTED_COUNTRIES = 4;
+
+type NameOf = (place: ProposalPlace) => string | null;
 
 /** The places worth a mention, in the order of first arrival. */
-function mentioned(places: PlaceName[], keyOf: (place: PlaceName) => unknown): Filled<PlaceName>[] {
-  const all = bucketsOf(places, keyOf);
+function mentioned(places: ProposalPlace[], nameOf: NameOf): Filled<ProposalPlace>[] {
+  const all = bucketsOf(places, nameOf);
   const most = Math.max(...all.map((photos) => photos.length));
   return all.filter((photos) => photos.length > most * MENTION_SHARE);
 }
 
-const placesOf = (shots: Shot[]) => shots.map(({ spot }) => spot?.place).filter((place) => !!place);
+/** What a car passes names only a drive. */
+function placesOf(shots: Shot[]): ProposalPlace[] {
+  const stopped = shots.filter((shot) => !shot.passing);
+  return (stopped.length > 0 ? stopped : shots).flatMap(({ spot }) => spot?.place ?? []);
+}
 
-/** One, two or the ends of many. */
-function listed(names: string[], words: Vocabulary): string | null {
+/** One, two or the ends of many. Up to `most` are all named. */
+function listed(names: string[], words: Vocabulary, most = 2): string | null {
   if (!isFilled(names)) return null;
-  const ends = { first: names[0], last: lastOf(names) };
-  if (ends.first === ends.last) return ends.first;
-  return words.say(names.length === 2 ? 'and' : 'to', ends);
+  const last = lastOf(names);
+  if (names[0] === last) return last;
+  if (names.length > most) return words.say('to', { first: names[0], last });
+  const first = names.slice(0, -1).reduce((a, b) => words.say('list', { first: a, last: b }));
+  return words.say('and', { first, last });
 }
 
-/** Regions stand in only where no town is worth a mention. */
-export function townsOf(shots: Shot[]): string[] {
-  const places = mentioned(placesOf(shots), (place) => place.name).map(([place]) => place);
-  const towns = places.filter(isTown);
-  return (towns.length > 0 ? towns : places).map((place) => place.name);
-}
+const namesOf = (places: ProposalPlace[]) =>
+  mentioned(places, ({ name }) => name).map(([{ name }]) => name);
 
-/** No photo is known to be from within a town. */
+export const townsOf = (shots: Shot[]) => namesOf(placesOf(shots).filter(isTown));
+
+/** The region or country of photos that are far from any town. */
+export const openCountryOf = (shots: Shot[]): ProposalPlace | undefined =>
+  mentioned(placesOf(shots), ({ name }) => name)[0]?.[0];
+
+/** Hardly a photo is known to be from within a town. */
 export function isOnlyNear(shots: Shot[]): boolean {
-  const towns = placesOf(shots).filter(isTown);
-  return towns.length > 0 && towns.every((town) => town.near);
+  const places = placesOf(shots);
+  const inside = places.filter((place) => isTown(place) && !place.near);
+  return places.some(isTown) && inside.length < places.length * MENTION_SHARE;
 }
 
 function townsName(towns: string[], shots: Shot[], words: Vocabulary): string | null {
@@ -55,19 +69,31 @@ export function routeName(shots: Shot[], words: Vocabulary): string | null {
 }
 
 /**
- * The smallest area that holds nearly all the photos: a town, a region, a country or two.
- * Beyond that, the two ends, unless the photos are too far apart in time to be one journey.
+ * The smallest area that holds nearly all the photos: a town or two, a region, or the countries.
+ * `tour` are the countries of a journey through several.
  */
-export function areaName(shots: Shot[], words: Vocabulary): string | null {
+export function areaName(shots: Shot[], tour: string[], words: Vocabulary): string | null {
   const places = placesOf(shots);
-  const namesBy = (nameOf: (place: PlaceName) => string | null) =>
-    mentioned(places, nameOf).flatMap(([place]) => nameOf(place) ?? []);
-  const spots = namesBy((place) => place.name);
-  const regions = namesBy((place) => place.region ?? (place.country && place.name));
-  const countries = namesBy((place) => place.country ?? place.name);
-  const towns = townsOf(shots);
-  if (spots.length <= 2 && towns.length === spots.length) return townsName(towns, shots, words);
-  if (regions.length === 1 && countries.length === 1) return listed(regions, words);
-  if (countries.length <= 2) return listed(countries, words);
-  return isFilled(shots) && monthsSpanned(shots) <= 12 ? listed(towns, words) : null;
+  const countryOf: NameOf = (place) => place.country ?? place.name;
+  function holding(nameOf: NameOf, most: number) {
+    const named = mentioned(places, nameOf);
+    const countries = named.map(([place]) => countryOf(place));
+    const holds =
+      named.length <= most &&
+      named.flat().length >= places.length * NEARLY_ALL &&
+      tour.every((country) => countries.includes(country));
+    return holds ? named.map(([place]) => place) : [];
+  }
+
+  const spots = holding(({ name }) => name, 2);
+  if (spots.length > 0 && spots.every(isTown)) {
+    return townsName(namesOf(spots), shots, words);
+  }
+  const regionOf: NameOf = (place) => (isTown(place) ? place.region : place.country && place.name);
+  const [region] = holding(regionOf, 1).map(regionOf);
+  if (region) return region;
+  const countries =
+    tour.length > 0 ? tour : mentioned(places, countryOf).flatMap(([one]) => countryOf(one) ?? []);
+  const isJourney = isFilled(shots) && monthsSpanned(shots) <= 12;
+  return isJourney || countries.length <= 2 ? listed(countries, words, LISTED_COUNTRIES) : null;
 }

@@ -160,7 +160,7 @@ test('a trail is named after the smallest area that holds it', () => {
   expect(titleOf('Genoa', 'Portofino', 'Vernazza')).toBe('Liguria, May 2026');
   expect(titleOf('Genoa', 'Portofino', 'Rome')).toBe('Italy, May 2026');
   expect(titleOf('Berlin', 'Potsdam', 'Prague')).toBe('Germany and Czechia, May 2026');
-  expect(titleOf('Berlin', 'Prague', 'Vienna')).toBe('Berlin to Vienna, May 2026');
+  expect(titleOf('Berlin', 'Prague', 'Vienna')).toBe('Germany, Czechia and Austria, May 2026');
 });
 
 test('a town names an album rather than the open country around it', () => {

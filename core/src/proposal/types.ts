@@ -1,14 +1,22 @@
 // What a proposal is made from, and the shape that it is kept and edited in.
 
 import type { UploadMeta } from '../api/uploads';
-import type { JourneyPhoto } from '../journey/photo';
+import type { JourneyPhoto, PlaceName } from '../journey/photo';
+
+/** `isTown` is for a town that has no region, and so looks like one. */
+export type ProposalPlace = PlaceName & { isTown?: boolean };
 
 /** A picked photo whose time and place are resolved. */
 export type ProposalPhoto = Pick<
   JourneyPhoto,
-  'id' | 'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng' | 'place'
-> &
-  Pick<UploadMeta, 'nameTime' | 'camera' | 'localTime' | 'offsetMinutes'>;
+  'id' | 'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng'
+> & { place: ProposalPlace | null } & Pick<
+    UploadMeta,
+    'nameTime' | 'camera' | 'localTime' | 'offsetMinutes'
+  >;
+
+/** `home` and `other` hold whatever is on no trip, with or without a usual place. */
+export type TripKind = 'trip' | 'home' | 'other';
 
 export const groupings = ['place', 'day', 'month'] as const;
 export type Grouping = (typeof groupings)[number];

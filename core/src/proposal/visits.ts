@@ -1,56 +1,76 @@
-// Grouping by place: a visit to a town is an album, and a stage of the journey is a sub-trail.
+// Grouping by place: a visit to a town is an album, and a country or a stage is a sub-trail.
 
-import { bucketsOf, cheapest, lastOf, type Filled } from './lists';
-import { byCaptureTime, daysIn, metresApart, timeBetween, townOf, type Shot } from './shots';
+import { runsOf } from '../journey/runs';
+import { bucketsOf, cheapest, commonest, countDistinct, lastOf, type Filled } from './lists';
+import { mainTownOf, visitsOfDay, type Visit } from './outings';
+import { byShotTime, countryOf, daysIn, metresApart, type Shot } from './shots';
 
-export type Visit = Filled<Shot>;
-
-/** Fewer photos than this were taken in passing, when the rest of the day has many more. */
-const VISIT_PHOTOS = 3;
-const CROWDED_DAY_TOWNS = 4;
 /** A stay with this many photos a day gets an album for each day. */
 const PHOTOS_PER_FULL_DAY = 8;
 /** A longer pause ends a stage of a journey. */
 const PAUSE_DAYS = 3;
 const STAGE_VISITS = 4;
+const STAGE_DAYS = 7;
 const STAGE_METRES = 200_000;
-
-/** A photo from the train window or from a suburb joins the visit closest to it in time. */
-function visitsOfDay(shots: Shot[]): Visit[] {
-  const visits = bucketsOf(shots, townOf);
-  const crowded = visits.length > CROWDED_DAY_TOWNS;
-  for (const guest of [...visits].sort((a, b) => a.length - b.length)) {
-    if (guest.length >= VISIT_PHOTOS) continue;
-    const host = cheapest(visits, (other) => {
-      const lone = guest.length === 1 && metresApart(guest[0], other[0]) < STAGE_METRES;
-      const minor = crowded || lone || other.length >= guest.length * 3;
-      if (other === guest || !minor) return Infinity;
-      return Math.min(
-        ...[other[0], lastOf(other)].map((s) => timeBetween(s.photo, guest[0].photo)),
-      );
-    });
-    if (!host) continue;
-    host.push(...guest);
-    visits.splice(visits.indexOf(guest), 1);
-  }
-  return visits;
-}
+/** On a tour, a country with more visits than this is cut into stages too. */
+const COUNTRY_VISITS = 12;
+/** A country with fewer photos, all from one day, was only passed through. */
+const COUNTRY_PHOTOS = 3;
+const ACROSS_THE_BORDER_METRES = 30_000;
 
 /** Days in the same town are one visit, also around a day trip, until the journey moves on. */
 export function visitsOf(shots: Shot[]): Visit[] {
-  const visits: Visit[] = [];
+  type Stay = { town: unknown; shots: Visit };
+  const stays: Stay[] = [];
+  let recent: Stay[] = [];
   let previousDay = -Infinity;
   for (const day of bucketsOf(shots, (shot) => shot.day)) {
     const since = Math.min(previousDay, day[0].day - 2);
-    const recent = visits.filter((visit) => lastOf(visit).day >= since);
+    recent = recent.filter((stay) => lastOf(stay.shots).day >= since);
     for (const visit of visitsOfDay(day)) {
-      const stay = recent.find((other) => townOf(other[0]) === townOf(visit[0]));
-      if (stay) stay.push(...visit);
-      else visits.push(visit);
+      const town = mainTownOf(visit);
+      const stay = recent.find((other) => other.town === town);
+      if (stay) stay.shots.push(...visit);
+      else recent.push((stays[stays.length] = { town, shots: visit }));
     }
     previousDay = day[0].day;
   }
-  return visits.map((visit) => visit.sort((a, b) => byCaptureTime(a.photo, b.photo)));
+  return stays.map((stay) => stay.shots.sort(byShotTime));
+}
+
+type Country = { name: string | undefined; visits: Filled<Visit> };
+
+/** A day trip over the border and a change of planes belong to the country before them. */
+function countriesAlong(visits: Visit[]): Country[] {
+  const named = visits.map((visit) => ({ visit, name: commonest(visit, countryOf) }));
+  const runs = runsOf(named, ({ name }, run) => !!name && name !== run.first.name);
+  const countries: Country[] = [];
+  for (const [index, { first, photos }] of runs.entries()) {
+    const own = photos.map(({ visit }) => visit) as Filled<Visit>;
+    const shots = own.flat() as Filled<Shot>;
+    const before = countries.at(-1);
+    const left = before && lastOf(lastOf(before.visits));
+    const isOuting =
+      left &&
+      daysIn(shots) === 1 &&
+      ((shots.length < COUNTRY_PHOTOS && countries.every(({ name }) => name !== first.name)) ||
+        runs[index + 1]?.first.name === before.name ||
+        byShotTime(left, shots[0]) > 0 ||
+        metresApart(left, shots[0]) < ACROSS_THE_BORDER_METRES);
+    if (before && (isOuting || before.name === first.name)) before.visits.push(...own);
+    else if (before && !before.name)
+      countries[0] = { ...first, visits: [...before.visits, ...own] };
+    else countries.push({ name: first.name, visits: own });
+  }
+  return countries;
+}
+
+/** The stretches of a tour, one for each time in a country. None for a trip within one country. */
+export function tourOf(shots: Shot[]): { country: string; shots: Shot[] }[] {
+  if (countDistinct(shots.filter(countryOf), countryOf) < 2) return [];
+  const countries = countriesAlong(visitsOf(shots));
+  if (countries.length < 2) return [];
+  return countries.map(({ name, visits }) => ({ country: name ?? '', shots: visits.flat() }));
 }
 
 /** How clearly the journey moves on between two visits. From 1, they are different stages. */
@@ -63,16 +83,18 @@ function breakBetween(before: Visit, after: Visit): number {
 
 /** Cuts at the clearest break until the stages are short, and spares a lone short visit. */
 function stagesOf(visits: Visit[]): Visit[][] {
-  const standsAlone = (side: Visit[]) => side.length > 1 || daysIn(side[0] ?? []) > 1;
+  const standsAlone = (from: number, to: number) => to - from > 1 || daysIn(visits[from] ?? []) > 1;
   const cuts = visits.slice(1).map((after, index) => {
-    const sides = [visits.slice(0, index + 1), visits.slice(index + 1)];
+    const at = index + 1;
     const strength = breakBetween(visits[index] ?? after, after);
-    const balance = Math.min(index + 1, visits.length - index - 1) / visits.length;
-    return { sides, balance, strength: sides.every(standsAlone) ? strength : strength / 8 };
+    const balance = Math.min(at, visits.length - at) / visits.length;
+    const spares = standsAlone(0, at) && standsAlone(at, visits.length);
+    return { at, balance, strength: spares ? strength : strength / 8 };
   });
-  const needed = visits.length > STAGE_VISITS ? cuts : cuts.filter((cut) => cut.strength >= 1);
+  const isLong = visits.length > STAGE_VISITS || daysIn(visits.flat()) > STAGE_DAYS;
+  const needed = isLong ? cuts : cuts.filter((cut) => cut.strength >= 1);
   const cut = cheapest(needed, ({ strength, balance }) => -(strength + 0.01) * Math.sqrt(balance));
-  return cut ? cut.sides.flatMap(stagesOf) : [visits];
+  return cut ? [visits.slice(0, cut.at), visits.slice(cut.at)].flatMap(stagesOf) : [visits];
 }
 
 function albumsOf(visit: Visit): Visit[] {
@@ -81,7 +103,10 @@ function albumsOf(visit: Visit): Visit[] {
 }
 
 export function groupByPlace(shots: Shot[]): Visit[][] {
-  return stagesOf(visitsOf(shots)).map((stage) =>
-    stage.flatMap(albumsOf).sort((a, b) => byCaptureTime(a[0].photo, b[0].photo)),
-  );
+  const countries = countriesAlong(visitsOf(shots));
+  return countries
+    .flatMap(({ visits }) =>
+      countries.length > 1 && visits.length <= COUNTRY_VISITS ? [visits] : stagesOf(visits),
+    )
+    .map((stage) => stage.flatMap(albumsOf).sort((a, b) => byShotTime(a[0], b[0])));
 }

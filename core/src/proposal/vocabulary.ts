@@ -3,11 +3,14 @@
 type Values<Name extends string> = Record<Name, string>;
 
 /** Each phrase, with the values that it takes. */
-export type Phrases = Record<'and' | 'to' | 'span', Values<'first' | 'last'>> &
-  Record<'around' | 'near' | 'backIn' | 'eveningIn' | 'yearIn', Values<'place'>> &
+export type Phrases = Record<'and' | 'list' | 'to' | 'span', Values<'first' | 'last'>> &
+  Record<'around' | 'near' | 'backIn' | 'eveningIn' | 'yearIn' | 'homeIn', Values<'place'>> &
   Record<'morning' | 'afternoon' | 'evening' | 'daytime', Values<'weekday'>> &
   Record<'winter' | 'spring' | 'summer' | 'autumn', Values<'year'>> &
-  Record<'untitled' | 'undated' | 'photos' | 'morePhotos', Values<never>> & {
+  Record<
+    'untitled' | 'undated' | 'photos' | 'morePhotos' | 'before' | 'after' | 'home' | 'other',
+    Values<never>
+  > & {
     dated: Values<'name' | 'date'>;
   };
 

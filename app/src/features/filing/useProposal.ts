@@ -73,7 +73,7 @@ export function useProposal(trailId?: string, subTrailId?: string) {
   const ready = !!choices.draft && photos.length > 0;
   const result = useMemo(() => {
     if (!ready || !target) return undefined;
-    const arranged = arrangePhotos(photos, { grouping, kept, target });
+    const arranged = arrangePhotos(photos, { grouping, kept, target, words: vocabulary });
     return { ...arranged, ...describePlan(photos, arranged, vocabulary, target), target, photos };
   }, [ready, photos, grouping, kept, target]);
   const doubted = useMemo(() => doubtedCameras(photos, target?.photos), [photos, target]);

@@ -12,7 +12,8 @@ export async function previewPhotos(ctx: Context, origin: Origin, metas: Metas) 
   let failure: unknown;
   function placeAt(at: LatLng) {
     try {
-      return ctx.places.near(at);
+      const { place, town } = ctx.places.name(at);
+      return place && town && place.region === null ? { ...place, isTown: true } : place;
     } catch (error) {
       // Without names the photos are still grouped by position, and named by their dates.
       failure = error;

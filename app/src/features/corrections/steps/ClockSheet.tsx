@@ -1,6 +1,6 @@
 // Picks two photos that were taken together, one by a camera whose clock is in doubt.
 
-import { guessClock } from '@travel-memory/core';
+import { guessClock, type ClockGuess } from '@travel-memory/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
@@ -15,6 +15,8 @@ type Props<Photo> = {
   references: readonly Photo[];
   /** The photo to begin at, when no two stand out as taken together. */
   first: Photo;
+  /** Worked out here, unless given. */
+  guess?: ClockGuess<Photo> | null;
   /** Fills its parent. */
   picture: (photo: Photo) => ReactNode;
   busy?: boolean;
@@ -25,7 +27,7 @@ type Props<Photo> = {
 export function ClockSheet<Photo extends Timed>(props: Props<Photo>) {
   const { camera, photos, references, first, picture, busy = false, onMatch, onClose } = props;
   const { t } = useTranslation();
-  const [guess] = useState(() => guessClock(photos, references));
+  const [guess] = useState(() => props.guess ?? guessClock(photos, references));
   const [picked, setPicked] = useState<{ photo?: Photo; reference?: Photo }>({});
   const start = guess?.photo ?? first;
   const photo = picked.photo ?? start;

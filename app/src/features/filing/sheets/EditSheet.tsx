@@ -56,13 +56,14 @@ export function EditSheet({ editing, proposal: { subTrails, target }, edits, onE
       return <CoverSheet layer={editing.layer} onChoose={choose} onDismiss={close} />;
     }
     case 'clock': {
-      const { camera, photos, references } = editing.doubt;
+      const { camera, photos, references, guess } = editing.doubt;
       return (
         <ClockSheet
           camera={camera}
           photos={photos}
           references={references}
           first={photos[0]}
+          guess={guess}
           picture={({ id }) => <PhotoThumb id={id} />}
           onMatch={(photo, reference) => {
             void edits.setClock(camera, clockFrom(photo, reference));
