@@ -1,6 +1,6 @@
 // Single photos, and changes to photos: edits, corrections and deletion.
 
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import {
   correctionsApi,
   limits,
@@ -47,11 +47,13 @@ export const useDeletePhotos = () =>
       ),
   });
 
-export const usePhoto = (id: string) =>
-  useRead({
+export const photoQuery = (id: string) =>
+  queryOptions({
     queryKey: keyOf({ kind: 'photo', id }, 'details'),
     queryFn: ({ signal }) => call(photosApi.getPhoto, { params: { id } }, { signal }),
   });
+
+export const usePhoto = (id: string) => useRead(photoQuery(id));
 
 export const useCamera = (id: string) =>
   useRead({

@@ -1,6 +1,7 @@
 import { pictureSizes } from '@travel-memory/core';
 import { uploadForm } from '../support';
 import {
+  amongViewers,
   anyMember,
   editors,
   ownerOnly,
@@ -34,6 +35,15 @@ export const table: RoleTable = {
   'POST /albums/:id/photos': {
     expect: editors,
     request: async (w) => ({ id: w.album.id, body: await uploadForm() }),
+  },
+  'PUT /photos/:id/image': {
+    expect: amongViewers('coEditor'),
+    async request(w) {
+      const ahead = await uploadForm({ imageFollows: { width: 64, height: 48 } });
+      ahead.delete('image');
+      const { id } = await w.as.coEditor.post(`/albums/${w.album.id}/photos`, ahead);
+      return { id, body: await uploadForm() };
+    },
   },
   'GET /trails/:id/photos': { expect: viewers, request: (w) => ({ id: w.trail.id }) },
   'GET /sub-trails/:id/photos': { expect: viewers, request: (w) => ({ id: w.subTrail.id }) },

@@ -1,21 +1,30 @@
 // Adding a photo: files first, then one transaction for the row, its neighbours and the summaries.
 
-import { positionOf, uploadMetaSchema, uploadsApi, type UploadMeta } from '@travel-memory/core';
+import {
+  positionOf,
+  uploadMetaSchema,
+  uploadsApi,
+  type ResponseOf,
+  type UploadMeta,
+} from '@travel-memory/core';
 import { allow, memberViewer } from '../../foundation/access';
 import { checkAllowance } from '../../foundation/allowances';
 import { refuseCancelled } from '../../foundation/clientIds';
 import type { Context } from '../../foundation/context';
 import type { Db, Row, Tx } from '../../foundation/db';
+import { awaitsImage } from '../../foundation/files';
 import { invalidInput, type Feature } from '../../foundation/http';
 import { chargeStorage, storeImage, withParts, type StoredImage } from '../pictures';
 import { changeTrail, summarise } from '../../foundation/summaries';
 import { settlePlaces } from '../homes';
 import { offerAsCover } from './covers';
+import { completePhoto, lateImageRoute } from './lateImage';
 import { placeColumns, retryNaming } from './naming';
 import { metaToColumns } from './recorded';
 import { settleTimes, withTimes } from './times';
 import { photoView } from './view';
 
+type Repeat = ResponseOf<typeof uploadsApi.uploadPhoto>['repeat'];
 type Upload = { trailId: string; albumId: string; uploaderId: string; meta: UploadMeta };
 
 /** Answers 404 for a photo that its uploader may no longer see. */
@@ -43,9 +52,10 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
     ...placeColumns(ctx, position),
     placeBlanked: Number(!position && !!meta.placeBlanked),
     placePrivacy: position && meta.hidePlace ? ('hidden' as const) : undefined,
+    uploading: Number(awaitsImage(image)),
     clientId: meta.clientId,
     sha256: meta.sha256,
-    caption: '',
+    caption: meta.caption ?? '',
   };
   const written = await tx
     .insertInto('photos')
@@ -61,17 +71,24 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
 }
 
 export const uploadRoute: Feature = (route, ctx) => {
+  lateImageRoute(route, ctx);
   route(uploadsApi.uploadPhoto, allow.editAlbum, async ({ userId, subject, recheck, request }) => {
     await ctx.throttle('upload', userId);
     const { trail, album } = subject;
 
-    const result: { photo: Row<'photos'>; repeat?: 'retry' | 'duplicate' } = await withParts(
+    const result: { photo: Row<'photos'>; repeat?: Repeat } = await withParts(
       request,
       async (parts) => {
         const { data: meta, error } = uploadMetaSchema.safeParse(parts.meta ?? {});
         if (error) throw invalidInput(error.issues);
         const upload = { trailId: trail.id, albumId: album.id, uploaderId: userId, meta };
-        const known = await findRepeat(ctx.db, upload);
+        async function answerRepeat() {
+          const known = await findRepeat(ctx.db, upload);
+          if (!known?.photo.uploading || !parts.image) return known;
+          const photo = await completePhoto(ctx, known.photo, parts);
+          return { photo, repeat: known.repeat === 'retry' ? 'retry' : 'completed' } as const;
+        }
+        const known = await answerRepeat();
         if (known) return known;
         checkAllowance('photos', trail.photoCount + 1);
 
@@ -82,10 +99,11 @@ export const uploadRoute: Feature = (route, ctx) => {
             checkAllowance('photos', held.photoCount + 1);
             return { photo: await insertPhoto(ctx, tx, upload, image) };
           });
-        return storeImage(ctx, { table: 'photos', ownerId: userId, parts }, insert).catch(
+        const sent = { ownerId: userId, parts, imageFollows: meta.imageFollows };
+        return storeImage(ctx, { table: 'photos', ...sent }, insert).catch(
           async (failure: unknown) => {
             // Of two repeats that race, a unique index stops the second.
-            const winner = await findRepeat(ctx.db, upload);
+            const winner = await answerRepeat();
             if (!winner) throw failure;
             return winner;
           },

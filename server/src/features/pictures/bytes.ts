@@ -3,8 +3,8 @@
 import { limits, photosApi, type PictureSize } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
-import { found } from '../../foundation/errors';
-import { cardKeyOf, type FileKeys } from '../../foundation/files';
+import { found, HttpError } from '../../foundation/errors';
+import { awaitsImage, cardKeyOf, type FileKeys } from '../../foundation/files';
 import type { Feature } from '../../foundation/http';
 import { shrink } from './clean';
 import { lightWork } from './workers';
@@ -52,6 +52,9 @@ export const pictures: Feature = (route, ctx) => {
     ] as const;
     for (const [table, endpoint, rule] of kinds) {
       route(endpoint, rule, async ({ subject, params: { id }, request, reply }) => {
+        // No stand-in is sent, because a cache would keep it in place of the real picture.
+        if (size !== 'thumb' && awaitsImage(subject))
+          throw new HttpError(409, 'still_uploading', 'This photo is still being uploaded.');
         // The bytes never change, so a browser may keep them, but must ask each time if it may show them.
         const etag = `"${id}"`;
         reply.headers({ etag, 'cache-control': 'private, no-cache' });

@@ -7,8 +7,14 @@ import { withParts } from './parts';
 import { chargeStorage, releaseImages, storeImage } from './stored';
 
 export { pictures } from './bytes';
-export { withParts } from './parts';
-export { chargeStorage, releaseImages, storeImage, type StoredImage } from './stored';
+export { withParts, type SentParts } from './parts';
+export {
+  chargeStorage,
+  releaseImages,
+  storeImage,
+  storeLateImage,
+  type StoredImage,
+} from './stored';
 
 type Options = {
   /** Makes it a cover, seen by whoever sees this trail. Without one it is an avatar. */

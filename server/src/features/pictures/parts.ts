@@ -11,7 +11,8 @@ import { newId } from '../../foundation/ids';
 import { refusal } from './refusals';
 
 export type Part = { size: number; read: () => Promise<Buffer> };
-export type Parts = { image: Part; thumb?: Part; meta: unknown };
+export type Parts = { image: Part; thumb?: Part };
+export type SentParts = Partial<Parts> & { meta?: unknown };
 
 const LARGEST_REQUEST = 2 * limits.fileBytes + limits.bodyBytes;
 
@@ -43,8 +44,8 @@ async function readMeta(stream: AsyncIterable<Buffer>): Promise<unknown> {
   return JSON.parse(new TextDecoder().decode(Buffer.concat(chunks)));
 }
 
-async function readParts(request: FastifyRequest, files: FileHandle[]): Promise<Parts> {
-  const parts: Partial<Parts> = {};
+async function readParts(request: FastifyRequest, files: FileHandle[]): Promise<SentParts> {
+  const parts: SentParts = {};
   for await (const part of request.parts()) {
     const name = part.fieldname;
     if (part.type === 'field') {
@@ -59,8 +60,13 @@ async function readParts(request: FastifyRequest, files: FileHandle[]): Promise<
       if (part.file.truncated) throw refusal('too_large');
     } else part.file.resume();
   }
-  if (!parts.image) throw invalidField('image', 'The request has no image.');
-  return { image: parts.image, thumb: parts.thumb, meta: parts.meta };
+  return parts;
+}
+
+export function partOf(parts: SentParts, name: 'image' | 'thumb'): Part {
+  const part = parts[name];
+  if (!part) throw invalidField(name, `The request has no ${name}.`);
+  return part;
 }
 
 /** The parser's own errors carry no status. Only a failed system call is this server's fault. */
@@ -73,7 +79,7 @@ function explain(error: unknown): never {
 
 export async function withParts<Result>(
   request: FastifyRequest,
-  use: (parts: Parts) => Promise<Result>,
+  use: (parts: SentParts) => Promise<Result>,
 ) {
   if (Number(request.headers['content-length']) > LARGEST_REQUEST) throw refusal('too_large');
   const files: FileHandle[] = [];
