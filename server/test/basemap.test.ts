@@ -132,7 +132,7 @@ describe('the route picture', () => {
       (await stranger.send('GET', `/trails/${id}/route-picture`, undefined, held)).status,
     ).toBe(404);
 
-    await uploadPhoto(owner, album.id, genoa);
+    await uploadPhoto(owner, album.id, { ...genoa, localTime: '2026-06-01T10:00:00' });
     const after = await picture(id, '', held);
     expect(after.status).toBe(200);
     expect(after.body).not.toEqual(before.body);

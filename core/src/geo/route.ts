@@ -1,5 +1,6 @@
 // A route as every map draws it: in capture order, and the short way across the date line.
 
+import { max, min } from 'd3-array';
 import simplify from 'simplify-js';
 import { arcBetween, isLongHop } from './arc';
 import { fromMapPoint, lngNear, toMapPoint } from './mercator';
@@ -68,25 +69,28 @@ export function splitAtMapEdge({ points, dashed }: RouteLine, middle: number): R
   return pieces.map((piece) => ({ points: piece, dashed }));
 }
 
+const STRETCH = 60;
+
 /**
  * At most `maxPoints` of the route's own positions, with its first and last. What is left out
  * is too small to see on a picture of the whole route.
  */
 export function simplifyRoute(points: readonly LatLng[], maxPoints = 120): LatLng[] {
-  const bounds = routeBounds(points);
-  if (!bounds) return [];
-  const corner = toMapPoint({ lat: bounds.north, lng: bounds.west });
-  const opposite = toMapPoint({ lat: bounds.south, lng: bounds.east });
-  const size = Math.hypot(opposite.x - corner.x, opposite.y - corner.y);
+  if (points.length === 0) return [];
+  const flat = unwrapRoute(points).map((point, index) => {
+    const { x, y } = toMapPoint(point);
+    return { x, y, index };
+  });
+  // Not `routeBounds`, which would draw an arc for each of what may be thousands of long hops.
+  const span = (axis: 'x' | 'y') => max(flat, (at) => at[axis])! - min(flat, (at) => at[axis])!;
+  const size = Math.hypot(Math.min(1, span('x')), span('y'));
 
-  const flat = unwrapRoute(points).map((point, index) => ({ ...toMapPoint(point), index }));
   // The library's time grows with the square of a route that zigzags, so it gets short stretches.
   const thin = (line: typeof flat, tolerance: number) =>
-    Array.from({ length: Math.max(1, Math.ceil((line.length - 1) / 500)) }, (_, part) =>
-      (simplify(line.slice(part * 500, part * 500 + 501), tolerance) as typeof flat).slice(
-        part && 1,
-      ),
-    ).flat();
+    Array.from({ length: Math.max(1, Math.ceil((line.length - 1) / STRETCH)) }, (_, part) => {
+      const stretch = line.slice(part * STRETCH, (part + 1) * STRETCH + 1);
+      return (simplify(stretch, tolerance) as typeof flat).slice(part && 1);
+    }).flat();
 
   let tolerance = Math.max(size / 500, Number.EPSILON);
   let kept = thin(flat, tolerance);

@@ -1,51 +1,82 @@
-// Keeps the latest journey of each recently read trail. It is found only through a trail's row,
-// which the caller has just been allowed to see, and only while that row's version stands.
+// Keeps the pieces of each recently read trail. They are found only through a trail's row, which
+// the caller has just been allowed to see, and are brought up to that row's version first.
 
 import { MINUTE, type JourneyPhoto } from '@travel-memory/core';
+import { sum } from 'd3-array';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Context } from '../../foundation/context';
-import { readRows, toJourney, type JourneyTrail } from './read';
+import { changesSince, watchChanges } from './changes';
+import { mendPieces, MOST_IN_PIECE, photosOf, readPieces, type Piece } from './pieces';
+import type { JourneyTrail } from './read';
 
-type Entry = { version: number; journey: Promise<JourneyPhoto[]> };
+/** `seen` is the number of the last change that the pieces hold. A small trail has none. */
+type Held = { version: number; pieces: Piece[]; seen?: number };
 
-/** About 400 bytes each. */
-const PHOTOS_KEPT = 150_000;
-const PHOTOS_PER_EMPTY_ENTRY = 10;
+/** A trail of 100,000 photos takes about a quarter of it. */
+const BYTES_KEPT = 40 * 2 ** 20;
+/** Pieces are read at different moments, so what changed meanwhile is read again, but not forever. */
+const ROUNDS = 3;
 
-const caches = new WeakMap<Context, LRUCache<string, Entry>>();
+export const KEPT_FOR = { ttl: 10 * MINUTE, ttlAutopurge: true };
 
-function cacheOf(ctx: Context) {
-  const cache =
-    caches.get(ctx) ??
-    new LRUCache<string, Entry>({ maxSize: PHOTOS_KEPT, ttl: 10 * MINUTE, ttlAutopurge: true });
-  caches.set(ctx, cache);
-  return cache;
+const sizeOf = ({ stretch, brief }: Piece) =>
+  stretch.size + 400 * (brief.sample.length + brief.highlights.length) + 80 * brief.route.length;
+
+const newCache = () => ({
+  held: new LRUCache<string, Held>({
+    ...KEPT_FOR,
+    updateAgeOnGet: true,
+    maxSize: BYTES_KEPT,
+    sizeCalculation: ({ pieces }) => Math.min(BYTES_KEPT, 1000 + sum(pieces, sizeOf)),
+  }),
+  reading: new Map<string, Promise<Held>>(),
+});
+const caches = new WeakMap<Context, ReturnType<typeof newCache>>();
+
+async function refresh(ctx: Context, trail: JourneyTrail, earlier?: Held): Promise<Held> {
+  let { pieces = [], seen } = earlier ?? {};
+  for (let round = 0; round < ROUNDS; round++) {
+    const changes = seen === undefined ? undefined : await changesSince(ctx.db, trail.id, seen);
+    if (changes?.length === 0) break;
+    if (changes && pieces.length > 0) {
+      pieces = await mendPieces(ctx, trail, pieces, changes);
+      seen = changes.at(-1)!.number;
+      continue;
+    }
+    seen = trail.photoCount < MOST_IN_PIECE ? undefined : await watchChanges(ctx, trail.id);
+    pieces = await readPieces(ctx, trail);
+    if (seen === undefined) break;
+  }
+  return { version: trail.version, pieces, seen };
 }
 
-/** Returns each trail's journey. Those not at hand are read together, in one query. */
-export function journeyLoader(ctx: Context, trails: JourneyTrail[]) {
-  const cache = cacheOf(ctx);
-  const known = new Map(
-    trails.flatMap((trail) => {
-      const entry = cache.get(trail.id);
-      return entry?.version === trail.version ? [[trail.id, entry.journey]] : [];
-    }),
-  );
-  const missingIds = trails.map(({ id }) => id).filter((id) => !known.has(id));
-  let reading: ReturnType<typeof readRows> | undefined;
-
-  return (trail: JourneyTrail): Promise<JourneyPhoto[]> => {
-    const cached = known.get(trail.id);
-    if (cached) return cached;
-    reading ??= readRows(ctx, missingIds);
-    const journey = reading.then((rows) => toJourney(rows.get(trail.id) ?? []));
-    const size = Math.min(PHOTOS_KEPT, trail.photoCount + PHOTOS_PER_EMPTY_ENTRY);
-    cache.set(trail.id, { version: trail.version, journey }, { size });
-    journey.catch(() => cache.delete(trail.id));
-    return journey;
-  };
+/** The same list for as long as no photo changes. One trail is read once, however many ask. */
+export async function loadPieces(ctx: Context, trail: JourneyTrail): Promise<Piece[]> {
+  if (!caches.has(ctx)) caches.set(ctx, newCache());
+  const { held, reading } = caches.get(ctx)!;
+  // A deleted trail's id can come again, when the request that made it is repeated.
+  const key = `${trail.id} ${trail.createdAt}`;
+  let known = held.get(key);
+  while (!known || known.version < trail.version) {
+    if (!reading.has(key)) {
+      const refreshed = refresh(ctx, trail, known).then((fresh) => (held.set(key, fresh), fresh));
+      reading.set(
+        key,
+        refreshed.finally(() => reading.delete(key)),
+      );
+    }
+    known = await reading.get(key);
+  }
+  return known.pieces;
 }
 
-/** In capture order, as anyone may see them. Shared between callers: do not change it. */
-export const loadJourney = (ctx: Context, trail: JourneyTrail) =>
-  journeyLoader(ctx, [trail])(trail);
+/** Whole, a large journey takes tens of megabytes. */
+const oneAtATime = pLimit(1);
+
+/** Every photo in capture order, as anyone may see them. Use them at once and let them go. */
+export async function loadJourney(ctx: Context, trail: JourneyTrail): Promise<JourneyPhoto[]> {
+  const pieces = await loadPieces(ctx, trail);
+  const unpack = async () => (await Promise.all(pieces.map(photosOf))).flat();
+  return pieces.length > 1 ? oneAtATime(unpack) : unpack();
+}

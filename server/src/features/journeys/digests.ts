@@ -1,50 +1,34 @@
 // Each trail's journey in brief. Every feed page needs twenty, so they are stored, and built again
 // on the first read after a change.
 
-import {
-  figuresOf,
-  highlightsOf,
-  isLocated,
-  simplifyRoute,
-  type Digest,
-  type Figures,
-  type JourneyPhoto,
-  type LatLng,
-} from '@travel-memory/core';
+import type { Digest, LatLng } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import { preparedForIds, transact } from '../../foundation/db';
 import { blockedAmong } from './blocked';
-import { journeyLoader } from './cache';
+import { digestOf, type StoredDigest } from './brief';
+import { loadPieces } from './cache';
+import type { Piece } from './pieces';
 import type { JourneyTrail } from './read';
 
 export type RoutedDigest = Digest & { route: LatLng[] };
 
-type Stored = Figures & {
-  highlights: Pick<JourneyPhoto, 'id' | 'color' | 'uploaderId'>[];
-  route: LatLng[];
-};
+const texts = new WeakMap<Piece[], string>();
 
-/** About a metre, which keeps the stored text short. */
-const rounded = (degrees: number) => Math.round(degrees * 1e5) / 1e5;
-
-const digestOf = (photos: JourneyPhoto[]): Stored => ({
-  ...figuresOf(photos),
-  highlights: highlightsOf(photos).map(({ id, color, uploaderId }) => ({ id, color, uploaderId })),
-  route: simplifyRoute(photos.filter(isLocated)).map(({ lat, lng }) => ({
-    lat: rounded(lat),
-    lng: rounded(lng),
-  })),
-});
+/** Many readers can wait for the same pieces. */
+function digestText(pieces: Piece[]) {
+  if (!texts.has(pieces))
+    texts.set(pieces, JSON.stringify(digestOf(pieces.map(({ brief }) => brief))));
+  return texts.get(pieces)!;
+}
 
 const idsOf = (trails: JourneyTrail[]) => trails.map(({ id }) => id);
 
 async function rebuild(ctx: Context, trails: JourneyTrail[]) {
-  const load = journeyLoader(ctx, trails);
   const built = await Promise.all(
     trails.map(async (trail) => ({
       trailId: trail.id,
       version: trail.version,
-      json: JSON.stringify(digestOf(await load(trail))),
+      json: digestText(await loadPieces(ctx, trail)),
     })),
   );
   await transact(ctx.db, async (tx) => {
@@ -75,17 +59,20 @@ const storedDigests = preparedForIds()((db, ids) =>
   db.selectFrom('digests').selectAll().where('trailId', 'in', ids),
 );
 
-async function readOrRebuild(ctx: Context, trails: JourneyTrail[]): Promise<Map<string, Stored>> {
+async function readOrRebuild(
+  ctx: Context,
+  trails: JourneyTrail[],
+): Promise<Map<string, StoredDigest>> {
   const versions = new Map(trails.map(({ id, version }) => [id, version]));
   const stored = await storedDigests(ctx.db, idsOf(trails), {});
   const rows = stored.filter(({ trailId, version }) => versions.get(trailId) === version);
   const stale = trails.filter(({ id }) => !rows.some(({ trailId }) => trailId === id));
   if (stale.length > 0) rows.push(...(await rebuild(ctx, stale)));
-  return new Map(rows.map(({ trailId, json }) => [trailId, JSON.parse(json) as Stored]));
+  return new Map(rows.map(({ trailId, json }) => [trailId, JSON.parse(json) as StoredDigest]));
 }
 
 /**
- * A digest for each of the trails, in a fixed number of queries. With `viewerId`, highlights by
+ * A digest for each of the trails, in one query if none has changed. With `viewerId`, highlights by
  * anyone in a block with them are left out. Not for use inside a transaction.
  */
 export async function loadDigests(

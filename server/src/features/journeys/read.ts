@@ -7,14 +7,19 @@ import {
   type JourneyPhoto,
   type PlaceName,
 } from '@travel-memory/core';
+import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { readBulk, type Row } from '../../foundation/db';
 
-export type JourneyTrail = Pick<Row<'trails'>, 'id' | 'ownerId' | 'version' | 'photoCount'>;
+export type JourneyTrail = Pick<
+  Row<'trails'>,
+  'id' | 'ownerId' | 'version' | 'photoCount' | 'createdAt'
+>;
+export type SortKey = Pick<Row<'photos'>, 'takenAt' | 'createdAt' | 'id'>;
 
 const COLUMNS = [
   'id',
-  'trailId',
+  'createdAt',
   'albumId',
   'uploaderId',
   'takenAt',
@@ -42,19 +47,26 @@ const COLUMNS = [
 
 type PhotoRow = Pick<Row<'photos'>, (typeof COLUMNS)[number]>;
 
-export async function readRows(ctx: Context, trailIds: string[]): Promise<Map<string, PhotoRow[]>> {
-  const query = ctx.db
+const stands = (side: '>' | '<=', { takenAt, createdAt, id }: SortKey) =>
+  sql<SqlBool>`("takenAt", "createdAt", "id") ${sql.raw(side)} (${takenAt}, ${createdAt}, ${id})`;
+
+export function readRows(
+  ctx: Context,
+  trailId: string,
+  { after, until, limit }: { after?: SortKey; until?: SortKey; limit: number },
+): Promise<PhotoRow[]> {
+  let query = ctx.db
     .selectFrom('photos')
     .select(COLUMNS)
-    .where('trailId', 'in', trailIds)
+    .where('trailId', '=', trailId)
     .where('withheld', '=', 0)
-    .orderBy('trailId')
     .orderBy('takenAt')
     .orderBy('createdAt')
-    .orderBy('id');
-  const byTrail = new Map(trailIds.map((id) => [id, [] as PhotoRow[]]));
-  for (const row of await readBulk(ctx, query, COLUMNS)) byTrail.get(row.trailId)?.push(row);
-  return byTrail;
+    .orderBy('id')
+    .limit(limit);
+  if (after) query = query.where(stands('>', after));
+  if (until) query = query.where(stands('<=', until));
+  return readBulk(ctx, query, COLUMNS);
 }
 
 export function toJourney(rows: PhotoRow[]): JourneyPhoto[] {

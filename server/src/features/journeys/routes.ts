@@ -1,20 +1,14 @@
-// Serves a layer's journey. An answer is packed and compressed once, and lives as long as the
-// journey that it was cut from.
+// Serves a layer's journey.
 
-import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
-import {
-  journeysApi,
-  packJourney,
-  type JourneyPhoto,
-  type PackedJourney,
-} from '@travel-memory/core';
+import { pipeline, Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { journeysApi, type PackedJourney } from '@travel-memory/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { LRUCache } from 'lru-cache';
 import { allow } from '../../foundation/access';
 import type { Feature } from '../../foundation/http';
+import { CHUNK_BYTES, createAnswers, type Answer } from './answers';
 import { blockedAmong } from './blocked';
-import { loadJourney } from './cache';
+import { loadPieces } from './cache';
 import type { JourneyTrail } from './read';
 
 type Asking = {
@@ -24,46 +18,42 @@ type Asking = {
   reply: FastifyReply;
 };
 
-type Answers = { guestIds: string[]; bodies: LRUCache<string, Promise<Buffer>> };
+/** Thousands of small writes would cost more than copying. */
+function* batchesOf(chunks: Buffer[]) {
+  for (let [from, to, length] = [0, 1, 0]; to <= chunks.length; to++) {
+    length += chunks[to - 1]!.length;
+    if (length < CHUNK_BYTES / 4 && to < chunks.length) continue;
+    yield Buffer.concat(chunks.slice(from, to));
+    [from, length] = [to, 0];
+  }
+}
 
-const BODIES_PER_TRAIL = 8;
-/** Ids and colours are random, so harder work saves little. */
-const GZIP = { level: 1, chunkSize: 256 * 1024 };
-
-const answersByJourney = new WeakMap<JourneyPhoto[], Answers>();
-
-function answersFor(photos: JourneyPhoto[], { ownerId }: JourneyTrail): Answers {
-  const answers = answersByJourney.get(photos) ?? {
-    guestIds: [...new Set(photos.map((photo) => photo.uploaderId))].filter((id) => id !== ownerId),
-    bodies: new LRUCache({ max: BODIES_PER_TRAIL }),
-  };
-  answersByJourney.set(photos, answers);
-  return answers;
+/** A long or unpacked answer is made as the reader takes it, so that each reader costs little memory. */
+function bodyOf({ chunks, length }: Answer, { request, reply }: Asking) {
+  const stream = () => Readable.from(batchesOf(chunks), { objectMode: false });
+  reply.type('application/json').header('vary', 'accept-encoding');
+  if (/\bgzip\b/.test(request.headers['accept-encoding'] ?? '')) {
+    reply.headers({ 'content-encoding': 'gzip', 'content-length': length });
+    return chunks.length === 1 ? chunks[0] : stream();
+  }
+  // Brotli would take megabytes for each reader.
+  request.headers['x-no-compression'] = 'true';
+  return pipeline(stream(), createGunzip({ chunkSize: 64 * 1024 }), () => undefined);
 }
 
 export const journeys: Feature = (route, ctx) => {
-  async function answer({ userId, subject, request, reply }: Asking, albumIds?: string[]) {
-    const photos = await loadJourney(ctx, subject.trail);
-    const { guestIds, bodies } = answersFor(photos, subject.trail);
-    const blocked = await blockedAmong(ctx.db, userId, guestIds);
+  const answerFor = createAnswers();
 
-    const key = JSON.stringify([albumIds, blocked]);
-    let body = bodies.get(key);
-    if (!body) {
-      const albums = albumIds && new Set(albumIds);
-      const shown = photos.filter(
-        (photo) => (!albums || albums.has(photo.albumId)) && !blocked.includes(photo.uploaderId),
-      );
-      body = promisify(gzip)(JSON.stringify(packJourney(shown)), GZIP);
-      bodies.set(key, body);
-    }
-
-    const compressed = /\bgzip\b/.test(request.headers['accept-encoding'] ?? '');
-    reply.type('application/json').header('vary', 'accept-encoding');
-    if (compressed) reply.header('content-encoding', 'gzip');
+  async function answer(asking: Asking, albumIds?: string[]) {
+    const { trail } = asking.subject;
+    const pieces = await loadPieces(ctx, trail);
+    const guestIds = pieces
+      .flatMap((piece) => piece.uploaderIds)
+      .filter((id) => id !== trail.ownerId);
+    const blockedIds = await blockedAmong(ctx.db, asking.userId, guestIds);
+    const body = bodyOf(await answerFor(pieces, { albumIds, blockedIds }), asking);
     // Fastify sends bytes as they are, without checking 10,000 photos against the schema again.
-    const bytes = compressed ? await body : await promisify(gunzip)(await body);
-    return bytes as unknown as PackedJourney;
+    return body as unknown as PackedJourney;
   }
 
   route(journeysApi.getTrailJourney, allow.viewTrail, (call) => answer(call));

@@ -6,6 +6,9 @@ import { hold, transact, type Row, type Tx } from '../db';
 import { found } from '../errors';
 import { trailChanged } from '../live';
 
+/** How far back `photoChanges` reaches. A reader who is further behind reads the whole trail. */
+export const CHANGES_KEPT = 12_000;
+
 /**
  * Takes the trail's row, so that changes to one trail happen one after another, and raises its
  * version, which outdates its cached journey. Open screens hear of it after the commit. With `at`,
@@ -28,6 +31,9 @@ export async function claimTrail(tx: Tx, trailId: string, at?: number) {
     .executeTakeFirst();
   // An outdated digest would keep a place or a photo that has just been removed.
   await tx.deleteFrom('digests').where('trailId', '=', trailId).execute();
+  const last = sql`select max("number") from "photoChanges" where "trailId" = ${trailId}`;
+  await sql`delete from "photoChanges"
+    where "trailId" = ${trailId} and "number" < (${last}) - ${CHANGES_KEPT}`.execute(tx);
   trailChanged(tx, trailId);
   return trail;
 }
