@@ -22,6 +22,8 @@ import { cancellations } from './0017-cancellations';
 import { nearPlaces } from './0018-near-places';
 import { clockSteps } from './0020-clock-steps';
 import { looks } from './0021-looks';
+import { photoChanges } from './0022-photo-changes';
+import { uploaders } from './0022-uploaders';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -47,4 +49,6 @@ export const migrations: Record<string, Migration> = {
   '0018-near-places': nearPlaces,
   '0020-clock-steps': clockSteps,
   '0021-looks': looks,
+  '0022-photo-changes': photoChanges,
+  '0022-uploaders': uploaders,
 };

@@ -60,4 +60,5 @@ export const tableNames = Object.keys({
   searchEntries: true,
   jobs: true,
   digests: true,
+  photoChanges: true,
 } satisfies Record<keyof Tables, true>) as (keyof Tables)[];
