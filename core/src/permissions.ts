@@ -6,10 +6,23 @@ export const mayEditPhoto = (
   photo: { uploaderId: string },
 ): boolean => trail.ownerId === userId || photo.uploaderId === userId;
 
-/** Whether a user may add photos to an album, or to a layer that holds one of these albums. */
+/** `editorIds` are the co-editors of the whole trail. */
+type SharedTrail = { ownerId: string; editorIds?: readonly string[] };
+
+/** Whether a user's photos may start new sub-trails and albums. */
+export const mayStartLayers = (userId: string, trail: SharedTrail): boolean =>
+  trail.ownerId === userId || !!trail.editorIds?.includes(userId);
+
+/** Whether a user may add photos to an album, or to a layer that holds these albums. */
 export const mayAddPhotos = (
   userId: string,
-  trail: { ownerId: string },
+  trail: SharedTrail,
   albums: readonly { editorIds: readonly string[] }[],
 ): boolean =>
-  trail.ownerId === userId || albums.some(({ editorIds }) => editorIds.includes(userId));
+  mayStartLayers(userId, trail) || albums.some(({ editorIds }) => editorIds.includes(userId));
+
+/** Whether anyone but the owner may add photos. */
+export const hasCoEditors = (outline: {
+  trail: SharedTrail;
+  albums: readonly { editorIds: readonly string[] }[];
+}): boolean => [outline.trail, ...outline.albums].some(({ editorIds }) => !!editorIds?.length);

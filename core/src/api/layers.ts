@@ -22,6 +22,7 @@ export const newTrailSchema = newLayerSchema.extend({
   visibility: visibilitySchema.optional(),
   allowedUserIds: z.array(idField).max(limits.allowedUsers).optional(),
 });
+const repeatable = { clientId: clientIdField.optional() };
 export type NewLayer = z.infer<typeof newLayerSchema>;
 export type NewTrail = z.infer<typeof newTrailSchema>;
 
@@ -77,7 +78,7 @@ export const layersApi = {
     path: '/trails',
     summary: 'Create a trail, private unless told otherwise',
     keyed: true,
-    body: newTrailSchema.extend({ clientId: clientIdField.optional() }),
+    body: newTrailSchema.extend(repeatable),
     response: trailSchema,
   }),
   createSubTrail: endpoint({
@@ -85,7 +86,7 @@ export const layersApi = {
     path: '/trails/:id/sub-trails',
     summary: 'Add a sub-trail to a trail',
     keyed: true,
-    body: newLayerSchema,
+    body: newLayerSchema.extend(repeatable),
     response: subTrailSchema,
   }),
   createAlbum: endpoint({
@@ -93,7 +94,7 @@ export const layersApi = {
     path: '/sub-trails/:id/albums',
     summary: 'Add an album to a sub-trail',
     keyed: true,
-    body: newLayerSchema,
+    body: newLayerSchema.extend(repeatable),
     response: albumSchema,
   }),
   getTrail: endpoint({

@@ -88,7 +88,10 @@ export type Album = z.infer<typeof albumSchema>;
 
 /** A trail with every layer beneath it, each list in the owner's order. */
 export const outlineSchema = z.object({
-  trail: trailSchema,
+  trail: trailSchema.extend({
+    /** The co-editors of the whole trail, if it has any. Each album lists them too. */
+    editorIds: z.array(z.string()).optional(),
+  }),
   subTrails: z.array(subTrailSchema),
   albums: z.array(albumSchema),
   /** The owner, the co-editors and everyone who uploaded a photo. */
@@ -166,6 +169,9 @@ export const notificationTypes = [
   'trailDeleted',
   'audienceWidened',
   'ownerLeaving',
+  'contributed',
+  'editorRemoved',
+  'albumMerged',
 ] as const;
 export type NotificationType = (typeof notificationTypes)[number];
 
@@ -179,6 +185,17 @@ export const notificationSchema = z.object({
   targetId: z.string(),
   /** The trail's title at the time, which outlives a deleted trail. */
   title: z.string().nullable(),
+  /** The trail has been deleted, or is no longer open to the reader. */
+  trailGone: z.boolean(),
+  /** The album that they lost, or that held most of their deleted photos. */
+  albumTitle: z.string().nullable(),
+  /** How many albums held their deleted photos. */
+  albumCount: z.int(),
+  /** How many photos were deleted or added. 0 if it is about none, or they were not counted. */
+  photoCount: z.int(),
+  /** With `contributed`: who accepted an invite, and who added the photos. */
+  joined: z.array(personSchema).optional(),
+  added: z.array(personSchema).optional(),
   read: z.boolean(),
   createdAt: timeSchema,
 });

@@ -8,11 +8,13 @@ import { personSchema, timeSchema } from './models';
 
 export const inviteSchema = z.object({
   id: z.string(),
-  /** The first album that was offered. */
-  albumId: z.string(),
+  /** The first album that was offered. Null if the trail had none to offer yet. */
+  albumId: z.string().nullable(),
+  /** It also covers later albums, and lets the invitee's photos start new ones. */
+  wholeTrail: z.boolean(),
   /** Every album on offer: one answer covers them all. */
   albumIds: z.array(z.string()),
-  /** Set while just one album is on offer. */
+  /** Set while just one album is on offer, and not the whole trail. */
   albumTitle: z.string().nullable(),
   trailId: z.string(),
   fromId: z.string(),
@@ -27,6 +29,8 @@ const coEditorSchema = z.object({
   albumIds: z.array(z.string()),
   /** The albums whose invite they have not answered yet. */
   invitedAlbumIds: z.array(z.string()),
+  /** Whether they co-edit the whole trail, later albums included, or are invited to. */
+  wholeTrail: z.enum(['editor', 'invited']).nullable(),
 });
 export type CoEditor = z.infer<typeof coEditorSchema>;
 
@@ -57,7 +61,7 @@ export const sharingApi = {
   inviteToTrail: endpoint({
     method: 'POST',
     path: '/trails/:id/invites',
-    summary: "Invite people you follow to all of a trail's albums, all or none",
+    summary: 'Invite people you follow to a whole trail, later albums included, all or none',
     keyed: true,
     body: z.object({ toIds: z.array(idField).min(1).max(limits.editorsPerAlbum) }),
     response: z.object({ invites: z.array(inviteSchema) }),

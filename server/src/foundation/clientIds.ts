@@ -3,7 +3,7 @@
 
 import { createHash } from 'node:crypto';
 import { DAY } from '@travel-memory/core';
-import { hold, type Tx } from './db';
+import { hold, type Row, type Tx } from './db';
 import { HttpError } from './errors';
 
 /** Far longer than a request can be under way. */
@@ -19,6 +19,10 @@ export const idsFor =
       .update(JSON.stringify([scopeId, clientId, position]))
       .digest('base64url')
       .slice(0, 12);
+
+/** For layers in a trail. A co-editor's `clientId` never names what someone else has made. */
+export const layerIdsFor = (trail: Row<'trails'>, userId: string, clientId: string) =>
+  idsFor(userId === trail.ownerId ? trail.id : `${trail.id} ${userId}`, clientId);
 
 export async function recordCancelled(tx: Tx, userId: string, clientIds: string[], now: number) {
   await hold(tx, { users: [userId] });

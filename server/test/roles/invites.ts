@@ -38,11 +38,11 @@ export const table: RoleTable = {
     request: (w) => ({ id: w.trail.id, params: { userId: w.as.coEditor.id } }),
   },
   'POST /albums/:id/leave': {
-    expect: amongViewers('coEditor'),
+    expect: amongViewers('coEditor', 'trailEditor'),
     request: (w) => ({ id: w.album.id, body: {} }),
   },
   'POST /trails/:id/leave': {
-    expect: amongViewers('coEditor'),
+    expect: amongViewers('coEditor', 'trailEditor'),
     request: (w) => ({ id: w.trail.id, body: {} }),
   },
 };

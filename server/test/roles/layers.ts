@@ -35,9 +35,9 @@ export const table: RoleTable = {
   'POST /trails/:id/sort': { expect: ownerOnly, request: (w) => ({ id: w.trail.id }) },
   'POST /albums/:id/photo-moves': {
     expect: editors,
-    request: async (w) => ({
+    request: async (w, role) => ({
       id: w.album.id,
-      body: { photoIds: [(await w.photo('coEditor')).id] },
+      body: { photoIds: [(await w.photo(role === 'trailEditor' ? role : 'coEditor')).id] },
     }),
   },
   'POST /albums/:id/split': {

@@ -47,3 +47,9 @@ export async function addCoEditor(owner: Member, editor: Member, albumId: string
   const invite = await owner.post(`/albums/${albumId}/invites`, { toId: editor.id });
   await editor.post(`/invites/${invite.id}/accept`);
 }
+
+export async function addTrailEditor(owner: Member, editor: Member, trailId: string) {
+  await owner.put(`/users/${editor.id}/follow`);
+  const { invites } = await owner.post(`/trails/${trailId}/invites`, { toIds: [editor.id] });
+  await editor.post(`/invites/${invites[0].id}/accept`);
+}

@@ -7,13 +7,15 @@ import { createLayers, uploadPhoto } from './factories';
 import type { TestServer } from './server';
 
 /**
- * Each is named for what they are to the owner's trail. `listed` is on its custom list; `follower`
+ * Each is named for what they are to the owner's trail. `coEditor` edits its album and `trailEditor`
+ * all of it; `listed` is on its custom list; `follower`
  * is not followed back; the owner has blocked `blocked`, and `blocker` has blocked the owner;
  * `leaving` is pending deletion.
  */
 export const members = [
   'owner',
   'coEditor',
+  'trailEditor',
   'invitee',
   'listed',
   'friend',
@@ -28,10 +30,19 @@ export type Outcome = 'ok' | 400 | 401 | 403 | 404 | 409;
 export type World = Awaited<ReturnType<typeof buildWorld>>;
 
 const audiences: Record<string, Role[]> = {
-  private: ['owner', 'coEditor'],
-  custom: ['owner', 'coEditor', 'listed'],
-  friends: ['owner', 'coEditor', 'friend'],
-  public: ['owner', 'coEditor', 'invitee', 'listed', 'friend', 'follower', 'stranger'],
+  private: ['owner', 'coEditor', 'trailEditor'],
+  custom: ['owner', 'coEditor', 'trailEditor', 'listed'],
+  friends: ['owner', 'coEditor', 'trailEditor', 'friend'],
+  public: [
+    'owner',
+    'coEditor',
+    'trailEditor',
+    'invitee',
+    'listed',
+    'friend',
+    'follower',
+    'stranger',
+  ],
 };
 
 export type Expectation = (role: Role, visibility: string) => Outcome;
@@ -57,7 +68,7 @@ export const amongViewers = (...allowed: Role[]) =>
   );
 export const viewers = amongViewers(...members);
 export const ownerOnly = amongViewers('owner');
-export const editors = amongViewers('owner', 'coEditor');
+export const editors = amongViewers('owner', 'coEditor', 'trailEditor');
 /** For what only these can see at all. */
 export const only = (...allowed: Role[]) =>
   amongMembers((role) => (allowed.includes(role) ? 'ok' : 404));
@@ -66,7 +77,7 @@ export const unblocked = amongMembers((role) => (role.startsWith('block') ? 404 
 
 let passwordHash: Promise<string> | undefined;
 
-/** Accounts go straight into the database: hashing ten passwords for every case would take minutes. */
+/** Accounts go straight into the database: hashing their passwords for every case would take minutes. */
 async function insertCast({ ctx, url }: TestServer) {
   passwordHash ??= hashPassword(PASSWORD);
   const hash = await passwordHash;
@@ -128,6 +139,7 @@ export async function buildWorld(server: TestServer, visibility: string) {
         follow('friend', 'owner', 1),
         follow('follower', 'owner'),
         follow('owner', 'coEditor'),
+        follow('owner', 'trailEditor'),
         follow('owner', 'invitee'),
       ])
       .execute();
@@ -142,6 +154,10 @@ export async function buildWorld(server: TestServer, visibility: string) {
     await tx
       .insertInto('albumEditors')
       .values({ ...inAlbum, userId: as.coEditor.id })
+      .execute();
+    await tx
+      .insertInto('trailEditors')
+      .values({ trailId: trail.id, userId: as.trailEditor.id })
       .execute();
     await tx
       .insertInto('invites')

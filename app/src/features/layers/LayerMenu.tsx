@@ -1,6 +1,6 @@
 // The menu in the top bar of a trail, a sub-trail or an album. Each role gets what it may do.
 
-import type { Outline, Scope } from '@travel-memory/core';
+import { mayAddPhotos, mayStartLayers, type Outline, type Scope } from '@travel-memory/core';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function LayerMenu({ scope, outline, extraItems = [] }: Props) {
   const { kind, id } = scope;
   const { trail } = outline;
   const owns = trail.ownerId === me.id;
-  const coEdits = albumsIn(outline, scope).some(({ editorIds }) => editorIds.includes(me.id));
+  const coEdits = !owns && mayAddPhotos(me.id, trail, albumsIn(outline, scope));
 
   async function copyLink() {
     const link = serverUrl + pathOfLayer(scope);
@@ -81,6 +81,7 @@ export function LayerMenu({ scope, outline, extraItems = [] }: Props) {
         <LeaveSheet
           scope={{ kind, id }}
           title={layerOf(outline, scope)?.title ?? ''}
+          endsWholeTrail={kind === 'album' && mayStartLayers(me.id, trail)}
           onDismiss={() => setLeaving(false)}
         />
       )}

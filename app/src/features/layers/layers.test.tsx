@@ -223,8 +223,8 @@ describe('sharing', () => {
     await press('Invite co-editors');
     for (const name of [/^Ken/, /^Jo/]) await press(name, 'checkbox');
     await press('Invite 2 people');
-    await shows('Invited to all albums');
-    await shows('Edits 1 of 2, invited to 1');
+    await shows('Invited to the whole trail');
+    await shows('Edits 1 of 2, invited to the whole trail');
 
     await press('Remove Ken');
     await shows(/Their photos stay/);

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { Avatar } from '../../components/pictures/Avatar';
 import { formatAge } from '../../services/format';
-import { isolated } from '../../i18n/direction';
 import { useGo } from '../../navigation/routes';
 import { useColors } from '../../theme';
 import { InviteActions } from '../sharing';
+import { sentenceOf } from './words';
 
 type Props = { notification: Notification };
 
@@ -24,15 +24,18 @@ const kinds = {
   trailDeleted: { icon: 'delete-outline', opens: 'Profile' },
   audienceWidened: { icon: 'eye-outline', opens: 'Trail' },
   ownerLeaving: { icon: 'account-off-outline', opens: undefined },
+  contributed: { icon: 'image-plus', opens: 'Trail' },
+  editorRemoved: { icon: 'account-off-outline', opens: 'Trail' },
+  albumMerged: { icon: 'account-off-outline', opens: 'Trail' },
 } as const;
 
 export function NotificationRow({ notification }: Props) {
-  const { type, actor, targetId, title, read, createdAt } = notification;
+  const { type, actor, targetId, trailGone, read, createdAt } = notification;
   const { t } = useTranslation();
   const colors = useColors();
   const go = useGo();
-  const { icon, opens } = kinds[type];
-  const trail = title === null ? t('notifications.aTrail') : `“${isolated(title)}”`;
+  const { icon, opens: usual } = kinds[type];
+  const opens = usual && trailGone ? 'Profile' : usual;
   const age = formatAge(createdAt);
 
   const content = (
@@ -40,7 +43,7 @@ export function NotificationRow({ notification }: Props) {
       <Avatar person={actor} />
       <View style={styles.fill}>
         <Text variant="bodyMedium" style={styles.text}>
-          {t(`notifications.says.${type}`, { name: actor.displayName, trail })}
+          {sentenceOf(notification)}
         </Text>
         <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
           {read ? age : `${t('notifications.new')} · ${age}`}

@@ -1,6 +1,6 @@
 // Tells the owner who can see their trail, with a way to change it. Nobody else gets it.
 
-import type { Trail } from '@travel-memory/core';
+import { hasCoEditors, type Trail } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '../../components/states/InlineNotice';
 import { useOutline } from '../../data/outline';
@@ -14,12 +14,12 @@ export function AudienceNotice({ trail }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const me = useAccount();
-  const albums = useOutline({ kind: 'trail', id: trail.id }).data?.albums;
+  const outline = useOutline({ kind: 'trail', id: trail.id }).data;
   if (trail.ownerId !== me.id) return null;
 
   const count = trail.allowedUserIds?.length ?? 0;
   const level = trail.visibility === 'custom' && count === 0 ? 'private' : trail.visibility;
-  const coEdited = albums?.some(({ editorIds }) => editorIds.length > 0);
+  const coEdited = outline && hasCoEditors(outline);
   return (
     <InlineNotice
       icon={levelIcons[level]}

@@ -13,7 +13,6 @@ import { QueryState } from '../../components/states/QueryState';
 import { Screen } from '../../components/frame/Screen';
 import { useAction } from '../../data/action';
 import { revokeEditor, useCoEditors, type SharedScope } from '../../data/invites';
-import { albumsIn } from '../../data/journey';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import { useColors } from '../../theme';
 import { FooterButton } from './FooterButton';
@@ -28,16 +27,17 @@ function StandingRow({ scope, standing }: { scope: SharedScope; standing: Standi
   const go = useGo();
   const { person, description, edits } = standing;
   const name = person.displayName;
+  const narrows = scope.kind === 'album' && standing.wholeTrail;
   const action = edits ? 'remove' : 'withdraw';
   const revoke = useAction({
     async mutationFn() {
       const question = {
         title: t('sharing.coEditors.removeTitle', { name }),
-        message: t('sharing.coEditors.removeMessage'),
+        message: t(`sharing.coEditors.${narrows ? 'removeNarrows' : 'removeMessage'}`),
         confirmLabel: t('sharing.coEditors.remove'),
         destructive: true,
       };
-      if (!edits || (await confirm(question))) await revokeEditor(scope, person.id);
+      if ((!edits && !narrows) || (await confirm(question))) await revokeEditor(scope, person.id);
     },
   });
   return (
@@ -62,20 +62,20 @@ function CoEditors({ scope, outline, name }: Props) {
   const colors = useColors();
   const [inviting, setInviting] = useState(false);
   const query = useCoEditors(outline.trail.id);
-  const albumIds = albumsIn(outline, scope).map(({ id }) => id);
-  const standings = standingsOf(query.data ?? [], albumIds);
+  const standings = standingsOf(query.data ?? [], scope, outline);
   const about = t(`sharing.coEditors.about.${scope.kind}`);
   const most = limits.editorsPerAlbum;
   const full = standings.filter(({ complete }) => complete).length >= most;
 
   function body() {
-    if (standings.length === 0) {
-      const words =
-        albumIds.length === 0
-          ? { title: t('sharing.coEditors.noAlbums'), hint: t('sharing.coEditors.noAlbumsHint') }
-          : { title: t('sharing.coEditors.none'), hint: about };
-      return <EmptyState icon="account-multiple-plus-outline" {...words} />;
-    }
+    if (standings.length === 0)
+      return (
+        <EmptyState
+          icon="account-multiple-plus-outline"
+          title={t('sharing.coEditors.none')}
+          hint={about}
+        />
+      );
     return (
       <>
         <Text variant="bodyMedium" style={styles.note}>
@@ -98,7 +98,6 @@ function CoEditors({ scope, outline, name }: Props) {
       scroll
       footer={
         query.data &&
-        albumIds.length > 0 &&
         !full && (
           <FooterButton icon="account-plus-outline" onPress={() => setInviting(true)}>
             {t('sharing.coEditors.invite')}

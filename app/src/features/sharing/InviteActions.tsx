@@ -25,11 +25,11 @@ export function InviteActions({ inviteId }: Props) {
 
   if (hasStatus(error, 404)) return note(t('sharing.invite.revoked'));
   if (!invite) return error && <Button onPress={() => refetch()}>{t('common.retry')}</Button>;
-  const { status, albumIds, albumTitle: title, trailId } = invite;
+  const { status, albumIds, albumTitle: title, trailId, wholeTrail } = invite;
   if (status === 'declined' || status === 'revoked') return note(t(`sharing.invite.${status}`));
 
   if (status === 'accepted') {
-    const albumId = albumIds.length === 1 ? albumIds[0] : undefined;
+    const albumId = albumIds.length === 1 && !wholeTrail ? albumIds[0] : undefined;
     return (
       <View style={styles.row}>
         {note(t('sharing.invite.accepted'))}
@@ -45,9 +45,11 @@ export function InviteActions({ inviteId }: Props) {
   return (
     <View style={styles.offer}>
       {note(
-        title === null
-          ? t('sharing.invite.albums', { count: albumIds.length })
-          : t('sharing.invite.album', { title }),
+        wholeTrail
+          ? t('sharing.invite.trail')
+          : title === null
+            ? t('sharing.invite.albums', { count: albumIds.length })
+            : t('sharing.invite.album', { title }),
       )}
       <View style={styles.row}>
         <Button

@@ -15,9 +15,15 @@ import { useJourney } from '../../data/journey';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 
-type Props = { scope: SharedScope; title: string; onDismiss: () => void };
+type Props = {
+  scope: SharedScope;
+  title: string;
+  /** They co-edit the whole trail, and leave one of its albums. */
+  endsWholeTrail: boolean;
+  onDismiss: () => void;
+};
 
-export function LeaveSheet({ scope, title, onDismiss }: Props) {
+export function LeaveSheet({ scope, title, endsWholeTrail, onDismiss }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const me = useAccount();
@@ -47,7 +53,9 @@ export function LeaveSheet({ scope, title, onDismiss }: Props) {
           {t('sharing.leave.confirm')}
         </Button>
       }>
-      <Text variant="bodyMedium">{t('sharing.leave.message')}</Text>
+      <Text variant="bodyMedium">
+        {t(endsWholeTrail ? 'sharing.leave.narrows' : 'sharing.leave.message')}
+      </Text>
       <QueryState query={journey}>
         {() =>
           count > 0 && (

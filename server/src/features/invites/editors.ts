@@ -1,38 +1,89 @@
 // Who edits which albums, who is invited to, and how both end. Writes need the trail to be held.
 
+import { coEditing, seatsTaken } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
-import type { Db, Tx } from '../../foundation/db';
+import { chunksOf, type Db, type Row, type Tx } from '../../foundation/db';
 import { noticesChanged } from '../../foundation/live';
 import { claimTrail } from '../../foundation/summaries';
 
-export async function coEditorIds(db: Db, trailId: string) {
-  const rows = await db
-    .selectFrom('albumEditors')
-    .select('userId')
-    .distinct()
-    .where('trailId', '=', trailId)
-    .execute();
-  return rows.map(({ userId }) => userId);
+/** The co-editors of one album, or without `albumId` of any. */
+export async function coEditorIds(db: Db, trailId: string, albumId?: string) {
+  const seats = await seatsTaken(db, trailId).execute();
+  const wanted = seats.filter((seat) => !albumId || covers(seat, albumId));
+  return [...new Set(wanted.map(({ userId }) => userId))];
 }
 
-/** One person in one album: as its co-editor, or by an invite that waits for an answer. */
-export type Seat = { albumId: string; userId: string; inviteId: string | null };
+/**
+ * One person in one album, or with a null album in the whole trail: as a co-editor, or by an invite
+ * that waits for an answer.
+ */
+export type Seat = { albumId: string | null; userId: string; inviteId: string | null };
 
-export function seatsIn(db: Db, trailId: string): Promise<Seat[]> {
-  return db
+export const covers = (seat: Pick<Seat, 'albumId'>, albumId: string | null) =>
+  seat.albumId === null || seat.albumId === albumId;
+
+export async function seatsIn(db: Db, trailId: string): Promise<Seat[]> {
+  const offered = await db
     .selectFrom('invites')
-    .innerJoin('invitedAlbums', 'invitedAlbums.inviteId', 'invites.id')
-    .select(['invitedAlbums.albumId', 'toId as userId'])
-    .select((eb) => eb.ref('inviteId').$castTo<string | null>().as('inviteId'))
+    .leftJoin('invitedAlbums', 'invitedAlbums.inviteId', 'invites.id')
+    .select(['invitedAlbums.albumId', 'toId as userId', 'invites.id as inviteId'])
     .where('trailId', '=', trailId)
     .where('status', '=', 'pending')
-    .unionAll(
-      db
-        .selectFrom('albumEditors')
-        .select((eb) => ['albumId', 'userId', eb.lit(null).as('inviteId')])
-        .where('trailId', '=', trailId),
-    )
+    .where((eb) => eb('wholeTrail', '=', 1).or('invitedAlbums.albumId', 'is not', null))
     .execute();
+  const taken = await seatsTaken(db, trailId).execute();
+  return [...offered, ...taken.map((seat) => ({ ...seat, inviteId: null }))];
+}
+
+export const albumsOf = (db: Db, trailId: string) =>
+  db
+    .selectFrom('albums')
+    .select(['id', 'title'])
+    .where('trailId', '=', trailId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+
+type Editor = Row<'trailEditors'>;
+
+export async function seatInAlbums(tx: Tx, editor: Editor, albumIds: string[]) {
+  for (const ids of chunksOf(albumIds))
+    await tx
+      .insertInto('albumEditors')
+      .values(ids.map((albumId) => ({ ...editor, albumId })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+}
+
+export async function seatInTrail(tx: Tx, editor: Editor) {
+  await tx
+    .deleteFrom('albumEditors')
+    .where((eb) => eb.and(editor))
+    .execute();
+  await tx.insertInto('trailEditors').values(editor).execute();
+}
+
+export async function offerAlbums(tx: Tx, inviteId: string, albumIds: string[]) {
+  for (const rows of chunksOf(albumIds.map((albumId) => ({ inviteId, albumId }))))
+    await tx.insertInto('invitedAlbums').values(rows).execute();
+}
+
+/** Someone's seat in a whole trail, and their invite to it, now cover only these albums. */
+async function narrow(tx: Tx, editor: Editor, albumIds: string[]) {
+  const seated = await tx
+    .deleteFrom('trailEditors')
+    .where((eb) => eb.and(editor))
+    .returning('userId')
+    .executeTakeFirst();
+  if (seated) await seatInAlbums(tx, editor, albumIds);
+  const invites = await tx
+    .updateTable('invites')
+    .set({ wholeTrail: 0 })
+    .where((eb) => eb.and({ trailId: editor.trailId, toId: editor.userId, wholeTrail: 1 }))
+    .where('status', 'in', ['pending', 'accepted'])
+    .returning('id')
+    .execute();
+  for (const { id } of invites) await offerAlbums(tx, id, albumIds);
 }
 
 /** Call after albums or offers have gone. */
@@ -42,6 +93,7 @@ export async function revokeEmptyInvites(ctx: Context, tx: Tx, trailId: string) 
     .set({ status: 'revoked' })
     .where('trailId', '=', trailId)
     .where('status', 'in', ['pending', 'accepted'])
+    .where('wholeTrail', '=', 0)
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
@@ -58,7 +110,10 @@ export async function revokeEmptyInvites(ctx: Context, tx: Tx, trailId: string) 
   );
 }
 
-/** Ends someone's co-editing and invites in one album, or without `albumId` in all of them. */
+/**
+ * Ends someone's co-editing and invites in one album, or without `albumId` in all of them. Whoever
+ * had the whole trail and loses one album keeps the others, and gets no later ones.
+ */
 export async function unseat(
   ctx: Context,
   tx: Tx,
@@ -66,6 +121,8 @@ export async function unseat(
   userId: string,
   albumId?: string,
 ) {
+  const kept = albumId ? (await albumsOf(tx, trailId)).map(({ id }) => id) : [];
+  await narrow(tx, { trailId, userId }, kept);
   const inAlbum = albumId ? { albumId } : {};
   await tx
     .deleteFrom('albumEditors')
@@ -104,7 +161,9 @@ export async function endCoEditing(ctx: Context, tx: Tx, a: string, b: string) {
           .selectFrom('invites')
           .select('trailId')
           .where('toId', '=', userId)
-          .union(tx.selectFrom('albumEditors').select('trailId').where('userId', '=', userId)),
+          .union(
+            tx.selectFrom(coEditing.as('editors')).select('trailId').where('userId', '=', userId),
+          ),
       )
       .orderBy('id')
       .execute();

@@ -2,13 +2,13 @@
 
 import { sharingApi } from '@travel-memory/core';
 import { allow, type Checked } from '../../foundation/access';
-import { chunksOf, type Row, type Tx } from '../../foundation/db';
+import type { Row, Tx } from '../../foundation/db';
 import { HttpError } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { removePhotos } from '../photos';
-import { noticesChanged } from '../../foundation/live';
+import { noticesChanged, notify, tellOwner } from '../../foundation/live';
 import { changeTrail, claimTrail } from '../../foundation/summaries';
-import { unseat } from './editors';
+import { coEditorIds, seatInAlbums, seatInTrail, unseat } from './editors';
 import { sendInvite } from './send';
 import { readCoEditors, readInvite, visiblePeople } from './views';
 
@@ -16,8 +16,10 @@ type Shared = { trail: Row<'trails'>; album?: Row<'albums'> };
 
 export const invites: Feature = (route, ctx) => {
   const { db } = ctx;
-  const quietly = <Result>(trailId: string, work: (tx: Tx) => Promise<Result>) =>
-    changeTrail(ctx, trailId, work, { quiet: true });
+  const quietly = <Result>(
+    trailId: string,
+    work: (tx: Tx, trail: Row<'trails'>) => Promise<Result>,
+  ) => changeTrail(ctx, trailId, work, { quiet: true });
 
   route(sharingApi.listPeople, allow.member, async ({ userId, body }) => ({
     people: await visiblePeople(db, userId, body.userIds),
@@ -28,26 +30,17 @@ export const invites: Feature = (route, ctx) => {
   }));
 
   route(sharingApi.inviteToAlbum, allow.ownAlbum, ({ subject, recheck, body }) =>
-    quietly(subject.trail.id, async (tx) => {
-      const { trail, album } = await recheck(tx);
-      return readInvite(tx, await sendInvite(ctx, tx, trail, [album], body.toId));
-    }),
+    quietly(subject.trail.id, async (tx) =>
+      readInvite(tx, await sendInvite(ctx, tx, await recheck(tx), body.toId)),
+    ),
   );
 
   route(sharingApi.inviteToTrail, allow.ownTrail, ({ subject, recheck, body }) =>
     quietly(subject.trail.id, async (tx) => {
       const { trail } = await recheck(tx);
-      const albums = await tx
-        .selectFrom('albums')
-        .select(['id', 'title'])
-        .where('trailId', '=', trail.id)
-        .orderBy('createdAt')
-        .execute();
-      if (albums.length === 0)
-        throw new HttpError(409, 'no_albums', 'Add an album first, then invite people to it.');
       const sent = [];
       for (const toId of new Set(body.toIds))
-        sent.push(await readInvite(tx, await sendInvite(ctx, tx, trail, albums, toId)));
+        sent.push(await readInvite(tx, await sendInvite(ctx, tx, { trail }, toId)));
       return { invites: sent };
     }),
   );
@@ -57,7 +50,7 @@ export const invites: Feature = (route, ctx) => {
   const answer =
     (status: 'accepted' | 'declined') =>
     ({ subject, recheck }: Checked<{ invite: Row<'invites'> }>) =>
-      quietly(subject.invite.trailId, async (tx) => {
+      quietly(subject.invite.trailId, async (tx, trail) => {
         const { id, trailId, toId: userId, status: before } = (await recheck(tx)).invite;
         if (before === status) return readInvite(tx, id);
         if (before !== 'pending')
@@ -65,20 +58,29 @@ export const invites: Feature = (route, ctx) => {
         await tx.updateTable('invites').set({ status }).where('id', '=', id).execute();
         noticesChanged(ctx, tx, [userId]);
         const invite = await readInvite(tx, id);
-        for (const ids of chunksOf(invite.albumIds))
-          await tx
-            .insertInto('albumEditors')
-            .values(ids.map((albumId) => ({ albumId, userId, trailId })))
-            .execute();
+        if (status === 'declined') return invite;
+        if (invite.wholeTrail) await seatInTrail(tx, { trailId, userId });
+        else await seatInAlbums(tx, { trailId, userId }, invite.albumIds);
+        await tellOwner(ctx, tx, trail, userId, { joined: true });
         return invite;
       });
   route(sharingApi.acceptInvite, allow.answerInvite, answer('accepted'));
   route(sharingApi.declineInvite, allow.answerInvite, answer('declined'));
 
-  const revoke = (call: { subject: Shared; params: { userId: string } }) => {
-    const { trail, album } = call.subject;
-    return quietly(trail.id, (tx) => unseat(ctx, tx, trail.id, call.params.userId, album?.id));
-  };
+  const revoke = ({ subject, recheck, params }: Checked<Shared> & { params: { userId: string } }) =>
+    quietly(subject.trail.id, async (tx) => {
+      const { trail, album } = await recheck(tx);
+      // While they are still a co-editor, and so may be told the titles.
+      if ((await coEditorIds(tx, trail.id, album?.id)).includes(params.userId))
+        await notify(ctx, tx, [params.userId], {
+          type: 'editorRemoved',
+          actorId: trail.ownerId,
+          targetId: trail.id,
+          title: trail.title,
+          albumTitle: album?.title,
+        });
+      await unseat(ctx, tx, trail.id, params.userId, album?.id);
+    });
   route(sharingApi.revokeAlbumEditor, allow.ownAlbum, revoke);
   route(sharingApi.revokeTrailEditor, allow.ownTrail, revoke);
 

@@ -1,14 +1,15 @@
-// Inviting someone to albums. The trail is held, so the limit on co-editors survives any race.
+// Inviting someone to an album or a trail. The trail is held, so the limit on co-editors survives any race.
 
 import { limits } from '@travel-memory/core';
+import { rollup } from 'd3-array';
 import { allow, memberViewer } from '../../foundation/access';
 import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
-import { chunksOf, hold, type Row, type Tx } from '../../foundation/db';
-import { found, HttpError } from '../../foundation/errors';
+import { hold, type Row, type Tx } from '../../foundation/db';
+import { HttpError } from '../../foundation/errors';
 import { newId } from '../../foundation/ids';
 import { notify } from '../../foundation/live';
-import { revokeEmptyInvites, seatsIn } from './editors';
+import { albumsOf, covers, offerAlbums, revokeEmptyInvites, seatsIn, type Seat } from './editors';
 
 type Album = Pick<Row<'albums'>, 'id' | 'title'>;
 
@@ -23,39 +24,47 @@ async function followedUser(tx: Tx, ownerId: string, userId: string) {
   return user;
 }
 
-/** Answers with the id of the one invite that offers every album which they do not edit yet. */
-export async function sendInvite(
-  ctx: Context,
-  tx: Tx,
-  trail: Row<'trails'>,
-  albums: Album[],
-  toId: string,
-): Promise<string> {
-  await hold(tx, { users: [trail.ownerId, toId] });
-  const { displayName } = await followedUser(tx, trail.ownerId, toId);
-  const seats = await seatsIn(tx, trail.id);
-  const theirs = new Map(
-    seats.filter(({ userId }) => userId === toId).map((seat) => [seat.albumId, seat.inviteId]),
+/** A seat in the whole trail counts in each of its albums, later ones too. */
+function checkSeatFree(others: Seat[], albums: Album[], trail: Row<'trails'>) {
+  const usersIn = rollup(
+    others,
+    (seats) => seats.map(({ userId }) => userId),
+    ({ albumId }) => albumId,
   );
-  const offered = albums.filter(({ id }) => theirs.get(id) !== null);
-  if (offered.length === 0)
-    throw new HttpError(409, 'already_editor', `${displayName} is a co-editor already.`);
-  const [earlier, ...more] = new Set(offered.map(({ id }) => theirs.get(id)));
-  if (earlier && more.length === 0) return earlier;
-
-  const others = new Map<string, number>();
-  for (const { albumId, userId } of seats)
-    if (userId !== toId) others.set(albumId, (others.get(albumId) ?? 0) + 1);
-  const full = offered.find(({ id }) => (others.get(id) ?? 0) >= limits.editorsPerAlbum);
+  const everywhere = usersIn.get(null) ?? [];
+  const full = (albums.length > 0 ? albums : [trail]).find(
+    ({ id }) => new Set([...everywhere, ...(usersIn.get(id) ?? [])]).size >= limits.editorsPerAlbum,
+  );
   if (full)
     throw new HttpError(
       409,
       'album_full',
       `“${full.title}” can have at most ${limits.editorsPerAlbum} co-editors, counting invites that are still open.`,
     );
+}
+
+/** Invites to one album, or without it to the whole trail. Answers with the invite that offers it. */
+export async function sendInvite(
+  ctx: Context,
+  tx: Tx,
+  { trail, album }: { trail: Row<'trails'>; album?: Album },
+  toId: string,
+): Promise<string> {
+  await hold(tx, { users: [trail.ownerId, toId] });
+  const { displayName } = await followedUser(tx, trail.ownerId, toId);
+  const seats = await seatsIn(tx, trail.id);
+  const theirs = seats.filter(({ userId }) => userId === toId);
+  const earlier = theirs.filter((seat) => covers(seat, album?.id ?? null));
+  if (earlier.some(({ inviteId }) => !inviteId))
+    throw new HttpError(409, 'already_editor', `${displayName} is a co-editor already.`);
+  if (earlier[0]?.inviteId) return earlier[0].inviteId;
+
+  const albums = album ? [album] : await albumsOf(tx, trail.id);
+  const others = seats.filter(({ userId }) => userId !== toId);
+  checkSeatFree(others, albums, trail);
 
   // Invites to single albums give way to the one for the whole trail, so that one answer is enough.
-  const replaced = [earlier, ...more].flatMap((id) => id ?? []);
+  const replaced = album ? [] : [...new Set(theirs.flatMap(({ inviteId }) => inviteId ?? []))];
   if (replaced.length > 0) {
     await tx.deleteFrom('invitedAlbums').where('inviteId', 'in', replaced).execute();
     await revokeEmptyInvites(ctx, tx, trail.id);
@@ -70,7 +79,8 @@ export async function sendInvite(
     .insertInto('invites')
     .values({
       id: inviteId,
-      albumId: found(offered[0]).id,
+      albumId: albums[0]?.id,
+      wholeTrail: Number(!album),
       trailId: trail.id,
       fromId: trail.ownerId,
       toId,
@@ -78,8 +88,7 @@ export async function sendInvite(
       createdAt: ctx.now(),
     })
     .execute();
-  for (const rows of chunksOf(offered.map(({ id }) => ({ inviteId, albumId: id }))))
-    await tx.insertInto('invitedAlbums').values(rows).execute();
+  if (album) await offerAlbums(tx, inviteId, [album.id]);
   await notify(ctx, tx, [toId], {
     type: 'invite',
     actorId: trail.ownerId,

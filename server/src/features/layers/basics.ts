@@ -2,15 +2,28 @@
 
 import { layersApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
-import { trailOfRequest } from '../../foundation/clientIds';
-import { transact } from '../../foundation/db';
+import { layerIdsFor, refuseCancelled, trailOfRequest } from '../../foundation/clientIds';
+import { transact, type Row, type Tx } from '../../foundation/db';
 import { found } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
+import { newId } from '../../foundation/ids';
 import { changeTrail } from '../../foundation/summaries';
 import { albumView, subTrailView, trailView } from '../../foundation/views';
 import { insertAlbums, insertSubTrails, insertTrail } from './insert';
 import { readContents, readOutline } from './read';
 import type { Subject } from './subject';
+
+/** The id that the layer would have at `position` of a layout, so `cancelLayers` takes it back. */
+async function idOfRequest(
+  tx: Tx,
+  trail: Row<'trails'>,
+  clientId: string | undefined,
+  position: number[],
+) {
+  if (!clientId) return newId();
+  await refuseCancelled(tx, trail.ownerId, clientId);
+  return layerIdsFor(trail, trail.ownerId, clientId)(...position);
+}
 
 export const basicRoutes: Feature = (route, ctx) => {
   const { db } = ctx;
@@ -22,16 +35,23 @@ export const basicRoutes: Feature = (route, ctx) => {
     }),
   );
 
-  route(layersApi.createSubTrail, allow.ownTrail, ({ subject, body }) =>
+  route(layersApi.createSubTrail, allow.ownTrail, ({ subject, body: { clientId, ...fields } }) =>
     changeTrail(ctx, subject.trail.id, async (tx, trail) => {
-      const [subTrail] = await insertSubTrails(ctx, tx, trail.id, [body]);
+      const id = await idOfRequest(tx, trail, clientId, [0]);
+      const made = await tx.selectFrom('subTrails').selectAll().where('id', '=', id).execute();
+      const [subTrail] = made[0]
+        ? made
+        : await insertSubTrails(ctx, tx, trail.id, [{ ...fields, id }]);
       return subTrailView(trail, found(subTrail));
     }),
   );
 
   route(layersApi.createAlbum, allow.ownSubTrail, ({ userId, params, subject, body }) =>
     changeTrail(ctx, subject.trail.id, async (tx, trail) => {
-      const [album] = await insertAlbums(ctx, tx, trail.id, [{ ...body, subTrailId: params.id }]);
+      const id = await idOfRequest(tx, trail, body.clientId, [0, 0]);
+      const made = await tx.selectFrom('albums').selectAll().where('id', '=', id).execute();
+      const layer = { ...body, id, subTrailId: params.id };
+      const [album] = made[0] ? made : await insertAlbums(ctx, tx, trail.id, [layer]);
       return albumView(tx, userId, trail, found(album));
     }),
   );

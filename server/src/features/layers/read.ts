@@ -2,10 +2,11 @@
 
 import type { Contents, Outline } from '@travel-memory/core';
 import { sql } from 'kysely';
-import { canSeeUser } from '../../foundation/access';
+import { canSeeUser, coEditing } from '../../foundation/access';
 import type { Db, Row } from '../../foundation/db';
 import {
   albumViews,
+  editorsOf,
   personColumns,
   personView,
   subTrailView,
@@ -16,9 +17,9 @@ import { photosIn, type Subject } from './subject';
 export async function readOutline(db: Db, userId: string, trail: Row<'trails'>): Promise<Outline> {
   const involved = sql<string>`(
     select "ownerId" from "trails" where "id" = ${trail.id}
-    union select "userId" from "albumEditors" where "trailId" = ${trail.id}
+    union select "userId" from ${coEditing} as "editors" where "trailId" = ${trail.id}
     union select "uploaderId" from "photos" where "trailId" = ${trail.id} and "withheld" = 0)`;
-  const [subTrails, albums, people] = await Promise.all([
+  const [subTrails, albums, people, editors] = await Promise.all([
     db
       .selectFrom('subTrails')
       .selectAll()
@@ -40,9 +41,11 @@ export async function readOutline(db: Db, userId: string, trail: Row<'trails'>):
       .where(canSeeUser(userId))
       .orderBy('handle')
       .execute(),
+    editorsOf(db, userId, trail.id),
   ]);
+  const editorIds = editors.flatMap((seat) => (seat.albumId ? [] : seat.userId));
   return {
-    trail: await trailView(db, userId, trail),
+    trail: { ...(await trailView(db, userId, trail)), ...(editorIds.length > 0 && { editorIds }) },
     subTrails: subTrails.map((row) => subTrailView(trail, row)),
     albums: await albumViews(db, userId, trail, albums),
     people: people.map(personView),

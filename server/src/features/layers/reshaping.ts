@@ -2,10 +2,12 @@
 
 import { descriptionField, reshapingApi } from '@travel-memory/core';
 import { allow, canSeeContribution, memberViewer } from '../../foundation/access';
+import type { Context } from '../../foundation/context';
 import type { Row, Tx } from '../../foundation/db';
 import { forbidden, found, HttpError, invalidField, notFound } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { copySeats } from '../invites';
+import { coEditorIds, copySeats } from '../invites';
+import { notify } from '../../foundation/live';
 import { changeTrail, summarise } from '../../foundation/summaries';
 import { albumView } from '../../foundation/views';
 import { insertAlbums } from './insert';
@@ -55,6 +57,32 @@ function merged(from: Row<'albums'>, into: Row<'albums'>) {
   return { description, pickedPhotoId, pictureId };
 }
 
+/** Uploads that are bound for the album will follow it, and those who lose their seat are told. */
+async function recordMerge(
+  ctx: Context,
+  tx: Tx,
+  trail: Row<'trails'>,
+  from: Row<'albums'>,
+  { id: intoId }: Row<'albums'>,
+) {
+  await tx.updateTable('albumMerges').set({ intoId }).where('intoId', '=', from.id).execute();
+  await tx
+    .insertInto('albumMerges')
+    .values({ id: from.id, intoId })
+    // A repeated request can make an album again with the same id.
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ intoId }))
+    .execute();
+  const staying = await coEditorIds(tx, trail.id, intoId);
+  const losing = (await coEditorIds(tx, trail.id, from.id)).filter((id) => !staying.includes(id));
+  await notify(ctx, tx, losing, {
+    type: 'albumMerged',
+    actorId: trail.ownerId,
+    targetId: trail.id,
+    title: trail.title,
+    albumTitle: from.title,
+  });
+}
+
 export const reshapingRoutes: Feature = (route, ctx) => {
   const albumNow = async (tx: Tx, userId: string, id: string) => {
     const { trail, album } = await allow.viewAlbum.check(tx, memberViewer(userId), id);
@@ -101,6 +129,7 @@ export const reshapingRoutes: Feature = (route, ctx) => {
         .set({ albumId: into.id })
         .where('albumId', '=', from.id)
         .execute();
+      await recordMerge(ctx, tx, trail, from, into);
       const pictureId = from.pictureId === gains.pictureId ? null : from.pictureId;
       await removeAlbums(ctx, tx, trail, [{ id: from.id, pictureId }]);
       await closeGaps(tx, 'albums', from.subTrailId);

@@ -6,7 +6,7 @@ import { allow, notificationsOf } from '../../foundation/access';
 import { unreadConversations } from '../chat';
 import { hold, readPage, transact } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
-import { notificationView, personView } from '../../foundation/views';
+import { notificationViews, personView } from '../../foundation/views';
 
 /** A badge needs no more, and the count stays cheap. */
 const COUNTED = 100;
@@ -25,9 +25,9 @@ export const notifications: Feature = (route, { db, live }) => {
     const items = page.items.map(({ handle, displayName, avatarId, status, ...row }) => {
       const picture = status === 'active' ? avatarId : null;
       const actor = personView({ id: row.actorId, handle, displayName, avatarId: picture });
-      return notificationView(row, actor);
+      return { ...row, actor };
     });
-    return { ...page, items };
+    return { ...page, items: await notificationViews(db, userId, items) };
   });
 
   route(notificationsApi.markRead, allow.member, async ({ userId, body }) => {

@@ -2,7 +2,7 @@
 
 import { foldText, type FollowList, type Page, type Profile } from '@travel-memory/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { canSeeTrail, canSeeUser, memberViewer } from '../../foundation/access';
+import { canSeeTrail, canSeeUser, coEditing, memberViewer } from '../../foundation/access';
 import { holdsWords, readPage, type Db, type Row, type Tables } from '../../foundation/db';
 import { personColumns, personView, trailViews } from '../../foundation/views';
 
@@ -34,7 +34,10 @@ export function trailsSharedWith(db: Db, userId: string) {
     .select('trailId')
     .where('userId', '=', userId)
     .where('custom.visibility', '=', 'custom');
-  const edited = db.selectFrom('albumEditors').select('trailId').where('userId', '=', userId);
+  const edited = db
+    .selectFrom(coEditing.as('editors'))
+    .select('trailId')
+    .where('userId', '=', userId);
   return db
     .selectFrom('trails')
     .where('id', 'in', listed.union(edited))

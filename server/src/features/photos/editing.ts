@@ -13,7 +13,7 @@ import type { Context } from '../../foundation/context';
 import type { Row, Tx } from '../../foundation/db';
 import { invalidField } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
-import { notify } from '../../foundation/live';
+import { notifyOfDeletion } from '../../foundation/live';
 import { changePhotos, changeSelection, patchPhotos } from './change';
 import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, type Patch } from './patches';
@@ -47,14 +47,9 @@ function timePatch(
 }
 
 export const editingRoutes: Feature = (route, ctx) => {
-  async function remove(tx: Tx, trail: Row<'trails'>, actorId: string, ids: string[]) {
-    const losers = await removePhotos(ctx, tx, { trailId: trail.id, ids });
-    await notify(ctx, tx, losers, {
-      type: 'photosDeleted',
-      actorId,
-      targetId: trail.id,
-      title: trail.title,
-    });
+  async function remove(tx: Tx, trail: Row<'trails'>, ids: string[]) {
+    await notifyOfDeletion(ctx, tx, trail, { ids });
+    await removePhotos(ctx, tx, { trailId: trail.id, ids });
   }
 
   route(photosApi.editPhoto, allow.changePhoto, async (call) => {
@@ -70,7 +65,7 @@ export const editingRoutes: Feature = (route, ctx) => {
   });
 
   route(photosApi.deletePhoto, allow.changePhoto, (call) =>
-    changePhotos(ctx, call, (tx, { trail, photo }) => remove(tx, trail, call.userId, [photo.id])),
+    changePhotos(ctx, call, (tx, { trail, photo }) => remove(tx, trail, [photo.id])),
   );
 
   route(photosApi.deletePhotos, allow.viewTrail, (call) =>
@@ -78,7 +73,6 @@ export const editingRoutes: Feature = (route, ctx) => {
       remove(
         tx,
         trail,
-        call.userId,
         photos.map(({ id }) => id),
       ),
     ),

@@ -11,9 +11,22 @@ export const notBlocked = (a: UserId, b: UserId) => sql<SqlBool>`(
 export const canSeeUser = (userId: UserId, users = 'users') =>
   sql<SqlBool>`(${sql.id(users, 'status')} = 'active' and ${notBlocked(userId, sql.ref<string>(`${users}.id`))})`;
 
-const isCoEditor = (userId: UserId, trailId: Expression<string>) => sql<SqlBool>`exists (
-  select 1 from "albumEditors" as "editor"
-  where "editor"."trailId" = ${trailId} and "editor"."userId" = ${userId})`;
+const editorTables = ['albumEditors', 'trailEditors'].map((name) => sql.id(name));
+
+/** A table of who co-edits which trail, or any album in it. A pair may come several times. */
+export const coEditing = sql<{ trailId: string; userId: string }>`(${sql.join(
+  editorTables.map((table) => sql`select "trailId", "userId" from ${table}`),
+  sql` union all `,
+)})`;
+
+const isCoEditor = (userId: UserId, trailId: Expression<string>) =>
+  sql.join(
+    editorTables.map(
+      (table) => sql`exists (select 1 from ${table} as "editor"
+        where "editor"."trailId" = ${trailId} and "editor"."userId" = ${userId})`,
+    ),
+    sql` or `,
+  );
 
 /** `trails` is the name of that table in the query. */
 export function canSeeTrail({ userId }: Viewer<UserId>, trails = 'trails') {

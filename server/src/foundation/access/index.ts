@@ -18,12 +18,13 @@ export {
   canSeeContribution,
   canSeeTrail,
   canSeeUser,
+  coEditing,
   contributors,
   notBlocked,
 } from './conditions';
 export { changeablePhotos, checkSelection, type Selection } from './photos';
 export { followsOwner, isInFeed, isListable } from './feed';
-export type { Checked } from './layers';
-export { conversationsOf, notificationsOf } from './people';
+export { seatsTaken, type Checked } from './layers';
+export { contributionsTo, conversationsOf, notificationsOf } from './people';
 export type { Rule } from './rule';
 export { memberViewer, type Viewer } from './viewer';

@@ -1,6 +1,6 @@
 // Rules for trails, sub-trails and albums. Visibility is the trail's; the layers beneath inherit it.
 
-import { mayAddPhotos } from '@travel-memory/core';
+import { mayAddPhotos, mayStartLayers } from '@travel-memory/core';
 import { prepared, type Db, type Row } from '../db';
 import { forbidden, found } from '../errors';
 import { canSeeTrail, canSeeUser } from './conditions';
@@ -9,6 +9,10 @@ import type { Viewer } from './viewer';
 
 const visibleTrail = prepared<Viewer & { id: string }>()((db, { id, ...viewer }) =>
   db.selectFrom('trails').selectAll().where('id', '=', id).where(canSeeTrail(viewer)),
+);
+
+const mergeOf = prepared<{ id: string }>()((db, { id }) =>
+  db.selectFrom('albumMerges').select('intoId').where('id', '=', id),
 );
 
 const viewTrail = memberRule(async (db, viewer, id) => ({
@@ -48,22 +52,53 @@ export function forOwner<Subject extends InTrail>(
   });
 }
 
-/** Whether the viewer may add to an album, or to any album of the trail. */
-async function mayAdd(
+/** Who co-edits what in a trail. A null album is the whole trail, and is that person's only seat. */
+export const seatsTaken = (db: Db, trailId: string) =>
+  db
+    .selectFrom('albumEditors')
+    .select((eb) => [eb.ref('albumId').$castTo<string | null>().as('albumId'), 'userId'])
+    .where('trailId', '=', trailId)
+    .unionAll(
+      db
+        .selectFrom('trailEditors')
+        .select((eb) => [eb.lit(null).as('albumId'), 'userId'])
+        .where('trailId', '=', trailId),
+    );
+
+/** The trail and the album, or any of its albums, with the viewer as their editor where that is so. */
+async function seatsOf(
   db: Db,
   { userId }: Viewer,
   { trail, album }: InTrail & { album?: Row<'albums'> },
 ) {
+  const theirs = { userId, trailId: trail.id };
   const seats = await db
-    .selectFrom('albumEditors')
-    .innerJoin('users', 'users.id', 'albumEditors.userId')
-    .select('userId')
-    .where((eb) => eb.and(album ? { userId, albumId: album.id } : { userId, trailId: trail.id }))
+    .selectFrom('users')
+    .select(({ exists, selectFrom }) => [
+      exists(
+        selectFrom('trailEditors')
+          .select('userId')
+          .where((eb) => eb.and(theirs)),
+      ).as('inTrail'),
+      exists(
+        selectFrom('albumEditors')
+          .select('userId')
+          .where((eb) => eb.and(album ? { userId, albumId: album.id } : theirs)),
+      ).as('inAlbum'),
+    ])
+    .where('id', '=', userId)
     // An upload that began before its account asked for deletion must not land, not withheld, after.
-    .where('users.status', '=', 'active')
-    .limit(1)
-    .execute();
-  return mayAddPhotos(userId, trail, [{ editorIds: seats.map((seat) => seat.userId) }]);
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  return {
+    trail: { ownerId: trail.ownerId, editorIds: seats?.inTrail ? [userId] : [] },
+    albums: [{ editorIds: seats?.inAlbum ? [userId] : [] }],
+  };
+}
+
+async function mayAdd(db: Db, viewer: Viewer, subject: InTrail) {
+  const { trail, albums } = await seatsOf(db, viewer, subject);
+  return mayAddPhotos(viewer.userId, trail, albums);
 }
 
 /** An invitee sees the invite before they may see its trail. */
@@ -105,6 +140,18 @@ const editTrail = forOwner(viewTrail, ONLY_EDITORS, mayAdd);
 /** The owner, or one of its co-editors. */
 const editAlbum = forOwner(viewAlbum, ONLY_EDITORS, mayAdd);
 
+/** An upload that was bound for a merged album follows the merge, if its sender may add there. */
+const uploadToAlbum = memberRule(async (db, viewer, id) =>
+  editAlbum.check(db, viewer, (await mergeOf(db, { id }))[0]?.intoId ?? id),
+);
+
+const startLayers = forOwner(
+  viewTrail,
+  'Only the owner and co-editors of the whole trail can do that.',
+  async (db, viewer, subject) =>
+    mayStartLayers(viewer.userId, (await seatsOf(db, viewer, subject)).trail),
+);
+
 export const layerRules = {
   viewTrail,
   viewSubTrail,
@@ -115,6 +162,8 @@ export const layerRules = {
   ownAlbum: forOwner(viewAlbum, ONLY_OWNER),
   editTrail,
   editAlbum,
+  uploadToAlbum,
+  startLayers,
   coEditTrail: notOwner(editTrail),
   coEditAlbum: notOwner(editAlbum),
   viewInvite,

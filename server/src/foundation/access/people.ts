@@ -31,6 +31,15 @@ export const conversationsOf = (db: Db, userId: string) =>
     .where('userId', '=', userId)
     .where(notBlocked(userId, sql.ref<string>('conversations.otherId')));
 
+/** Each co-editor has a row for a trail. The owner is shown the newest, which speaks for them all. */
+export const contributionsTo = (db: Db, ownerId: string) =>
+  db
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'actorId')
+    .where('userId', '=', ownerId)
+    .where('type', '=', 'contributed')
+    .where(canSeeUser(ownerId));
+
 /** Whether what a notification tells of is still there. One of a comment is deleted with it. */
 const subjectStands = (userId: string) => sql<SqlBool>`case "notifications"."type"
   when 'follow' then exists (select 1 from "follows"
@@ -41,6 +50,11 @@ const subjectStands = (userId: string) => sql<SqlBool>`case "notifications"."typ
     where "invites"."id" = "targetId" and "invites"."status" != 'revoked')
   when 'audienceWidened' then exists (select 1 from "trails"
     where "trails"."id" = "targetId" and ${canSeeTrail(memberViewer(userId))})
+  when 'contributed' then not exists (select 1 from "notifications" as "later"
+    join "users" as "editor" on "editor"."id" = "later"."actorId"
+    where "later"."targetId" = "notifications"."targetId" and "later"."type" = 'contributed'
+      and ("later"."createdAt", "later"."id") > ("notifications"."createdAt", "notifications"."id")
+      and ${canSeeUser(userId, 'editor')})
   else true end`;
 
 /** `users` is the actor. Of someone who is leaving, only the warning that they are is shown. */

@@ -1,7 +1,7 @@
 // The questions that decide who hears of a change. Each is answered by the access module.
 
 import { sql } from 'kysely';
-import { canSeeTrail, canSeeUser, memberViewer } from '../access';
+import { canSeeTrail, canSeeUser, coEditing, memberViewer } from '../access';
 import { chunksOf, type Db } from '../db';
 
 export type Table = 'trails' | 'users';
@@ -35,8 +35,11 @@ export async function listedBy(db: Db, trailId: string) {
     .select('ownerId')
     .where('id', '=', trailId)
     .executeTakeFirst();
-  const named = (table: 'albumEditors' | 'trailViewers') =>
-    db.selectFrom(table).select('userId').where('trailId', '=', trailId);
-  const shared = await named('albumEditors').union(named('trailViewers')).execute();
+  const shared = await db
+    .selectFrom(coEditing.as('editors'))
+    .select('userId')
+    .where('trailId', '=', trailId)
+    .union(db.selectFrom('trailViewers').select('userId').where('trailId', '=', trailId))
+    .execute();
   return { ownerId: owner?.ownerId, sharedWith: shared.map(({ userId }) => userId) };
 }

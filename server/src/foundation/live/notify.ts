@@ -4,9 +4,9 @@ import { notificationSchema, type NotificationType } from '@travel-memory/core';
 import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
 import { canSeeTrail, canSeeUser, memberViewer } from '../access';
 import type { Context } from '../context';
-import { afterCommit, hold, type Tables, type Tx } from '../db';
+import { afterCommit, hold, type Row, type Tables, type Tx } from '../db';
 import { newId } from '../ids';
-import { notificationView, peopleById } from '../views';
+import { notificationViews, peopleById } from '../views';
 
 /** What the same actor doing the same thing again leads to. Other types always add one. */
 const repeats: Partial<Record<NotificationType, 'ignored' | 'replaced'>> = {
@@ -42,20 +42,40 @@ export async function eraseNotifications(
   noticesChanged(ctx, tx, users);
 }
 
+/** Sends stored notifications of one actor to their readers, once the change has committed. */
+export async function sendLive(
+  ctx: Context,
+  tx: Tx,
+  actorId: string,
+  rows: Row<'notifications'>[],
+) {
+  const actor = (await peopleById(tx, [actorId])).get(actorId);
+  if (!actor) return;
+  for (const row of rows) {
+    const [view] = await notificationViews(tx, row.userId, [{ ...row, actor }]);
+    afterCommit(tx, () =>
+      ctx.live.emit(row.userId, 'notification:new', notificationSchema.parse(view)),
+    );
+  }
+}
+
 type Notice = {
   type: NotificationType;
   actorId: string;
   targetId: string;
   title?: string;
   commentId?: string;
+  albumTitle?: string;
+  albumCount?: number;
+  photoCount?: number;
 };
 
 /**
  * Leaves out the actor and, but for `losses`, anyone in a block with them or pending deletion.
- * Someone who may no longer see the target trail is not told its title.
+ * Someone who may no longer see the target trail is told neither its title nor an album's.
  */
 export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: Notice) {
-  const { type, actorId, targetId, title = null, commentId = null } = notice;
+  const { type, actorId, targetId, title = null, albumTitle = null, ...details } = notice;
   const others = userIds.filter((id) => id !== actorId);
   if (others.length === 0) return;
   const same = { type, actorId, targetId };
@@ -89,26 +109,22 @@ export async function notify(ctx: Context, tx: Tx, userIds: string[], notice: No
       ),
     )
     .execute();
-  const actor = (await peopleById(tx, [actorId])).get(actorId);
-  if (!actor || recipients.length === 0) return;
+  if (recipients.length === 0) return;
 
   const rows = recipients.map(({ id, shutOut }) => ({
     ...same,
+    ...details,
+    ...(!shutOut && { title, albumTitle }),
     id: newId(),
     userId: id,
-    title: shutOut ? null : title,
-    commentId,
-    read: 0,
     createdAt: ctx.now(),
   }));
-  await tx.insertInto('notifications').values(rows).execute();
-  afterCommit(tx, () => {
-    for (const [index, row] of rows.entries())
-      if (recipients[index]?.reachable)
-        ctx.live.emit(
-          row.userId,
-          'notification:new',
-          notificationSchema.parse(notificationView(row, actor)),
-        );
-  });
+  const stored = await tx.insertInto('notifications').values(rows).returningAll().execute();
+  const reachable = new Set(recipients.flatMap((each) => (each.reachable ? each.id : [])));
+  await sendLive(
+    ctx,
+    tx,
+    actorId,
+    stored.filter(({ userId }) => reachable.has(userId)),
+  );
 }

@@ -19,6 +19,7 @@ export type LiveServer = Server<ClientEvents, ServerEvents, NodeEvents, Caller>;
 export type LiveSocket = Socket<ClientEvents, ServerEvents, NodeEvents, Caller>;
 
 const SWEEP_INTERVAL = 30 * SECOND;
+const NUDGE_EVERY = SECOND;
 
 /** Closes those whose session has ended. */
 async function dropEnded(db: Db, sockets: LiveSocket[]) {
@@ -67,6 +68,7 @@ export async function createLive(http: HttpServer, needs: Needs) {
   });
 
   const stopSpreading = spreadChanges(io, needs);
+  const nudges = new Map<string, NodeJS.Timeout>();
 
   return {
     io,
@@ -77,12 +79,22 @@ export async function createLive(http: HttpServer, needs: Needs) {
     ) {
       io.to(`user:${userId}`).emit<keyof ServerEvents>(event, ...payload);
     },
+    /** One `unread:changed` for all the calls of the next second. */
+    nudge(userId: string) {
+      if (nudges.has(userId)) return;
+      function send() {
+        nudges.delete(userId);
+        io.to(`user:${userId}`).emit('unread:changed');
+      }
+      nudges.set(userId, setTimeout(send, NUDGE_EVERY));
+    },
     closeSession(sessionId: string) {
       io.local.in(`session:${sessionId}`).disconnectSockets(true);
       io.in(`session:${sessionId}`).disconnectSockets(true);
     },
     async close() {
       clearInterval(sweeping);
+      nudges.forEach(clearTimeout);
       await stopSpreading();
       // Closing the transports, not the sockets, makes clients reconnect when the server is back.
       io.engine.close();

@@ -1,10 +1,10 @@
 // Rows as the API shows them, for the resources that several features return.
 
-export { albumView, albumViews, subTrailView, trailView, trailViews } from './layers';
+export { albumView, albumViews, editorsOf, subTrailView, trailView, trailViews } from './layers';
+export { notificationViews } from './notifications';
 export {
   accountOf,
   accountView,
-  notificationView,
   peopleById,
   personColumns,
   personView,

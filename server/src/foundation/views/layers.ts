@@ -1,7 +1,7 @@
 // Trails, sub-trails and albums as the API shows them.
 
 import type { Album, Cover, Layer, SubTrail, Trail } from '@travel-memory/core';
-import { canSeeUser } from '../access';
+import { canSeeUser, seatsTaken } from '../access';
 import { preparedForIds, type Db, type LayerRow, type Row } from '../db';
 import { found } from '../errors';
 import { peopleById } from './people';
@@ -121,22 +121,26 @@ export const subTrailView = (trail: Row<'trails'>, row: Row<'subTrails'>): SubTr
   order: row.order,
 });
 
+/** The co-editors whom the viewer can see. */
+export const editorsOf = (db: Db, viewerId: string, trailId: string) =>
+  db
+    .selectFrom(seatsTaken(db, trailId).as('seats'))
+    .innerJoin('users', 'users.id', 'seats.userId')
+    .select(['albumId', 'userId'])
+    .where(canSeeUser(viewerId))
+    .orderBy('users.handle')
+    .execute();
+
 export async function albumViews(
   db: Db,
   viewerId: string,
   trail: Row<'trails'>,
   rows: Row<'albums'>[],
 ): Promise<Album[]> {
-  const editors = await db
-    .selectFrom('albumEditors')
-    .innerJoin('users', 'users.id', 'albumEditors.userId')
-    .select(['albumId', 'userId'])
-    .where('trailId', '=', trail.id)
-    .where(canSeeUser(viewerId))
-    .orderBy('users.handle')
-    .execute();
+  const editors = await editorsOf(db, viewerId, trail.id);
   const editorIds = new Map(rows.map(({ id }) => [id, [] as string[]]));
-  for (const { albumId, userId } of editors) editorIds.get(albumId)?.push(userId);
+  for (const { albumId, userId } of editors)
+    for (const ids of albumId ? [editorIds.get(albumId)] : editorIds.values()) ids?.push(userId);
   return rows.map((row) => ({
     ...layerView(row, trail.ownerId),
     trailId: row.trailId,

@@ -1,6 +1,6 @@
 // Users as the API shows them.
 
-import { foldText, type Account, type Notification, type Person } from '@travel-memory/core';
+import { foldText, type Account, type Person } from '@travel-memory/core';
 import { preparedForIds, type Db, type Row } from '../db';
 import { found } from '../errors';
 import { isoTime, optionalTime } from './time';
@@ -47,10 +47,3 @@ export async function peopleById(db: Db, ids: string[]): Promise<Map<string, Per
   const users = await usersWithIds(db, ids, {});
   return new Map(users.map((user) => [user.id, personView(user)]));
 }
-
-export const notificationView = (row: Row<'notifications'>, actor: Person): Notification => ({
-  ...row,
-  actor,
-  read: row.read === 1,
-  createdAt: isoTime(row.createdAt),
-});

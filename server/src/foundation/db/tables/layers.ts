@@ -51,18 +51,24 @@ export type LayerTables = {
   subTrails: LayerColumns & { trailId: string; order: number };
   albums: LayerColumns & { trailId: string; subTrailId: string; order: number };
   albumEditors: { albumId: string; userId: string; trailId: string };
+  /** Co-editors of every album, later ones too. They have no rows in `albumEditors`. */
+  trailEditors: { trailId: string; userId: string };
+  /** The album that now holds the photos of a merged one. */
+  albumMerges: { id: string; intoId: string };
   /** The towns of an album's photos. Written only by `summaries`. */
   albumPlaces: { albumId: string; placeKey: string; trailId: string; searchText: string };
   invites: {
     id: string;
     /** The first album that was offered, which may be gone. */
-    albumId: string;
+    albumId: string | null;
+    /** 1 if it offers the whole trail, and so has no rows in `invitedAlbums`. */
+    wholeTrail: Generated<number>;
     trailId: string;
     fromId: string;
     toId: string;
     status: Invite['status'];
     createdAt: number;
   };
-  /** What an invite offers. One that is left with no album is revoked. */
+  /** What an invite to albums offers. One that is left with no album is revoked. */
   invitedAlbums: { inviteId: string; albumId: string };
 };

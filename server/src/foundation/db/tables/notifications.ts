@@ -11,6 +11,11 @@ export type NotificationTables = {
     /** A notification of a comment is deleted with it. */
     commentId: string | null;
     title: string | null;
+    albumTitle: string | null;
+    albumCount: Generated<number>;
+    photoCount: Generated<number>;
+    /** With `contributed`, which has a row for each co-editor: 1 if they accepted an invite. */
+    joined: Generated<number>;
     read: Generated<number>;
     createdAt: number;
   };
