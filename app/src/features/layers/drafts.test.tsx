@@ -16,7 +16,8 @@ const trailsOf = async (user) =>
 /** The server acts on the next Create, and its answer then meets this fate. */
 function atNextAnswer(fate: () => Promise<unknown>) {
   const id = axios.interceptors.response.use(async (response) => {
-    if (!response.config.url.endsWith('/api/trails')) return response;
+    if (response.config.method !== 'post' || !/(trails|albums)$/.test(response.config.url))
+      return response;
     axios.interceptors.response.eject(id);
     await fate();
     return response;
@@ -115,4 +116,26 @@ test('an unanswered Create is replaced by a changed one, and taken back by Disca
   open(NEW_TRAIL);
   await press('Discard what was restored');
   await waitFor(async () => expect(await trailsOf(mara)).toEqual([]));
+});
+
+test.each([
+  ['subTrail', 'trail', 'subTrails'],
+  ['album', 'subTrail', 'albums'],
+])('so is an unanswered Create in the form for a new %s', async (kind, parent, list) => {
+  const mara = await signIn();
+  const layers = await makeTrail(mara);
+  const params = { id: layers.trail.id };
+  const added = async () => (await mara.call(layersApi.getOutline, { params }))[list].slice(1);
+  const first = open({ kind, parentId: layers[parent].id });
+  for (const title of ['Genoa', 'Pisa']) {
+    atNextAnswer(lost);
+    await fill('Title', title);
+    await press(/^Create/);
+    await waitFor(async () => expect(await added()).toMatchObject([{ title }]));
+  }
+  first.unmount();
+
+  open({ kind, parentId: layers[parent].id });
+  await press('Discard what was restored');
+  await waitFor(async () => expect(await added()).toEqual([]));
 });

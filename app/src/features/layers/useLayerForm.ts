@@ -10,12 +10,12 @@ import {
 import { useState } from 'react';
 import { toast } from '../../services/notices';
 import { useForm } from '../../components/forms/useForm';
-import { createLayer, editLayer, setCoverPicture } from '../../data/layers';
+import { editLayer, setCoverPicture } from '../../data/layers';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { hasStatus, messageOf } from '../../services/api';
 import { audienceOf, settled, type Audience } from '../sharing';
-import { cancelUnansweredTrail, createTrail } from './newTrail';
+import { cancelUnanswered, createOnce } from './newLayer';
 import { usePickedCover, type PickedPicture } from './usePickedCover';
 import { screenOf } from './words';
 
@@ -47,7 +47,6 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
   const draft = `layer:${kind}:${layer?.id ?? `new:${parent?.id ?? ''}`}`;
   const [picture, setPicture] = usePickedCover(draft);
   const [pictureOnOpening] = useState(picture);
-  const isNewTrail = kind === 'trail' && !layer;
   const initialValues: Values = {
     title: layer?.title ?? '',
     description: layer?.description ?? '',
@@ -72,10 +71,7 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
     draft,
     async onSubmit(words, { audience, ...changes }) {
       const sharing = audience && settled(audience);
-      const create = () =>
-        isNewTrail
-          ? createTrail({ ...words, ...sharing })
-          : createLayer(kind, parent?.id ?? '', words);
+      const create = () => createOnce({ kind, parent }, { ...words, ...sharing });
       const { id } = await (layer ? edit(layer.id, { ...changes, ...sharing }) : create());
       if (picture) await savePicture({ kind, id }, picture);
       setPicture(undefined);
@@ -98,7 +94,7 @@ export function useLayerForm({ kind, layer, parent }: Subject) {
     discard() {
       setPicture(undefined);
       form.resetForm();
-      if (isNewTrail) void cancelUnansweredTrail();
+      if (!layer) void cancelUnanswered({ kind, parent });
     },
   };
 }
