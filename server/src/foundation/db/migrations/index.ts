@@ -24,6 +24,7 @@ import { clockSteps } from './0020-clock-steps';
 import { looks } from './0021-looks';
 import { photoChanges } from './0022-photo-changes';
 import { uploaders } from './0022-uploaders';
+import { together } from './0024-together';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -51,4 +52,5 @@ export const migrations: Record<string, Migration> = {
   '0021-looks': looks,
   '0022-photo-changes': photoChanges,
   '0022-uploaders': uploaders,
+  '0024-together': together,
 };

@@ -46,6 +46,8 @@ export const tableNames = Object.keys({
   subTrails: true,
   albums: true,
   albumEditors: true,
+  trailEditors: true,
+  albumMerges: true,
   albumPlaces: true,
   invites: true,
   invitedAlbums: true,
