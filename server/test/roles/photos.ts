@@ -2,6 +2,7 @@ import { pictureSizes } from '@travel-memory/core';
 import { uploadForm } from '../support';
 import {
   amongViewers,
+  amongViewers,
   anyMember,
   editors,
   ownerOnly,
@@ -50,7 +51,7 @@ export const table: RoleTable = {
   'GET /albums/:id/photos': { expect: viewers, request: (w) => ({ id: w.album.id }) },
   'GET /photos/:id': { expect: viewers, request: onPhoto },
   'PATCH /photos/:id': {
-    expect: editors,
+    expect: amongViewers('owner', 'coEditor'),
     request: async (w) => ({ id: (await w.photo('coEditor')).id, body: { caption: 'New' } }),
   },
   'DELETE /photos/:id': { expect: ownerOnly, request: onPhoto },
