@@ -14,6 +14,7 @@ import type { Context } from '../../foundation/context';
 import type { Db, Row, Tx } from '../../foundation/db';
 import { awaitsImage } from '../../foundation/files';
 import { invalidInput, type Feature } from '../../foundation/http';
+import { tellOwner } from '../../foundation/live';
 import { chargeStorage, storeImage, withParts, type StoredImage } from '../pictures';
 import { changeTrail, summarise } from '../../foundation/summaries';
 import { settlePlaces } from '../homes';
@@ -72,44 +73,51 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
 
 export const uploadRoute: Feature = (route, ctx) => {
   lateImageRoute(route, ctx);
-  route(uploadsApi.uploadPhoto, allow.editAlbum, async ({ userId, subject, recheck, request }) => {
-    await ctx.throttle('upload', userId);
-    const { trail, album } = subject;
+  route(
+    uploadsApi.uploadPhoto,
+    allow.uploadToAlbum,
+    async ({ userId, subject, recheck, request }) => {
+      await ctx.throttle('upload', userId);
+      const { trail, album } = subject;
 
-    const result: { photo: Row<'photos'>; repeat?: Repeat } = await withParts(
-      request,
-      async (parts) => {
-        const { data: meta, error } = uploadMetaSchema.safeParse(parts.meta ?? {});
-        if (error) throw invalidInput(error.issues);
-        const upload = { trailId: trail.id, albumId: album.id, uploaderId: userId, meta };
-        async function answerRepeat() {
-          const known = await findRepeat(ctx.db, upload);
-          if (!known?.photo.uploading || !parts.image) return known;
-          const photo = await completePhoto(ctx, known.photo, parts);
-          return { photo, repeat: known.repeat === 'retry' ? 'retry' : 'completed' } as const;
-        }
-        const known = await answerRepeat();
-        if (known) return known;
-        checkAllowance('photos', trail.photoCount + 1);
+      const result: { photo: Row<'photos'>; repeat?: Repeat } = await withParts(
+        request,
+        async (parts) => {
+          const { data: meta, error } = uploadMetaSchema.safeParse(parts.meta ?? {});
+          if (error) throw invalidInput(error.issues);
+          const upload = { trailId: trail.id, albumId: album.id, uploaderId: userId, meta };
+          async function answerRepeat() {
+            const known = await findRepeat(ctx.db, upload);
+            if (!known?.photo.uploading || !parts.image) return known;
+            const photo = await completePhoto(ctx, known.photo, parts);
+            return { photo, repeat: known.repeat === 'retry' ? 'retry' : 'completed' } as const;
+          }
+          const known = await answerRepeat();
+          if (known) return known;
+          checkAllowance('photos', trail.photoCount + 1);
 
-        const insert = (image: StoredImage) =>
-          changeTrail(ctx, trail.id, async (tx, held) => {
-            await recheck(tx);
-            await refuseCancelled(tx, userId, meta.clientId);
-            checkAllowance('photos', held.photoCount + 1);
-            return { photo: await insertPhoto(ctx, tx, upload, image) };
-          });
-        const sent = { ownerId: userId, parts, imageFollows: meta.imageFollows };
-        return storeImage(ctx, { table: 'photos', ...sent }, insert).catch(
-          async (failure: unknown) => {
-            // Of two repeats that race, a unique index stops the second.
-            const winner = await answerRepeat();
-            if (!winner) throw failure;
-            return winner;
-          },
-        );
-      },
-    );
-    return { ...photoView(result.photo, userId), repeat: result.repeat };
-  });
+          const insert = (image: StoredImage) =>
+            changeTrail(ctx, trail.id, async (tx, held) => {
+              // Its album may have been merged into another meanwhile.
+              const albumId = (await recheck(tx)).album.id;
+              await refuseCancelled(tx, userId, meta.clientId);
+              checkAllowance('photos', held.photoCount + 1);
+              const photo = await insertPhoto(ctx, tx, { ...upload, albumId }, image);
+              await tellOwner(ctx, tx, held, userId, { photoCount: 1 });
+              return { photo };
+            });
+          const sent = { ownerId: userId, parts, imageFollows: meta.imageFollows };
+          return storeImage(ctx, { table: 'photos', ...sent }, insert).catch(
+            async (failure: unknown) => {
+              // Of two repeats that race, a unique index stops the second.
+              const winner = await answerRepeat();
+              if (!winner) throw failure;
+              return winner;
+            },
+          );
+        },
+      );
+      return { ...photoView(result.photo, userId), repeat: result.repeat };
+    },
+  );
 };
