@@ -7,6 +7,7 @@ export { timeInName } from './exif/clock';
 export * from './geo';
 export * from './journey';
 export * from './limits';
+export * from './look';
 export * from './permissions';
 export * from './proposal';
 export * from './text';

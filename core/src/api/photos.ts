@@ -27,6 +27,8 @@ export const localTimeField = z
 const photoEditSchema = z
   .object({
     caption: captionField,
+    /** Puts the photo first for covers, highlights and its stack. */
+    starred: z.boolean(),
     /** An instant. With an offset other than `Z`, the photo is also shown in that offset. */
     takenAt: instantField.refine((text) => isCaptureTime(Date.parse(text)), NOT_A_CAPTURE_TIME),
     localTime: localTimeField,
@@ -70,7 +72,7 @@ export const photosApi = {
   editPhoto: endpoint({
     method: 'PATCH',
     path: '/photos/:id',
-    summary: "Change a photo's caption, time or place",
+    summary: "Change a photo's caption, star, time or place",
     keyed: true,
     body: photoEditSchema,
     response: photoDetailSchema,

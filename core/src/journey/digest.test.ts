@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anyJourney, photoAt, seeded, town } from '../../test/journeys';
-import { isLocated, metresBetween } from '../geo/sphere';
-import { figuresOf, GPS_NOISE_METRES, highlightsOf } from './digest';
+import { metresBetween } from '../geo/sphere';
+import { figuresOf, GPS_NOISE_METRES } from './digest';
+import { highlightsOf } from './highlights';
+import { onRoute } from './photo';
 import { packedJourneySchema, packJourney, unpackJourney } from './wire';
 
 const NOON = '2026-05-05T12:00+02:00';
@@ -35,7 +37,7 @@ test('500 photos at one party travel nowhere', () => {
 test('the distance lies between the straight line and the sum of all hops', () => {
   fc.assert(
     fc.property(anyJourney, (photos) => {
-      const points = photos.filter(isLocated);
+      const points = onRoute(photos);
       fc.pre(points.length > 0);
       const hops = points.slice(1).reduce((sum, to, i) => sum + metresBetween(points[i], to), 0);
       const straight = metresBetween(points[0], points.at(-1));

@@ -2,9 +2,10 @@
 
 import * as z from 'zod';
 import { placeKey, placeSchema } from '../api/models';
-import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
+import { metresBetween, type LatLng } from '../geo/sphere';
+import { awayFromHome } from './away';
 import { daySpanOf } from './days';
-import { isTimeGuessed, type JourneyPhoto } from './photo';
+import { onRoute, type JourneyPhoto } from './photo';
 
 export const placeNameSchema = placeSchema.pick({
   name: true,
@@ -29,7 +30,6 @@ export type Figures = Omit<Digest, 'highlights'>;
 
 /** A phone that lies on a table still wanders by this much. */
 export const GPS_NOISE_METRES = 60;
-const HIGHLIGHTS = 5;
 
 /** Counts a move only once it is longer than the noise. */
 export function metresAlong(points: readonly LatLng[]): number {
@@ -51,29 +51,13 @@ type Counted = Pick<
 
 export function figuresOf(photos: readonly Counted[]): Figures {
   const places = photos.map((photo) => photo.place).filter((place) => place !== null);
+  const route = onRoute(photos);
+  const ends = awayFromHome(route).flatMap((photo) => photo.place ?? []);
   return {
     days: daySpanOf(photos).days,
-    distanceMetres: Math.round(metresAlong(photos.filter(isLocated))),
+    distanceMetres: Math.round(metresAlong(route)),
     placeCount: new Set([...new Set(places)].map(placeKey)).size,
-    startPlace: places[0] ?? null,
-    endPlace: places.at(-1) ?? null,
+    startPlace: ends[0] ?? null,
+    endPlace: ends.at(-1) ?? null,
   };
-}
-
-/** Someone cared enough to caption it, it is no screenshot, and it fills a wide frame. */
-const appeal = (photo: JourneyPhoto) =>
-  (photo.caption ? 3 : 0) +
-  (isTimeGuessed(photo) ? 0 : 2) +
-  (photo.width >= photo.height && photo.width <= photo.height * 2 ? 2 : 0);
-
-/** The most appealing photo from each of `count` equal stretches; the middle one among equals. */
-export function highlightsOf(photos: readonly JourneyPhoto[], count = HIGHLIGHTS): JourneyPhoto[] {
-  if (photos.length <= count) return [...photos];
-  const edge = (index: number) => Math.floor((index * photos.length) / count);
-  return Array.from({ length: count }, (_, index) => {
-    const stretch = photos.slice(edge(index), edge(index + 1));
-    const best = stretch.reduce((most, photo) => Math.max(most, appeal(photo)), 0);
-    const equals = stretch.filter((photo) => appeal(photo) === best);
-    return equals[Math.floor((equals.length - 1) / 2)] ?? [];
-  }).flat();
 }

@@ -2,11 +2,13 @@
 
 export * from './days';
 export * from './digest';
+export * from './highlights';
 export * from './homes';
 export * from './photo';
 export * from './runs';
 export * from './spots';
 export * from './stacks';
+export * from './stale';
 export * from './stops';
 export * from './story';
 export * from './telltale';

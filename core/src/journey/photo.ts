@@ -59,12 +59,9 @@ export const pinOf = (photo: Pick<JourneyPhoto, 'lat' | 'lng' | 'stalePin'>): La
 export function onRoute<P extends { timeSource?: TimeSource } & Pick<JourneyPhoto, 'lat' | 'lng'>>(
   photos: readonly P[],
 ): (P & LatLng)[] {
-  return withKnownTimes(photos).filter(isLocated);
+  const located = photos.filter(isLocated);
+  return photos.every(isTimeGuessed) ? located : located.filter((photo) => !isTimeGuessed(photo));
 }
-
-/** Leaves out guessed times, unless every time is a guess. */
-export const withKnownTimes = <P extends { timeSource?: TimeSource }>(photos: readonly P[]) =>
-  photos.every(isTimeGuessed) ? photos : photos.filter((photo) => !isTimeGuessed(photo));
 
 /** One of each name, in order. A town stays a guess only if none of its visits is sure. */
 export function distinctPlaces(places: readonly PlaceName[]): PlaceName[] {

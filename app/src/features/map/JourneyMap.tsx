@@ -1,7 +1,7 @@
 // A trail's or sub-trail's photos on a map, with replay and the "No location" list beneath.
 
 import { useIsFocused } from '@react-navigation/native';
-import { isLocated, type JourneyPhoto, type Scope } from '@travel-memory/core';
+import { pinOf, type JourneyPhoto, type Scope } from '@travel-memory/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -40,7 +40,7 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
   const { filters, filter, setFilter, shown, plot, camera, replay } = useJourneyMap(options);
   const [fullScreen, setFullScreen] = useState(false);
   const [spot, setSpot] = useState<MapPhoto[] | null>(null);
-  const unplaced = useMemo(() => shown.filter((photo) => !isLocated(photo)), [shown]);
+  const unplaced = useMemo(() => shown.filter((photo) => !pinOf(photo)), [shown]);
   const mayEdit = (photo: JourneyPhoto) =>
     [outline.trail.ownerId, photo.uploaderId].includes(me.id);
 
@@ -131,7 +131,7 @@ export function JourneyMap({ scope, onShowInTimeline, onSetPlace, footer, ...opt
   }
   return (
     <View style={styles.fill}>
-      {photos.some(isLocated) ? (
+      {photos.some(pinOf) ? (
         map
       ) : (
         <EmptyState

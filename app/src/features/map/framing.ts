@@ -44,8 +44,10 @@ function frame(bounds: Bounds, { width, height }: Size, minZoom: number, maxZoom
   return { centre: fromMapPoint({ x, y: y - headroom / 2 / (WORLD_PIXELS * 2 ** zoom) }), zoom };
 }
 
-export function frameRoute({ photos, bounds }: Plot, size: Size): Camera | null {
-  const maxZoom = staysWithin(photos, GPS_NOISE_METRES) ? TOWN_ZOOM : MAX_ZOOM - 1;
+export function frameRoute({ photos, pins, bounds }: Plot, size: Size): Camera | null {
+  const maxZoom = staysWithin(photos[0] ? photos : pins, GPS_NOISE_METRES)
+    ? TOWN_ZOOM
+    : MAX_ZOOM - 1;
   return bounds && frame(bounds, size, MIN_ZOOM, maxZoom);
 }
 

@@ -1,14 +1,16 @@
 // What a map draws of a journey, and the sizes that every kind of map draws it at.
 
-import { isLocated, routeBounds, routeLines } from '@travel-memory/core';
+import { isLocated, onRoute, routeBounds, routeLines } from '@travel-memory/core';
 import type { Bounds, JourneyPhoto, LatLng, RouteLine } from '@travel-memory/core';
 
 /** The server has no picture of an `unsent` photo, so its pin is plain. */
 export type MapPhoto = JourneyPhoto & LatLng & { unsent?: boolean };
 
 export type Plot = {
-  /** In capture order. */
+  /** Those on the route, in capture order. */
   photos: MapPhoto[];
+  /** With stale fixes and guessed times too. */
+  pins: MapPhoto[];
   lines: RouteLine[];
   bounds: Bounds | null;
 };
@@ -23,8 +25,12 @@ export const PIN_LIFT = 14;
 export const END_SIZE = 24;
 
 export function plotOf(journey: readonly JourneyPhoto[]): Plot {
-  const photos = journey.filter(isLocated);
-  return { photos, lines: routeLines(photos), bounds: routeBounds(photos) };
+  const photos = onRoute(journey);
+  const pins = journey
+    .map((photo) => (photo.stalePin ? { ...photo, ...photo.stalePin } : photo))
+    .filter(isLocated);
+  const bounds = routeBounds(photos) ?? routeBounds(pins);
+  return { photos, pins, lines: routeLines(photos), bounds };
 }
 
 /** The start is last, so that it lies on top where a route ends as it began. */

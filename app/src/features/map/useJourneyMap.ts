@@ -50,8 +50,10 @@ export function useJourneyMap({
     if (!focus || (replay.playing && !closeUp)) return;
     const inFilter = shown.includes(focus);
     if (!inFilter && !closeUp) return;
-    const located = inFilter ? plot.photos : plotOf(photos).photos;
-    const photo = located.find(({ id }) => id === focus.id) ?? locatedAt(focus.takenAt, located);
+    const { pins, photos: route } = inFilter ? plot : plotOf(photos);
+    // Only "Show on map" leaves the route for a pin beside it.
+    const photo =
+      (closeUp ? pins : route).find(({ id }) => id === focus.id) ?? locatedAt(focus.takenAt, route);
     if (!photo) return;
     if (!inFilter) setFilterKey(undefined);
     replay.pause();

@@ -1,6 +1,6 @@
-// Writes a journey as GPX 1.1: a waypoint for each stop, and a track through every located photo.
+// Writes a journey as GPX 1.1: a waypoint for each stop, and a track along the route.
 
-import { isLocated, isTimeGuessed, lngNear, stopsOf } from '@travel-memory/core';
+import { isTimeGuessed, lngNear, onRoute, stopsOf } from '@travel-memory/core';
 import type { JourneyPhoto, LatLng } from '@travel-memory/core';
 
 /** XML has no way to write these, not even escaped. */
@@ -23,7 +23,7 @@ export function gpxOf(
   trail: { title: string; description: string },
   photos: JourneyPhoto[],
 ): string {
-  const located = photos.filter(isLocated);
+  const located = onRoute(photos);
   const waypoints = stopsOf(located).map(({ centre, first, photos: here }) => {
     const captions = here.flatMap((photo) => photo.caption || []).join('\n');
     return point(

@@ -25,6 +25,7 @@ const SOURCES = [
   'utcOffsetMinutes',
   'timeSource',
   'localTime',
+  'placeStale',
 ] as const;
 const DERIVED = [
   'placeHidden',
@@ -45,6 +46,7 @@ export type PlaceRow = Pick<Row<'photos'>, (typeof PLACE_COLUMNS)[number]>;
  * could make up the days that a hidden photo lacks, and so find it.
  */
 function countedDay(photo: Source, ownerId: string) {
+  if (photo.placeStale) return null;
   if (isTimeGuessed(photo) || (photo.placedBy ?? photo.uploaderId) !== photo.uploaderId)
     return null;
   if (photo.timeSource !== 'manual' || photo.uploaderId === ownerId) return localDayOf(photo);

@@ -58,7 +58,13 @@ export const editingRoutes: Feature = (route, ctx) => {
       const place = placePatch(ctx, photo, userId, body, trail.version);
       const time = timePatch(ctx, { ...photo, ...place }, body, trail.version);
       const caption = body.caption ?? photo.caption;
-      await patchPhotos(ctx, tx, trail.id, [photo], () => ({ ...place, ...time, caption }));
+      const starred = Number(body.starred ?? photo.starred);
+      await patchPhotos(ctx, tx, trail.id, [photo], () => ({
+        ...place,
+        ...time,
+        caption,
+        starred,
+      }));
       return call.recheck(tx);
     });
     return photoDetail(userId, edited);

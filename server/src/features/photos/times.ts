@@ -3,7 +3,9 @@
 
 import {
   isLocated,
+  MINUTE,
   NEIGHBOUR_REACH,
+  parseClock,
   resolveTimes,
   type Capture,
   type CaptureTime,
@@ -33,17 +35,24 @@ const NEIGHBOUR = [
   ...RECORDED,
   'id',
   'albumId',
+  'placeStale',
   'takenAt',
   'utcOffsetMinutes',
   'borrowsClockAt',
   'borrowsZoneAt',
 ] as const;
 
-export type Recorded = Pick<Row<'photos'>, (typeof RECORDED)[number]>;
+export type Recorded = Pick<Row<'photos'>, (typeof RECORDED)[number]> & { placeStale?: number };
 type Neighbour = Pick<Row<'photos'>, (typeof NEIGHBOUR)[number]>;
 
 export const correctionsOf = (photo: Recorded) =>
   JSON.parse(photo.timeCorrections ?? '[]') as ClockReading[];
+
+/** What `cameraAt` holds. */
+export function cameraTimeOf(photo: Pick<Recorded, 'localTime' | 'offsetMinutes'>) {
+  const clock = parseClock(photo.localTime);
+  return clock === null ? null : clock - (photo.offsetMinutes ?? 0) * MINUTE;
+}
 
 const captureOf = (ctx: Context, photo: Recorded): Capture => ({
   localTime: photo.localTime,
@@ -51,7 +60,7 @@ const captureOf = (ctx: Context, photo: Recorded): Capture => ({
   fileDate: photo.fileDate,
   deviceZone: photo.deviceZone,
   uploadedAt: photo.createdAt,
-  positionZone: isLocated(photo) ? ctx.places.zoneAt(photo) : null,
+  positionZone: isLocated(photo) && !photo.placeStale ? ctx.places.zoneAt(photo) : null,
   correction: correctionsOf(photo).at(-1),
 });
 

@@ -7,7 +7,7 @@ import { summarisePlaces } from './places';
 
 type LayerTable = 'albums' | 'subTrails' | 'trails';
 
-const BEST_FIRST = sql`order by "coverScore" desc, "takenAt", "photos"."id" limit 1`;
+const BEST_FIRST = sql`order by "starred" desc, "coverScore" desc, "takenAt", "photos"."id" limit 1`;
 
 const NO_GUESS = `and "timeSource" in ('exif', 'manual')`;
 const ENDS = [
@@ -56,7 +56,10 @@ async function addUpAlbums(tx: Tx, table: LayerTable, parent: string, which: Raw
   );
 }
 
-/** A picked photo is the cover only while it is shown and still in the layer. */
+/**
+ * The owner's choice, else a star, else what the proposal showed, else the best. A photo is the
+ * cover only while it is shown and still in the layer.
+ */
 async function resolveCovers(
   tx: Tx,
   table: LayerTable,
@@ -64,8 +67,12 @@ async function resolveCovers(
   which: RawBuilder<unknown>,
 ) {
   const own = (column: string) => sql.id(table, column);
+  const held = (column: string) =>
+    sql`(select "id" from "photos" where "id" = ${own(column)} and "withheld" = 0 and ${inLayer})`;
   const photoId = sql`coalesce(
-    (select "id" from "photos" where "id" = ${own('pickedPhotoId')} and "withheld" = 0 and ${inLayer}),
+    ${held('pickedPhotoId')},
+    (select "id" from "photos" where "id" = ${own('bestPhotoId')} and "starred" = 1),
+    ${held('proposedPhotoId')},
     ${own('bestPhotoId')})`;
   await sql`update ${sql.id(table)} set
     "coverPhotoId" = case when "pictureId" is null then ${photoId} end,

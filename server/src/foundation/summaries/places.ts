@@ -12,6 +12,7 @@ export async function summarisePlaces(tx: Tx, trailId: string, albumIds: string[
     .distinct()
     .where('albumId', 'in', albumIds)
     .where('withheld', '=', 0)
+    .where('placeStale', '=', 0)
     .where('placeName', 'is not', null)
     .$narrowType<{ name: string }>()
     .execute();

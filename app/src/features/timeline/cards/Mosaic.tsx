@@ -1,6 +1,7 @@
-// A closed stop's photos: a few from across its time, and the captions beneath.
+// A closed stop's photos: a few from across its time, similar shots as one, and the captions beneath.
 
-import { highlightsOf, type StoryStop } from '@travel-memory/core';
+import { foldStacks, highlightsOf, type StoryStop } from '@travel-memory/core';
+import { sum } from 'd3-array';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -20,16 +21,20 @@ export function Mosaic({ stop }: Props) {
   const colors = useColors();
   const { photosWidth, setOpen } = useRowContext();
   const { photos } = stop;
-  const [shown, captioned] = useMemo(
-    () => [highlightsOf(photos, MOSAIC_TILES), photos.filter((photo) => photo.caption)],
+  const [stacks, shown, captioned] = useMemo(
+    () => [
+      foldStacks(photos),
+      highlightsOf(photos, MOSAIC_TILES),
+      photos.filter((photo) => photo.caption),
+    ],
     [photos],
   );
   const { height, frames } = mosaicLayout(shown, photosWidth);
   const open = () => setOpen(stop, true);
   const more =
-    photos.length > MOSAIC_TILES
+    stacks.size > MOSAIC_TILES
       ? {
-          count: photos.length - MOSAIC_TILES + 1,
+          count: photos.length - sum(shown.slice(0, -1), (photo) => stacks.get(photo)),
           label: t('timeline.showAll', { count: photos.length }),
           onPress: open,
         }
@@ -50,7 +55,8 @@ export function Mosaic({ stop }: Props) {
                 key={index}
                 photo={photo}
                 frame={frame}
-                showTime={!more && photos.length > 1}
+                stacked={stacks.get(photo)}
+                showTime={!more && shown.length > 1}
                 more={index === MOSAIC_TILES - 1 ? more : undefined}
               />
             )

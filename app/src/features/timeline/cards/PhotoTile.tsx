@@ -2,7 +2,7 @@
 
 import { limits, type JourneyPhoto } from '@travel-memory/core';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { Avatar } from '../../../components/pictures/Avatar';
 import { joined } from '../../../services/format';
 import { placeLabel } from '../../../services/placeLabel';
@@ -19,6 +19,8 @@ type Props = {
   photo: JourneyPhoto;
   frame: Frame;
   showTime: boolean;
+  /** How many similar shots it stands for. The viewer pages through them all. */
+  stacked?: number;
   /** Turns the tile into the way to the photos that do not fit. */
   more?: { count: number; label: string; onPress: () => void };
 };
@@ -32,7 +34,7 @@ function sizeFor({ width, height }: JourneyPhoto, frame: Frame) {
   return pixels > limits.thumbSide * THUMB_STRETCH ? 'card' : 'thumb';
 }
 
-export function PhotoTile({ photo, frame, showTime, more }: Props) {
+export function PhotoTile({ photo, frame, showTime, stacked = 1, more }: Props) {
   const colors = useColors();
   const { openPhoto, creditOf } = useRowContext();
   const time = timeLabel(photo);
@@ -42,6 +44,8 @@ export function PhotoTile({ photo, frame, showTime, more }: Props) {
     [
       t('timeline.photo', { time }),
       photo.place && placeLabel(photo.place),
+      photo.starred && t('viewer.starred'),
+      stacked > 1 && t('viewer.stack', { count: stacked }),
       uploader && t('timeline.addedBy', { name: uploader.displayName }),
     ],
     ', ',
@@ -60,6 +64,22 @@ export function PhotoTile({ photo, frame, showTime, more }: Props) {
         <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={[styles.time, overlay]}>
           {time}
         </Text>
+      )}
+      {(photo.starred || stacked > 1) && !more && (
+        <View style={[styles.marks, { backgroundColor: colors.overlay }]}>
+          {photo.starred && <Icon source="star" size={14} color={overlay.color} />}
+          {stacked > 1 && (
+            <>
+              <Icon source="layers-outline" size={14} color={overlay.color} />
+              <Text
+                variant="labelSmall"
+                maxFontSizeMultiplier={1.3}
+                style={{ color: overlay.color }}>
+                {stacked}
+              </Text>
+            </>
+          )}
+        </View>
       )}
       {uploader && !more && <Avatar person={uploader} size={22} ring style={styles.credit} />}
       {more && (
@@ -83,6 +103,17 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     letterSpacing: 0.2,
     overflow: 'hidden',
+  },
+  marks: {
+    position: 'absolute',
+    left: 4,
+    top: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: 18,
+    paddingHorizontal: 4,
+    borderRadius: 6,
   },
   credit: { position: 'absolute', right: 4, top: 4 },
   more: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -9,7 +9,8 @@ export const looks: Migration = async ({ db, type, index }) => {
 
   for (const flag of ['starred', 'uploading', 'placeStale', 'placeConfirmed'])
     await add('photos', flag, type.counter);
-  for (const text of ['likeness', 'stopName']) await add('photos', text, type.optionalText);
+  for (const text of ['likeness', 'stopName', 'earlierNames'])
+    await add('photos', text, type.optionalText);
   for (const time of ['cameraAt', 'gpsAt']) await add('photos', time, type.optionalInteger);
   for (const table of ['trails', 'subTrails', 'albums'])
     await add(table, 'proposedPhotoId', type.optionalId);
@@ -20,4 +21,7 @@ export const looks: Migration = async ({ db, type, index }) => {
   await index('photos', 'fixes', ['trailId', 'uploaderId', 'cameraAt'], {
     where: sql`"lat" is not null`,
   });
+  const named = { where: sql<boolean>`"stopName" is not null` };
+  await index('photos', 'namedNear', ['shownLat', 'shownLng'], named);
+  await index('photos', 'namedBy', ['uploaderId'], named);
 };

@@ -82,6 +82,8 @@ export type PhotoTables = {
       placeConfirmed: Generated<number>;
       /** What someone called the photo's stop. It is as secret as the position. */
       stopName: string | null;
+      /** A JSON list of the names that `stopName` replaced. As secret as it. */
+      earlierNames: string | null;
       /** A JSON list of the places that corrections replaced, the camera's own first. */
       earlierPlaces: string | null;
       camera: string | null;

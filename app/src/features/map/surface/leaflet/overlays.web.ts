@@ -89,7 +89,7 @@ export function showPins(
   middle: number,
   onPress: (photos: MapPhoto[]) => void,
 ) {
-  const findPins = pinFinder(plot.photos);
+  const findPins = pinFinder(plot.pins);
   const layers = L.layerGroup().addTo(map);
   const title = titleControl();
   const shown = new Map<string, L.Marker>();

@@ -47,7 +47,7 @@ export function PlainMap({ label, plot, size, target, cursor, ...on }: SurfacePr
   const [drag, setDrag] = useState({ x: 0, y: 0 });
   const grip = useRef({ x: 0, y: 0 });
   const camera = panned?.from === target ? panned.to : target;
-  const findPins = useMemo(() => pinFinder(plot.photos), [plot]);
+  const findPins = useMemo(() => pinFinder(plot.pins), [plot]);
 
   const drawing = useMemo(() => {
     const middle = camera.centre.lng;

@@ -68,7 +68,7 @@ export function SystemMap({ label, plot, size, target, cursor, ...on }: SurfaceP
   // The library indexes every photo again whenever its children change.
   const children = useMemo(
     () => [
-      ...plot.photos.map((photo) => (
+      ...plot.pins.map((photo) => (
         <PinMarker
           key={photo.id}
           coordinate={coordinateOf(photo)}
