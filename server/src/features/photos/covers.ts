@@ -1,13 +1,17 @@
-// A cover that was chosen in a proposal, before its photo was uploaded.
+// A cover that a proposal showed, before its photo was uploaded.
 
-import type { LayerKind } from '@travel-memory/core';
+import type { UploadMeta } from '@travel-memory/core';
 import type { Row, Tx } from '../../foundation/db';
 
 type Photo = Pick<Row<'photos'>, 'id' | 'trailId' | 'albumId' | 'uploaderId'>;
 
 /** Only the owner chooses covers, and a choice made while the photo was on its way is the newer. */
-export async function offerAsCover(tx: Tx, photo: Photo, kinds?: LayerKind[] | null) {
-  if (!kinds?.length) return;
+export async function offerAsCover(tx: Tx, photo: Photo, { coverOf, proposedCoverOf }: UploadMeta) {
+  const offers = [
+    ...(coverOf ?? []).map((kind) => [kind, 'pickedPhotoId'] as const),
+    ...(proposedCoverOf ?? []).map((kind) => [kind, 'proposedPhotoId'] as const),
+  ];
+  if (offers.length === 0) return;
   const owned = await tx
     .selectFrom('albums')
     .innerJoin('trails', 'trails.id', 'albums.trailId')
@@ -17,12 +21,12 @@ export async function offerAsCover(tx: Tx, photo: Photo, kinds?: LayerKind[] | n
     .executeTakeFirst();
   if (!owned) return;
   const ids = { trail: photo.trailId, subTrail: owned.subTrailId, album: photo.albumId };
-  for (const kind of kinds) {
+  for (const [kind, column] of offers) {
     await tx
       .updateTable(`${kind}s`)
-      .set({ pickedPhotoId: photo.id })
+      .set({ [column]: photo.id })
       .where('id', '=', ids[kind])
-      .where('pickedPhotoId', 'is', null)
+      .where(column, 'is', null)
       .where('pictureId', 'is', null)
       .execute();
   }

@@ -22,6 +22,7 @@ import { offerAsCover } from './covers';
 import { completePhoto, lateImageRoute } from './lateImage';
 import { placeColumns, retryNaming } from './naming';
 import { metaToColumns } from './recorded';
+import { settleFixes } from './stale';
 import { settleTimes, withTimes } from './times';
 import { photoView } from './view';
 
@@ -64,9 +65,10 @@ async function insertPhoto(ctx: Context, tx: Tx, { meta, ...layers }: Upload, im
     .returningAll()
     .execute();
   const moved = await settleTimes(ctx, tx, trailId, { written });
+  await settleFixes(ctx, tx, trailId, written);
   await settlePlaces(ctx, tx, trailId, [image.id]);
   await retryNaming(ctx, tx, trailId, written);
-  await offerAsCover(tx, { ...layers, id: image.id }, meta.coverOf);
+  await offerAsCover(tx, { ...layers, id: image.id }, meta);
   await summarise(tx, trailId, [albumId, ...moved.map((photo) => photo.albumId)]);
   return tx.selectFrom('photos').selectAll().where('id', '=', image.id).executeTakeFirstOrThrow();
 }
