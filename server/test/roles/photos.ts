@@ -2,7 +2,6 @@ import { pictureSizes } from '@travel-memory/core';
 import { uploadForm } from '../support';
 import {
   amongViewers,
-  amongViewers,
   anyMember,
   editors,
   ownerOnly,
