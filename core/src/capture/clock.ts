@@ -36,6 +36,10 @@ export function parseInstant(text: string | null | undefined): number | null {
   return instant !== 0 && isCaptureTime(instant) ? instant : null;
 }
 
+/** A `localTime` that ends in `Z` is an instant, such as a GPS time, with no clock reading. */
+export const parseRecordedInstant = (localTime: string | null | undefined): number | null =>
+  localTime?.endsWith('Z') ? parseClock(localTime.slice(0, -1)) : null;
+
 export function validOffset(minutes: number | null | undefined): number | null {
   const valid = typeof minutes === 'number' && Math.abs(minutes) <= WIDEST_OFFSET_MINUTES;
   return valid ? Math.round(minutes) + 0 : null;

@@ -2,7 +2,7 @@
 
 import type { TimeSource } from '../api/models';
 import type { LatLng } from '../geo/sphere';
-import { parseClock, parseInstant, validOffset } from './clock';
+import { parseClock, parseInstant, parseRecordedInstant, validOffset } from './clock';
 
 export type PositionZone = { zone: string; onLand: boolean };
 
@@ -38,6 +38,8 @@ export function readingOf(capture: Capture): { reading: ClockReading; timeSource
     const offsetMinutes = validOffset(capture.offsetMinutes);
     return { reading: { clock, offsetMinutes }, timeSource: 'exif' };
   }
+  const instant = parseRecordedInstant(capture.localTime);
+  if (instant !== null) return { reading: { instant }, timeSource: 'exif' };
   const fileDate = parseInstant(capture.fileDate);
   return fileDate === null
     ? { reading: { instant: capture.uploadedAt }, timeSource: 'upload' }

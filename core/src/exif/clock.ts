@@ -1,5 +1,7 @@
 // Dates and UTC offsets, in the spellings that cameras and editors really write.
 
+import { DateTime } from 'luxon';
+
 export type ClockReading = {
   /** Like `2026-05-05`. */
   date: string;
@@ -90,13 +92,20 @@ export function readClock(text: string): ClockReading | null {
   return { date, time, fraction, offsetMinutes: readOffset(tail.slice(half?.[0].length)) };
 }
 
+/** Milliseconds since 1970, as Facebook and WeChat name what they save. */
+const NAME_EPOCH = /^(?:FB_IMG_|mmexport|wx_camera_)?(1\d{12})(?!\w)/i;
+/** A Telegram export puts the day first: `photo_12@05-05-2026_08-10-00.jpg`. */
+const TELEGRAM_DATE = /^.*@(\d\d)-(\d\d)-(\d{4})_/;
 const NAME_DATE = /(?:^|[^\d])((?:19|20)\d\d)([-_.]?)(\d\d)\2(\d\d)(.*)$/;
 const NAME_TIME =
   /^(?:[-_ T]| [a-zà]{1,5} (?:las )?)?(\d\d|\d(?=[.:]))[-_.:h]?(\d\d)[-_.:m]?(\d\d)(?:\d{3})?(?!\d)(\s?[ap]m\b)?/i;
 
 /** The date in a name like `IMG-20260505-WA0001.jpg`, with the time when the name has one. */
 export function timeInName(name: string): string | null {
-  const [, year, , month, day, rest = ''] = NAME_DATE.exec(name) ?? [];
+  const epoch = NAME_EPOCH.exec(name)?.[1];
+  if (epoch) return DateTime.fromMillis(Number(epoch)).toISO()?.slice(0, 19) ?? null;
+  const yearFirst = name.replace(TELEGRAM_DATE, '$3-$2-$1_');
+  const [, year, , month, day, rest = ''] = NAME_DATE.exec(yearFirst) ?? [];
   const date = calendarDate(Number(year), Number(month), Number(day));
   if (!date) return null;
   const [, hour, minute, second, half = ''] = NAME_TIME.exec(rest) ?? [];

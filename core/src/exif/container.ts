@@ -3,11 +3,20 @@
 export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'heic' | 'avif';
 export type FileKind = ImageFormat | 'otherImage' | 'video' | 'other';
 
-type Chunk = { type: string; start: number; end: number };
+export type Chunk = { type: string; start: number; end: number };
 
-const ascii = (bytes: Uint8Array, start: number, length: number) =>
+/** Gives a file's bytes from `start` up to `end`. */
+export type ReadRange = (start: number, end: number) => Promise<Uint8Array>;
+
+export const rangesOf =
+  (bytes: Uint8Array): ReadRange =>
+  async (start, end) =>
+    bytes.subarray(start, end);
+
+export const ascii = (bytes: Uint8Array, start: number, length: number) =>
   String.fromCharCode(...bytes.subarray(start, start + length));
-const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+export const viewOf = (bytes: Uint8Array) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** GIF, TIFF and the raw formats built on it, Fujifilm raw, BMP, Photoshop, JPEG XL and 2000, SVG. */
 const OTHER_IMAGE =
@@ -36,8 +45,8 @@ export function kindOf(bytes: Uint8Array): FileKind {
   return OTHER_IMAGE.test(head) ? 'otherImage' : 'other';
 }
 
-/** The top-level parts of a file. The last one ends past the bytes when the file was cut in it. */
-function chunksOf(bytes: Uint8Array, format: Exclude<ImageFormat, 'jpeg'>): Chunk[] {
+/** The parts of a file, or of a HEIF box. The last one ends past the bytes when they were cut in it. */
+export function chunksOf(bytes: Uint8Array, format: Exclude<ImageFormat, 'jpeg'>): Chunk[] {
   const view = viewOf(bytes);
   const chunks: Chunk[] = [];
   let start = { png: 8, webp: 12, heic: 0, avif: 0 }[format];

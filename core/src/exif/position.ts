@@ -5,7 +5,7 @@ import { textOf, type Tags } from './tags';
 
 const isNumber = (value: unknown) => typeof value === 'number';
 
-function rational(value: unknown): number {
+export function rational(value: unknown): number {
   if (!Array.isArray(value)) return isNumber(value) ? value : NaN;
   return Number(value[0]) / Number(value[1]);
 }

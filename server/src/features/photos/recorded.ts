@@ -5,6 +5,7 @@ import {
   matchedReading,
   parseClock,
   parseInstant,
+  parseRecordedInstant,
   positionOf,
   validOffset,
   type CameraClock,
@@ -42,7 +43,7 @@ export async function metaToColumns(ctx: Context, db: Db, origin: Origin) {
     const clock = parseClock(meta.localTime);
     const match = matches.find(({ camera }) => camera === meta.camera);
     return {
-      localTime: clockText(meta.localTime),
+      localTime: (clock ?? parseRecordedInstant(meta.localTime)) === null ? null : meta.localTime!,
       offsetMinutes: validOffset(meta.offsetMinutes),
       fileDate: optionalTime(parseInstant(meta.fileDate)),
       deviceZone: zones.get(zone) ? zone : null,
