@@ -10,8 +10,7 @@ import { toast } from '../../services/notices';
 import { useColors } from '../../theme';
 import type { Props } from './DropZone';
 import { pickedFile } from './pick/browserFile';
-import { withoutSideFiles } from './pick/sideFiles';
-import { takeBatch } from './usePhotoPicker';
+import { takePicked } from './usePhotoPicker';
 
 export const canDrop = matchMedia('(pointer: fine)').matches;
 
@@ -33,11 +32,11 @@ export function DropZone({ destination, onDrop, children }: Props) {
     setDepth(0);
     setListing(true);
     const found = await fromEvent(event).catch(() => toast(t('uploads.pickerFailed')));
+    const taken = found
+      ? await takePicked((found as FileWithPath[]).map(pickedFile), destination)
+      : 0;
     setListing(false);
-    if (!found) return;
-    const files = withoutSideFiles(found as FileWithPath[]).map(pickedFile);
-    if (takeBatch(files, destination) > 0) onDrop?.();
-    else toast(t('uploads.nothingDropped'));
+    if (taken > 0) onDrop?.();
   });
 
   useEffect(() => {

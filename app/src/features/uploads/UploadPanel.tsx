@@ -8,6 +8,7 @@ import { OutlinedButton } from '../../components/controls/FilterButton';
 import { useShort, useWide } from '../../components/frame/layout';
 import { useGo } from '../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../theme';
+import { BroughtAlong } from './brought/BroughtAlong';
 import { useShowsQueue } from './inView';
 import { isUnderWay, needsAlbum, type QueueItem } from './queue/item';
 import { UploadRow } from './UploadRow';
@@ -31,7 +32,16 @@ function rowsOf(items: QueueItem[], most: number): QueueItem[] {
   return [...underWay.slice(0, most - failures.length), ...failures];
 }
 
-export function UploadPanel({ albumIds, onAddPhotos }: Props) {
+export function UploadPanel(props: Props) {
+  return (
+    <>
+      <BroughtAlong albumIds={props.albumIds} style={styles.brought} />
+      <Progress {...props} />
+    </>
+  );
+}
+
+function Progress({ albumIds, onAddPhotos }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const go = useGo();
@@ -90,6 +100,7 @@ export function UploadPanel({ albumIds, onAddPhotos }: Props) {
 }
 
 const styles = StyleSheet.create({
+  brought: { alignSelf: 'center', width: '100%', maxWidth: 640, padding: 8 },
   add: { alignSelf: 'center', width: '90%', maxWidth: 360, marginVertical: 10 },
   panel: {
     paddingHorizontal: 8,

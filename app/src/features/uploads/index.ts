@@ -1,5 +1,6 @@
 // Picking photos, and the queue that reads, resizes and sends them.
 
+export { BroughtAlong } from './brought/BroughtAlong';
 export { canDrop, DropZone } from './DropZone';
 export { isQueueInView, useShowsQueue } from './inView';
 export { PendingTile } from './PendingTile';

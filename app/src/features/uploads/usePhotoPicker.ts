@@ -4,11 +4,14 @@ import { limits } from '@travel-memory/core';
 import { confirm, toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { explainDenial } from './AccessExplainer';
+import { leaveOut } from './brought/leftOut';
+import { sortOut } from './brought/sortOut';
 import { releasePicked } from './pick/copies';
 import { pickFiles } from './pick/picker';
 import type { PickedFile, PickOptions } from './pick/types';
 import { addFiles } from './queue/add';
 import type { Destination } from './queue/item';
+import { queue } from './queue/state';
 
 /** Empty when the user cancelled, or was told why there is nothing. */
 export async function chooseFiles(options: PickOptions): Promise<PickedFile[]> {
@@ -63,8 +66,24 @@ export function takeBatch(picked: PickedFile[], destination: Destination): numbe
   return first?.files.length ?? 0;
 }
 
-const pickPhotos = async (destination: Destination): Promise<number> =>
-  takeBatch(await chooseFiles({ multiple: true, withPlaces: true }), destination);
+/** For everything that was picked or dropped. Resolves with how many photos were taken at once. */
+export async function takePicked(picked: PickedFile[], destination: Destination): Promise<number> {
+  const { accountId } = queue.getState();
+  const { photos, ...leftOut } = await sortOut(picked);
+  if (queue.getState().accountId !== accountId) return 0;
+  if (photos.length > 0) leaveOut(destination, leftOut);
+  else {
+    const count = leftOut.putAway.length;
+    toast(count > 0 ? t('brought.putAway.text', { count }) : t('uploads.nothingDropped'));
+    releasePicked(leftOut.putAway);
+  }
+  return takeBatch(photos, destination);
+}
+
+async function pickPhotos(destination: Destination): Promise<number> {
+  const picked = await chooseFiles({ multiple: true, withPlaces: true });
+  return picked.length > 0 ? takePicked(picked, destination) : 0;
+}
 
 /** Gives the function that opens the picker, and resolves with how many files were taken. */
 export const usePhotoPicker = () => pickPhotos;

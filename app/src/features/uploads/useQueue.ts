@@ -8,7 +8,10 @@ import { shown } from './queue/state';
 
 export type QueueFilter = { albumIds?: readonly string[]; draftId?: string };
 
-function matches(item: QueueItem, { albumIds, draftId }: QueueFilter): boolean {
+export function matches(
+  item: Pick<QueueItem, 'destination'>,
+  { albumIds, draftId }: QueueFilter,
+): boolean {
   if (draftId) return 'draftId' in item.destination && item.destination.draftId === draftId;
   return !albumIds || albumIds.includes(albumOf(item) ?? '');
 }

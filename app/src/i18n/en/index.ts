@@ -2,6 +2,7 @@
 
 import account from './account.json';
 import album from './album.json';
+import brought from './brought.json';
 import chat from './chat.json';
 import comments from './comments.json';
 import common from './common.json';
@@ -24,6 +25,7 @@ import viewer from './viewer.json';
 export const translation = {
   account,
   album,
+  brought,
   chat,
   comments,
   common,

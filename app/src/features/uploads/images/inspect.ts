@@ -1,6 +1,6 @@
 // A file's metadata and fingerprint, read from its original bytes.
 
-import { readPhoto, type Tags } from '@travel-memory/core/exif';
+import { readPhoto, type Beside } from '@travel-memory/core/exif';
 import { Refusal, type Inspection } from './types';
 
 type Sha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<ArrayBuffer>;
@@ -8,9 +8,9 @@ type Sha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<ArrayBuffer>;
 export async function inspectBytes(
   bytes: Uint8Array<ArrayBuffer>,
   sha256: Sha256,
-  pickerTags?: Tags,
+  beside?: Beside,
 ): Promise<Inspection> {
-  const facts = await readPhoto(bytes, pickerTags);
+  const facts = await readPhoto(bytes, beside);
   if ('fault' in facts) throw new Refusal(facts.fault);
   const digest = new Uint8Array(await sha256(bytes));
   const hex = Array.from(digest, (byte) => byte.toString(16).padStart(2, '0'));

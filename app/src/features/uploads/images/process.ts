@@ -1,8 +1,15 @@
 // Reads and resizes picked files on phones.
 
-import { storedSizes, type Size, type Tags } from '@travel-memory/core/exif';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { File } from 'expo-file-system';
+import {
+  readSidecar,
+  storedSizes,
+  withAdobeProfile,
+  type Beside,
+  type Sidecar,
+  type Size,
+} from '@travel-memory/core/exif';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { inspectBytes } from './inspect';
 import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
@@ -10,14 +17,19 @@ import { Refusal, type Content, type Encoding, type Inspection, type Resized } f
 /** One decoded photo at a time is all that a small phone has memory for. */
 export const imageSlots = 1;
 
-export async function inspect(original: Content, pickerTags?: Tags): Promise<Inspection> {
+export async function inspect(original: Content, beside?: Beside): Promise<Inspection> {
   const bytes = await new File(original as string).bytes().catch(() => {
     throw new Refusal('notKept');
   });
-  return inspectBytes(bytes, (data) => digest(CryptoDigestAlgorithm.SHA256, data), pickerTags);
+  return inspectBytes(bytes, (data) => digest(CryptoDigestAlgorithm.SHA256, data), beside);
 }
 
-export async function resize(original: Content, { format }: Encoding): Promise<Resized> {
+export const inspectSidecar = async (content: Content): Promise<Sidecar | null> =>
+  readSidecar(await new File(content as string).bytes());
+
+export async function resize(original: Content, encoding: Encoding): Promise<Resized> {
+  const { format, needsAdobeProfile } = encoding;
+  const profiled = needsAdobeProfile ? new File(Paths.cache, `${randomUUID()}.jpg`) : null;
   // The manipulator cannot paint a background, and Android's JPEG turns transparency black.
   // WebP keeps it, and the server flattens it onto white.
   const opaque = format === 'jpeg' || format === 'heic';
@@ -33,7 +45,8 @@ export async function resize(original: Content, { format }: Encoding): Promise<R
   }
 
   try {
-    const upright = await render(original as string);
+    profiled?.write(withAdobeProfile(await new File(original as string).bytes()));
+    const upright = await render(profiled?.uri ?? (original as string));
     const sizes = storedSizes(upright);
     const image = await render(upright, sizes.image);
     // Android scales in one step, which from the original would leave a thumbnail grainy.
@@ -48,6 +61,7 @@ export async function resize(original: Content, { format }: Encoding): Promise<R
   } finally {
     // The garbage collector does not see how large these are.
     for (const bitmap of bitmaps) bitmap.release();
+    if (profiled?.exists) profiled.delete();
   }
 }
 

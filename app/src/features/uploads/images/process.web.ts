@@ -1,6 +1,6 @@
 // Reads and resizes picked files in the browser, in a few workers so that the page never stalls.
 
-import type { Tags } from '@travel-memory/core/exif';
+import type { Beside, Sidecar } from '@travel-memory/core/exif';
 import pLimit from 'p-limit';
 import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
 import type { Answer, Job } from './worker/serve';
@@ -66,7 +66,7 @@ function ask(job: Job, decodesHeic: boolean): Promise<Answer> {
 }
 
 async function run<Result>(job: Job): Promise<Result> {
-  const isHeic = job.encoding?.format === 'heic';
+  const isHeic = job.task === 'resize' && job.encoding.format === 'heic';
   let withDecoder = false;
   const answer = await inTurn(() => {
     withDecoder = isHeic && needsHeicDecoder;
@@ -78,11 +78,14 @@ async function run<Result>(job: Job): Promise<Result> {
   return run(job);
 }
 
-export const inspect = (original: Content, _pickerTags?: Tags): Promise<Inspection> =>
-  run({ original: original as Blob });
+export const inspect = (original: Content, beside?: Beside): Promise<Inspection> =>
+  run({ task: 'inspect', file: original as Blob, beside });
+
+export const inspectSidecar = (content: Content): Promise<Sidecar | null> =>
+  run({ task: 'sidecar', file: content as Blob });
 
 export const resize = (original: Content, encoding: Encoding): Promise<Resized> =>
-  run({ original: original as Blob, encoding });
+  run({ task: 'resize', file: original as Blob, encoding });
 
 /** As a part of a multipart request. */
 export function appendImage(form: FormData, name: string, content: Content): void {

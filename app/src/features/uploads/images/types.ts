@@ -6,7 +6,7 @@ import type { FileFault, PhotoFacts, Size } from '@travel-memory/core/exif';
 export type Content = Blob | string;
 
 export type Inspection = PhotoFacts & { sha256: string };
-export type Encoding = Pick<PhotoFacts, 'format' | 'orientation'>;
+export type Encoding = Pick<PhotoFacts, 'format' | 'orientation' | 'needsAdobeProfile'>;
 export type Resized = Size & { image: Content; thumb: Content };
 
 export type Reason =

@@ -2,8 +2,9 @@
 
 import type { PickedFile } from './types';
 
-export const pickedFile = (file: File): PickedFile => ({
+export const pickedFile = (file: File & { path?: string }): PickedFile => ({
   name: file.name,
+  path: file.path,
   bytes: file.size,
   mimeType: file.type,
   modifiedAt: file.lastModified,

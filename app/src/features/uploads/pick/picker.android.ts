@@ -10,6 +10,8 @@ import { pickFromLibrary } from './library';
 import type { PickedFile, PickOptions, PickResult } from './types';
 
 const ANDROID_10 = 29;
+/** Photos and their sidecars. Android has no type for XMP. */
+const MIME_TYPES = ['image/*', 'application/json', 'application/octet-stream'];
 
 async function mayReadPlaces(): Promise<boolean> {
   if (Number(Platform.Version) < ANDROID_10) return true;
@@ -37,7 +39,7 @@ async function copyOf(document: File): Promise<PickedFile> {
 export async function pickFiles({ multiple, withPlaces }: PickOptions): Promise<PickResult> {
   if (!withPlaces) return pickFromLibrary(multiple);
   if (!(await mayReadPlaces())) return { denied: 'places' };
-  const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: ['image/*'] });
+  const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: MIME_TYPES });
   const files: PickedFile[] = [];
   for (const document of result ?? []) files.push(await copyOf(document));
   return { files };

@@ -4,6 +4,10 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { pickedFile } from './browserFile';
 import type { PickedFile, PickOptions, PickResult } from './types';
 
+/** Some systems do not count these among `image/*`. */
+const IMAGES = 'image/*,.heic,.heif,.hif,.avif';
+const SIDECARS = '.json,.xmp';
+
 const fileInputOf = ({ target }: Event) =>
   target instanceof HTMLInputElement && target.type === 'file' ? target : null;
 
@@ -16,9 +20,8 @@ export async function pickFiles({ multiple }: PickOptions): Promise<PickResult> 
   const done = new AbortController();
   const early = { capture: true, signal: done.signal };
 
-  // Some systems do not count these among `image/*`.
-  const widen = (event: Event) =>
-    fileInputOf(event)?.setAttribute('accept', 'image/*,.heic,.heif,.avif');
+  const accept = multiple ? `${IMAGES},${SIDECARS}` : IMAGES;
+  const widen = (event: Event) => fileInputOf(event)?.setAttribute('accept', accept);
   const take = (event: Event) => {
     const input = fileInputOf(event);
     if (!input) return;

@@ -1,10 +1,12 @@
 // What every platform's picker gives.
 
-import type { Tags } from '@travel-memory/core/exif';
+import type { Sidecar, Tags } from '@travel-memory/core/exif';
 import type { Content } from '../images/types';
 
 export type PickedFile = {
   name: string;
+  /** In a drop, like `/Trip/Day 1/a.jpg`. */
+  path?: string;
   bytes: number;
   mimeType: string;
   /** Milliseconds since 1970, where the platform knows the file's date. */
@@ -12,6 +14,7 @@ export type PickedFile = {
   /** Missing when the file could not be read. */
   content?: Content;
   pickerTags?: Tags;
+  sidecar?: Sidecar;
 };
 
 export type PickOptions = {

@@ -6,7 +6,7 @@ import { mayHaveArrived, needsAlbum, type Change, type QueueItem } from './item'
 import { announce, queue, showNow } from './state';
 import { changeItems, deleteItems, loadItems } from './store';
 
-async function changeEach(changeOf: (item: QueueItem) => Change | null): Promise<void> {
+export async function changeEach(changeOf: (item: QueueItem) => Change | null): Promise<void> {
   const changes = queue.getState().items.flatMap((item) => {
     const change = changeOf(item);
     return change ? [{ item, change }] : [];

@@ -42,6 +42,7 @@ function itemFor(file: PickedFile, placing: Placing, deviceZone: string): QueueI
     height: 0,
     copy: 'none',
     pickerTags: file.pickerTags,
+    sidecar: file.sidecar,
     brokenResizes: 0,
   };
 }

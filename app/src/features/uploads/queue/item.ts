@@ -1,8 +1,8 @@
 // A photo in the queue, from the moment it is picked until the server has it.
 
 import type { UploadMeta } from '@travel-memory/core';
-import type { ImageFormat, Tags } from '@travel-memory/core/exif';
-import type { Reason } from '../images/types';
+import type { Sidecar, Tags } from '@travel-memory/core/exif';
+import type { Encoding, Reason } from '../images/types';
 
 /** An album uploads at once. A draft holds its photos until they are filed into albums. */
 export type Destination = { albumId: string } | { draftId: string };
@@ -35,7 +35,8 @@ export type QueueItem = {
   /** What the queue holds of the file: nothing, the original, or the two sizes to send. */
   copy: 'none' | 'original' | 'resized';
   pickerTags?: Tags;
-  encoding?: { format: ImageFormat; orientation: number };
+  sidecar?: Sidecar;
+  encoding?: Encoding;
   /** Resizes that began and never ended, because the app was closed or ran out of memory. */
   brokenResizes: number;
   photoId?: string;
@@ -50,7 +51,7 @@ export type Part = 'original' | 'image' | 'thumb';
 
 export const NOT_KEPT: Change = { state: 'failed', reason: 'notKept' };
 
-export const albumOf = ({ destination }: QueueItem): string | null =>
+export const albumOf = ({ destination }: Pick<QueueItem, 'destination'>): string | null =>
   'albumId' in destination ? destination.albumId : null;
 
 export const isHeld = (item: QueueItem): boolean =>

@@ -17,7 +17,8 @@ export async function storedFile(item: QueueItem, part: Part): Promise<Content> 
 
 export async function readItem(item: QueueItem): Promise<void> {
   const original = await storedFile(item, 'original');
-  const { capture, sha256, width, height, ...encoding } = await inspect(original, item.pickerTags);
+  const beside = { picker: item.pickerTags, sidecar: item.sidecar };
+  const { capture, sha256, width, height, ...encoding } = await inspect(original, beside);
   await commit(item, {
     state: 'queued',
     meta: { ...item.meta, ...capture, sha256 },
@@ -26,6 +27,7 @@ export async function readItem(item: QueueItem): Promise<void> {
     height,
     encoding,
     pickerTags: undefined,
+    sidecar: undefined,
   });
 }
 

@@ -1,6 +1,12 @@
 // Decodes a picture and draws it upright, on white, at both stored sizes.
 
-import { isAbsurd, storedSizes, withoutExif, type Size } from '@travel-memory/core/exif';
+import {
+  isAbsurd,
+  storedSizes,
+  withAdobeProfile,
+  withoutExif,
+  type Size,
+} from '@travel-memory/core/exif';
 import { Refusal, type Encoding, type Resized } from '../types';
 
 export type Decoder = (original: Blob) => Promise<ImageBitmap>;
@@ -46,11 +52,16 @@ function draw(
 }
 
 /** The bitmap, and the orientation that its decoder has not applied. */
-async function decode(original: Blob, { format, orientation }: Encoding, decodeHeic?: Decoder) {
+async function decode(original: Blob, encoding: Encoding, decodeHeic?: Decoder) {
+  const { format, orientation, needsAdobeProfile } = encoding;
   if (format === 'heic' && decodeHeic) return [await decodeHeic(original), 1] as const;
   if ((format === 'png' || format === 'webp') && orientation > 1) {
     const pieces = withoutExif(new Uint8Array(await original.arrayBuffer()), format);
     return [await createImageBitmap(new Blob(pieces as BlobPart[])), orientation] as const;
+  }
+  if (needsAdobeProfile) {
+    const bytes = withAdobeProfile(new Uint8Array(await original.arrayBuffer()));
+    return [await createImageBitmap(new Blob([bytes])), 1] as const;
   }
   return [await createImageBitmap(original), 1] as const;
 }

@@ -1,24 +1,34 @@
 // The inside of an image worker: one job in, one answer out.
 
+import { readSidecar, type Beside } from '@travel-memory/core/exif';
 import { inspectBytes } from '../inspect';
-import { Refusal, type Encoding, type Inspection, type Reason, type Resized } from '../types';
+import { Refusal, type Encoding, type Reason } from '../types';
 import { resizeBlob, type Decoder } from './resizeBlob';
 
-/** With an encoding it asks for both sizes; without, for the metadata. */
-export type Job = { original: Blob; encoding?: Encoding };
-export type Answer = { result: Inspection | Resized } | { reason: Reason };
+export type Job = { file: Blob } & (
+  | { task: 'inspect'; beside?: Beside }
+  | { task: 'sidecar' }
+  | { task: 'resize'; encoding: Encoding }
+);
+export type Answer = { result: unknown } | { reason: Reason };
 
-async function inspectBlob(original: Blob): Promise<Inspection> {
-  const buffer = await original.arrayBuffer().catch(() => {
+async function bytesOf(file: Blob) {
+  const buffer = await file.arrayBuffer().catch(() => {
     throw new Refusal('notKept');
   });
-  return inspectBytes(new Uint8Array(buffer), (bytes) => crypto.subtle.digest('SHA-256', bytes));
+  return new Uint8Array(buffer);
+}
+
+async function perform(job: Job, decodeHeic?: Decoder) {
+  if (job.task === 'resize') return resizeBlob(job.file, job.encoding, decodeHeic);
+  const bytes = await bytesOf(job.file);
+  if (job.task === 'sidecar') return readSidecar(bytes);
+  return inspectBytes(bytes, (data) => crypto.subtle.digest('SHA-256', data), job.beside);
 }
 
 export function serve(decodeHeic?: Decoder): void {
-  self.onmessage = async ({ data: { original, encoding } }: MessageEvent<Job>) => {
-    const work = encoding ? resizeBlob(original, encoding, decodeHeic) : inspectBlob(original);
-    const answer: Answer = await work.then(
+  self.onmessage = async ({ data }: MessageEvent<Job>) => {
+    const answer: Answer = await perform(data, decodeHeic).then(
       (result) => ({ result }),
       (error) => ({ reason: error instanceof Refusal ? error.reason : 'damaged' }),
     );
