@@ -1,5 +1,6 @@
 // Changes who can see a trail.
 
+import { hasCoEditors } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
@@ -39,8 +40,7 @@ export function VisibilityScreen({ route }: ScreenProps<'Visibility'>) {
           }>
           <Text variant="bodyMedium">
             {t('sharing.inherited')}
-            {albums.some(({ editorIds }) => editorIds.length > 0) &&
-              ` ${t('sharing.coEditorsAreTold')}`}
+            {hasCoEditors({ trail, albums }) && ` ${t('sharing.coEditorsAreTold')}`}
           </Text>
           <VisibilityPicker
             trailId={trail.id}
