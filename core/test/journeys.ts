@@ -50,6 +50,7 @@ const step = fc.record({
     placeHidden: fc.constantFrom(false, false, false, true),
     height: fc.constantFrom(100, 300, 600),
     caption: fc.constantFrom('', '', 'Coffee ☕'),
+    grade: fc.integer({ min: 6, max: 20 }),
   }),
 });
 

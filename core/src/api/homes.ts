@@ -33,7 +33,7 @@ export type HomeQuestion = z.infer<typeof homeQuestionSchema>;
 
 /** A spot that could be someone's door. Stops at one spot are one entry. */
 export const telltaleStopSchema = z.object({
-  reasons: z.array(z.enum(['first', 'last', 'recurring'])),
+  reasons: z.array(z.enum(['first', 'last', 'recurring', 'offRoute'])),
   /** As strangers would see it. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),

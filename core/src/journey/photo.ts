@@ -47,7 +47,7 @@ export const isTimeGuessed = ({ timeSource }: { timeSource?: TimeSource }): bool
 
 /** Takes the photo's position out of everything but its pin. */
 export function markStale(photo: JourneyPhoto) {
-  if (isLocated(photo)) photo.stalePin = { lat: photo.lat, lng: photo.lng };
+  photo.stalePin = isLocated(photo) ? { lat: photo.lat, lng: photo.lng } : undefined;
   photo.lat = photo.lng = photo.place = photo.district = null;
 }
 

@@ -1,4 +1,5 @@
-// The stops to check before strangers see a trail. Trips often start and end at the front door.
+// The stops to check before strangers see a trail. Trips often start and end at the front door,
+// and a stale fix is often from there.
 
 import type { TelltaleStop } from '../api/homes';
 import { placeKey } from '../api/models';
@@ -11,7 +12,7 @@ import { stopsOf, type Stop } from './stops';
 type Seen = Omit<JourneyPhoto, 'albumId' | 'width' | 'height' | 'color' | 'caption'>;
 type Spot = [Stop<Seen>, ...Stop<Seen>[]];
 
-const MOST_RECURRING = 20;
+const MOST_OTHERS = 20;
 
 /** Shown stops are together when they are next door, and hidden ones when they share a town. */
 function bySpot(stops: Stop<Seen>[]): Spot[] {
@@ -28,14 +29,20 @@ function bySpot(stops: Stop<Seen>[]): Spot[] {
 
 /** Takes photos in capture order, as strangers would see them. */
 export function telltaleStops(photos: readonly Seen[], ownerId: string): TelltaleStop[] {
-  const placed = photos.filter((photo) => photo.lat !== null || photo.placeHidden);
+  const placed = photos.filter(
+    (photo) => photo.lat !== null || (photo.placeHidden && !photo.stalePin),
+  );
   const stops = runsOf(placed, (photo, run) => photo.placeHidden !== run.last.placeHidden).flatMap(
     (run) => stopsOf(run.photos),
   );
   const dated = stops.filter((stop) => !stop.photos.every(isTimeGuessed));
   const route = dated.length > 0 ? dated : stops;
 
-  const all = bySpot(stops).map((spot): TelltaleStop => {
+  const strays = photos.flatMap((photo) =>
+    photo.stalePin ? stopsOf([{ ...photo, ...photo.stalePin }]) : [],
+  );
+
+  const all = bySpot([...stops, ...strays]).map((spot): TelltaleStop => {
     const [{ centre, first }] = spot;
     const there = spot.flatMap((stop) => stop.photos);
     const photoIds = there.filter((photo) => photo.uploaderId === ownerId).map(({ id }) => id);
@@ -43,9 +50,12 @@ export function telltaleStops(photos: readonly Seen[], ownerId: string): Telltal
       first: spot.some((stop) => stop === route[0]),
       last: spot.some((stop) => stop === route.at(-1)),
       recurring: spot.some((stop) => localDayOf(stop.first) !== localDayOf(first)),
+      offRoute: there.some((photo) => photo.stalePin),
     };
     return {
-      reasons: (['first', 'last', 'recurring'] as const).filter((reason) => applies[reason]),
+      reasons: (['first', 'last', 'offRoute', 'recurring'] as const).filter(
+        (reason) => applies[reason],
+      ),
       lat: centre?.lat ?? null,
       lng: centre?.lng ?? null,
       place: first.place,
@@ -59,5 +69,6 @@ export function telltaleStops(photos: readonly Seen[], ownerId: string): Telltal
 
   const startingWith = (reason: string) => all.filter(({ reasons }) => reasons[0] === reason);
   const recurring = startingWith('recurring').sort((a, b) => b.days - a.days);
-  return [...startingWith('first'), ...startingWith('last'), ...recurring.slice(0, MOST_RECURRING)];
+  const others = [...startingWith('offRoute'), ...recurring];
+  return [...startingWith('first'), ...startingWith('last'), ...others.slice(0, MOST_OTHERS)];
 }

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { propose, taken } from '../../test/proposals';
-import { chooseCover, coversByPhoto } from '.';
+import {
+  automaticCover,
+  automaticCoversByPhoto,
+  chooseCover,
+  coverCandidates,
+  coversByPhoto,
+} from '.';
 
 const photos = [
   ...taken('Genoa', '2026-05-03T10:00', 3),
@@ -25,4 +31,21 @@ test('albums that become one keep the newer choice, and a photo left out is no c
   const merged = (kept: typeof photos) => propose(kept, { grouping: 'month' });
   expect(coversByPhoto(choices, merged(photos), true)).toEqual({ [first]: ['album'] });
   expect(coversByPhoto(choices, merged(photos.slice(1)), true)).toEqual({ [fourth]: ['album'] });
+});
+
+test('the automatic cover is the best so far, and is sent along unless it is poor', () => {
+  expect(automaticCover(genoa, {})).toBeUndefined();
+  const scores = { [first]: 300, [second]: 700, [fourth]: 20 };
+  expect(automaticCover(vernazza, scores)).toBe(fourth);
+  expect(automaticCoversByPhoto(scores, proposal, false)).toEqual({
+    [second]: ['subTrail', 'album'],
+  });
+});
+
+test('a large layer has few candidates, and more while all are poor', () => {
+  const layer = { ...genoa, photos: taken('Genoa', '2026-05-03T10:00', 200) };
+  const scoring = (score: number) => Object.fromEntries(layer.photos.map(({ id }) => [id, score]));
+  expect(coverCandidates(layer, scoring(600))).toHaveLength(12);
+  expect(coverCandidates(layer, scoring(10))).toHaveLength(48);
+  expect(coverCandidates({ ...genoa, photos: [] }, {})).toEqual([]);
 });
