@@ -15,7 +15,7 @@ import {
 import { call } from '../services/api';
 
 type Picked = { id: string; meta: UploadMeta };
-type Setting = Omit<BodyOf<typeof filingApi.previewPhotos>, 'photos'>;
+type Setting = Omit<BodyOf<typeof filingApi.previewPhotos>, 'photos' | 'sha256s'>;
 
 export type LayersRequest =
   | { trailId: string; body: BodyOf<typeof filingApi.addLayers>; clocks?: CameraClock[] }
@@ -26,16 +26,20 @@ async function preview(picked: Picked[], setting: Setting, signal: AbortSignal) 
   const clockOf = ({ meta }: Picked) => meta.localTime ?? '';
   const waiting = [...picked].sort((a, b) => (clockOf(a) < clockOf(b) ? -1 : 1));
   const placed: ProposalPhoto[] = [];
+  const uploadedIds = new Set<string>();
   while (waiting.length > 0) {
     const part = waiting.splice(0, limits.photosPerPreview);
-    const body = { ...setting, photos: part.map(({ meta }) => previewMetaOf(meta)) };
-    const { photos } = await call(filingApi.previewPhotos, { body }, { signal });
+    const sha256s = setting.trailId ? part.flatMap(({ meta }) => meta.sha256 ?? []) : undefined;
+    const body = { ...setting, sha256s, photos: part.map(({ meta }) => previewMetaOf(meta)) };
+    const { photos, uploaded } = await call(filingApi.previewPhotos, { body }, { signal });
+    const known = new Set(uploaded);
     part.forEach(({ id, meta }, index) => {
       const photo = photos[index];
-      if (photo) placed.push(proposalPhotoOf(id, meta, photo));
+      if (known.has(meta.sha256 ?? '')) uploadedIds.add(id);
+      else if (photo) placed.push(proposalPhotoOf(id, meta, photo));
     });
   }
-  return { photos: placed, clocks: setting.clocks };
+  return { photos: placed, uploadedIds, clocks: setting.clocks };
 }
 
 /** Stands for thousands of ids in a query key. Each begins with 32 random bits. */

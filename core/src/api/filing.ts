@@ -70,8 +70,12 @@ export const filingApi = {
       trailId: idField.optional(),
       photos: z.array(previewMetaSchema).max(limits.photosPerPreview),
       clocks: clocksField.optional(),
+      sha256s: z.array(z.string().max(64)).max(limits.photosPerPreview).optional(),
     }),
     response: z.object({
+      uploaded: z
+        .array(z.string())
+        .describe('Those of `sha256s` that you added to the trail before'),
       photos: z.array(
         photoSchema
           .pick({ takenAt: true, utcOffsetMinutes: true, timeSource: true, lat: true, lng: true })

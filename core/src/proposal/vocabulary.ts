@@ -2,17 +2,29 @@
 
 type Values<Name extends string> = Record<Name, string>;
 
+const PAIRS = ['and', 'list', 'to', 'span'] as const;
+const OF_PLACE = ['around', 'near', 'backIn', 'eveningIn', 'yearIn', 'homeIn'] as const;
+const OF_WEEKDAY = ['morning', 'afternoon', 'evening', 'daytime'] as const;
+const OF_YEAR = ['winter', 'spring', 'summer', 'autumn'] as const;
+const PLAIN = [
+  'untitled',
+  'undated',
+  'photos',
+  'morePhotos',
+  'before',
+  'after',
+  'home',
+  'other',
+] as const;
+
+export const phraseNames = [...PAIRS, ...OF_PLACE, ...OF_WEEKDAY, ...OF_YEAR, ...PLAIN];
+
 /** Each phrase, with the values that it takes. */
-export type Phrases = Record<'and' | 'list' | 'to' | 'span', Values<'first' | 'last'>> &
-  Record<'around' | 'near' | 'backIn' | 'eveningIn' | 'yearIn' | 'homeIn', Values<'place'>> &
-  Record<'morning' | 'afternoon' | 'evening' | 'daytime', Values<'weekday'>> &
-  Record<'winter' | 'spring' | 'summer' | 'autumn', Values<'year'>> &
-  Record<
-    'untitled' | 'undated' | 'photos' | 'morePhotos' | 'before' | 'after' | 'home' | 'other',
-    Values<never>
-  > & {
-    dated: Values<'name' | 'date'>;
-  };
+export type Phrases = Record<(typeof PAIRS)[number], Values<'first' | 'last'>> &
+  Record<(typeof OF_PLACE)[number], Values<'place'>> &
+  Record<(typeof OF_WEEKDAY)[number], Values<'weekday'>> &
+  Record<(typeof OF_YEAR)[number], Values<'year'>> &
+  Record<(typeof PLAIN)[number], Values<never>> & { dated: Values<'name' | 'date'> };
 
 /** Saturday; Saturday 9 May; Sat 9 May; 9 May 2026; May; May 2026. */
 export type DateStyle = 'weekday' | 'longDay' | 'shortDay' | 'date' | 'month' | 'monthYear';

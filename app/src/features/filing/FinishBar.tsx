@@ -8,6 +8,7 @@ import { messageOf, useOnline } from '../../services/api';
 import { useColors } from '../../theme';
 import type { Draft } from './draft';
 import { titleError } from './TitleInput';
+import { isTicked } from './trails';
 import type { ProposalState } from './useProposal';
 
 type Props = { state: ProposalState; draft: Draft; pending: boolean; onFinish: () => void };
@@ -16,22 +17,28 @@ export function FinishBar({ state, draft, pending, onFinish }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const online = useOnline();
-  const { trail, usable, readCount, proposal, complete, failed } = state;
-  const unplaced = usable.length - (proposal?.photos.length ?? 0);
+  const { trail, usable, readCount, photos, trails, complete, failed } = state;
+  const unplaced = usable.length - photos.length;
+  const ticked = trails.filter(isTicked);
 
   function describe() {
     const label = trail
       ? t('filing.proposal.add', { count: usable.length })
-      : t('filing.proposal.create');
+      : t('filing.proposal.create', { count: Math.max(1, ticked.length) });
     if (pending) return { label };
-    if (draft.attempt) {
+    if (draft.attempts.length > 0) {
       return {
         label: t('filing.proposal.finish'),
         fault: t('filing.proposal.unconfirmed'),
         onPress: onFinish,
       };
     }
-    if (complete) return { label, onPress: titleError(draft.title ?? '') ? undefined : onFinish };
+    if (ticked.length === 0) return { label, note: t('filing.trips.noneTicked') };
+    if (complete)
+      return {
+        label,
+        onPress: ticked.some(({ title }) => titleError(title)) ? undefined : onFinish,
+      };
     if (readCount < usable.length)
       return {
         label,

@@ -1,15 +1,17 @@
 // Above a proposal's albums: the choices for the whole of it, and whatever needs a look.
 
-import { groupings, isDated } from '@travel-memory/core';
+import { isDated } from '@travel-memory/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { FilterButton, OutlinedButton } from '../../components/controls/FilterButton';
+import { OutlinedButton } from '../../components/controls/FilterButton';
 import { RestoredNotice } from '../../components/forms/RestoredNotice';
 import { useShort } from '../../components/frame/layout';
 import { Tap } from '../../components/controls/Tap';
 import { useColors } from '../../theme';
 import { ClockHints } from './cards/ClockHints';
+import { GroupingButton } from './cards/GroupingButton';
 import { TripBanner } from './cards/TripBanner';
 import { UndatedHint } from './cards/UndatedHint';
 import { AS_PROPOSED, type Draft } from './draft';
@@ -18,12 +20,12 @@ import { AudienceButton } from './sheets/AudienceButton';
 import type { Editing } from './sheets/EditSheet';
 import { CoverThumb } from './thumbs';
 import { TitleInput } from './TitleInput';
-import type { ProposalState, ShownProposal } from './useProposal';
+import { isShared } from './trails';
+import type { ProposalState } from './useProposal';
 import { countOf, momentOf } from './words';
 
 type Props = {
   state: ProposalState;
-  proposal: ShownProposal;
   draft: Draft;
   edits: Edits;
   /** Without it, nothing can be changed. */
@@ -31,22 +33,36 @@ type Props = {
   onPickMore: () => unknown;
 };
 
-export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore }: Props) {
+export function ProposalHead({ state, draft, edits, onEdit, onPickMore }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const short = useShort();
   const { change, restored } = state.choices;
   const isNew = !state.trail;
-  const { photos } = proposal;
+  const { photos, trails, tripCount } = state;
+  const only = trails.find(({ trip }) => !trip);
   const latest = photos.findLast(isDated);
-  const title = draft.title?.trim() || proposal.title;
-  const trail = { kind: 'trail', title, photos, saved: false } as const;
+  const trail = { kind: 'trail', title: only?.title ?? '', photos, saved: false } as const;
+  const shared = useMemo(
+    () => trails.filter(isShared).flatMap(({ proposal }) => proposal.photos),
+    [trails],
+  );
   const chooseCover = onEdit && (() => onEdit({ type: 'cover', layer: trail }));
 
   return (
     <View style={styles.head}>
-      {isNew && !short && <TripBanner trail={trail} onChooseCover={chooseCover} />}
-      {isNew && (
+      {!only && (
+        <View>
+          <Text role="heading" variant="titleLarge">
+            {t('filing.trips.found', { count: trails.filter(({ trip }) => trip?.days).length })}
+          </Text>
+          <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+            {t('filing.trips.hint')}
+          </Text>
+        </View>
+      )}
+      {only && isNew && !short && <TripBanner trail={trail} onChooseCover={chooseCover} />}
+      {only && isNew && (
         <View style={styles.naming}>
           {short && (
             <Tap
@@ -62,8 +78,8 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
           )}
           <View style={styles.title}>
             <TitleInput
-              value={draft.title ?? proposal.title}
-              placeholder={proposal.title}
+              value={draft.title ?? only.proposal.title}
+              placeholder={only.proposal.title}
               editable={!!onEdit}
               onChange={(typed) => change({ title: typed })}
             />
@@ -72,22 +88,24 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
       )}
       {onEdit && (
         <View style={styles.choices}>
-          {proposal.target.mayAdd !== 'nothing' && (
-            <FilterButton
-              label={t('filing.proposal.grouping')}
-              value={proposal.grouping}
-              options={groupings.map((value) => ({
-                value,
-                label: t(`filing.proposal.by.${value}`),
-              }))}
-              onChange={edits.regroup}
+          {only && only.proposal.target.mayAdd !== 'nothing' && (
+            <GroupingButton
+              value={only.proposal.grouping}
+              onChange={(next) => edits.regroup(only, next)}
             />
+          )}
+          {tripCount > 0 && (
+            <OutlinedButton
+              icon={only ? 'call-split' : 'call-merge'}
+              onPress={() => edits.keepAsOne(!only)}>
+              {only ? t('filing.trips.split', { count: tripCount }) : t('filing.trips.keepAsOne')}
+            </OutlinedButton>
           )}
           {isNew && (
             <AudienceButton
               value={state.audience}
               onChange={state.chooseAudience}
-              photos={photos}
+              photos={shared}
               hiddenIds={draft.hiddenIds}
               onHiddenChange={(hiddenIds) => change({ hiddenIds })}
             />
@@ -101,7 +119,7 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
         </View>
       )}
       {onEdit && restored && <RestoredNotice onDiscard={() => change(AS_PROPOSED)} />}
-      {latest && (
+      {only && latest && (
         <Text aria-live="polite" variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
           {t('filing.proposal.lastTaken', {
             photos: countOf(photos),
@@ -110,7 +128,7 @@ export function ProposalHead({ state, proposal, draft, edits, onEdit, onPickMore
         </Text>
       )}
       {onEdit && <ClockHints doubted={state.doubted} draft={draft} edits={edits} onEdit={onEdit} />}
-      {onEdit && <UndatedHint proposal={proposal} onEdit={onEdit} />}
+      {onEdit && only && <UndatedHint proposal={only.proposal} onEdit={onEdit} />}
     </View>
   );
 }

@@ -28,10 +28,10 @@ export function ProposalScreen({ route }: ScreenProps<'Proposal'>) {
   const discard = useDiscard(state);
   useShowsQueue(true);
 
-  const { draftId, items, usable, proposal, trail, gone } = state;
+  const { draftId, items, usable, photos, trails, trail, gone } = state;
   const { draft, undo, change } = state.choices;
-  const shown = !gone && draft && proposal;
-  const sent = !!draft?.attempt || finish.isPending;
+  const shown = !gone && trails.length > 0 && draft;
+  const sent = !!draft?.attempts.length || finish.isPending;
   const pickMore = () => pick({ draftId });
 
   const addTitle = trail
@@ -40,10 +40,10 @@ export function ProposalScreen({ route }: ScreenProps<'Proposal'>) {
 
   return (
     <Screen
-      title={trailId ? addTitle : t('filing.proposal.newTitle')}
+      title={trailId ? addTitle : t('filing.proposal.newTitle', { count: trails.length || 1 })}
       subtitle={joined([
         usable.length > 0 && countOf(usable),
-        !!shown && periodOf(proposal.photos, { year: true }),
+        !!shown && periodOf(photos, { year: true }),
       ])}
       loading={state.busy}
       actions={
@@ -67,7 +67,7 @@ export function ProposalScreen({ route }: ScreenProps<'Proposal'>) {
         shown && (
           <FinishBar
             state={state}
-            draft={draft}
+            draft={shown}
             pending={finish.isPending}
             onFinish={() => finish.run()}
           />
@@ -77,8 +77,7 @@ export function ProposalScreen({ route }: ScreenProps<'Proposal'>) {
       {shown ? (
         <ProposalEditor
           state={state}
-          proposal={proposal}
-          draft={draft}
+          draft={shown}
           sending={finish.isPending}
           onPickMore={pickMore}
         />

@@ -1,6 +1,5 @@
 // What the proposal screen shows while there is no proposal, and why.
 
-import { limits } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -44,7 +43,7 @@ export function Waiting({ state, finishing, onPickMore }: Props) {
       return {
         icon: 'image-multiple-outline',
         title: t('filing.states.empty'),
-        hint: t('filing.states.emptyHint', { max: limits.photosPerBatch }),
+        hint: t('filing.states.emptyHint'),
         actions: [{ label: t('filing.proposal.pick'), icon: 'image-plus', onPress: onPickMore }],
       };
     }

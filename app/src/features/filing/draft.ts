@@ -1,6 +1,13 @@
 // The choices made on an unfinished proposal, kept on the device for the account that made them.
 
-import type { CameraClock, CoverChoices, Grouping, LayerKind, Plan } from '@travel-memory/core';
+import type {
+  CameraClock,
+  CoverChoices,
+  DaySpan,
+  Grouping,
+  LayerKind,
+  Plan,
+} from '@travel-memory/core';
 import { useEffect, useState } from 'react';
 import { differing, isEmpty } from '../../components/forms/changes';
 import type { LayersRequest } from '../../data/filing';
@@ -14,11 +21,17 @@ export type Attempt = {
   covers?: Record<string, LayerKind[]>;
 };
 
-export type Draft = {
-  /** Null while it follows the photos, like `grouping` and `plan`. */
-  title: string | null;
-  grouping: Grouping | null;
-  plan: Plan | null;
+/** Each is null while it follows the photos. */
+export type TrailChoices = { title: string | null; grouping: Grouping | null; plan: Plan | null };
+
+/** For one of several trails, which is known by its days. */
+export type TripChoices = TrailChoices & { days: DaySpan | null; ticked: boolean };
+
+/** Its own title, grouping and plan are for the photos as one trail. */
+export type Draft = TrailChoices & {
+  /** Whether several trips stay one trail. Null until the user has said. */
+  asOne: boolean | null;
+  trips: TripChoices[];
   covers: CoverChoices;
   clocks: CameraClock[];
   /** Cameras that the user is not to be asked about again. */
@@ -29,17 +42,28 @@ export type Draft = {
   leftOutIds: string[];
   /** What the last change replaced, if it can be undone. */
   undo: Undoable | null;
-  attempt: Attempt | null;
+  /** One for each trail. */
+  attempts: Attempt[];
+  /** The photos of the trails that were not ticked when those were sent. */
+  untickedIds: string[];
   /** The queue's order of the newest photo at the last change. */
   lastOrder: number;
 };
 
 export type Undoable = Partial<
-  Pick<Draft, 'grouping' | 'plan' | 'covers' | 'clocks' | 'leftOutIds'>
+  Pick<Draft, 'grouping' | 'plan' | 'trips' | 'covers' | 'clocks' | 'leftOutIds'>
 >;
 
 /** The proposal as the photos alone give it. */
-export const AS_PROPOSED = { title: null, grouping: null, plan: null, covers: [], clocks: [] };
+export const AS_PROPOSED = {
+  title: null,
+  grouping: null,
+  plan: null,
+  asOne: null,
+  trips: [],
+  covers: [],
+  clocks: [],
+};
 
 const UNTOUCHED: Draft = {
   ...AS_PROPOSED,
@@ -47,16 +71,24 @@ const UNTOUCHED: Draft = {
   hiddenIds: [],
   leftOutIds: [],
   undo: null,
-  attempt: null,
+  attempts: [],
+  untickedIds: [],
   lastOrder: 0,
 };
 
-/** As it is stored and read: with no audience, so a request repeated after a restart is private. */
-function storable({ audience: _, ...draft }: Draft & { audience?: unknown }): Draft {
-  const { attempt } = draft;
-  if (!attempt || attempt.request.trailId !== undefined) return { ...draft, undo: null };
+/** Earlier versions kept the audience, and had one attempt. */
+type Stored = Partial<Draft> & { audience?: unknown; attempt?: Attempt | null };
+
+function withoutAudience(attempt: Attempt): Attempt {
+  if (attempt.request.trailId !== undefined) return attempt;
   const body = { ...attempt.request.body, visibility: undefined, allowedUserIds: undefined };
-  return { ...draft, undo: null, attempt: { ...attempt, request: { body } } };
+  return { ...attempt, request: { body } };
+}
+
+/** As it is stored and read: with no audience, so a request repeated after a restart is private. */
+function storable({ audience: _, attempt, ...stored }: Stored = {}): Draft {
+  const attempts = attempt ? [attempt] : (stored.attempts ?? []);
+  return { ...UNTOUCHED, ...stored, undo: null, attempts: attempts.map(withoutAudience) };
 }
 
 const useDrafts = createDraftMemory<Draft>();
@@ -72,10 +104,9 @@ export function useFilingDraft(draftId: string, items: QueueItem[]) {
     draft && (draft.lastOrder >= (items[0]?.order ?? Infinity) ? draft : UNTOUCHED);
 
   useEffect(() => {
-    // A draft from an earlier version lacks the newer choices.
-    const keep = (stored?: Partial<Draft>) =>
-      useDrafts.setState((all) => ({ [name]: storable({ ...UNTOUCHED, ...stored }), ...all }));
-    loadDraft<Draft>(name).then(keep, () => keep());
+    const keep = (stored?: Stored) =>
+      useDrafts.setState((all) => ({ [name]: storable(stored), ...all }));
+    loadDraft<Stored>(name).then(keep, () => keep());
   }, [name]);
 
   const draft = inForce(useDrafts((all) => all[name]));

@@ -302,3 +302,79 @@ test('a draft that version 0.1.0 left unfinished opens with its choices, but pri
   await press('Discard what was restored');
   await screen.findByDisplayValue('Genoa and Vernazza, May 2026');
 });
+
+describe('a camera roll', () => {
+  const LYON = { lat: 45.764, lng: 4.8357 };
+  const ROME = { lat: 41.9, lng: 12.48 };
+  const ROLL = [
+    ...['03-01', '03-20', '04-10', '06-01', '07-20'].map((day) => taken(LYON, day, 18)),
+    ...TRIP,
+    ...[10, 11, 12].map((hour) => taken(ROME, '07-01', hour)),
+  ];
+  const trailsOf = async (me) =>
+    (await me.call(peopleApi.listTrails, { params: { id: me.id } })).items
+      .map(({ title, photoCount, visibility }) => `${title}: ${photoCount}, ${visibility}`)
+      .sort();
+
+  test('becomes the ticked trails in one tap, once each, and home is not shared', async () => {
+    const me = await signIn();
+    const { navigations } = await propose(ROLL);
+    await screen.findByText('2 trips found');
+    await press(/^Genoa and Vernazza, May 2026, 3/);
+    await albumRow('Vernazza', 1);
+    await press('Rename Genoa and Vernazza, May 2026');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Coast week');
+    await press('Save');
+    await press('Rome, 1 July 2026', 'checkbox');
+    await press(/: Private$/);
+    await press(/^Friends/, 'radio');
+
+    failNext(filingApi.createTrailWithLayers, 503);
+    await press('Create 2 trails and upload');
+    await press('Try again');
+    await waitFor(() => expect(navigations).toMatchObject([{ name: 'Profile' }]));
+    await waitFor(async () =>
+      expect(await trailsOf(me)).toEqual([
+        'At home in Lyon, 2026: 5, private',
+        'Coast week: 3, friends',
+      ]),
+    );
+  });
+
+  test('can be kept as one, and split again', async () => {
+    await signIn();
+    await propose(ROLL);
+    await press('Keep as one');
+    await screen.findByRole('button', { name: 'Create trail and upload' });
+    await press('Split into 3 trails');
+    await screen.findByRole('button', { name: 'Create 3 trails and upload' });
+  });
+});
+
+test('photos that the trail has already are not proposed again', async () => {
+  const me = await signIn();
+  const { navigations, unmount } = await propose(TRIP);
+  await press('Create trail and upload');
+  await waitFor(() => expect(navigations).toHaveLength(1));
+  const { id } = navigations[0].params;
+  await expectAlbums(me, id, { Genoa: 2, Vernazza: 1 });
+  unmount();
+
+  await propose([...TRIP, taken(VERNAZZA, '05-05', 11)], { trailId: id });
+  await screen.findByText('3 photos are in this trail already, and are left out.');
+  await screen.findByRole('button', { name: 'Upload 1 photo' });
+});
+
+test('leaving out the whole first batch keeps the title and the audience', async () => {
+  await signIn();
+  await propose([TRIP[0]]);
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Coast week');
+  await press(/: Private$/);
+  await press(/^Friends/, 'radio');
+  fireEvent.press(await albumRow('Sunday morning', 1));
+  await press(/^IMG_0/, 'checkbox');
+  await press('Leave out');
+  await pick('Pick photos', [TRIP[2]]);
+  await screen.findByDisplayValue('Coast week');
+  await screen.findByRole('button', { name: /: Friends/ });
+});

@@ -3,17 +3,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
-import { cancelLayers, cancelRequests } from '../../services/cancellations';
 import { confirm } from '../../services/notices';
 import { audienceOf } from '../sharing';
 import { discardItems } from '../uploads';
-import type { Attempt } from './draft';
+import { takeBack } from './attempts';
 import type { ProposalState } from './useProposal';
-
-const takeBack = ({ request }: Attempt) =>
-  request.trailId === undefined
-    ? cancelRequests([request.body.clientId])
-    : cancelLayers(request.trailId, request.body);
 
 export function useDiscard({ choices, chooseAudience, held, items, usable }: ProposalState) {
   const go = useGo();
@@ -33,8 +27,7 @@ export function useDiscard({ choices, chooseAudience, held, items, usable }: Pro
       destructive: true,
     });
     if (!sure) return;
-    const { attempt } = choices.current();
-    if (attempt) await takeBack(attempt);
+    await takeBack(choices.current().attempts);
     chooseAudience(audienceOf());
     await Promise.all([discardItems(held.map(({ id }) => id)), choices.clear()]);
     if (go.canGoBack()) go.goBack();

@@ -1,96 +1,91 @@
-// The last tap: makes the layers, hands the photos to the upload queue and opens the timeline.
+// The last tap: makes the layers, hands the photos to the upload queue and opens what was made.
 
 import { useRoute } from '@react-navigation/native';
-import { coversByPhoto, layoutOf, type FiledTrail } from '@travel-memory/core';
-import { randomUUID } from 'expo-crypto';
+import type { FiledTrail } from '@travel-memory/core';
 import { useAction } from '../../data/action';
 import { refreshContent } from '../../data/cache';
-import { saveLayers, type LayersRequest } from '../../data/filing';
+import { saveLayers } from '../../data/filing';
 import { useGo } from '../../navigation/routes';
-import { ApiError, hasStatus } from '../../services/api';
+import { ApiError, hasStatus, useAccount } from '../../services/api';
 import { trustCameras } from '../corrections';
-import { settled, type Audience } from '../sharing';
 import { discardItems, fileItems } from '../uploads';
-import type { Attempt, Draft } from './draft';
-import type { ProposalState, ShownProposal } from './useProposal';
+import { attemptOf, takeBack } from './attempts';
+import type { Attempt } from './draft';
+import { isTicked } from './trails';
+import type { ProposalState } from './useProposal';
 
-function attemptOf(
-  proposal: ShownProposal,
-  draft: Draft,
-  audience: Audience,
-  trailId?: string,
-): Attempt {
-  const [clientId, subTrails] = [randomUUID(), layoutOf(proposal)];
-  const { clocks } = draft;
-  const request: LayersRequest = trailId
-    ? { trailId, body: { clientId, subTrails }, clocks }
-    : {
-        body: {
-          clientId,
-          title: draft.title?.trim() || proposal.title,
-          clocks,
-          ...settled(audience),
-          subTrails: subTrails.filter((subTrail) => 'title' in subTrail),
-        },
-      };
-  const photoIds = proposal.subTrails.map(({ albums }) =>
-    albums.map(({ photos }) => photos.map(({ id }) => id)),
-  );
-  return { request, photoIds, covers: coversByPhoto(draft.covers, proposal, !trailId) };
-}
+type Made = Attempt & FiledTrail;
 
 export function useFinish(state: ProposalState, subTrailId?: string) {
-  const { proposal, choices, audience, items, trail } = state;
+  const { trails, choices, audience, items, trail } = state;
+  const { id: userId } = useAccount();
   const go = useGo();
   const { key } = useRoute();
 
-  /** Null when no answer came. The screen then offers the one way to try again. */
-  async function makeLayers(attempt: Attempt): Promise<FiledTrail | null> {
-    await choices.change({ attempt });
+  /** Noted before anything is sent, so that it is repeated as it is. */
+  function begin() {
+    const draft = choices.current();
+    return choices.change({
+      attempts: trails.filter(isTicked).map((one) => attemptOf(one, draft, audience, trail?.id)),
+      untickedIds: trails
+        .filter((one) => !isTicked(one))
+        .flatMap(({ proposal }) => proposal.photos.map(({ id }) => id)),
+    });
+  }
+
+  /** All or none. Empty when an answer did not come: the screen then offers the one way to try again. */
+  async function makeLayers(attempts: Attempt[]): Promise<Made[]> {
+    const made: Made[] = [];
     try {
-      return await saveLayers(attempt.request);
+      for (const attempt of attempts)
+        made.push({ ...attempt, ...(await saveLayers(attempt.request)) });
+      return made;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (error.temporary || hasStatus(error, 401)) return null;
-      // After a refusal nothing was made, so the proposal can be changed again.
-      await choices.change({ attempt: null });
+      if (error.temporary || hasStatus(error, 401)) return [];
+      // After a refusal nothing is left made, so the proposal can be changed again.
+      await takeBack(made);
+      await choices.change({ attempts: [], untickedIds: [] });
       void refreshContent();
       throw error;
     }
   }
 
-  async function finish() {
-    const draft = choices.current();
-    const attempt = draft.attempt ?? (proposal && attemptOf(proposal, draft, audience, trail?.id));
-    if (!attempt) return;
-    const made = await makeLayers(attempt);
-    if (!made) return;
-    const { trailId, albumIds } = made;
-
-    const albums = albumIds.flat();
-    const photosByAlbum = attempt.photoIds.flat();
-    const filed = albums.flatMap(
-      (id, index) => photosByAlbum[index]?.map((photo) => [photo, id]) ?? [],
-    );
-    // Refused files go along, so that the trail's upload list still gives their reasons.
-    const refused = items
-      .filter(({ state }) => state === 'failed')
-      .map(({ id }) => [id, filed[0]?.[1]]);
-    const hidden = new Set(draft.hiddenIds);
-    await discardItems(draft.leftOutIds);
+  async function upload({ trailId, albumIds, photoIds, covers }: Made, refusedIds: string[]) {
+    const { hiddenIds, trustedCameras } = choices.current();
+    const hidden = new Set(hiddenIds);
+    const photosByAlbum = photoIds.flat();
+    const filed = albumIds
+      .flat()
+      .flatMap((id, index) => photosByAlbum[index]?.map((photo) => [photo, id]) ?? []);
+    const refused = refusedIds.map((id) => [id, filed[0]?.[1]]);
     await fileItems(Object.fromEntries([...refused, ...filed]), (id) => ({
-      coverOf: attempt.covers?.[id],
+      coverOf: covers?.[id],
       hidePlace: hidden.has(id) || undefined,
     }));
-    await trustCameras(trailId, draft.trustedCameras);
+    await trustCameras(trailId, trustedCameras);
+  }
+
+  async function finish() {
+    if (choices.current().attempts.length === 0) await begin();
+    const { attempts, leftOutIds, untickedIds } = choices.current();
+    const made = await makeLayers(attempts);
+    const [first, another] = made;
+    if (!first) return;
+
+    // Refused files go along, so that the trail's upload list still gives their reasons.
+    const refusedIds = items.filter(({ state }) => state === 'failed').map(({ id }) => id);
+    await discardItems([...leftOutIds, ...untickedIds]);
+    await Promise.all(made.map((one) => upload(one, one === first ? refusedIds : [])));
     await choices.clear();
     void refreshContent();
 
     // After Back, there is no screen of this proposal to replace.
     if (!go.getState().routes.some((open) => open.key === key)) return;
-    if (!attempt.request.trailId) go.replace('Trail', { id: trailId });
+    if (another) go.replace('Profile', { id: userId });
+    else if (!first.request.trailId) go.replace('Trail', { id: first.trailId });
     else if (subTrailId) go.popTo('SubTrail', { id: subTrailId });
-    else go.popTo('Trail', { id: trailId });
+    else go.popTo('Trail', { id: first.trailId });
   }
 
   return useAction({ mutationFn: finish });

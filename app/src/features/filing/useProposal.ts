@@ -1,12 +1,7 @@
 // Everything that the proposal screen shows: the held photos, placed and arranged as last edited.
 
-import {
-  arrangePhotos,
-  byDateKnown,
-  describePlan,
-  doubtedCameras,
-  NEW_TRAIL,
-} from '@travel-memory/core';
+import { byDateKnown, doubtedCameras, findTrips, NEW_TRAIL } from '@travel-memory/core';
+import { sum } from 'd3-array';
 import { useEffect, useMemo, useState } from 'react';
 import { toast } from '../../services/notices';
 import { usePlacedPhotos } from '../../data/filing';
@@ -20,7 +15,7 @@ import { discardItems, NEW_TRAIL_DRAFT, useQueue, useQueueLoaded } from '../uplo
 import { useFilingDraft } from './draft';
 import { repeatsIn } from './held';
 import { targetIn } from './target';
-import { vocabulary } from './words';
+import { trailsOf } from './trails';
 
 function useTarget(trailId?: string, subTrailId?: string) {
   const { id: userId } = useAccount();
@@ -33,6 +28,17 @@ function useTarget(trailId?: string, subTrailId?: string) {
   }, [trailId, subTrailId, userId, outline.data, journey.data]);
   const gone = target === null || hasStatus(outline.error, 404);
   return { target, gone, trail: outline.data?.trail, queries: trailId ? [outline, journey] : [] };
+}
+
+/** Drops these photos from the queue, and says why. */
+function useDropped(ids: string[], why: 'repeated' | 'uploaded') {
+  const list = ids.join();
+  useEffect(() => {
+    if (!list) return;
+    const dropped = list.split(',');
+    toast(t(`filing.held.${why}`, { count: dropped.length }));
+    void discardItems(dropped);
+  }, [list, why]);
 }
 
 export function useProposal(trailId?: string, subTrailId?: string) {
@@ -49,33 +55,33 @@ export function useProposal(trailId?: string, subTrailId?: string) {
   const usable = items.filter(({ state }) => state !== 'failed');
   const read = usable.filter(({ state }) => state !== 'reading');
   const allRead = read.length === usable.length;
-  const repeats = allRead && choices.draft ? repeatsIn(read).join() : '';
-  useEffect(() => {
-    if (!repeats) return;
-    const ids = repeats.split(',');
-    toast(t('filing.held.repeated', { count: ids.length }));
-    void discardItems(ids);
-  }, [repeats]);
+  const repeats = allRead && choices.draft ? repeatsIn(read) : [];
+  useDropped(repeats, 'repeated');
 
-  const { grouping, plan: kept, clocks } = choices.draft ?? {};
-  const placed = usePlacedPhotos(
-    read,
-    { trailId, clocks },
-    !!clocks && allRead && !repeats && !gone,
+  const { draft } = choices;
+  const clocks = draft?.clocks;
+  const settled = allRead && repeats.length === 0;
+  const placed = usePlacedPhotos(read, { trailId, clocks }, !!clocks && settled && !gone);
+  const uploadedIds = placed.data?.uploadedIds;
+  const uploaded = uploadedIds?.size ? usable.filter(({ id }) => uploadedIds.has(id)) : [];
+  useDropped(
+    uploaded.map(({ id }) => id),
+    'uploaded',
   );
-  // The items change as each is read and resized, which is no reason to arrange them again.
-  const usableIds = usable.map(({ id }) => id).join();
-  const photos = useMemo(() => {
-    const ids = new Set(usableIds.split(','));
-    return placed.data?.photos.filter(({ id }) => ids.has(id)).sort(byDateKnown) ?? [];
-  }, [placed.data, usableIds]);
 
-  const ready = !!choices.draft && photos.length > 0;
-  const result = useMemo(() => {
-    if (!ready || !target) return undefined;
-    const arranged = arrangePhotos(photos, { grouping, kept, target, words: vocabulary });
-    return { ...arranged, ...describePlan(photos, arranged, vocabulary, target), target, photos };
-  }, [ready, photos, grouping, kept, target]);
+  // The items change as each is read and resized, which is no reason to arrange them again.
+  const picked = `${usable.length} ${sum(usable, ({ order }) => order)}`;
+  const photos = useMemo(() => {
+    const ids = new Set(usable.map(({ id }) => id));
+    return placed.data?.photos.filter(({ id }) => ids.has(id)).sort(byDateKnown) ?? [];
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [placed.data, picked]);
+
+  const found = useMemo(() => (trailId ? [] : findTrips(photos)), [trailId, photos]);
+  const trails = useMemo(
+    () => (draft && target && photos.length > 0 ? trailsOf(photos, found, draft, target) : []),
+    [photos, found, draft, target],
+  );
   const doubted = useMemo(() => doubtedCameras(photos, target?.photos), [photos, target]);
   const retiming = !!placed.data && JSON.stringify(placed.data.clocks) !== JSON.stringify(clocks);
 
@@ -95,16 +101,20 @@ export function useProposal(trailId?: string, subTrailId?: string) {
     usable,
     readCount: read.length,
     loaded: queueLoaded && !!choices.draft,
-    proposal: result,
+    /** Those of every trail, in capture order. */
+    photos,
+    /** Empty until there is a proposal. */
+    trails,
+    /** How many trails the photos can be split into. Zero for a single trip. */
+    tripCount: found.length,
     doubted,
     /** The proposal still shows the times from before a camera's clock was changed. */
     retiming,
     /** The proposal holds every picked photo, each at its time. */
-    complete: photos.length === usable.length && !repeats && !retiming,
+    complete: photos.length === usable.length && settled && !retiming,
     busy: !allRead || placed.isFetching,
     failed: [placed, ...queries].find((query) => query.error && !query.isFetching),
   };
 }
 
 export type ProposalState = ReturnType<typeof useProposal>;
-export type ShownProposal = NonNullable<ProposalState['proposal']>;

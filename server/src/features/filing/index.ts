@@ -11,6 +11,7 @@ import { changeTrail } from '../../foundation/summaries';
 import { cancelRoutes } from './cancel';
 import { makeLayers } from './layers';
 import { previewPhotos } from './preview';
+import { uploadedAmong } from './uploaded';
 
 export const filing: Feature = (route, ctx) => {
   async function setClocks(tx: Tx, trailId: string, uploaderId: string, clocks: CameraClock[]) {
@@ -19,9 +20,12 @@ export const filing: Feature = (route, ctx) => {
   }
 
   route(filingApi.previewPhotos, allow.member, async ({ userId, viewer, body }) => {
-    const { trailId = null, photos, clocks } = body;
+    const { trailId = null, photos, clocks, sha256s = [] } = body;
     if (trailId) await allow.editTrail.check(ctx.db, viewer, trailId);
-    return { photos: await previewPhotos(ctx, { trailId, uploaderId: userId, clocks }, photos) };
+    return {
+      photos: await previewPhotos(ctx, { trailId, uploaderId: userId, clocks }, photos),
+      uploaded: trailId ? await uploadedAmong(ctx.db, trailId, userId, sha256s) : [],
+    };
   });
 
   route(filingApi.createTrailWithLayers, allow.member, ({ userId, body }) =>

@@ -9,7 +9,7 @@ import { joined } from '../../../services/format';
 import { PopupMenu } from '../../../components/controls/PopupMenu';
 import { useColors } from '../../../theme';
 import type { Editing } from '../sheets/EditSheet';
-import type { ShownProposal } from '../useProposal';
+import type { ShownProposal } from '../trails';
 import { countOf, periodOf } from '../words';
 import { LayerRow, NewMark } from './LayerRow';
 import { albumOffers, subTrailOffers } from './menus';
@@ -24,6 +24,8 @@ export type Row = {
 type Props = {
   row: Row;
   proposal: ShownProposal;
+  /** Under the card of one of several trails. */
+  nested: boolean;
   /** Without it, nothing can be changed. */
   onEdit?: (editing: Editing) => void;
 };
@@ -41,12 +43,12 @@ export const rowsOf = ({ subTrails }: ShownProposal): Row[] =>
     return rows.length > 0 ? [{ key: subTrail.key, subTrail }, ...rows] : [];
   });
 
-export const ProposalRow = memo(function ProposalRow({ row, proposal, onEdit }: Props) {
+export const ProposalRow = memo(function ProposalRow({ row, proposal, nested, onEdit }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { subTrail, album, last } = row;
   const { title, photos, saved } = subTrail;
-  const tint = { backgroundColor: saved ? colors.stop : colors.draft };
+  const tint = { backgroundColor: saved ? colors.stop : colors.draft, marginLeft: nested ? 16 : 0 };
   const offers = album
     ? albumOffers(proposal, subTrail, album)
     : subTrailOffers(proposal, subTrail);

@@ -4,7 +4,7 @@ import { isDated } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { HintBanner } from '../../corrections';
 import type { Editing } from '../sheets/EditSheet';
-import type { ShownProposal } from '../useProposal';
+import type { ShownProposal } from '../trails';
 
 type Props = { proposal: ShownProposal; onEdit: (editing: Editing) => void };
 

@@ -3,7 +3,7 @@
 import type { ProposedAlbum, ProposedSubTrail } from '@travel-memory/core';
 import { t } from '../../../i18n';
 import type { Editing } from '../sheets/EditSheet';
-import type { ShownProposal } from '../useProposal';
+import type { ShownProposal } from '../trails';
 
 type Offer = false | [label: string, icon: string, editing: Editing];
 

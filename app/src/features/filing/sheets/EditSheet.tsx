@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ClockSheet } from '../../corrections';
 import type { Edits } from '../edits';
 import { PhotoThumb } from '../thumbs';
-import type { ShownProposal } from '../useProposal';
+import type { ShownTrail } from '../trails';
 import { CoverSheet } from './CoverSheet';
 import { MoveSheet } from './MoveSheet';
 import { PhotosSheet } from './PhotosSheet';
@@ -21,6 +21,7 @@ import { RenameSheet } from './RenameSheet';
 
 export type Editing =
   | { type: 'rename'; layer: ProposedAlbum }
+  | { type: 'renameTrip' }
   | { type: 'cover'; layer: CoveredLayer & { title: string } }
   | { type: 'clock'; doubt: DoubtedCamera }
   | { type: 'photos'; key: string }
@@ -29,16 +30,18 @@ export type Editing =
 
 type Props = {
   editing: Editing;
-  proposal: ShownProposal;
+  /** The one whose albums are shown. */
+  trail: ShownTrail;
   edits: Edits;
   onEditing: (editing?: Editing) => void;
 };
 
-export function EditSheet({ editing, proposal: { subTrails, target }, edits, onEditing }: Props) {
+export function EditSheet({ editing, trail, edits, onEditing }: Props) {
+  const { subTrails, target } = trail.proposal;
   const { t } = useTranslation();
   const close = () => onEditing(undefined);
   function reshape(edit: PlanEdit) {
-    void edits.reshape(edit);
+    void edits.reshape(trail, edit);
     close();
   }
 
@@ -47,6 +50,13 @@ export function EditSheet({ editing, proposal: { subTrails, target }, edits, onE
       const { key, title } = editing.layer;
       const save = (next: string) => reshape({ type: 'rename', key, title: next });
       return <RenameSheet title={title} onSave={save} onDismiss={close} />;
+    }
+    case 'renameTrip': {
+      const save = (title: string) => {
+        void edits.renameTrip(trail, title);
+        close();
+      };
+      return <RenameSheet title={trail.title} onSave={save} onDismiss={close} />;
     }
     case 'cover': {
       const choose = (photoId?: string) => {
