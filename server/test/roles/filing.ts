@@ -1,4 +1,4 @@
-import { anyMember, editors, ownerOnly, type RoleTable } from '../support/roles';
+import { amongViewers, anyMember, editors, type RoleTable } from '../support/roles';
 
 const subTrails = [{ title: 'New', albums: [{ title: 'New' }] }];
 
@@ -20,11 +20,11 @@ export const table: RoleTable = {
     request: () => ({ body: { clientIds: ['two'] } }),
   },
   'POST /trails/:id/layers/cancel': {
-    expect: ownerOnly,
+    expect: amongViewers('owner', 'trailEditor'),
     request: (w) => ({ id: w.trail.id, body: { clientId: 'two', subTrails } }),
   },
   'POST /trails/:id/layers': {
-    expect: ownerOnly,
+    expect: amongViewers('owner', 'trailEditor'),
     request: (w) => ({ id: w.trail.id, body: { clientId: 'one', subTrails } }),
   },
 };

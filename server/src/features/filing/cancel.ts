@@ -2,7 +2,7 @@
 
 import { filingApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
-import { idsFor, recordCancelled } from '../../foundation/clientIds';
+import { idsFor, layerIdsFor, recordCancelled } from '../../foundation/clientIds';
 import type { Context } from '../../foundation/context';
 import { hold, transact, type Row, type Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
@@ -74,13 +74,14 @@ export const cancelRoutes: Feature = (route, ctx) => {
     });
   });
 
-  route(filingApi.cancelLayers, allow.ownTrail, ({ userId, subject, body }) => {
-    const idAt = idsFor(subject.trail.id, body.clientId);
+  route(filingApi.cancelLayers, allow.startLayers, ({ userId, subject, recheck, body }) => {
+    const idAt = layerIdsFor(subject.trail, userId, body.clientId);
     const ids = body.subTrails.flatMap(({ albums }, index) => [
       idAt(index),
       ...albums.map((_, inner) => idAt(index, inner)),
     ]);
     async function cancel(tx: Tx, trail: Row<'trails'>) {
+      await recheck(tx);
       await recordCancelled(tx, userId, [body.clientId], ctx.now());
       await removeEmptyLayers(ctx, tx, trail, new Set(ids));
     }

@@ -2,7 +2,7 @@
 
 import { filingApi, type CameraClock } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
-import { idsFor, refuseCancelled, trailOfRequest } from '../../foundation/clientIds';
+import { idsFor, layerIdsFor, refuseCancelled, trailOfRequest } from '../../foundation/clientIds';
 import { hold, transact, type Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
 import { insertTrail } from '../layers';
@@ -47,10 +47,17 @@ export const filing: Feature = (route, ctx) => {
     ),
   );
 
-  route(filingApi.addLayers, allow.ownTrail, ({ userId, subject: { trail }, body }) =>
+  route(filingApi.addLayers, allow.startLayers, ({ userId, subject: { trail }, recheck, body }) =>
     changeTrail(ctx, trail.id, async (tx) => {
+      await recheck(tx);
       await refuseCancelled(tx, userId, body.clientId);
-      return makeLayers(ctx, tx, trail.id, body.subTrails, idsFor(trail.id, body.clientId));
+      return makeLayers(
+        ctx,
+        tx,
+        trail.id,
+        body.subTrails,
+        layerIdsFor(trail, userId, body.clientId),
+      );
     }),
   );
 
