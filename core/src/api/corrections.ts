@@ -41,6 +41,8 @@ const correctionSchema = z.discriminatedUnion('action', [
   z.object({ action: z.literal('removePlace') }),
   /** For the uploader alone. `undoReveal` hides photos again for the reason that they had. */
   z.object({ action: z.enum(['hidePlace', 'revealPlace', 'undoReveal']) }),
+  /** Also for the uploader alone: a position that was taken for a stale fix is right. */
+  z.object({ action: z.enum(['confirmPlace', 'undoConfirm']) }),
   z.object({ action: z.literal('undoTime'), step: stepField }),
   z.object({ action: z.literal('undoPlace'), step: stepField }),
 ]);

@@ -30,6 +30,8 @@ const outcomes = {
   hidePlace: { message: 'placeHidden' },
   revealPlace: { message: 'placeRevealed', undo: 'undoReveal' },
   undoReveal: { message: 'placeHidden' },
+  confirmPlace: { message: 'placeConfirmed', undo: 'undoConfirm' },
+  undoConfirm: { message: 'undone' },
   undoTime: { message: 'undone' },
   undoPlace: { message: 'undone' },
 } as const satisfies Record<Action | 'matchClock', object>;

@@ -1,4 +1,4 @@
-// An uploader hiding or revealing their photos' exact places.
+// An uploader hiding or revealing their photos' exact places, or standing by a stale one.
 
 import { isLocated } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
@@ -15,6 +15,8 @@ const PATCHES = {
     placeHidden ? { placePrivacy: 'auto', earlierPrivacy: placePrivacy } : {},
   undoReveal: ({ earlierPrivacy, placeHidden }) =>
     earlierPrivacy && !placeHidden ? { placePrivacy: earlierPrivacy, earlierPrivacy: null } : {},
+  confirmPlace: ({ placeStale }) => (placeStale ? { placeConfirmed: 1 } : {}),
+  undoConfirm: () => ({ placeConfirmed: 0 }),
 } satisfies Record<string, (photo: Photo) => Patch>;
 
 export type PrivacyChange = { action: keyof typeof PATCHES };
@@ -31,7 +33,7 @@ export async function changePrivacy(
   { userId, action }: PrivacyChange & { userId: string },
 ) {
   if (photos.some((photo) => photo.uploaderId !== userId))
-    throw forbidden('Only the person who added a photo can hide or reveal its place.');
+    throw forbidden('Only the person who added a photo can hide, reveal or confirm its place.');
   const changed = await patchPhotos(ctx, tx, trailId, photos, PATCHES[action]);
   if (action !== 'revealPlace' || changed.length === 0) return changed;
 
