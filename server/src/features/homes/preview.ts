@@ -1,6 +1,6 @@
 // A trail as strangers would see it. It is made of shown positions alone.
 
-import { homesApi, packJourney, telltaleStops } from '@travel-memory/core';
+import { homesApi, markStale, packJourney, telltaleStops } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
 import type { Feature } from '../../foundation/http';
 import { loadJourney } from '../journeys';
@@ -16,7 +16,10 @@ export const previewRoute: Feature = (route, ctx) => {
       const row = toHide.get(photo.id);
       if (!row) return photo;
       const { shownLat, shownLng, shownDistrict } = shownColumns(row, trail.ownerId);
-      return { ...photo, lat: shownLat, lng: shownLng, district: shownDistrict, placeHidden: true };
+      const shown = { lat: shownLat, lng: shownLng, district: shownDistrict, placeHidden: true };
+      const hidden = { ...photo, ...shown, stopName: undefined, stalePin: undefined };
+      if (photo.stalePin) markStale(hidden);
+      return hidden;
     });
     return { journey: packJourney(photos), stops: telltaleStops(photos, trail.ownerId) };
   });

@@ -13,6 +13,7 @@ import { changeTrail, summarise } from '../../foundation/summaries';
 import { settlePlaces } from '../homes';
 import { retryNaming } from './naming';
 import type { Patch } from './patches';
+import { settleFixes } from './stale';
 import { settleTimes, timesOf } from './times';
 
 type Photo = Row<'photos'>;
@@ -69,6 +70,7 @@ export async function patchPhotos(
   }
   await updateEach(ctx.engine, tx, 'photos', edits);
   const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
+  await settleFixes(ctx, tx, trailId, written);
   const ids = written.map(({ id }) => id);
   await settlePlaces(ctx, tx, trailId, ids);
   await retryNaming(ctx, tx, trailId, written);

@@ -4,6 +4,7 @@ import type { Context } from '../../foundation/context';
 import { chunksOf, type Tx } from '../../foundation/db';
 import { releaseImages } from '../pictures';
 import { claimTrail, summarise } from '../../foundation/summaries';
+import { settleFixes } from './stale';
 import { settleTimes } from './times';
 
 /** Photos that meet every condition given. */
@@ -20,6 +21,7 @@ const GONE = [
   'storageKey',
   'thumbKey',
   'bytes',
+  'cameraAt',
   'lendsClockAt',
   'borrowsClockAt',
   'lendsZoneAt',
@@ -49,6 +51,7 @@ export async function removePhotos(ctx: Context, tx: Tx, where: PhotoFilter): Pr
     gone.map((photo) => ({ ...photo, ownerId: photo.uploaderId })),
   );
   const moved = await settleTimes(ctx, tx, trailId, { replaced: gone });
+  await settleFixes(ctx, tx, trailId, gone);
   await summarise(
     tx,
     trailId,

@@ -1,10 +1,9 @@
 // Turns whatever was sent into an upright JPEG of bounded size with no metadata, or refuses it.
 
-import { limits } from '@travel-memory/core';
+import { limits, lookOf, SAMPLE_SIDE } from '@travel-memory/core';
 import type { Metadata } from 'sharp';
 import { decodeApart } from './decodeApart';
 import { bareJpeg } from './jpeg';
-import { lookOf, SAMPLE_SIDE } from './look';
 import type { Parts } from './parts';
 import { refusal } from './refusals';
 import { heavyWork, lightWork } from './workers';
@@ -63,17 +62,19 @@ export async function shrink(bytes: Buffer, side: number): Promise<CleanImage> {
 }
 
 /** Decodes the whole image at a small scale, which also proves that it is all there. */
-async function judge(image: CleanImage) {
-  const sample = await (
-    await open(image.bytes)
+export async function lookAt(bytes: Buffer) {
+  const { data, info } = await (
+    await open(bytes)
   )
-    .resize(SAMPLE_SIDE, SAMPLE_SIDE, { fit: 'fill' })
+    .resize(SAMPLE_SIDE, SAMPLE_SIDE, { fit: 'inside' })
     .toColourspace('srgb')
     .raw()
-    .toBuffer()
+    .toBuffer({ resolveWithObject: true })
     .catch(damaged);
-  return { ...image, ...lookOf(sample, image) };
+  return lookOf({ data, width: info.width, height: info.height });
 }
+
+const judge = async (image: CleanImage) => ({ ...image, ...(await lookAt(image.bytes)) });
 
 function kindOf(format: string, header: Metadata): keyof typeof MOST_PIXELS {
   const deep = header.depth !== 'uchar';
