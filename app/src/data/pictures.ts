@@ -1,6 +1,6 @@
 // Where the server's pictures are, and fetching them before they are shown.
 
-import type { PictureSize } from '@travel-memory/core';
+import type { JourneyPhoto, PictureSize } from '@travel-memory/core';
 import { Image } from 'expo-image';
 import { imageSource } from '../services/api';
 import { picturePath } from '../services/picturePaths';
@@ -10,11 +10,16 @@ export const photoPath = (id: string, size: PictureSize) =>
 
 export const coverPath = picturePath;
 
-export function prefetchPictures(paths: string[]) {
+export async function prefetchPictures(paths: string[]) {
   const sources = paths.map(imageSource);
   if (!sources[0]) return;
-  void Image.prefetch(
+  await Image.prefetch(
     sources.map(({ uri }) => uri),
     { headers: sources[0].headers, cachePolicy: 'disk' },
   );
+}
+
+/** Call before opening the viewer, so that the image travels while the screen is drawn. */
+export function prefetchFullImage({ id, uploading }: JourneyPhoto) {
+  if (!uploading) void prefetchPictures([photoPath(id, 'image')]);
 }

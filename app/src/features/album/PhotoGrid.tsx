@@ -5,7 +5,9 @@ import type { JourneyPhoto, Person } from '@travel-memory/core';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { contentWidths, useWide } from '../../components/frame/layout';
+import { useDrawDistance } from '../../components/lists/drawDistance';
 import { refreshContent } from '../../data/cache';
+import { prefetchFullImage } from '../../data/pictures';
 import { useGo } from '../../navigation/routes';
 import { isOnline } from '../../services/api';
 import { PendingTile, usePendingPhotos } from '../uploads';
@@ -26,13 +28,17 @@ type Props = {
 /** About half of a thumbnail's pixels, so that tiles stay sharp on a dense screen. */
 const TILE_SIDE = 190;
 const GAP = 2;
+/** The list shifts this toward where it is going, which keeps a whole screen ready there. */
+const SCREENS_DRAWN = 0.75;
 
 const keyOf = (row: GridRow) => row.key;
 const kindOf = (row: GridRow) => row.kind;
 
 export function PhotoGrid({ albumId, photos, people, selection, header, empty }: Props) {
   const go = useGo();
-  const width = Math.min(useWindowDimensions().width, contentWidths.wide);
+  const room = useWindowDimensions();
+  const width = Math.min(room.width, contentWidths.wide);
+  const drawDistance = useDrawDistance(room.height * SCREENS_DRAWN);
   const [refreshing, setRefreshing] = useState(false);
   const wide = useWide();
   const columns = Math.max(3, Math.floor(width / TILE_SIDE));
@@ -46,8 +52,10 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   const uploaders = useMemo(() => new Map(people.map((person) => [person.id, person])), [people]);
   const withYear = days[0]?.date?.slice(0, 4) !== days[days.length - 1]?.date?.slice(0, 4);
   const open = useCallback(
-    (photo: JourneyPhoto) =>
-      go.navigate('Viewer', { photoId: photo.id, kind: 'album', id: albumId }),
+    (photo: JourneyPhoto) => {
+      prefetchFullImage(photo);
+      go.navigate('Viewer', { photoId: photo.id, kind: 'album', id: albumId });
+    },
     [go, albumId],
   );
 
@@ -90,6 +98,7 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   return (
     <FlashList
       data={rows}
+      drawDistance={drawDistance}
       keyExtractor={keyOf}
       getItemType={kindOf}
       stickyHeaderIndices={headings}

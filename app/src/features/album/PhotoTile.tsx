@@ -56,6 +56,7 @@ export const PhotoTile = memo(function PhotoTile({
       <Picture
         path={photoPath(photo.id, 'thumb')}
         color={photo.color}
+        loading="eager"
         style={[styles.tile, selected && styles.inset]}
       />
       {uploader && (
