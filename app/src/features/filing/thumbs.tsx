@@ -1,9 +1,15 @@
 // The pictures of a proposal, which come from the upload queue's own copies.
 
-import { chosenCover, type CoverChoices, type CoveredLayer } from '@travel-memory/core';
+import {
+  automaticCover,
+  chosenCover,
+  coverCandidates,
+  type CoverChoices,
+  type CoveredLayer,
+} from '@travel-memory/core';
 import { createContext, use, useMemo, type PropsWithChildren } from 'react';
 import { storedPicture } from '../corrections';
-import { QueuedThumb, type QueueItem } from '../uploads';
+import { QueuedThumb, useJudging, useScores, type QueueItem } from '../uploads';
 
 type Props = PropsWithChildren<{ items: QueueItem[]; covers: CoverChoices }>;
 
@@ -27,15 +33,13 @@ export function PhotoThumb({ id }: { id: string }) {
   return item ? <QueuedThumb item={item} /> : storedPicture({ id });
 }
 
-/** The chosen cover, or else a photo that has its picture already. Without a size, it fills its parent. */
+/** The chosen cover, or else the one that the layer will get. Without a size, it fills its parent. */
 export function CoverThumb({ layer, size }: { layer: CoveredLayer; size?: number }) {
   const { byId } = use(Source);
-  const items = layer.photos.flatMap(({ id }) => byId.get(id) ?? []);
-  const drawn = items.filter(({ copy }) => copy === 'resized');
+  const scores = useScores();
+  const candidates = coverCandidates(layer, scores).flatMap((id) => byId.get(id) ?? []);
+  useJudging(candidates);
   const cover =
-    byId.get(useChosenCover(layer) ?? '') ??
-    drawn.find(({ width, height }) => width >= height) ??
-    drawn[0] ??
-    items[0];
+    byId.get(useChosenCover(layer) ?? automaticCover(layer, scores) ?? '') ?? candidates[0];
   return cover ? <QueuedThumb item={cover} size={size} /> : null;
 }

@@ -8,6 +8,7 @@ export { pickPicture } from './pickPicture';
 export { discardItems, fileItems, holdItems } from './queue/actions';
 export { NEW_TRAIL_DRAFT, type Destination, type QueueItem } from './queue/item';
 export { QueuedThumb } from './QueuedThumb';
+export { useJudging, useScores } from './scores';
 export { UploadPanel } from './UploadPanel';
 export { UploadRow } from './UploadRow';
 export { UploadsHost } from './UploadsHost';

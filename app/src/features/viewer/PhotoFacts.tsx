@@ -1,17 +1,20 @@
 // A photo's caption, local time, place and uploader, in white on the viewer's dark ground.
 
-import { fixedZone, isLocated, type JourneyPhoto, type Person } from '@travel-memory/core';
+import { fixedZone, pinOf, type JourneyPhoto, type Person } from '@travel-memory/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { Avatar } from '../../components/pictures/Avatar';
 import { Button } from '../../components/controls/Button';
+import { useAccount } from '../../services/api';
 import { formatDateTime, joined } from '../../services/format';
 import { placeLabel } from '../../services/placeLabel';
 import { ownDirection, useColors } from '../../theme';
+import { useCorrect } from '../corrections';
 
 type Props = {
+  trailId: string;
   photo: JourneyPhoto;
   uploader?: Person;
   captionHeight: number;
@@ -33,15 +36,24 @@ function Fact({ icon, text, note }: { icon: ReactNode; text: string; note?: stri
   );
 }
 
-export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCaption }: Props) {
+export function PhotoFacts({
+  trailId,
+  photo,
+  uploader,
+  captionHeight,
+  onShowOnMap,
+  onCaption,
+}: Props) {
   const { t } = useTranslation();
   const color = useColors().onOverlay;
   const { caption, place, placeHidden, timeSource, takenAt, utcOffsetMinutes } = photo;
   const guessed =
     timeSource === 'file' || timeSource === 'upload' ? t(`viewer.guessed.${timeSource}`) : '';
-  const located = isLocated(photo);
-  const town =
-    place && joined([...new Set([photo.district, placeLabel(place), place.country])], ', ');
+  const located = pinOf(photo) !== null;
+  const { correct } = useCorrect(trailId);
+  const isMine = useAccount().id === photo.uploaderId;
+  const town = place ? [photo.district, placeLabel(place), place.country] : [];
+  const name = joined([...new Set([photo.stopName, ...town])], ', ');
   const pin = located ? 'map-marker-outline' : 'map-marker-off-outline';
 
   return (
@@ -58,11 +70,20 @@ export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCapt
         text={formatDateTime(takenAt, utcOffsetMinutes)}
         note={guessed || fixedZone(utcOffsetMinutes)}
       />
-      <Fact
-        icon={placeHidden ? 'lock-outline' : pin}
-        text={town ?? t(located || placeHidden ? 'viewer.unnamedPlace' : 'viewer.noPlace')}
-        note={placeHidden ? t('viewer.placeHidden') : undefined}
-      />
+      {photo.stalePin ? (
+        <Fact
+          icon="map-marker-question-outline"
+          text={t('viewer.stale.title')}
+          note={t('viewer.stale.note')}
+        />
+      ) : (
+        <Fact
+          icon={placeHidden ? 'lock-outline' : pin}
+          text={name || t(located || placeHidden ? 'viewer.unnamedPlace' : 'viewer.noPlace')}
+          note={placeHidden ? t('viewer.placeHidden') : undefined}
+        />
+      )}
+      {photo.uploading && <Fact icon="cloud-upload-outline" text={t('viewer.uploading')} />}
       {uploader && (
         <Fact
           icon={<Avatar person={uploader} size={20} />}
@@ -73,6 +94,15 @@ export function PhotoFacts({ photo, uploader, captionHeight, onShowOnMap, onCapt
         {located && (
           <Button compact icon="map-outline" textColor={color} onPress={onShowOnMap}>
             {t('viewer.showOnMap')}
+          </Button>
+        )}
+        {photo.stalePin && isMine && (
+          <Button
+            compact
+            icon="check"
+            textColor={color}
+            onPress={() => correct([photo.id], { action: 'confirmPlace' })}>
+            {t('viewer.stale.confirm')}
           </Button>
         )}
         {onCaption && (

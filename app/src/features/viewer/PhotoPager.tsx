@@ -94,6 +94,7 @@ export function PhotoPager({ outline, position, onShowOnMap, onClose }: Props) {
           <View style={[ground, beside && styles.grow, { paddingBottom: bottom }]}>
             <View style={[styles.details, beside && styles.grow]}>
               <PhotoFacts
+                trailId={outline.trail.id}
                 photo={photo}
                 uploader={outline.people.find(({ id }) => id === photo.uploaderId)}
                 captionHeight={beside ? height * 0.25 : CAPTION_OVER_PHOTO}

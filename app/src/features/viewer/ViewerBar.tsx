@@ -12,6 +12,7 @@ import { freshAccessToken, useAccount } from '../../services/api';
 import { useColors } from '../../theme';
 import { useConfirmedDelete } from '../corrections';
 import { savePhoto } from './savePhoto';
+import { StarButton } from './StarButton';
 import type { Position } from './usePosition';
 
 type Props = {
@@ -51,7 +52,8 @@ export function ViewerBar({ outline, position: { photo, photos, index }, onEdit,
         style={[styles.count, { color }]}>
         {t('viewer.position', { number: index + 1, count: photos.length })}
       </Text>
-      {maySave && (
+      {onEdit && <StarButton key={photo.id} photo={photo} />}
+      {maySave && !photo.uploading && (
         <IconButton
           icon="tray-arrow-down"
           iconColor={color}
@@ -80,6 +82,6 @@ export function ViewerBar({ outline, position: { photo, photos, index }, onEdit,
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: 8 },
   count: { flex: 1, paddingLeft: 4 },
 });

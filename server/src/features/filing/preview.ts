@@ -21,8 +21,10 @@ export async function previewPhotos(ctx: Context, origin: Origin, metas: Metas) 
     }
   }
 
-  const photos = times.map(({ takenAt, utcOffsetMinutes, timeSource }, index) => {
-    const at = positionOf(metas[index] ?? {});
+  const photos = times.map(({ takenAt, utcOffsetMinutes, timeSource, placeStale }, index) => {
+    // A stale fix must not group or name anything.
+    const pin = positionOf(metas[index] ?? {});
+    const at = placeStale ? null : pin;
     return {
       takenAt: isoTime(takenAt),
       utcOffsetMinutes,
@@ -30,6 +32,7 @@ export async function previewPhotos(ctx: Context, origin: Origin, metas: Metas) 
       lat: at?.lat ?? null,
       lng: at?.lng ?? null,
       place: at && placeAt(at),
+      ...(placeStale && pin && { stalePin: pin }),
     };
   });
   if (failure) ctx.log.warn({ err: failure }, 'The places of a proposal could not be named');

@@ -15,7 +15,8 @@ import {
 import type { Context } from '../../foundation/context';
 import type { Db } from '../../foundation/db';
 import { optionalTime } from '../../foundation/views';
-import { timesInTrail, withTimes } from './times';
+import { staleIfAdded } from './stale';
+import { cameraTimeOf, timesInTrail, withTimes } from './times';
 
 type Meta = Omit<UploadMeta, 'clientId'>;
 /** `clocks` are matches that are not stored yet. */
@@ -45,6 +46,8 @@ export async function metaToColumns(ctx: Context, db: Db, origin: Origin) {
     return {
       localTime: (clock ?? parseRecordedInstant(meta.localTime)) === null ? null : meta.localTime!,
       offsetMinutes: validOffset(meta.offsetMinutes),
+      cameraAt: cameraTimeOf(meta),
+      gpsAt: parseInstant(meta.gpsTime),
       fileDate: optionalTime(parseInstant(meta.fileDate)),
       deviceZone: zones.get(zone) ? zone : null,
       nameTime: clockText(meta.nameTime),
@@ -62,12 +65,18 @@ export async function previewTimes(
   ctx: Context,
   origin: Origin,
   metas: Meta[],
-): Promise<CaptureTime[]> {
-  const photos = withTimes(ctx, metas.map(await metaToColumns(ctx, ctx.db, origin)));
+): Promise<(CaptureTime & { placeStale: boolean })[]> {
+  const recorded = metas.map(await metaToColumns(ctx, ctx.db, origin));
+  const stale = await staleIfAdded(ctx, origin, recorded);
+  const photos = withTimes(
+    ctx,
+    recorded.map((photo) => (stale.has(photo) ? { ...photo, placeStale: 1 } : photo)),
+  );
   const times = origin.trailId ? await timesInTrail(ctx, ctx.db, origin.trailId, photos) : photos;
-  return times.map(({ takenAt, utcOffsetMinutes, timeSource }) => ({
+  return times.map(({ takenAt, utcOffsetMinutes, timeSource }, index) => ({
     takenAt,
     utcOffsetMinutes,
     timeSource,
+    placeStale: stale.has(recorded[index]!),
   }));
 }

@@ -7,6 +7,7 @@ import {
   NEIGHBOUR_REACH,
   parseClock,
   resolveTimes,
+  validOffset,
   type Capture,
   type CaptureTime,
   type ClockReading,
@@ -49,9 +50,9 @@ export const correctionsOf = (photo: Recorded) =>
   JSON.parse(photo.timeCorrections ?? '[]') as ClockReading[];
 
 /** What `cameraAt` holds. */
-export function cameraTimeOf(photo: Pick<Recorded, 'localTime' | 'offsetMinutes'>) {
+export function cameraTimeOf(photo: Pick<Capture, 'localTime' | 'offsetMinutes'>) {
   const clock = parseClock(photo.localTime);
-  return clock === null ? null : clock - (photo.offsetMinutes ?? 0) * MINUTE;
+  return clock === null ? null : clock - (validOffset(photo.offsetMinutes) ?? 0) * MINUTE;
 }
 
 const captureOf = (ctx: Context, photo: Recorded): Capture => ({
