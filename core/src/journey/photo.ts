@@ -55,13 +55,16 @@ export function markStale(photo: JourneyPhoto) {
 export const pinOf = (photo: Pick<JourneyPhoto, 'lat' | 'lng' | 'stalePin'>): LatLng | null =>
   isLocated(photo) ? photo : (photo.stalePin ?? null);
 
-/** The photos that the route joins. Guessed times count only when there are no others. */
+/** The photos that the route joins. */
 export function onRoute<P extends { timeSource?: TimeSource } & Pick<JourneyPhoto, 'lat' | 'lng'>>(
   photos: readonly P[],
 ): (P & LatLng)[] {
-  const located = photos.filter(isLocated);
-  return photos.every(isTimeGuessed) ? located : located.filter((photo) => !isTimeGuessed(photo));
+  return withKnownTimes(photos).filter(isLocated);
 }
+
+/** Leaves out guessed times, unless every time is a guess. */
+export const withKnownTimes = <P extends { timeSource?: TimeSource }>(photos: readonly P[]) =>
+  photos.every(isTimeGuessed) ? photos : photos.filter((photo) => !isTimeGuessed(photo));
 
 /** One of each name, in order. A town stays a guess only if none of its visits is sure. */
 export function distinctPlaces(places: readonly PlaceName[]): PlaceName[] {

@@ -7,6 +7,7 @@ import { withParts } from './parts';
 import { chargeStorage, releaseImages, storeImage } from './stored';
 
 export { pictures } from './bytes';
+export { lookOfStored } from './look';
 export { withParts, type SentParts } from './parts';
 export {
   chargeStorage,
