@@ -9,7 +9,6 @@ import {
   onRoute,
   placeKey,
   simplifyRoute,
-  withKnownTimes,
   type Figures,
   type JourneyPhoto,
   type LatLng,
@@ -40,7 +39,8 @@ function telling(photos: readonly JourneyPhoto[]) {
 
 export function briefOf(photos: JourneyPhoto[]): Brief {
   const route = onRoute(photos);
-  const kept = new Set([photos, withKnownTimes(photos)].flatMap(telling));
+  const known = photos.filter((photo) => !isTimeGuessed(photo));
+  const kept = new Set([photos, known, route].flatMap(telling));
   kept.add(route[0]).add(route.at(-1));
   const sample = photos.filter((photo) => kept.has(photo));
   return {
