@@ -10,9 +10,11 @@ import {
   type CameraClock,
   type FiledTrail,
   type ProposalPhoto,
+  type Regrouping,
   type UploadMeta,
 } from '@travel-memory/core';
 import { call } from '../services/api';
+import { refreshing } from './layers';
 
 type Picked = { id: string; meta: UploadMeta };
 type Setting = Omit<BodyOf<typeof filingApi.previewPhotos>, 'photos' | 'sha256s'>;
@@ -74,3 +76,6 @@ export async function saveLayers(request: LayersRequest): Promise<FiledTrail> {
     albumIds: albums.map((list) => list.flatMap((album) => ('id' in album ? album.id : []))),
   };
 }
+
+export const saveRegrouping = (id: string, body: Regrouping) =>
+  refreshing(call(filingApi.regroupTrail, { params: { id }, body }));

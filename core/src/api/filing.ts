@@ -34,6 +34,29 @@ export type Layout = z.infer<typeof layoutSchema>;
 
 const addedLayersSchema = z.object({ clientId: clientIdField, subTrails: layoutSchema });
 
+const regrouped = { id: idField.optional(), title: titleField };
+const regroupingSchema = z
+  .object({
+    subTrails: z
+      .array(
+        z.object({
+          ...regrouped,
+          albums: z
+            .array(z.object({ ...regrouped, photoIds: z.array(idField) }))
+            .max(limits.albumsPerTrail),
+        }),
+      )
+      .max(limits.subTrailsPerTrail),
+    /** These go if they are left with no album, description or picture. */
+    replacedSubTrailIds: z.array(idField).max(limits.subTrailsPerTrail).default([]),
+  })
+  .refine(({ subTrails }) => {
+    const layers = [...subTrails, ...subTrails.flatMap(({ albums }) => albums)];
+    const ids = layers.flatMap(({ id }) => id ?? []);
+    return new Set(ids).size === ids.length;
+  }, 'Name each layer once');
+export type Regrouping = z.infer<typeof regroupingSchema>;
+
 const previewMetaSchema = uploadMetaSchema.pick({
   localTime: true,
   offsetMinutes: true,
@@ -106,6 +129,14 @@ export const filingApi = {
     summary: 'Add sub-trails and albums among the saved ones. Repeating it makes nothing twice',
     body: addedLayersSchema,
     response: filedTrailSchema,
+  }),
+  regroupTrail: endpoint({
+    method: 'POST',
+    path: '/trails/:id/regroup',
+    summary:
+      'File photos of the trail into these layers, new or saved. An unlisted album that gives photos is merged away, unless it has co-editors',
+    keyed: true,
+    body: regroupingSchema,
   }),
   cancelLayers: endpoint({
     method: 'POST',

@@ -5,6 +5,7 @@ export * from './clocks';
 export * from './covers';
 export * from './describe';
 export * from './edits';
+export * from './regroup';
 export * from './requests';
 export { weave } from './plan';
 export { byDateKnown, isDated } from './shots';

@@ -15,6 +15,10 @@ export const table: RoleTable = {
     expect: editors,
     request: (w) => ({ id: w.trail.id, body: { clocks: [] } }),
   },
+  'POST /trails/:id/regroup': {
+    expect: amongViewers('owner'),
+    request: (w) => ({ id: w.trail.id, body: { subTrails: [] } }),
+  },
   'POST /cancellations': {
     expect: anyMember,
     request: () => ({ body: { clientIds: ['two'] } }),

@@ -10,6 +10,7 @@ import { RestoredNotice } from '../../components/forms/RestoredNotice';
 import { useShort } from '../../components/frame/layout';
 import { Tap } from '../../components/controls/Tap';
 import { useColors } from '../../theme';
+import { BroughtAlong } from '../uploads';
 import { ClockHints } from './cards/ClockHints';
 import { GroupingButton } from './cards/GroupingButton';
 import { TripBanner } from './cards/TripBanner';
@@ -127,6 +128,7 @@ export function ProposalHead({ state, draft, edits, onEdit, onPickMore }: Props)
           })}
         </Text>
       )}
+      {onEdit && <BroughtAlong draftId={state.draftId} />}
       {onEdit && <ClockHints doubted={state.doubted} draft={draft} edits={edits} onEdit={onEdit} />}
       {onEdit && only && <UndatedHint proposal={only.proposal} onEdit={onEdit} />}
     </View>

@@ -12,6 +12,7 @@ import { useAction } from '../../data/action';
 import { sortTrail } from '../../data/layers';
 import { useGo, type ScreenProps } from '../../navigation/routes';
 import { useColors } from '../../theme';
+import { RegroupButton } from '../filing';
 import { OwnerGate } from '../sharing';
 import { OrganiseList } from './organise/OrganiseList';
 
@@ -58,6 +59,7 @@ export function OrganiseScreen({ route }: ScreenProps<'Organise'>) {
               <OutlinedButton icon="sort-calendar-ascending" onPress={() => sort.run()}>
                 {t('layers.organise.sort')}
               </OutlinedButton>
+              <RegroupButton outline={outline} />
             </View>
             <OrganiseList outline={outline} />
           </Screen>
@@ -70,10 +72,11 @@ export function OrganiseScreen({ route }: ScreenProps<'Organise'>) {
 const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 8,
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  hint: { flex: 1 },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

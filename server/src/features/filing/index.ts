@@ -11,6 +11,7 @@ import { changeTrail } from '../../foundation/summaries';
 import { cancelRoutes } from './cancel';
 import { makeLayers } from './layers';
 import { previewPhotos } from './preview';
+import { regroup } from './regroup';
 import { uploadedAmong } from './uploaded';
 
 export const filing: Feature = (route, ctx) => {
@@ -59,6 +60,10 @@ export const filing: Feature = (route, ctx) => {
         layerIdsFor(trail, userId, body.clientId),
       );
     }),
+  );
+
+  route(filingApi.regroupTrail, allow.ownTrail, ({ subject, body }) =>
+    changeTrail(ctx, subject.trail.id, (tx, trail) => regroup(ctx, tx, trail, body)),
   );
 
   cancelRoutes(route, ctx);

@@ -12,5 +12,6 @@ export const layers: Feature = (route, ctx) => {
 };
 
 export { insertAlbums, insertSubTrails, insertTrail } from './insert';
-export { closeGaps } from './order';
+export { closeGaps, sortByDate } from './order';
+export { mergeAlbums } from './reshaping';
 export { removeAlbums, removeTrail } from './removal';

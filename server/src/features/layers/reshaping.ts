@@ -83,6 +83,24 @@ async function recordMerge(
   });
 }
 
+/** The caller summarises. */
+export async function mergeAlbums(
+  ctx: Context,
+  tx: Tx,
+  trail: Row<'trails'>,
+  from: Row<'albums'>,
+  into: Row<'albums'>,
+) {
+  const gains = merged(from, into);
+  await tx.updateTable('albums').set(gains).where('id', '=', into.id).execute();
+  // Hidden photos go too, so that they are there when they can be shown again.
+  await tx.updateTable('photos').set({ albumId: into.id }).where('albumId', '=', from.id).execute();
+  await recordMerge(ctx, tx, trail, from, into);
+  const pictureId = from.pictureId === gains.pictureId ? null : from.pictureId;
+  await removeAlbums(ctx, tx, trail, [{ id: from.id, pictureId }]);
+  await closeGaps(tx, 'albums', from.subTrailId);
+}
+
 export const reshapingRoutes: Feature = (route, ctx) => {
   const albumNow = async (tx: Tx, userId: string, id: string) => {
     const { trail, album } = await allow.viewAlbum.check(tx, memberViewer(userId), id);
@@ -121,18 +139,7 @@ export const reshapingRoutes: Feature = (route, ctx) => {
       if (into.trailId !== trail.id) throw notFound();
       if (into.id === from.id) throw invalidField('intoId', 'Choose a different album.');
 
-      const gains = merged(from, into);
-      await tx.updateTable('albums').set(gains).where('id', '=', into.id).execute();
-      // Hidden photos go too, so that they are there when they can be shown again.
-      await tx
-        .updateTable('photos')
-        .set({ albumId: into.id })
-        .where('albumId', '=', from.id)
-        .execute();
-      await recordMerge(ctx, tx, trail, from, into);
-      const pictureId = from.pictureId === gains.pictureId ? null : from.pictureId;
-      await removeAlbums(ctx, tx, trail, [{ id: from.id, pictureId }]);
-      await closeGaps(tx, 'albums', from.subTrailId);
+      await mergeAlbums(ctx, tx, trail, from, into);
       await summarise(tx, trail.id, [into.id]);
       return albumNow(tx, userId, into.id);
     }),
