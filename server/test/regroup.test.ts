@@ -56,12 +56,12 @@ test('regrouping reaches into no other trail', async () => {
   const [own, other] = [await createLayers(mara), await createLayers(ken)];
   const photo = await uploadPhoto(ken, other.album.id);
   const regroup = (album: object) =>
-    mara.post(`/trails/${own.trail.id}/regroup`, {
+    mara.send('POST', `/trails/${own.trail.id}/regroup`, {
       subTrails: [{ title: 'New', albums: [{ title: 'New', photoIds: [], ...album }] }],
       replacedSubTrailIds: [other.subTrail.id],
     });
-  await expect(regroup({ id: other.album.id })).rejects.toMatchObject({ status: 404 });
-  await regroup({ photoIds: [photo.id] });
+  expect((await regroup({ id: other.album.id })).status).toBe(404);
+  expect((await regroup({ photoIds: [photo.id] })).status).toBe(204);
   expect(await ken.get(`/photos/${photo.id}`)).toMatchObject({ albumId: other.album.id });
 });
 

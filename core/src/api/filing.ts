@@ -61,6 +61,7 @@ const previewMetaSchema = uploadMetaSchema.pick({
   localTime: true,
   offsetMinutes: true,
   fileDate: true,
+  gpsTime: true,
   deviceZone: true,
   lat: true,
   lng: true,
@@ -102,7 +103,13 @@ export const filingApi = {
       photos: z.array(
         photoSchema
           .pick({ takenAt: true, utcOffsetMinutes: true, timeSource: true, lat: true, lng: true })
-          .extend({ place: previewedPlaceSchema.nullable() }),
+          .extend({
+            place: previewedPlaceSchema.nullable(),
+            stalePin: z
+              .object({ lat: z.number(), lng: z.number() })
+              .optional()
+              .describe('A stale fix, in place of the position'),
+          }),
       ),
     }),
   }),

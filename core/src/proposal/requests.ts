@@ -11,9 +11,9 @@ type Previewed = ResponseOf<typeof filingApi.previewPhotos>['photos'][number];
 
 /** Only what decides a photo's time and place. Its file's date counts only without a clock reading. */
 export function previewMetaOf(meta: Omit<UploadMeta, 'clientId'>) {
-  const { localTime, offsetMinutes, deviceZone, lat, lng, camera } = meta;
+  const { localTime, offsetMinutes, deviceZone, lat, lng, camera, gpsTime } = meta;
   const fileDate = parseClock(localTime) === null ? meta.fileDate : undefined;
-  return { localTime, offsetMinutes, fileDate, deviceZone, lat, lng, camera };
+  return { localTime, offsetMinutes, fileDate, deviceZone, lat, lng, camera, gpsTime };
 }
 
 /** Written out key by key: copies made by spreading take three times as long to group. */
@@ -29,6 +29,7 @@ export const proposalPhotoOf = (
   lat: previewed.lat,
   lng: previewed.lng,
   place: previewed.place,
+  stalePin: previewed.stalePin,
   nameTime: meta.nameTime,
   camera: meta.camera,
   localTime: meta.localTime,

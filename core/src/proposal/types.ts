@@ -9,7 +9,7 @@ export type ProposalPlace = PlaceName & { isTown?: boolean };
 /** A picked photo whose time and place are resolved. */
 export type ProposalPhoto = Pick<
   JourneyPhoto,
-  'id' | 'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng'
+  'id' | 'takenAt' | 'utcOffsetMinutes' | 'timeSource' | 'lat' | 'lng' | 'stalePin'
 > & { place: ProposalPlace | null } & Pick<
     UploadMeta,
     'nameTime' | 'camera' | 'localTime' | 'offsetMinutes'

@@ -33,6 +33,8 @@ jest.mock('../uploads/images/process', () => {
   };
   return {
     imageSlots: 4,
+    fingerprint: async (uri) =>
+      require('node:crypto').createHash('sha256').update(new File(uri).textSync()).digest('hex'),
     async inspect(uri) {
       const text = new File(uri).textSync();
       const sha256 = require('node:crypto').createHash('sha256').update(text).digest('hex');

@@ -1,6 +1,6 @@
 // Shows who will see the new trail, and opens the choice. Public stands only once its map is checked.
 
-import { isLocated } from '@travel-memory/core';
+import { pinOf } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
@@ -22,7 +22,7 @@ export function AudienceButton({ value, onChange, ...picked }: Props) {
   // Photos that are picked later bring the map back.
   const reviewing =
     value.visibility === 'public' &&
-    picked.photos.some((photo) => isLocated(photo) && !checkedIds.has(photo.id));
+    picked.photos.some((photo) => pinOf(photo) && !checkedIds.has(photo.id));
 
   function choose(next: Audience) {
     if (value.visibility !== 'public') setBeforePublic(value);
