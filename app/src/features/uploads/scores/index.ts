@@ -1,7 +1,6 @@
 // How good queued photos look, by the server's own rule. Only those that a screen asks for are judged.
 
 import { lookOf, type Scores } from '@travel-memory/core';
-import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { awaitThumb } from '../queue/awaited';
@@ -12,7 +11,8 @@ import { sampleOf } from './sample';
 export const useScores = create<Scores>(() => ({}));
 
 const asked = new Set<string>();
-const inTurn = pLimit(1);
+/** One at a time, so that a phone's screen stays quick. */
+let turn = Promise.resolve();
 
 async function scoreOf(item: QueueItem): Promise<number> {
   const thumb = await loadFile(item, 'thumb');
@@ -25,7 +25,8 @@ export function useJudging(items: QueueItem[]) {
     for (const item of items) {
       if (item.copy !== 'resized' || asked.has(item.id)) continue;
       asked.add(item.id);
-      void inTurn(scoreOf, item)
+      turn = turn
+        .then(() => scoreOf(item))
         // A picture that cannot be read is no cover.
         .catch(() => 0)
         .then((score) => useScores.setState({ [item.id]: score }));
