@@ -12,6 +12,8 @@ const fixtures = join(import.meta.dirname, 'fixtures');
 test.each(readdirSync(fixtures))('the data of version %s opens whole', async (version) => {
   const { email, answers } = JSON.parse(
     readFileSync(join(fixtures, version, 'expected.json'), 'utf8'),
+    // The jobs of an upgrade can raise a trail's version.
+    (key, value) => (key === 'version' ? expect.toSatisfy((now) => now >= value) : value),
   );
   const DATA_DIR = scratchFolder();
   cpSync(join(fixtures, version, 'data'), DATA_DIR, { recursive: true });

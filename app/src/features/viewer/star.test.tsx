@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { photosApi } from '@travel-memory/core';
 import { addPhoto, makeTrail, press, renderScreen, signIn } from '../../testing';
 import { ViewerScreen } from './ViewerScreen';
 
@@ -14,7 +15,9 @@ test('an uploader stars a photo, and stands by a place that looks stale', async 
 
   await press('Star photo');
   await screen.findByRole('button', { name: 'Remove star' });
-  await waitFor(async () => expect((await mara.get(`/photos/${id}`)).starred).toBe(true));
+  await waitFor(async () =>
+    expect((await mara.call(photosApi.getPhoto, { params: { id } })).starred).toBe(true),
+  );
 
   expect(screen.getByText(/Off the route/)).toBeVisible();
   await press(/The place is right/);
