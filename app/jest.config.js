@@ -13,6 +13,8 @@ const UNCOMPILED = [
   'color',
   'supercluster',
   'kdbush',
+  'p-limit',
+  'yocto-queue',
   'd3-array',
   'react-error-boundary',
 ];
