@@ -1,8 +1,8 @@
-// A stop is a run of photos close in time and place. A leg joins two stops.
+// A stop is a run of photos close in time and place.
 
 import { lngNear } from '../geo/mercator';
 import { isLocated, metresBetween, type LatLng } from '../geo/sphere';
-import { MINUTE } from '../units';
+import { HOUR, MINUTE } from '../units';
 import { runsOf, type Run } from './runs';
 
 type Moment = { takenAt: number; lat: number | null; lng: number | null };
@@ -10,12 +10,6 @@ type Moment = { takenAt: number; lat: number | null; lng: number | null };
 export type Stop<P> = Run<P> & {
   /** The middle of its located photos. */
   centre: LatLng | null;
-};
-
-export type Leg = {
-  /** Null unless both stops have a position. */
-  metres: number | null;
-  milliseconds: number;
 };
 
 export const STOP_RADIUS_METRES = 250;
@@ -35,15 +29,19 @@ export function stopsOf<P extends Moment>(photos: readonly P[]): Stop<P>[] {
     if (ends || !anchor) anchor = positionOf(photo);
     return ends;
   });
-  return runs.map(({ photos, first, last }) => ({ photos, first, last, centre: centreOf(photos) }));
+  return runs.map((run) => stopOf(run.photos));
 }
 
-export function legBetween(from: Stop<Moment>, to: Stop<Moment>): Leg {
-  return {
-    metres: from.centre && to.centre ? metresBetween(from.centre, to.centre) : null,
-    milliseconds: to.first.takenAt - from.last.takenAt,
-  };
-}
+/** Takes at least one photo. */
+export const stopOf = <P extends Moment>(photos: P[]): Stop<P> => ({
+  photos,
+  first: photos[0]!,
+  last: photos.at(-1)!,
+  centre: centreOf(photos),
+});
+
+export const kmPerHour = (metres: number, milliseconds: number) =>
+  metres / 1000 / (milliseconds / HOUR);
 
 const positionOf = (photo?: Moment): LatLng | null => (photo && isLocated(photo) ? photo : null);
 

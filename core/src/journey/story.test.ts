@@ -72,6 +72,48 @@ describe('a story', () => {
     );
   });
 
+  test('tells a place only when it has changed', () => {
+    const stops = stopsIn(
+      [
+        ['Rome', 'Monti'],
+        ['Rome', 'Monti'],
+        [null, null],
+        ['Rome', null],
+        ['Rome', 'Monti'],
+        ['Rome', 'Prati'],
+        ['Pisa', null],
+      ].map(([name, district], day) =>
+        photoAt(`2026-05-1${day}T09:00Z`, { place: name && town(name), district }),
+      ),
+    );
+    expect(stops.map((stop) => stop.arrivesIn)).toEqual([
+      ...['country', null, null, null, null],
+      ...['district', 'town'],
+    ]);
+  });
+
+  test('filtered, shows just those photos, in the same stops and on the same days', () => {
+    const placesOf = (story) =>
+      story.flatMap(({ number, date, entries }) =>
+        entries.flatMap(({ shown, photos }) =>
+          shown.map((photo) => ({ photo, photos, number, date })),
+        ),
+      );
+    fc.assert(
+      fc.property(anyJourney, (journey) => {
+        const photos = journey.map((photo) => ({ ...photo, starred: !!photo.caption }));
+        const all = placesOf(storyOf(photos));
+        expect(placesOf(storyOf(photos, [], 'starred'))).toEqual(
+          all.filter(({ photo }) => photo.starred),
+        );
+        expect(placesOf(storyOf(photos, [], { personId: 'friend' }))).toEqual(
+          all.filter(({ photo }) => photo.uploaderId === 'friend'),
+        );
+      }),
+      { ...seeded, numRuns: 40 },
+    );
+  });
+
   test('places inserts by their time, on days of their own if need be, and counts days by photos', () => {
     const note = (time: string) => ({ ...photoAt(time), kind: 'note', authorId: 'owner' }) as const;
     const story = storyOf(

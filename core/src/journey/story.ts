@@ -1,9 +1,12 @@
-// Lays a journey out as a story: days, the stops within them, and what happened in between.
+// Lays a journey out as a story: days, the entries within them, and what happened in between.
 
 import { daysOf, localDayOf, type Day } from './days';
+import { daysBetween, waysOf, type Leg, type Ways } from './legs';
 import { isTimeGuessed, type JourneyPhoto, type PlaceName } from './photo';
 import { runsOf } from './runs';
-import { legBetween, stopsOf, type Leg, type Stop } from './stops';
+import { visitsOf, type Visit } from './visits';
+
+export type { Leg };
 
 /** A point in an album's time. A photo is one. */
 export type Moment = Pick<JourneyPhoto, 'id' | 'albumId' | 'takenAt' | 'utcOffsetMinutes'>;
@@ -11,16 +14,20 @@ export type Moment = Pick<JourneyPhoto, 'id' | 'albumId' | 'takenAt' | 'utcOffse
 /** What stands between the photos by its time. It adds nothing to the dates or the route. */
 export type Insert = Moment & { kind: 'note' | 'track'; authorId: string };
 
-export type StoryStop = Stop<JourneyPhoto> & {
-  kind: 'stop';
+/** A stop, a walk or a ride. */
+export type StoryStop = Visit & Ways & {
+  /** Those of its photos that pass the filter. */
+  shown: JourneyPhoto[];
   place: PlaceName | null;
   /** The one with most of its photos. */
   district: string | null;
+  /** The widest part of its place that differs from the last one told. */
+  arrivesIn: 'country' | 'town' | 'district' | null;
   placeHidden: boolean;
-  /** Its album has no earlier photo. */
+  /** Its album has no earlier photo in the story. */
   opensAlbum: boolean;
-  /** How it was reached from the stop before. Null at the start, and next to a guessed time. */
-  leg: Leg | null;
+  /** The visit before it, if giving both one name would make them one. */
+  joins: Visit | null;
   /** How far the clocks moved since the stop before. */
   clockChangeMinutes: number;
 };
@@ -36,9 +43,19 @@ export type StoryDay<I extends Insert = Insert> = Pick<Day<Moment>, 'date' | 'nu
   daysSkipped: number;
 };
 
+/** One person's part of a story, or its starred photos. */
+export type StoryFilter = { personId: string } | 'starred';
+
 export const hasPhotos = (entry: Entry): entry is StoryStop => 'photos' in entry;
 
 export const startOf = (entry: Entry): Moment => (hasPhotos(entry) ? entry.first : entry);
+
+const isInsert = <I extends Insert>(item: JourneyPhoto | I): item is I => 'kind' in item;
+
+function passes(item: JourneyPhoto | Insert, filter: StoryFilter): boolean {
+  if (filter === 'starred') return !isInsert(item) && !!item.starred;
+  return (isInsert(item) ? item.authorId : item.uploaderId) === filter.personId;
+}
 
 /** `main` is in order already, and goes first among equals. */
 const interleave = <T>(main: readonly T[], others: readonly T[], timeOf: (item: T) => number) =>
@@ -47,6 +64,7 @@ const interleave = <T>(main: readonly T[], others: readonly T[], timeOf: (item: 
 /** Whether one card could not tell the truth about both photos. */
 function differ(a: JourneyPhoto, b: JourneyPhoto): boolean {
   return (
+    localDayOf(a) !== localDayOf(b) ||
     a.utcOffsetMinutes !== b.utcOffsetMinutes ||
     a.placeHidden !== b.placeHidden ||
     isTimeGuessed(a) !== isTimeGuessed(b)
@@ -72,64 +90,87 @@ function albumOpeners(photos: readonly JourneyPhoto[]): Set<JourneyPhoto> {
   return new Set(firsts.values());
 }
 
+type Whereabouts = Pick<StoryStop, 'place' | 'district'>;
+
+function arrival({ place, district }: Whereabouts, told?: Whereabouts): StoryStop['arrivesIn'] {
+  if (!place) return null;
+  if (place.country !== told?.place?.country) return 'country';
+  if (place.name !== told.place.name || place.region !== told.place.region) return 'town';
+  return district !== null && district !== told.district ? 'district' : null;
+}
+
 /**
- * Stops are cut further at midnight, and where an album begins, so that each heading stands at its
- * own photos. Albums that overlap in time share their stops from then on.
+ * Visits are cut at midnight, and where an album begins, so that each heading stands at its own
+ * photos. Albums that overlap in time share their stops from then on.
  */
+function storyStops(photos: readonly JourneyPhoto[], filter?: StoryFilter): StoryStop[] {
+  const openers = albumOpeners(photos);
+  const runs = runsOf(photos, (photo, run) => openers.has(photo) || differ(photo, run.last));
+  const runStarts = new Set(runs.map((run) => run.first));
+  const visits = runs.flatMap((run) => visitsOf(run.photos));
+  const ways = waysOf(visits);
+  const opened = new Set<string>();
+  let told: Whereabouts | undefined;
+  let knownOffset: number | undefined;
+
+  return visits.flatMap((visit, index) => {
+    const { kind, first } = visit;
+    const shown = filter ? visit.photos.filter((photo) => passes(photo, filter)) : visit.photos;
+    if (shown.length === 0) return [];
+    // A guessed time carries the uploading device's zone, which says nothing about the trip.
+    const offset = isTimeGuessed(first) ? knownOffset : first.utcOffsetMinutes;
+    const clockChangeMinutes = (offset ?? 0) - (knownOffset ?? offset ?? 0);
+    knownOffset = offset;
+    const place = visit.photos.find((photo) => photo.place)?.place ?? null;
+    const here = { place, district: districtOf(visit.photos, place) };
+    // A ride only passes through.
+    const arrivesIn = kind === 'ride' ? null : arrival(here, told);
+    if (arrivesIn) told = here;
+    const opensAlbum = !opened.has(first.albumId);
+    opened.add(first.albumId);
+    return {
+      ...visit,
+      ...here,
+      shown,
+      arrivesIn,
+      opensAlbum,
+      clockChangeMinutes,
+      placeHidden: first.placeHidden,
+      joins: runStarts.has(first) || first.placeHidden || filter ? null : visits[index - 1]!,
+      // With stops left out, a leg would start from one that is not there.
+      leg: filter ? null : ways[index]!.leg,
+      covered: ways[index]!.covered,
+    };
+  });
+}
+
+const endOf = (entry: Entry): Moment => (hasPhotos(entry) ? entry.last : entry);
+
+/** Takes photos in capture order. A filter changes neither the stops nor the numbers of the days. */
 export function storyOf<I extends Insert = never>(
   photos: readonly JourneyPhoto[],
   inserts: readonly I[] = [],
+  filter?: StoryFilter,
 ): StoryDay<I>[] {
-  const openers = albumOpeners(photos);
-  let previous: Stop<JourneyPhoto> | undefined;
-  let knownOffset: number | undefined;
-
-  const tell = (stop: Stop<JourneyPhoto>): StoryStop => {
-    const { first } = stop;
-    const from = previous;
-    const sure = !isTimeGuessed(first);
-    // A guessed time carries the uploading device's zone, which says nothing about the trip.
-    const offset = sure ? first.utcOffsetMinutes : knownOffset;
-    const clockChangeMinutes = (offset ?? 0) - (knownOffset ?? offset ?? 0);
-    knownOffset = offset;
-    previous = stop;
-    const place = stop.photos.find((photo) => photo.place)?.place ?? null;
+  const entries = interleave<Entry<I>>(
+    storyStops(photos, filter),
+    filter ? inserts.filter((insert) => passes(insert, filter)) : inserts,
+    (entry) => startOf(entry).takenAt,
+  );
+  const starts = entries.map((entry) => {
+    const { takenAt, utcOffsetMinutes } = startOf(entry);
+    return { takenAt, utcOffsetMinutes, entry };
+  });
+  return daysOf(starts, photos).map(({ date, number, first, ...day }, index, days) => {
+    const before = days[index - 1]?.last.entry;
+    const entries = day.photos.map(({ entry }) => entry);
     return {
-      kind: 'stop',
-      photos: stop.photos,
-      first,
-      last: stop.last,
-      centre: stop.centre,
-      place,
-      district: districtOf(stop.photos, place),
-      placeHidden: first.placeHidden,
-      opensAlbum: openers.has(first),
-      leg: from && sure && !isTimeGuessed(from.last) ? legBetween(from, stop) : null,
-      clockChangeMinutes,
-    };
-  };
-
-  const isInsert = (item: JourneyPhoto | I): item is I => 'kind' in item;
-  const moments = interleave<JourneyPhoto | I>(photos, inserts, ({ takenAt }) => takenAt);
-  return daysOf(moments, photos).map((day, index, days) => {
-    const dayBefore = days[index - 1] ?? day;
-    const taken = day.photos.filter((item): item is JourneyPhoto => !isInsert(item));
-    const stops = runsOf(taken, (photo, run) => openers.has(photo) || differ(photo, run.last))
-      .flatMap((run) => stopsOf(run.photos))
-      .map(tell);
-    return {
-      date: day.date,
-      number: day.number,
-      first: day.first,
-      photos: taken,
-      daysSkipped: Math.max(0, localDayOf(day.first) - localDayOf(dayBefore.first) - 1),
-      entries: [
-        ...interleave<Entry<I>>(
-          stops,
-          day.photos.filter(isInsert),
-          (entry) => startOf(entry).takenAt,
-        ),
-      ],
+      date,
+      number,
+      entries,
+      first: startOf(first.entry),
+      photos: entries.flatMap((entry) => (hasPhotos(entry) ? entry.shown : [])),
+      daysSkipped: before ? daysBetween(endOf(before), first) : 0,
     };
   });
 }
