@@ -2,6 +2,7 @@
 // uploader, and nobody else uncovers one.
 
 import { cellKey, DAY, unpackJourney } from '@travel-memory/core';
+import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { uploadForm } from './support';
@@ -19,7 +20,7 @@ const anyStep = fc.record({
     ...Array(12).fill('upload'),
     ...['delete', 'shift', 'undoTime', 'setPlace', 'setPlace', 'undoPlace', 'removePlace'],
     ...['hidePlace', 'revealPlace', 'undoReveal', 'caption', 'merge', 'audience', 'audience'],
-    ...['mark', 'unmark', 'answer'],
+    ...['mark', 'unmark', 'answer', 'nameStop', 'nameStop', 'nameStop', 'undoName'],
   ),
   who: fc.nat(2),
   where: fc.nat(1),
@@ -53,6 +54,15 @@ async function answersTo(user, { path, album }) {
   return (await Promise.all(urls.map(text))).join();
 }
 
+/** The names that `user` is offered at each spot, and for these photos. */
+async function namesFor(user, photos) {
+  const answers = await Promise.all([
+    ...[...new Set(SPOTS)].map((near) => user.send('POST', '/places/named', { q: 'stop', near })),
+    ...photos.map(({ id }) => user.send('GET', `/photos/${id}/name-suggestions`)),
+  ]);
+  return answers.flatMap(({ body }) => body.items ?? []);
+}
+
 /** A position of its own for each step, which outlasts a digest's rounding and is no mean of others. */
 const markedNear = ({ lat, lng }, step: number) => ({
   lat: Number((lat + (step + 1) * 1e-5).toFixed(5)),
@@ -64,7 +74,8 @@ async function play(steps) {
   const people = Object.values(named);
   const trails = [await trailOf(people[0]), await trailOf(people[1], 'private')];
   let before = [];
-  let hiddenSeen = 0;
+  const seen = { hidden: 0, hiddenNames: 0, offeredNames: 0 };
+  const secretNames = new Map<string, string>();
 
   for (const [index, { action, who, where, which, spot, day }] of steps.entries()) {
     const [user, trail, owner] = [people[who], trails[where], people[where]];
@@ -92,6 +103,7 @@ async function play(steps) {
       delete: () => user.send('DELETE', `/photos/${id}`),
       caption: () => user.send('PATCH', `/photos/${id}`, { caption: `Step ${index}` }),
       shift: () => correct({ milliseconds: day * DAY }),
+      nameStop: () => correct({ name: `Stop ${index} of ${trail.id}` }),
       setPlace: () => correct(markedNear(spot, index)),
       audience: () =>
         owner.send('PATCH', trail.path, { visibility: ['public', 'friends', 'public'][which % 3] }),
@@ -119,14 +131,27 @@ async function play(steps) {
         photo.uploaderId,
       ]);
     }
+    for (const { id, placeHidden, lat, stopName } of after) {
+      // A name is secret from when it is hidden until its position is shown.
+      if (placeHidden && stopName) secretNames.set(stopName, id);
+      if (!placeHidden && lat !== null)
+        for (const [name, of] of secretNames) if (of === id) secretNames.delete(name);
+    }
     await expectFrequentHidden(after);
     before = after;
 
     if (index % 15 < 14) continue;
     const hidden = after.filter((photo) => photo.placeHidden);
-    hiddenSeen += hidden.length;
+    seen.hidden += hidden.length;
+    seen.hiddenNames += secretNames.size;
     for (const viewer of [reader, ...people]) {
-      const text = (await Promise.all(trails.map((each) => answersTo(viewer, each)))).join();
+      const offered = await namesFor(viewer, after.filter((photo) => photo.stopName));
+      seen.offeredNames += offered.length;
+      const answers = await Promise.all(trails.map((each) => answersTo(viewer, each)));
+      const text = [...answers, JSON.stringify(offered)].join();
+      expect([...secretNames.keys()].filter((name) => text.includes(name))).toEqual([]);
+      for (const { id } of hidden.slice(0, 2))
+        expect((await viewer.send('GET', `/photos/${id}/name-suggestions`)).body.items ?? []).toEqual([]);
       const numbers = new Set(text.match(/-?\d+\.\d+/g)?.map(Number));
       for (const photo of hidden)
         expect(numbers.has(photo.lat) && numbers.has(photo.lng), photo.clientId).toBe(
@@ -136,7 +161,7 @@ async function play(steps) {
   }
   // The next game uses the same positions, and reads the same feed.
   for (const trail of trails) await trail.setAudience('private');
-  return hiddenSeen;
+  return seen;
 }
 
 /** Nothing in a public trail is shown at a spot of its own person's, unless they chose so. */
@@ -166,12 +191,14 @@ async function expectFrequentHidden(photos) {
   expect(exposed).toEqual([]);
 }
 
-test('no hidden position reaches anyone else, and only its uploader uncovers it', async () => {
-  let hiddenSeen = 0;
-  const anyGame = fc.noBias(fc.array(anyStep, { minLength: 90, maxLength: 90 }));
+test('no hidden position or name reaches anyone else, and only its uploader uncovers it', async () => {
+  const games = [];
+  const anyGame = fc.noBias(fc.array(anyStep, { minLength: 105, maxLength: 105 }));
   await fc.assert(
-    fc.asyncProperty(anyGame, async (steps) => void (hiddenSeen += await play(steps))),
+    fc.asyncProperty(anyGame, async (steps) => void games.push(await play(steps))),
     { seed: 2026, numRuns: 4, endOnFailure: true },
   );
-  expect(hiddenSeen).toBeGreaterThan(100);
+  expect(sum(games, (seen) => seen.hidden)).toBeGreaterThan(100);
+  expect(sum(games, (seen) => seen.hiddenNames)).toBeGreaterThan(10);
+  expect(sum(games, (seen) => seen.offeredNames)).toBeGreaterThan(10);
 }, 120_000);

@@ -6,6 +6,7 @@ import { limits } from '../limits';
 import { endpoint, pageOf } from './endpoint';
 import { latField, lngField } from './fields';
 import { placeSchema } from './models';
+import { searchField } from './search';
 
 const VECTOR_TILE = 'application/vnd.mapbox-vector-tile';
 
@@ -18,6 +19,14 @@ export const streetMapSchema = z.object({
   maxZoom: z.int(),
 });
 export type StreetMap = z.infer<typeof streetMapSchema>;
+
+/** In the order in which they are offered. */
+export const spotSources = ['mine', 'public', 'landmark'] as const;
+
+const position = z.object({ lat: latField, lng: lngField });
+
+const namedSpotSchema = position.extend({ name: z.string(), source: z.enum(spotSources) });
+export type NamedSpot = z.infer<typeof namedSpotSchema>;
 
 export const mapsApi = {
   basemap: endpoint({
@@ -49,8 +58,21 @@ export const mapsApi = {
     method: 'POST',
     path: '/places/near',
     summary: 'What a position is called. A POST, to keep positions out of logs',
-    body: z.object({ lat: latField, lng: lngField }),
+    body: position,
     response: z.object({ place: placeSchema.nullable() }),
+  }),
+  suggestNames: endpoint({
+    method: 'GET',
+    path: '/photos/:id/name-suggestions',
+    summary: "Names for this photo's stop: yours and public ones nearby, and landmarks",
+    response: pageOf(namedSpotSchema),
+  }),
+  searchSpots: endpoint({
+    method: 'POST',
+    path: '/places/named',
+    summary: 'Your named stops anywhere, and public ones and landmarks around `near`, by name',
+    body: z.object({ q: searchField, near: position.optional() }),
+    response: pageOf(namedSpotSchema),
   }),
   routePicture: endpoint({
     method: 'GET',

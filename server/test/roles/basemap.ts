@@ -20,6 +20,14 @@ export const table: RoleTable = {
     expect: anyMember,
     request: () => ({ body: { lat: 44.135, lng: 9.684 } }),
   },
+  'POST /places/named': {
+    expect: anyMember,
+    request: () => ({ body: { q: 'harbour', near: { lat: 44.135, lng: 9.684 } } }),
+  },
+  'GET /photos/:id/name-suggestions': {
+    expect: viewers,
+    request: async (world) => ({ id: (await world.photo()).id }),
+  },
   'GET /trails/:id/route-picture': { expect: viewers, request: withRoute },
   'GET /trails/:id/route.gpx': { expect: ownerOnly, request: withRoute },
 };

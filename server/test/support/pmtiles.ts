@@ -13,8 +13,10 @@ function varint(value: number): number[] {
   return value < 128 ? [value] : [(value % 128) + 128, ...varint(Math.floor(value / 128))];
 }
 
-/** The tile around `at` is all water, in the layer that Protomaps base maps call `water`. */
-export function writeStreetMap(path: string, at: LatLng) {
+type Landmark = LatLng & { name: string; kind: string };
+
+/** The tile around `at` is all water, with these landmarks, in the layers of Protomaps base maps. */
+export function writeStreetMap(path: string, at: LatLng, landmarks: Landmark[] = []) {
   const { x, y } = toMapPoint(at);
   const address = { z: ZOOM, x: Math.floor(x * 2 ** ZOOM), y: Math.floor(y * 2 ** ZOOM) };
   const square = [
@@ -24,7 +26,12 @@ export function writeStreetMap(path: string, at: LatLng) {
     [0, 4096],
     [0, 0],
   ];
-  const layers = { water: { features: [{ type: 3, geometry: [square], tags: { kind: 'lake' } }] } };
+  const within = (share: number) => Math.round(((share * 2 ** ZOOM) % 1) * 4096);
+  const points = landmarks.map(({ name, kind, ...position }) => {
+    const point = toMapPoint(position);
+    return { type: 1, geometry: [[within(point.x), within(point.y)]], tags: { name, kind } };
+  });
+  const layers = { water: { features: [{ type: 3, geometry: [square], tags: { kind: 'lake' } }] }, pois: { features: points } };
   const tile = Buffer.from(encoder.fromGeojsonVt(layers, { version: 2, extent: 4096 }));
   const data = gzipSync(tile);
   // One entry: its id, run length, length, and offset plus one.

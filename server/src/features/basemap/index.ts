@@ -10,6 +10,8 @@ import type { TileAddress } from '../../foundation/places';
 import { openStreets } from './streets';
 import { worldTile } from './worldTiles';
 
+export { openLandmarks, type Landmark } from './landmarks';
+
 type TileCall = Call<typeof mapsApi.worldTile | typeof mapsApi.streetTile, void>;
 
 const KEPT_SECONDS = (7 * DAY) / SECOND;

@@ -61,7 +61,11 @@ export function setPlace(
   };
 }
 
+/** Without a position nothing is hidden, and a stop's name says where it was. */
+const NAMELESS: Patch = { stopName: null, earlierNames: null };
+
 export const removePlace = (ctx: Context, photo: Photo): Patch => ({
+  ...NAMELESS,
   ...placeColumns(ctx, null),
   placeBlanked: 0,
   placePrivacy: privacyOnceMoved(photo),
@@ -79,6 +83,7 @@ export function undoPlace(ctx: Context, photo: Photo, userId: string): Patch {
   if (!earlier) return {};
   const at: LatLng | null = isLocated(earlier) ? earlier : null;
   return {
+    ...(!at && photo.placeHidden ? NAMELESS : {}),
     ...placeColumns(ctx, at, earlier.placeName),
     placeBlanked: earlier.placeBlanked ?? 0,
     // Revealing the newer place did not reveal this one.

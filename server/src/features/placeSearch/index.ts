@@ -1,10 +1,14 @@
-// Finds places by name or position. None of it depends on who asks.
+// Finds places by name or position.
 
 import { mapsApi } from '@travel-memory/core';
 import { allow } from '../../foundation/access';
 import type { Feature } from '../../foundation/http';
+import { spotRoutes } from './spots';
 
-export const placeSearch: Feature = (route, { places }) => {
+export const placeSearch: Feature = (route, ctx) => {
+  const { places } = ctx;
+  spotRoutes(route, ctx);
+
   route(mapsApi.searchPlaces, allow.member, ({ query }) => ({
     items: places.search(query.q),
     nextCursor: null,
