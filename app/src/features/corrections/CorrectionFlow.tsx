@@ -13,6 +13,7 @@ import { CorrectionMenu } from './CorrectionMenu';
 import type { Step, StepProps } from './selection';
 import { CaptionStep } from './steps/CaptionStep';
 import { MatchClockStep } from './steps/MatchClockStep';
+import { NameStep } from './steps/NameStep';
 import { PlaceStep } from './steps/PlaceStep';
 import { ShiftStep } from './steps/ShiftStep';
 import { SuggestionsStep } from './steps/SuggestionsStep';
@@ -23,6 +24,7 @@ type Props = { trailId: string; photoIds: readonly string[]; step?: Step; onClos
 
 const steps: Record<Step, ComponentType<StepProps>> = {
   caption: CaptionStep,
+  nameStop: NameStep,
   setTime: TimeStep,
   shift: ShiftStep,
   zone: ZoneStep,

@@ -9,24 +9,31 @@ import { useHomeQuestions } from '../../data/homes';
 import { useOutline } from '../../data/outline';
 import { usePhotoHints } from '../../data/photos';
 import { useAccount } from '../../services/api';
+import { joined } from '../../services/format';
 import { HomeQuestionCard } from '../homes';
 import { cameraSubject, dismissalsOf } from './dismissals';
 import { HintBanner, type Hint } from './HintBanner';
+import { HintLine } from './HintLine';
 import { useCorrect } from './useCorrect';
 import { useCorrections } from './useCorrections';
 
-type Props = { scope: Scope };
+type Props = {
+  scope: Scope;
+  /** One line sums them up until it is pressed. */
+  folded?: boolean;
+};
 
 /** `subjects` are what a dismissal covers: these photos or this camera, and no later ones. */
-type Dismissible = Hint & { subjects: string[] };
+type Dismissible = Hint & { subjects: string[]; summary: string };
 
-function Hints({ trailId, scope }: Props & { trailId: string }) {
+function Hints({ trailId, scope, folded }: Props & { trailId: string }) {
   const { t } = useTranslation();
   const { data } = usePhotoHints(trailId, scope);
   const [question] = useHomeQuestions(trailId).data ?? [];
   const { open, element } = useCorrections(trailId);
   const { correct } = useCorrect(trailId);
   const [dismissed, setDismissed] = useState<string[]>();
+  const [unfolded, setUnfolded] = useState(false);
   useDraft(dismissalsOf(trailId), dismissed, setDismissed);
   if (!data) return null;
 
@@ -35,6 +42,7 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
   const hints: Dismissible[] = [
     {
       subjects: blankedIds.map((id) => `place ${id}`),
+      summary: t('corrections.hints.unplaced', { count: blankedIds.length }),
       icon: 'map-marker-off-outline',
       text: t('corrections.hints.blanked', { count: blankedIds.length }),
       remedy: t('corrections.menu.setPlace'),
@@ -42,6 +50,7 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
     },
     {
       subjects: undatedIds.map((id) => `time ${id}`),
+      summary: t('corrections.hints.dateless', { count: undatedIds.length }),
       icon: 'calendar-question',
       text: t('corrections.hints.undated', { count: undatedIds.length }),
       remedy: t(`corrections.menu.${dating}`),
@@ -49,6 +58,7 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
     },
     ...unzonedCameras.map(({ camera, photoId }) => ({
       subjects: [cameraSubject(camera)],
+      summary: t('corrections.hints.clock'),
       icon: 'camera-timer',
       text: t('corrections.hints.unzoned', { camera }),
       remedy: t('corrections.menu.matchClock'),
@@ -56,8 +66,14 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
     })),
   ];
   const seen = new Set(dismissed);
+  const pending = hints.filter(({ subjects }) => subjects.some((subject) => !seen.has(subject)));
+  if (folded && !unfolded) {
+    const summaries = new Set(pending.map(({ summary }) => summary));
+    const matters = joined([question && t('homes.question.title'), ...summaries]);
+    return matters ? <HintLine matters={matters} onPress={() => setUnfolded(true)} /> : null;
+  }
   // One at a time, so that the photos stay in view.
-  const hint = hints.find(({ subjects }) => subjects.some((subject) => !seen.has(subject)));
+  const [hint] = pending;
   return (
     <>
       {question && <HomeQuestionCard question={question} />}
@@ -73,11 +89,11 @@ function Hints({ trailId, scope }: Props & { trailId: string }) {
   );
 }
 
-export function CorrectionHints({ scope }: Props) {
+export function CorrectionHints({ scope, folded }: Props) {
   const userId = useAccount().id;
   const outline = useOutline(scope).data;
   const contributes = outline?.people.some((person) => person.id === userId);
-  return outline && contributes ? <Hints trailId={outline.trail.id} scope={scope} /> : null;
+  return outline && contributes ? <Hints trailId={outline.trail.id} scope={scope} folded={folded} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@
 import type { JourneyPhoto } from '@travel-memory/core';
 
 export type Step =
-  'caption' | 'setTime' | 'shift' | 'zone' | 'matchClock' | 'setPlace' | 'suggestPlaces';
+  'caption' | 'nameStop' | 'setTime' | 'shift' | 'zone' | 'matchClock' | 'setPlace' | 'suggestPlaces';
 
 export type StepProps = {
   trailId: string;

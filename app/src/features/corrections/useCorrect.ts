@@ -25,6 +25,9 @@ const outcomes = {
   dateFromAlbum: dating,
   setPlace: placeChange,
   setEachPlace: placeChange,
+  nameStop: { message: 'named', undo: 'undoName' },
+  clearName: { message: 'unnamed', undo: 'undoName' },
+  undoName: { message: 'undone' },
   removePlace: { message: 'placeRemoved' },
   // Undoing it would show a place without asking.
   hidePlace: { message: 'placeHidden' },
@@ -34,7 +37,7 @@ const outcomes = {
   undoConfirm: { message: 'undone' },
   undoTime: { message: 'undone' },
   undoPlace: { message: 'undone' },
-} as const satisfies Record<Action | 'matchClock', object>;
+} as const satisfies Record<Action | 'matchClock' | 'clearName', object>;
 
 function questionFor(action: Action, count: number): Question | undefined {
   if (action !== 'revealPlace' && action !== 'removePlace') return undefined;

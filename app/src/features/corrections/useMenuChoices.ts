@@ -72,6 +72,7 @@ export function useMenuChoices(
       },
     ]),
     place: offered([
+      !photos.some((photo) => photo.placeHidden) && opens('nameStop', 'label-outline'),
       opens('setPlace', 'map-marker-plus-outline'),
       placed.length < count && opens('suggestPlaces', 'map-marker-question-outline'),
       hidden.length < own.length && {

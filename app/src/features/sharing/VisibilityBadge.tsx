@@ -9,12 +9,14 @@ import { levelIcons } from './levels';
 
 type Props = {
   visibility: Visibility;
+  /** In place of the level's name. */
+  text?: string;
   /** Inside a button that changes it, which then does the talking. */
   changeable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function VisibilityBadge({ visibility, changeable, style }: Props) {
+export function VisibilityBadge({ visibility, text, changeable, style }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const level = t(`sharing.levels.${visibility}`);
@@ -28,7 +30,7 @@ export function VisibilityBadge({ visibility, changeable, style }: Props) {
       style={[styles.badge, { backgroundColor: colors.tertiaryContainer }, style]}>
       <Icon source={levelIcons[visibility]} size={14} color={colors.onTertiaryContainer} />
       <Text variant="labelMedium" style={{ color: colors.onTertiaryContainer }}>
-        {level}
+        {text ?? level}
       </Text>
       {changeable && <Icon source="chevron-down" size={14} color={colors.onTertiaryContainer} />}
     </View>

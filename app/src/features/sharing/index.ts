@@ -1,6 +1,6 @@
 // Who sees a trail, and who adds to it.
 
-export { AudienceNotice } from './AudienceNotice';
+export { AudienceBadge } from './AudienceBadge';
 export { FooterButton } from './FooterButton';
 export { InviteActions } from './InviteActions';
 export { LeaveSheet } from './LeaveSheet';

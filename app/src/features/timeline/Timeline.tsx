@@ -3,11 +3,14 @@
 import { FlashList } from '@shopify/flash-list';
 import {
   hasPhotos,
+  mayAddPhotos,
   startOf,
   storyOf,
   type JourneyPhoto,
+  type Moment,
   type Outline,
   type Scope,
+  type StoryFilter,
 } from '@travel-memory/core';
 import {
   useEffect,
@@ -22,15 +25,16 @@ import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useGo } from '../../navigation/routes';
+import { useAccount } from '../../services/api';
 import { Chapter, DayHeading } from './cards/Headings';
-import { Passage } from './cards/Passage';
+import { Gap, Passage } from './cards/Passage';
 import { StopCard, StopEnd, StopLine } from './cards/StopCard';
 import { DayBar } from './DayBar';
-import { CARD_MARGIN, CARD_PADDING, RowContext, type RowTools } from './rowContext';
+import { CARD_MARGIN, RowContext, type RowTools } from './rowContext';
 import { MOSAIC_TILES, rowsOf, type Row, type TimelineInsert } from './rows';
 import { Scrubber } from './Scrubber';
 import { usePosition } from './usePosition';
-import { useStopMenu } from './useStopMenu';
+import { useStopMenu, type OnCorrect } from './useStopMenu';
 
 export type TimelineControls = {
   /** Goes to the photo itself, opening its stop if need be. An insert's id works too. */
@@ -48,10 +52,14 @@ type Props = {
   photos?: JourneyPhoto[];
   /** Keep the array the same between renders. */
   inserts?: TimelineInsert[];
+  filter?: StoryFilter;
   header: ReactElement;
   /** Shown while there are no rows. */
   fallback: ReactElement;
-  onCorrect: (photoIds: string[]) => void;
+  onClearFilter: () => void;
+  onCorrect: OnCorrect;
+  /** Offered on each stop and day to those who may add to its album. */
+  onWrite?: (at: Moment) => void;
   onShowOnMap: (photoId: string) => void;
   onSwitchToMap?: () => void;
   /** A located photo of the stop that is being read; none at the header. */
@@ -66,6 +74,8 @@ function renderRow({ item: row }: { item: Row }) {
   switch (row.kind) {
     case 'day':
       return <DayHeading day={row.day} />;
+    case 'gap':
+      return <Gap days={row.days} />;
     case 'passage':
       return <Passage row={row} />;
     case 'chapter':
@@ -73,7 +83,7 @@ function renderRow({ item: row }: { item: Row }) {
     case 'insert':
       return row.entry.card;
     case 'stop':
-      return <StopCard stop={row.entry} open={row.open} />;
+      return <StopCard row={row} />;
     case 'photos':
       return <StopLine photos={row.photos} />;
     case 'stopEnd':
@@ -84,18 +94,18 @@ function renderRow({ item: row }: { item: Row }) {
 const keyOf = (row: Row) => row.key;
 /** A card is recycled for one with as many tiles. */
 const typeOf = (row: Row) =>
-  row.kind === 'stop' && !row.open ? Math.min(MOSAIC_TILES, row.entry.photos.length) : row.kind;
+  row.kind === 'stop' && !row.open ? `${row.entry.kind} ${Math.min(MOSAIC_TILES, row.entry.shown.length)}` : row.kind;
 
 export function Timeline({ ref, scope, width, outline, photos, ...props }: Props) {
-  const { inserts, header, fallback, ...on } = props;
+  const { inserts, filter, header, fallback, ...on } = props;
   const go = useGo();
   // A browser's scroll bar takes some of the width.
   const [gutter, setGutter] = useState(0);
   const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
-  const photosWidth = width - gutter - 2 * (CARD_MARGIN + CARD_PADDING);
+  const photosWidth = width - gutter - 2 * CARD_MARGIN;
   const columns = Math.max(3, Math.floor(photosWidth / LEAST_TILE_WIDTH));
 
-  const story = useMemo(() => storyOf(photos ?? [], inserts), [photos, inserts]);
+  const story = useMemo(() => storyOf(photos ?? [], inserts, filter), [photos, inserts, filter]);
   const rows = useMemo(
     () => (outline ? rowsOf(story, { scope, outline, opened, columns }) : []),
     [story, scope, outline, opened, columns],
@@ -123,28 +133,38 @@ export function Timeline({ ref, scope, width, outline, photos, ...props }: Props
       const stop = story
         .flatMap((day) => day.entries)
         .filter(hasPhotos)
-        .find((entry) => entry.photos.some(({ id }) => id === photoId));
-      if (!stop) return toPhoto(photoId);
+        .find((entry) => entry.shown.some(({ id }) => id === photoId));
+      if (!stop && !filter) return toPhoto(photoId);
       destination.current = photoId;
-      setOpen(stop, stop.first.id !== photoId || opened.has(photoId));
+      if (stop) setOpen(stop, stop.first.id !== photoId || opened.has(photoId));
+      else on.onClearFilter();
     },
   }));
 
-  const menuOf = useStopMenu(outline, on.onCorrect);
+  const menuOf = useStopMenu(story, outline, on.onCorrect);
   const onShowOnMap = useLatestCallback(on.onShowOnMap);
+  const userId = useAccount().id;
+  const writes = !!on.onWrite;
+  const onWrite = useLatestCallback((at: Moment) => on.onWrite?.(at));
   const rowTools = useMemo((): RowTools => {
     const guests = outline?.people.filter(({ id }) => id !== outline.trail.ownerId);
+    const writable = new Set(
+      outline?.albums
+        .filter((album) => writes && mayAddPhotos(userId, outline.trail, [album]))
+        .map(({ id }) => id),
+    );
     return {
       photosWidth,
       columns,
       setOpen,
       menuOf,
+      writerAt: (at) => (writable.has(at.albumId) ? () => onWrite(at) : undefined),
       creditOf: (photo) => guests?.find(({ id }) => id === photo.uploaderId),
       openPhoto: (photo) => go.navigate('Viewer', { ...scope, photoId: photo.id }),
       showOnMap: (stop) =>
         onShowOnMap((stop.photos.find(({ lat }) => lat !== null) ?? stop.first).id),
     };
-  }, [outline, photosWidth, columns, setOpen, menuOf, go, scope, onShowOnMap]);
+  }, [outline, photosWidth, columns, setOpen, menuOf, go, scope, onShowOnMap, userId, writes, onWrite]);
 
   return (
     <RowContext value={rowTools}>

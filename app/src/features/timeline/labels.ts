@@ -6,6 +6,7 @@ import {
   isTimeGuessed,
   MINUTE,
   type JourneyPhoto,
+  type Leg,
   type StoryDay,
   type StoryStop,
 } from '@travel-memory/core';
@@ -22,7 +23,7 @@ import {
 import { t } from '../../i18n';
 import type { Units } from '../../services/units';
 import { placeLabel, placeLabels } from '../../services/placeLabel';
-import { hasMoved, type RowOf } from './rows';
+import type { RowOf } from './rows';
 
 const PARTS_OF_DAY = [
   [22, 'night'],
@@ -31,8 +32,6 @@ const PARTS_OF_DAY = [
   [12, 'midday'],
   [5, 'morning'],
 ] as const;
-
-const SEASONAL_GAP_DAYS = 14;
 
 export function dayLabel({ number, first: { takenAt, utcOffsetMinutes } }: StoryDay): string {
   return number === null
@@ -47,54 +46,76 @@ export function timeLabel(photo: JourneyPhoto): string {
   return isTimeGuessed(photo) ? t('timeline.guessedTime', { time }) : time;
 }
 
-/** Without a place, a stop goes by its time of day. */
-export function stopTitle({ place, district, first }: StoryStop): string {
-  if (place) return district ?? placeLabel(place);
-  const { hour } = localTime(first.takenAt, first.utcOffsetMinutes);
+function partOfDay({ takenAt, utcOffsetMinutes }: JourneyPhoto) {
+  const { hour } = localTime(takenAt, utcOffsetMinutes);
   return t(`timeline.partOfDay.${PARTS_OF_DAY.find(([from]) => hour >= from)?.[1] ?? 'night'}`);
 }
 
-export function stopDetail({ place, district, placeHidden, first, photos }: StoryStop) {
-  const { timeSource } = first;
-  const guess =
-    (timeSource === 'file' || timeSource === 'upload') && t(`timeline.guessed.${timeSource}`);
-  const around = [district ? place?.name : place?.region, place?.country];
-  const where = joined(
-    [...new Set(around)].filter((name) => name !== (district ?? place?.name)),
-    ', ',
-  );
+/** What a stop is called wherever it stands alone, as in a button's name. */
+export function stopLabel({ name, kind, place, district, first }: StoryStop): string {
+  if (name) return name;
+  if (kind === 'ride') return t('timeline.ride');
+  return district ?? (place ? placeLabel(place) : partOfDay(first));
+}
+
+export function legLabel({ metres, milliseconds, rough }: Leg, units: Units) {
+  const distance = formatDistance(metres, units);
   return joined([
-    t('common.photos', { count: photos.length }),
-    placeHidden && t('timeline.placeHidden'),
-    guess || (!placeHidden && where),
+    rough ? t('timeline.roughDistance', { distance }) : distance,
+    milliseconds !== null && milliseconds >= MINUTE && formatDuration(milliseconds),
   ]);
 }
 
-/** Like "18 days", "5 months" or "2 years, 3 months". */
-const daysInWords = (days: number) =>
-  humanizeDuration(days * DAY, { units: days < 60 ? ['d'] : ['y', 'mo'], round: true });
+/** The parts of a stop's place that the reader has not just been told, the smallest first. */
+function newPlaces({ entry: { name, arrivesIn, place, district }, headings }: RowOf<'stop'>) {
+  if (!place) return [];
+  const inTown = !!name || arrivesIn === 'country' || arrivesIn === 'town';
+  const near = [!name && arrivesIn && district, inTown && placeLabel(place)];
+  const far = arrivesIn === 'country' ? [!district && place.region, place.country] : [];
+  const isNew = (part: unknown): part is string =>
+    typeof part === 'string' && (!!name || !headings.includes(part)) && part !== name;
+  return [near.filter(isNew), far.filter((part) => !near.includes(part) && part !== place.name).filter(isNew)];
+}
 
-export function passageLabels({ from, to, daysSkipped }: RowOf<'passage'>, units: Units) {
-  const { leg, clockChangeMinutes: change, first } = to;
-  const exact = leg?.metres && hasMoved(to) && formatDistance(leg.metres, units);
-  // A hidden place stands at the centre of its town.
-  const rough = from.placeHidden || to.placeHidden;
-  const distance = exact && rough ? t('timeline.roughDistance', { distance: exact }) : exact || '';
-  const isGap = leg !== null && daysSkipped > 0;
-  // Weeks later, an hour's difference is summer time, and not worth a line.
-  const isSeasonal = daysSkipped > SEASONAL_GAP_DAYS && Math.abs(change) <= 60 && isGap;
-  const duration = leg && leg.milliseconds >= MINUTE && formatDuration(leg.milliseconds);
-  return {
-    isGap,
-    leg: isGap
-      ? joined([t('timeline.later', { duration: daysInWords(daysSkipped + 1) }), distance])
-      : joined([distance, duration]),
-    clocks:
-      change !== 0 &&
-      !isSeasonal &&
-      t(change > 0 ? 'timeline.clocksForward' : 'timeline.clocksBack', {
-        duration: formatDuration(Math.abs(change) * MINUTE),
-        zone: localTime(first.takenAt, first.utcOffsetMinutes).zoneName,
-      }),
+/** A stop that is nowhere new goes by its time of day, and is `plain`. */
+export function stopWords(row: RowOf<'stop'>, units: Units) {
+  const { name, kind, covered, placeHidden, first, shown } = row.entry;
+  const [near = [], far = []] = newPlaces(row);
+  const place = name ? undefined : near.shift();
+  const titles = {
+    stop: place,
+    walk: place ? t('timeline.walkIn', { place }) : t('timeline.walk'),
+    ride: t('timeline.ride'),
   };
+  const title = name ?? titles[kind];
+  const { timeSource } = first;
+  return {
+    title: title ?? partOfDay(first),
+    plain: !title || (kind === 'ride' && !name),
+    detail: joined([
+      covered && legLabel(covered, units),
+      placeHidden ? t('timeline.placeHidden') : joined([...near, ...far], ', '),
+      (timeSource === 'file' || timeSource === 'upload') && t(`timeline.guessed.${timeSource}`),
+      row.open && t('common.photos', { count: shown.length }),
+    ]),
+  };
+}
+
+/** Like "18 days later", "5 months later" or "2 years, 3 months later". */
+export const gapLabel = (days: number) =>
+  t('timeline.later', {
+    duration: humanizeDuration(days * DAY, { units: days < 60 ? ['d'] : ['y', 'mo'], round: true }),
+  });
+
+/** No other change of zone moves the clocks this far. */
+const DATE_LINE_MINUTES = 16 * 60;
+
+export function clocksLabel({ entry: { first }, clockChange: change }: RowOf<'passage'>) {
+  return joined([
+    Math.abs(change) >= DATE_LINE_MINUTES && t('timeline.dateLine'),
+    t(change > 0 ? 'timeline.clocksForward' : 'timeline.clocksBack', {
+      duration: formatDuration(Math.abs(change) * MINUTE),
+      zone: localTime(first.takenAt, first.utcOffsetMinutes).zoneName,
+    }),
+  ]);
 }

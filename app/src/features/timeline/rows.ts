@@ -5,7 +5,6 @@ import {
   hasPhotos,
   runsOf,
   startOf,
-  STOP_RADIUS_METRES,
   type Album,
   type Entry,
   type Insert,
@@ -23,10 +22,12 @@ export type TimelineInsert = Insert & { card: ReactElement };
 
 export type Row = { key: string; dayIndex: number; entry: Entry } & (
   | { kind: 'day'; day: StoryDay }
-  | { kind: 'passage'; from: StoryStop; to: StoryStop; daysSkipped: number }
+  | { kind: 'gap'; days: number }
+  | { kind: 'passage'; entry: StoryStop; clockChange: number }
   | { kind: 'chapter'; subTrail?: SubTrail; album?: Album }
   | { kind: 'insert'; entry: TimelineInsert }
-  | { kind: 'stop'; entry: StoryStop; open: boolean }
+  /** `headings` are the titles that have just been read. */
+  | { kind: 'stop'; entry: StoryStop; open: boolean; headings: string[] }
   | { kind: 'photos'; photos: JourneyPhoto[] }
   | { kind: 'stopEnd'; entry: StoryStop }
 );
@@ -43,7 +44,7 @@ type Options = {
   columns: number;
 };
 
-export const hasMoved = ({ leg }: StoryStop) => (leg?.metres ?? 0) > STOP_RADIUS_METRES / 2;
+const SEASONAL_GAP_DAYS = 14;
 
 /** The album of each album id, with its sub-trail. */
 export function layersByAlbum({ albums, subTrails }: Outline) {
@@ -57,64 +58,47 @@ export function layersByAlbum({ albums, subTrails }: Outline) {
 const adds = (layer: Album | SubTrail, above: { title: string }) =>
   layer.title !== above.title || layer.description !== '';
 
-export function rowsOf(
-  story: StoryDay<TimelineInsert>[],
-  { scope, outline, opened, columns }: Options,
-): Row[] {
+export function rowsOf(story: StoryDay<TimelineInsert>[], options: Options): Row[] {
+  const { scope, outline, opened, columns } = options;
   const layers = layersByAlbum(outline);
-  const begun = new Set([scope.id]);
+  // A trail's only sub-trail is named just above the timeline.
+  const [only, ...others] = outline.subTrails;
+  const begun = new Set([scope.id, others.length === 0 && !only?.description && only?.id]);
   const rows: Row[] = [];
-  let previous: StoryStop | undefined;
 
   story.forEach((day, dayIndex) => {
-    for (const entry of day.entries) {
+    day.entries.forEach((entry, index) => {
       const { id, albumId } = startOf(entry);
-      const opensDay = entry === day.entries[0];
-      const heading: Row = { kind: 'day', key: `day ${id}`, dayIndex, entry, day };
-      if (!hasPhotos(entry)) {
-        if (opensDay) rows.push(heading);
-        rows.push({ kind: 'insert', key: id, dayIndex, entry });
-        continue;
-      }
-      const stop = entry;
-      const daysSkipped = opensDay ? day.daysSkipped : 0;
+      const at = { dayIndex, entry };
+      const daysSkipped = index === 0 ? day.daysSkipped : 0;
+      if (daysSkipped > 0) rows.push({ kind: 'gap', key: `gap ${id}`, ...at, days: daysSkipped + 1 });
+      if (index === 0) rows.push({ kind: 'day', key: `day ${id}`, ...at, day });
+      if (!hasPhotos(entry)) return rows.push({ kind: 'insert', key: id, dayIndex, entry });
 
-      // A night in the same place needs no more than the next day's heading.
-      const told = stop.leg && (!opensDay || daysSkipped > 0 || hasMoved(stop));
-      if (told || stop.clockChangeMinutes !== 0) {
-        rows.push({
-          kind: 'passage',
-          key: `to ${id}`,
-          dayIndex: opensDay ? dayIndex - 1 : dayIndex,
-          entry: previous ?? stop,
-          from: previous ?? stop,
-          to: stop,
-          daysSkipped,
-        });
-      }
-      if (opensDay) rows.push(heading);
+      // Weeks later, an hour's difference is summer time, and not worth a line.
+      const seasonal = day.daysSkipped > SEASONAL_GAP_DAYS && Math.abs(entry.clockChangeMinutes) <= 60;
+      const clockChange = seasonal ? 0 : entry.clockChangeMinutes;
+      if (entry.leg || clockChange !== 0)
+        rows.push({ kind: 'passage', key: `to ${id}`, dayIndex, entry, clockChange });
 
-      const { album, subTrail } = (stop.opensAlbum && layers.get(albumId)) || {};
+      const { album, subTrail } = (entry.opensAlbum && layers.get(albumId)) || {};
       if (album && subTrail) {
         const named = {
           subTrail: !begun.has(subTrail.id) && adds(subTrail, outline.trail) ? subTrail : undefined,
           album: adds(album, subTrail) ? album : undefined,
         };
         begun.add(subTrail.id);
-        if (named.subTrail || named.album)
-          rows.push({ kind: 'chapter', key: album.id, dayIndex, entry, ...named });
+        if (named.subTrail || named.album) rows.push({ kind: 'chapter', key: album.id, ...at, ...named });
       }
 
-      const open = opened.has(id) && stop.photos.length > MOSAIC_TILES;
-      rows.push({ kind: 'stop', key: id, dayIndex, entry, open });
-      if (open) {
-        for (const { first, photos } of linesOf(stop.photos, columns)) {
-          rows.push({ kind: 'photos', key: `from ${first.id}`, dayIndex, entry, photos });
-        }
-        rows.push({ kind: 'stopEnd', key: `end ${id}`, dayIndex, entry });
-      }
-      previous = stop;
-    }
+      const open = opened.has(id) && entry.shown.length > MOSAIC_TILES;
+      const headings = album && subTrail ? [outline.trail.title, subTrail.title, album.title] : [];
+      rows.push({ kind: 'stop', key: id, dayIndex, entry, open, headings });
+      if (!open) return;
+      for (const { first, photos } of linesOf(entry.shown, columns))
+        rows.push({ kind: 'photos', key: `from ${first.id}`, ...at, photos });
+      rows.push({ kind: 'stopEnd', key: `end ${id}`, dayIndex, entry });
+    });
   });
   return rows;
 }
@@ -128,7 +112,7 @@ const linesOf = (photos: JourneyPhoto[], columns: number) =>
 
 function photosIn(row: Row): JourneyPhoto[] {
   if (row.kind === 'photos') return row.photos;
-  return row.kind === 'stop' && !row.open ? row.entry.photos : [];
+  return row.kind === 'stop' && !row.open ? row.entry.shown : [];
 }
 
 /** Takes the id of a photo or of an insert. */

@@ -1,28 +1,37 @@
 // What the owner and the uploader can change about a stop.
 
-import { isLocated, mayEditPhoto, metresBetween } from '@travel-memory/core';
-import type { JourneyPhoto, LatLng, Outline, StoryStop } from '@travel-memory/core';
+import { hasPhotos, isLocated, mayEditPhoto, metresBetween } from '@travel-memory/core';
+import type { JourneyPhoto, LatLng, Outline, StoryDay, StoryStop } from '@travel-memory/core';
 import { least } from 'd3-array';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { MenuItem } from '../../components/controls/PopupMenu';
 import { t } from '../../i18n';
 import { useAccount } from '../../services/api';
-import { idsOf, useCorrect } from '../corrections';
+import { idsOf, useCorrect, type Step } from '../corrections';
 import { useMarkHome } from '../homes';
 
 /** A stop is wider than a house, and one stray fix should not decide where that is. */
 const midmost = (photos: JourneyPhoto[], centre: LatLng | null) =>
   least(photos, (photo) => (centre && isLocated(photo) ? metresBetween(photo, centre) : 0))!;
 
-export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: string[]) => void) {
+export type OnCorrect = (photoIds: string[], step?: Step) => void;
+
+export function useStopMenu(story: StoryDay[], outline: Outline | undefined, onCorrect: OnCorrect) {
   const userId = useAccount().id;
   const { correct } = useCorrect(outline?.trail.id ?? '');
   const { markByPhoto } = useMarkHome();
 
+  /** The stop that can be joined to the one that starts with each photo. */
+  const followers = useMemo(() => {
+    const stops = story.flatMap((day) => day.entries).filter(hasPhotos);
+    return new Map(stops.map((stop) => [stop.joins?.first, stop]));
+  }, [story]);
+
   return useCallback(
-    ({ photos, centre, placeHidden }: StoryStop): MenuItem[] => {
+    ({ photos, first, name, joins, centre, placeHidden }: StoryStop): MenuItem[] => {
       if (!outline) return [];
-      const editable = photos.filter((photo) => mayEditPhoto(userId, outline.trail, photo));
+      const mayEdit = (photo: JourneyPhoto) => mayEditPhoto(userId, outline.trail, photo);
+      const editable = photos.filter(mayEdit);
       if (editable.length === 0) return [];
       // Only its uploader knows whether a photo's place is anyone's business.
       const placed = editable.filter(
@@ -41,7 +50,26 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
           onPress: () => markByPhoto(midmost(placed, centre).id),
         },
       ];
+      // Stops are joined by giving them one name.
+      const joining = (way: 'Earlier' | 'Later', others?: JourneyPhoto[]) =>
+        others?.every(mayEdit) && editable.length === photos.length
+          ? {
+              label: t(`timeline.join${way}`),
+              icon: way === 'Earlier' ? 'arrow-collapse-up' : 'arrow-collapse-down',
+              onPress: () => onCorrect(idsOf([...photos, ...others]), 'nameStop'),
+            }
+          : [];
+      const naming = [
+        {
+          label: t(name ? 'timeline.rename' : 'timeline.name'),
+          icon: 'label-outline',
+          onPress: () => onCorrect(idsOf(editable), 'nameStop'),
+        },
+        joining('Earlier', joins?.photos),
+        joining('Later', followers.get(first)?.photos),
+      ].flat();
       return [
+        ...(placeHidden ? [] : naming),
         ...(placed.length > 0 ? privacy : []),
         {
           label: t('timeline.correct'),
@@ -50,6 +78,6 @@ export function useStopMenu(outline: Outline | undefined, onCorrect: (photoIds: 
         },
       ];
     },
-    [outline, userId, correct, markByPhoto, onCorrect],
+    [outline, followers, userId, correct, markByPhoto, onCorrect],
   );
 }

@@ -21,6 +21,7 @@ import { useColors } from '../../theme';
 import { CorrectionHints, useCorrections } from '../corrections';
 import { JourneyMap } from '../map';
 import { Timeline } from '../timeline';
+import { FilterChip, FilterMenu, useFilter } from './Filter';
 import { Header } from './header/Header';
 import { NoPhotos } from './NoPhotos';
 import { invisible } from './invisible';
@@ -68,7 +69,9 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const timelinePane = useFocusReturn<View>(!onMap);
   const mapPane = useFocusReturn<View>(onMap);
 
-  const toggle = (
+  const filtering = useFilter(outline, photos);
+
+  const viewBar = (withFilter?: boolean) => (
     <ViewBar
       scope={scope}
       view={view}
@@ -79,15 +82,17 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
         !!photos?.length &&
         mayAddPhotos(userId, outline.trail, albumsIn(outline, scope))
       }
-      style={styles.column}
-    />
+      style={styles.column}>
+      {withFilter && <FilterMenu {...filtering} />}
+    </ViewBar>
   );
   const header = (
     <>
       <Header {...shown} />
-      {toggle}
+      {viewBar(true)}
       {outline && photos?.length !== 0 && <PartStrip scope={scope} outline={outline} />}
-      <CorrectionHints scope={scope} />
+      <CorrectionHints scope={scope} folded />
+      <FilterChip {...filtering} />
     </>
   );
   const fallback = (
@@ -110,6 +115,8 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
           width={split ? TIMELINE_WIDTH : Math.min(width, COLUMN_WIDTH)}
           outline={outline}
           photos={photos}
+          filter={filtering.chosen?.filter}
+          onClearFilter={() => filtering.choose(undefined)}
           header={header}
           fallback={fallback}
           onCorrect={corrections.open}
@@ -128,7 +135,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
             { borderColor: colors.outlineVariant },
             !mapInView && invisible,
           ]}>
-          {(onMap || !split) && toggle}
+          {(onMap || !split) && viewBar()}
           {ready ? (
             <FocusedMap
               focus={link.focus}

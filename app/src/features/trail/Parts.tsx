@@ -98,12 +98,12 @@ export function PartTree({ scope, outline }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 5, borderRadius: 14 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 4, borderRadius: 14 },
   inStrip: { maxWidth: 260 },
   nested: { marginLeft: 28 },
-  cover: { width: 40, height: 40, borderRadius: 9 },
+  cover: { width: 36, height: 36, borderRadius: 10 },
   texts: { flexGrow: 1, flexShrink: 1, marginLeft: 10, marginRight: 2 },
-  details: { letterSpacing: 0.1 },
+  details: { letterSpacing: 0.1, marginTop: -2 },
   strip: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 2 },
   tree: { gap: 6, paddingHorizontal: 16, paddingTop: 4 },
 });

@@ -1,6 +1,7 @@
 // The choice between timeline and map, and beside it the way to add photos.
 
 import type { Scope } from '@travel-memory/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '../../components/controls/Button';
@@ -10,6 +11,8 @@ import { useAddPhotos } from '../filing';
 import type { JourneyView } from './useLink';
 
 type Props = {
+  /** Stands between the two. */
+  children?: ReactNode;
   scope: Scope;
   view: JourneyView;
   onView: (view: JourneyView) => void;
@@ -17,7 +20,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ViewBar({ scope, view, onView, adding, style }: Props) {
+export function ViewBar({ scope, view, onView, adding, style, children }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const addPhotos = useAddPhotos(scope);
@@ -32,6 +35,7 @@ export function ViewBar({ scope, view, onView, adding, style }: Props) {
         onChange={onView}
         style={styles.toggle}
       />
+      {children}
       {adding && (
         <IconButton
           icon="image-plus"
@@ -54,7 +58,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 16,
-    paddingVertical: 6,
+    paddingTop: 8,
+    paddingBottom: 4,
   },
   toggle: { flex: 1 },
 });

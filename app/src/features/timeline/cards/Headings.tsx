@@ -1,6 +1,6 @@
 // The headings between the cards: a day, and the sub-trail or album that begins there.
 
-import type { Layer, StoryDay } from '@travel-memory/core';
+import { localDayOf, MINUTE, type Layer, type Moment, type StoryDay } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { Description } from '../../layers';
@@ -8,23 +8,33 @@ import { Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { useGo } from '../../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../../theme';
-import { dayLabel, placesOn } from '../labels';
-import { CARD_MARGIN, DAY_BAR_HEIGHT } from '../rowContext';
+import { dayLabel } from '../labels';
+import { CARD_MARGIN, DAY_BAR_HEIGHT, useRowContext } from '../rowContext';
 import type { RowOf } from '../rows';
+
+/** A minute earlier, unless that is another day. */
+function justBefore(moment: Moment): Moment {
+  const earlier = { ...moment, takenAt: moment.takenAt - MINUTE };
+  return localDayOf(earlier) === localDayOf(moment) ? earlier : moment;
+}
 
 export function DayHeading({ day }: { day: StoryDay }) {
   const colors = useColors();
+  const label = dayLabel(day);
+  const write = useRowContext().writerAt(justBefore(day.first));
   return (
     <View style={styles.day}>
-      <Text role="heading" aria-level={2} variant="titleMedium" style={styles.plain}>
-        {dayLabel(day)}
+      <Text role="heading" aria-level={2} variant="titleMedium" style={styles.date}>
+        {label}
       </Text>
-      <Text
-        variant="bodySmall"
-        numberOfLines={1}
-        style={[styles.places, { color: colors.onSurfaceVariant }]}>
-        {placesOn(day)}
-      </Text>
+      {write && (
+        <Tap label={t('timeline.writeOnDay', { day: label })} onPress={write} style={styles.write}>
+          <Icon source="pencil-outline" size={16} color={colors.primary} />
+          <Text variant="labelLarge" style={{ color: colors.primary }}>
+            {t('timeline.write')}
+          </Text>
+        </Tap>
+      )}
     </View>
   );
 }
@@ -78,9 +88,9 @@ const styles = StyleSheet.create({
     gap: 12,
     marginHorizontal: CARD_MARGIN,
   },
-  plain: { letterSpacing: 0 },
-  places: { flex: 1, textAlign: 'right', letterSpacing: 0.1 },
-  chapter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginHorizontal: CARD_MARGIN },
+  date: { flex: 1, fontSize: 19, lineHeight: 25, letterSpacing: 0 },
+  write: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 4 },
+  chapter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4, marginHorizontal: CARD_MARGIN },
   bare: { maxWidth: '100%' },
   described: { width: '100%', paddingBottom: 4 },
   link: {
@@ -93,6 +103,6 @@ const styles = StyleSheet.create({
   },
   mark: { width: 4, height: 22, borderRadius: 2 },
   title: { flexShrink: 1, marginVertical: 4, letterSpacing: 0, marginRight: -4 },
-  major: { fontSize: 18, lineHeight: 23 },
+  major: { fontSize: 17, lineHeight: 22 },
   minor: { fontSize: 15, lineHeight: 20 },
 });

@@ -1,24 +1,13 @@
-// The top of a trail or a sub-trail: its cover, who made it and when, its figures and description.
+// The top of a trail or a sub-trail: its cover and its description.
 
-import {
-  figuresOf,
-  HOUR,
-  LONGEST_TRIP_DAYS,
-  type JourneyPhoto,
-  type Layer,
-  type Outline,
-  type Scope,
-  type Trail,
-} from '@travel-memory/core';
-import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { figuresOf, type JourneyPhoto, type Layer, type Outline, type Scope, type Trail } from '@travel-memory/core';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useUnits } from '../../../services/units';
 import { UnfiledNotice } from '../../filing';
 import { Breadcrumb, Description } from '../../layers';
-import { AudienceNotice } from '../../sharing';
-import { FigureBar } from './FigureBar';
+import { figuresLabel } from './figures';
 import { Hero } from './Hero';
-import { placeLabel } from '../../../services/placeLabel';
 
 type Props = {
   scope: Scope;
@@ -29,36 +18,32 @@ type Props = {
 };
 
 export function Header({ scope, trail, layer, outline, photos }: Props) {
-  const { t } = useTranslation();
+  const units = useUnits();
   const figures = useMemo(() => figuresOf(photos ?? []), [photos]);
-  const { startPlace, endPlace } = figures;
-  const [from, to] = [startPlace, endPlace].map((place) => (place ? placeLabel(place) : undefined));
-  const travelled = startPlace?.name !== endPlace?.name && figures.days <= LONGEST_TRIP_DAYS;
-  // Later on the badge is enough, and the photos get the room.
-  const [isNew] = useState(() => Date.now() - Date.parse(trail.createdAt) < HOUR);
-
   return (
-    <View style={styles.header}>
+    <>
       {scope.kind === 'subTrail' && outline && (
-        <Breadcrumb scope={scope} outline={outline} style={styles.breadcrumb} />
+        <Breadcrumb scope={scope} outline={outline} style={styles.inset} />
       )}
-      <View style={styles.card}>
-        <Hero
-          trail={trail}
-          layer={layer}
-          route={travelled ? t('trail.fromTo', { from, to }) : undefined}
-        />
-        <FigureBar figures={figures} photoCount={layer.photoCount} />
+      <Hero
+        trail={trail}
+        layer={layer}
+        outline={outline}
+        figures={figuresLabel(figures, layer.photoCount, units)}
+      />
+      {!!layer.description && (
+        <View style={[styles.inset, styles.description]}>
+          <Description text={layer.description} />
+        </View>
+      )}
+      <View style={styles.inset}>
+        <UnfiledNotice scope={scope} />
       </View>
-      {!!layer.description && <Description text={layer.description} />}
-      {scope.kind === 'trail' && isNew && <AudienceNotice trail={trail} />}
-      <UnfiledNotice scope={scope} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 8, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 2 },
-  breadcrumb: { marginVertical: -8 },
-  card: { borderRadius: 15, overflow: 'hidden' },
+  inset: { marginHorizontal: 16 },
+  description: { marginTop: 10 },
 });
