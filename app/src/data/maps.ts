@@ -29,3 +29,24 @@ export const usePlaceNear = (at: LatLng | undefined) =>
     queryFn: at ? ({ signal }) => call(mapsApi.placeNear, { body: at }, { signal }) : skipToken,
     staleTime: HOUR,
   });
+
+/** Who may see a name can change at any time, so no answer is kept. */
+const unkept = { staleTime: 0, gcTime: 0 };
+
+export const useNameSuggestions = (photoId: string) =>
+  useQuery({
+    queryKey: ['places', 'suggested', photoId],
+    queryFn: ({ signal }) => call(mapsApi.suggestNames, { params: { id: photoId } }, { signal }),
+    ...unkept,
+  });
+
+/** Rests while `q` is empty. */
+export const useSpotSearch = (q: string, near?: LatLng) =>
+  useQuery({
+    queryKey: ['places', 'named', q, near],
+    queryFn: q
+      ? ({ signal }) => call(mapsApi.searchSpots, { body: { q, near } }, { signal })
+      : skipToken,
+    placeholderData: keepPreviousData,
+    ...unkept,
+  });

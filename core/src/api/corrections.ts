@@ -4,9 +4,14 @@ import * as z from 'zod';
 import { EARLIEST_CAPTURE, isZone, LATEST_CAPTURE } from '../capture/clock';
 import { limits } from '../limits';
 import { endpoint, pageOf } from './endpoint';
-import { idField, instantField, latField, lngField, textField } from './fields';
+import { idField, instantField, latField, lngField, textField, titleField } from './fields';
 import { placeSchema } from './models';
 import { localTimeField, photoIdsField } from './photos';
+
+export const stopNameField = textField(limits.titleMax).refine(
+  (name) => name === '' || titleField.safeParse(name).success,
+  'Use letters, digits or signs',
+);
 
 const position = { lat: latField, lng: lngField };
 const WIDEST_SHIFT = LATEST_CAPTURE - EARLIEST_CAPTURE;
@@ -39,12 +44,15 @@ const correctionSchema = z.discriminatedUnion('action', [
     positions: z.array(z.object(position)).max(limits.photosPerSelection),
   }),
   z.object({ action: z.literal('removePlace') }),
+  /** Empty or null removes the name. Neighbouring stops with one name are shown as one. */
+  z.object({ action: z.literal('nameStop'), name: stopNameField.nullable() }),
   /** For the uploader alone. `undoReveal` hides photos again for the reason that they had. */
   z.object({ action: z.enum(['hidePlace', 'revealPlace', 'undoReveal']) }),
   /** Also for the uploader alone: a position that was taken for a stale fix is right. */
   z.object({ action: z.enum(['confirmPlace', 'undoConfirm']) }),
   z.object({ action: z.literal('undoTime'), step: stepField }),
   z.object({ action: z.literal('undoPlace'), step: stepField }),
+  z.object({ action: z.literal('undoName'), step: stepField }),
 ]);
 export type Correction = z.infer<typeof correctionSchema>;
 

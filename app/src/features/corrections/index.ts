@@ -3,8 +3,7 @@
 export { CorrectionHints } from './CorrectionHints';
 export { trustCameras } from './dismissals';
 export { HintBanner } from './HintBanner';
-export { idsOf } from './selection';
-export type { Step } from './selection';
+export { idsOf, midmost, type Step } from './selection';
 export { ClockSheet } from './steps/ClockSheet';
 export { storedPicture } from './steps/MatchClockStep';
 export { useConfirmedDelete } from './useConfirmedDelete';

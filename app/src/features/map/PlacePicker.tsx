@@ -1,6 +1,6 @@
-// Chooses a position, by a town's name, a tap on the map, or pasted coordinates.
+// Chooses a position, by the name of a town, stop or landmark, a tap on the map, or pasted coordinates.
 
-import { placeKey, type LatLng, type Place } from '@travel-memory/core';
+import { placeKey, type LatLng, type NamedSpot, type Place } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -9,9 +9,9 @@ import { joined } from '../../services/format';
 import { Button } from '../../components/controls/Button';
 import { SearchField } from '../../components/forms/SearchField';
 import { Sheet } from '../../components/overlays/Sheet';
-import { usePlaceNear, usePlaceSearch } from '../../data/maps';
+import { usePlaceNear, usePlaceSearch, useSpotSearch } from '../../data/maps';
 import { messageOf } from '../../services/api';
-import { placeLabel } from '../../services/placeLabel';
+import { spotLabel } from '../../services/placeLabel';
 import { useColors } from '../../theme';
 import { TOWN_ZOOM, WORLD } from './framing';
 import { MapFrame } from './MapFrame';
@@ -19,7 +19,7 @@ import { plotOf } from './plot';
 import { createCursor } from './replay/useReplay';
 import { parsePosition, positionLabel } from './position';
 import { useCamera } from './useCamera';
-import { whereIs } from './words';
+import { spotIcons, whereIs } from './words';
 
 type Props = {
   visible: boolean;
@@ -43,26 +43,30 @@ function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
   const camera = useCamera(NO_ROUTE, start);
   const [cursor] = useState(createCursor);
   const [text, setText] = useState('');
-  const [choice, setChoice] = useState<{ at: LatLng; town?: Place }>();
+  const [choice, setChoice] = useState<{ at: LatLng; town?: Place; spot?: string }>();
+  /** Stops and landmarks are looked for around the last place that was chosen. */
+  const [around, setAround] = useState(near ? start.centre : undefined);
   const typed = parsePosition(text);
   const searching = !typed && text.trim().length >= SHORTEST_SEARCH;
   const search = usePlaceSearch(searching ? text.trim() : '');
+  const spots = useSpotSearch(searching ? text.trim() : '', around).data?.items ?? [];
   const named = usePlaceNear(choice?.town ? undefined : choice?.at);
   const place = choice?.town ?? named.data?.place ?? null;
   const towns = search.data?.items;
 
-  function choose({ lat, lng }: LatLng, town?: Place) {
+  function choose({ lat, lng }: LatLng, town?: Place, spot?: string) {
+    setAround({ lat, lng });
     Keyboard.dismiss();
     setText('');
     const at = exact && town ? null : { lat, lng };
-    setChoice(at ? { at, town } : undefined);
+    setChoice(at ? { at, town, spot } : undefined);
     cursor.setState({ at });
     if (town) camera.steer.go({ centre: { lat, lng }, zoom: TOWN_ZOOM });
   }
 
-  function chooseTyped(at: LatLng) {
-    choose(at);
-    camera.steer.go({ centre: at, zoom: TOWN_ZOOM });
+  function chooseExact({ lat, lng, name }: LatLng & Partial<NamedSpot>) {
+    choose({ lat, lng }, undefined, name);
+    camera.steer.go({ centre: { lat, lng }, zoom: TOWN_ZOOM });
   }
 
   const position = choice && positionLabel(choice.at);
@@ -70,9 +74,7 @@ function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
     <>
       <View aria-live="polite" style={styles.choice}>
         <Text variant={choice ? 'titleSmall' : 'bodyMedium'} numberOfLines={2}>
-          {place
-            ? placeLabel(place)
-            : (position ?? t(exact ? 'map.picker.exactHint' : 'map.picker.hint'))}
+          {spotLabel({ stopName: choice?.spot, place }) || (position ?? t(exact ? 'map.picker.exactHint' : 'map.picker.hint'))}
         </Text>
         {place && (
           <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
@@ -96,8 +98,9 @@ function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
         label={t('map.picker.search')}
         onChange={setText}
         onSubmit={() => {
-          if (typed) chooseTyped(typed);
+          if (typed) chooseExact(typed);
           else if (searching && !search.isPlaceholderData && towns?.[0]) choose(towns[0], towns[0]);
+          else if (searching && towns?.length === 0 && spots[0]) chooseExact(spots[0]);
         }}
         style={styles.search}
       />
@@ -115,7 +118,7 @@ function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
             role="button"
             title={positionLabel(typed)}
             style={[styles.results, { backgroundColor: colors.elevation.level1 }]}
-            onPress={() => chooseTyped(typed)}
+            onPress={() => chooseExact(typed)}
           />
         )}
         {searching && (
@@ -131,7 +134,17 @@ function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
                 onPress={() => choose(town, town)}
               />
             ))}
-            {(search.error ?? towns?.length === 0) && (
+            {spots.map((spot) => (
+              <List.Item
+                key={spot.name}
+                role="button"
+                title={spot.name}
+                description={t(`map.spotSources.${spot.source}`)}
+                right={(props) => <List.Icon {...props} icon={spotIcons[spot.source]} />}
+                onPress={() => chooseExact(spot)}
+              />
+            ))}
+            {(search.error ?? (towns?.length === 0 && spots.length === 0)) && (
               <Text style={styles.note}>
                 {search.error ? messageOf(search.error) : t('map.picker.nothing')}
               </Text>

@@ -6,3 +6,4 @@ export { PlacePicker } from './PlacePicker';
 export { positionLabel } from './position';
 export { PreviewMap } from './PreviewMap';
 export { RoutePicture } from './RoutePicture';
+export { spotIcons } from './words';

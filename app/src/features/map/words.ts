@@ -1,8 +1,8 @@
 // How the map names photos, days and places.
 
-import type { Day, JourneyPhoto, PlaceName } from '@travel-memory/core';
+import type { Day, JourneyPhoto, NamedSpot, PlaceName } from '@travel-memory/core';
 import { formatCount, formatDate, formatDateTime, formatDay, joined } from '../../services/format';
-import { placeLabel } from '../../services/placeLabel';
+import { spotLabel } from '../../services/placeLabel';
 import { t } from '../../i18n';
 
 /** Like "Tuscany, Italy", without repeating the town's own name. */
@@ -22,13 +22,23 @@ export const dayName = ({ number, first }: Day<JourneyPhoto>) =>
 export function photoLabel(photo: JourneyPhoto, count = 1): string {
   const when = (count > 1 ? formatDate : formatDateTime)(photo.takenAt, photo.utcOffsetMinutes);
   const details = joined(
-    [photo.place && placeLabel(photo.place), when, photo.placeHidden && t('map.hidden')],
+    [spotLabel(photo), when, photo.placeHidden && t('map.hidden')],
     ', ',
   );
   return count > 1
     ? t('map.cluster', { photos: t('common.photos', { count }), details })
     : t('map.photo', { details });
 }
+
+/** A pin is labelled only with a name that is true of all its photos. */
+export const sharedName = (photos: readonly JourneyPhoto[]) =>
+  photos.every(({ stopName }) => stopName === photos[0]!.stopName) ? photos[0]?.stopName : undefined;
+
+export const spotIcons: Record<NamedSpot['source'], string> = {
+  mine: 'history',
+  public: 'earth',
+  landmark: 'map-marker-star-outline',
+};
 
 /** Short enough for the corner of a pin. */
 export const pinCount = (count: number) =>

@@ -31,7 +31,7 @@ import { Gap, Passage } from './cards/Passage';
 import { StopCard, StopEnd, StopLine } from './cards/StopCard';
 import { DayBar } from './DayBar';
 import { CARD_MARGIN, RowContext, type RowTools } from './rowContext';
-import { MOSAIC_TILES, rowsOf, type Row, type TimelineInsert } from './rows';
+import { rowsOf, tilesOf, type Row, type TimelineInsert } from './rows';
 import { Scrubber } from './Scrubber';
 import { usePosition } from './usePosition';
 import { useStopMenu, type OnCorrect } from './useStopMenu';
@@ -94,7 +94,7 @@ function renderRow({ item: row }: { item: Row }) {
 const keyOf = (row: Row) => row.key;
 /** A card is recycled for one with as many tiles. */
 const typeOf = (row: Row) =>
-  row.kind === 'stop' && !row.open ? `${row.entry.kind} ${Math.min(MOSAIC_TILES, row.entry.shown.length)}` : row.kind;
+  row.kind === 'stop' && !row.open ? `${row.entry.kind} ${Math.min(tilesOf(row.entry), row.entry.shown.length)}` : row.kind;
 
 export function Timeline({ ref, scope, width, outline, photos, ...props }: Props) {
   const { inserts, filter, header, fallback, ...on } = props;

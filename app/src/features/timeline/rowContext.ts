@@ -21,6 +21,7 @@ export type RowTools = {
 
 export const CARD_MARGIN = 16;
 export const CARD_PADDING = 12;
+export const CARD_RADIUS = 16;
 export const PHOTO_GAP = 2;
 export const DAY_BAR_HEIGHT = 46;
 

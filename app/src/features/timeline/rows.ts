@@ -34,7 +34,8 @@ export type Row = { key: string; dayIndex: number; entry: Entry } & (
 
 export type RowOf<Kind extends Row['kind']> = Extract<Row, { kind: Kind }>;
 
-export const MOSAIC_TILES = 5;
+/** How many photos a closed stop shows. */
+export const tilesOf = ({ kind }: StoryStop) => (kind === 'ride' ? 4 : 5);
 
 type Options = {
   scope: Scope;
@@ -91,7 +92,7 @@ export function rowsOf(story: StoryDay<TimelineInsert>[], options: Options): Row
         if (named.subTrail || named.album) rows.push({ kind: 'chapter', key: album.id, ...at, ...named });
       }
 
-      const open = opened.has(id) && entry.shown.length > MOSAIC_TILES;
+      const open = opened.has(id) && entry.shown.length > tilesOf(entry);
       const headings = album && subTrail ? [outline.trail.title, subTrail.title, album.title] : [];
       rows.push({ kind: 'stop', key: id, dayIndex, entry, open, headings });
       if (!open) return;

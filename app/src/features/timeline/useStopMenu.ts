@@ -1,18 +1,13 @@
 // What the owner and the uploader can change about a stop.
 
-import { hasPhotos, isLocated, mayEditPhoto, metresBetween } from '@travel-memory/core';
-import type { JourneyPhoto, LatLng, Outline, StoryDay, StoryStop } from '@travel-memory/core';
-import { least } from 'd3-array';
+import { hasPhotos, isLocated, mayEditPhoto } from '@travel-memory/core';
+import type { JourneyPhoto, Outline, StoryDay, StoryStop } from '@travel-memory/core';
 import { useCallback, useMemo } from 'react';
 import type { MenuItem } from '../../components/controls/PopupMenu';
 import { t } from '../../i18n';
 import { useAccount } from '../../services/api';
-import { idsOf, useCorrect, type Step } from '../corrections';
+import { idsOf, midmost, useCorrect, type Step } from '../corrections';
 import { useMarkHome } from '../homes';
-
-/** A stop is wider than a house, and one stray fix should not decide where that is. */
-const midmost = (photos: JourneyPhoto[], centre: LatLng | null) =>
-  least(photos, (photo) => (centre && isLocated(photo) ? metresBetween(photo, centre) : 0))!;
 
 export type OnCorrect = (photoIds: string[], step?: Step) => void;
 
@@ -28,7 +23,7 @@ export function useStopMenu(story: StoryDay[], outline: Outline | undefined, onC
   }, [story]);
 
   return useCallback(
-    ({ photos, first, name, joins, centre, placeHidden }: StoryStop): MenuItem[] => {
+    ({ photos, first, name, joins, placeHidden }: StoryStop): MenuItem[] => {
       if (!outline) return [];
       const mayEdit = (photo: JourneyPhoto) => mayEditPhoto(userId, outline.trail, photo);
       const editable = photos.filter(mayEdit);
@@ -47,7 +42,7 @@ export function useStopMenu(story: StoryDay[], outline: Outline | undefined, onC
         {
           label: t('homes.mark.menu'),
           icon: 'home-outline',
-          onPress: () => markByPhoto(midmost(placed, centre).id),
+          onPress: () => markByPhoto(midmost(placed).id),
         },
       ];
       // Stops are joined by giving them one name.

@@ -4,7 +4,8 @@ import type { JourneyPhoto } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { joined } from '../../../services/format';
-import { placeLabel } from '../../../services/placeLabel';
+import { spotLabel } from '../../../services/placeLabel';
+import { sharedName } from '../words';
 import { Button } from '../../../components/controls/Button';
 import { PhotoSheet } from './PhotoSheet';
 
@@ -21,7 +22,7 @@ export function SpotSheet({ photos, onOpen, onShowInTimeline, onDismiss }: Props
   return (
     <PhotoSheet
       title={joined([
-        first.place && placeLabel(first.place),
+        spotLabel({ place: first.place, stopName: sharedName(photos) }),
         t('common.photos', { count: photos.length }),
       ])}
       photos={photos}

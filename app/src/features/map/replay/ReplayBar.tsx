@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconButton } from '../../../components/controls/Button';
 import { formatDate, formatTime, joined } from '../../../services/format';
-import { placeLabel } from '../../../services/placeLabel';
+import { spotLabel } from '../../../services/placeLabel';
 import { useColors } from '../../../theme';
 import type { MapPhoto } from '../plot';
 import { Slider } from './Slider';
@@ -32,7 +32,7 @@ export function ReplayBar({ replay, photos, journey, onShowInTimeline }: Props) 
       ? t('map.day', { number })
       : formatDate(photo.takenAt, photo.utcOffsetMinutes),
     formatTime(photo.takenAt, photo.utcOffsetMinutes),
-    photo.place && placeLabel(photo.place),
+    spotLabel(photo),
   ]);
   const moves = photos.length > 1;
 

@@ -10,10 +10,12 @@ export type Pin = {
   at: LatLng;
   first: MapPhoto;
   count: number;
+  /** The name of the stop that all its photos are from. */
+  name?: string;
   photos: () => MapPhoto[];
 };
 
-type Member = { first: number };
+type Member = { first: number; name?: string };
 type Node = ClusterFeature<Member> | PointFeature<Member>;
 
 const positionOf = ({ geometry: { coordinates } }: Node): LatLng => ({
@@ -27,15 +29,16 @@ export function pinFinder(photos: readonly MapPhoto[]): (bounds: Bounds, zoom: n
     radius: CLUSTER_PIXELS,
     extent: 256,
     maxZoom: MAX_ZOOM,
-    map: ({ first }) => ({ first }),
+    map: ({ first, name }) => ({ first, name }),
     reduce(cluster, member) {
       cluster.first = Math.min(cluster.first, member.first);
+      if (cluster.name !== member.name) cluster.name = undefined;
     },
   }).load(
-    photos.map(({ lat, lng }, first) => ({
+    photos.map(({ lat, lng, stopName }, first) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [lng, lat] },
-      properties: { first },
+      properties: { first, name: stopName },
     })),
   );
   const membersOf = (clusterId: number) =>
@@ -65,7 +68,8 @@ export function pinFinder(photos: readonly MapPhoto[]): (bounds: Bounds, zoom: n
         const cluster = 'cluster' in properties ? properties : null;
         const count = cluster?.point_count ?? 1;
         return {
-          key: `${first.id} ${count}`,
+          key: `${first.id} ${count} ${properties.name}`,
+          name: properties.name,
           at: footOf(node),
           first,
           count,

@@ -1,11 +1,11 @@
 // One photo in a stop, with its time and who added it.
 
 import { limits, type JourneyPhoto } from '@travel-memory/core';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { Avatar } from '../../../components/pictures/Avatar';
 import { joined } from '../../../services/format';
-import { placeLabel } from '../../../services/placeLabel';
+import { spotLabel } from '../../../services/placeLabel';
 import { Picture } from '../../../components/pictures/Picture';
 import { photoPath } from '../../../data/pictures';
 import { Tap } from '../../../components/controls/Tap';
@@ -23,6 +23,7 @@ type Props = {
   stacked?: number;
   /** Turns the tile into the way to the photos that do not fit. */
   more?: { count: number; label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
 };
 
 /** A thumbnail still looks sharp when enlarged this much. */
@@ -34,7 +35,7 @@ function sizeFor({ width, height }: JourneyPhoto, frame: Frame) {
   return pixels > limits.thumbSide * THUMB_STRETCH ? 'card' : 'thumb';
 }
 
-export function PhotoTile({ photo, frame, showTime, stacked = 1, more }: Props) {
+export function PhotoTile({ photo, frame, showTime, stacked = 1, more, style }: Props) {
   const colors = useColors();
   const { openPhoto, creditOf } = useRowContext();
   const time = timeLabel(photo);
@@ -43,7 +44,7 @@ export function PhotoTile({ photo, frame, showTime, stacked = 1, more }: Props) 
   const label = joined(
     [
       t('timeline.photo', { time }),
-      photo.place && placeLabel(photo.place),
+      spotLabel(photo),
       photo.starred && t('viewer.starred'),
       stacked > 1 && t('viewer.stack', { count: stacked }),
       uploader && t('timeline.addedBy', { name: uploader.displayName }),
@@ -54,7 +55,7 @@ export function PhotoTile({ photo, frame, showTime, stacked = 1, more }: Props) 
     <Tap
       label={more?.label ?? label}
       onPress={more?.onPress ?? (() => openPhoto(photo))}
-      style={[styles.tile, frame]}>
+      style={[styles.tile, frame, style]}>
       <Picture
         path={photoPath(photo.id, sizeFor(photo, frame))}
         color={photo.color}

@@ -1,79 +1,58 @@
-// A stop as a card. Once opened, this is only the card's head: lines of photos and an end follow.
+// A stop or a walk as a card, and a ride as photos along the leg. Once opened, this is only the
+// card's head: lines of photos and an end follow.
 
 import type { StoryStop } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { PopupMenu } from '../../../components/controls/PopupMenu';
-import { IconTap, Tap } from '../../../components/controls/Tap';
+import { Tap } from '../../../components/controls/Tap';
 import { t } from '../../../i18n';
 import { ownDirection, TOUCH_SIZE, useColors } from '../../../theme';
-import { stopDetail, stopTitle, timeLabel } from '../labels';
-import { CARD_MARGIN, CARD_PADDING, PHOTO_GAP, useRowContext } from '../rowContext';
+import { timeLabel } from '../labels';
+import { CARD_MARGIN, CARD_PADDING, CARD_RADIUS, PHOTO_GAP, useRowContext } from '../rowContext';
 import type { RowOf } from '../rows';
+import { Captions } from './Captions';
 import { Mosaic } from './Mosaic';
+import { DottedLine } from './Passage';
 import { PhotoTile } from './PhotoTile';
+import { StopBar } from './StopBar';
 import { PILL_OVERHANG, TimePill } from './TimePill';
 
-type Props = { stop: StoryStop; open: boolean };
+type Props = { row: RowOf<'stop'> };
 
-const RADIUS = 16;
-
-function iconOf({ placeHidden, centre }: StoryStop) {
-  if (placeHidden) return 'lock';
-  return centre ? 'map-marker' : 'clock-outline';
+function Ride({ row }: Props) {
+  return (
+    <View style={[styles.card, styles.ride]}>
+      <StopBar row={row} />
+      <View style={styles.alongLeg}>
+        <DottedLine />
+        <Mosaic stop={row.entry} />
+      </View>
+      <View style={styles.besideLeg}>
+        <Captions stop={row.entry} />
+      </View>
+    </View>
+  );
 }
 
-export function StopCard({ stop, open }: Props) {
+export function StopCard({ row }: Props) {
   const colors = useColors();
-  const { showOnMap, setOpen, menuOf } = useRowContext();
-  const title = stopTitle(stop);
+  const { entry: stop, open } = row;
+  if (stop.kind === 'ride' && !open) return <Ride row={row} />;
   const [arrival, departure] = [timeLabel(stop.first), timeLabel(stop.last)];
   const stayed = !open && departure !== arrival;
-  const menu = menuOf(stop);
-  const menuLabel = t('timeline.stopMenu', { stop: title });
   return (
     <View
       style={[
         styles.card,
         styles.top,
-        !open && styles.bottom,
+        open ? styles.belowPill : styles.bottom,
         stayed && styles.abovePill,
         { backgroundColor: colors.stop },
       ]}>
-      <TimePill time={arrival} edge="top" />
-      <View style={styles.head}>
-        <Icon source={iconOf(stop)} size={22} color={colors.primary} />
-        <View style={styles.titles}>
-          <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="bodySmall" style={[styles.detail, { color: colors.onSurfaceVariant }]}>
-            {stopDetail(stop)}
-          </Text>
-        </View>
-        {open && (
-          <IconTap
-            icon="unfold-less-horizontal"
-            label={t('timeline.showFewer')}
-            onPress={() => setOpen(stop, false)}
-          />
-        )}
-        {stop.centre && (
-          <IconTap
-            icon="map-outline"
-            label={t('timeline.showStopOnMap', { stop: title })}
-            onPress={() => showOnMap(stop)}
-          />
-        )}
-        {menu.length > 0 && (
-          <PopupMenu
-            label={menuLabel}
-            items={menu}
-            anchor={(show) => <IconTap icon="dots-vertical" label={menuLabel} onPress={show} />}
-          />
-        )}
-      </View>
       {!open && <Mosaic stop={stop} />}
+      <TimePill time={arrival} edge="top" />
+      <StopBar row={row} />
+      {!open && <Captions stop={stop} />}
       {stayed && <TimePill time={departure} edge="bottom" />}
     </View>
   );
@@ -83,7 +62,7 @@ export function StopCard({ stop, open }: Props) {
 export function StopLine({ photos }: Pick<RowOf<'photos'>, 'photos'>) {
   const colors = useColors();
   const { photosWidth, columns } = useRowContext();
-  const pitch = Math.floor((photosWidth + PHOTO_GAP) / columns);
+  const pitch = (photosWidth + PHOTO_GAP) / columns;
   const side = pitch - PHOTO_GAP;
   const caption = photos[0]?.caption;
   return (
@@ -107,7 +86,7 @@ export function StopLine({ photos }: Pick<RowOf<'photos'>, 'photos'>) {
   );
 }
 
-export function StopEnd({ stop }: Pick<Props, 'stop'>) {
+export function StopEnd({ stop }: { stop: StoryStop }) {
   const colors = useColors();
   const { setOpen } = useRowContext();
   const label = t('timeline.showFewer');
@@ -125,29 +104,14 @@ export function StopEnd({ stop }: Pick<Props, 'stop'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: CARD_MARGIN, paddingHorizontal: CARD_PADDING },
-  top: {
-    marginTop: PILL_OVERHANG + 2,
-    paddingTop: 10,
-    borderTopLeftRadius: RADIUS,
-    borderTopRightRadius: RADIUS,
-  },
-  bottom: {
-    marginBottom: 2,
-    paddingBottom: CARD_PADDING,
-    borderBottomLeftRadius: RADIUS,
-    borderBottomRightRadius: RADIUS,
-  },
-  abovePill: { marginBottom: PILL_OVERHANG + 2, paddingBottom: PILL_OVERHANG + 6 },
-  head: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: 4,
-  },
-  titles: { flex: 1, marginLeft: 8 },
-  title: { lineHeight: 21, letterSpacing: 0 },
-  detail: { letterSpacing: 0.1 },
+  card: { marginHorizontal: CARD_MARGIN },
+  top: { marginTop: PILL_OVERHANG + 7, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  bottom: { marginBottom: 2, borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  belowPill: { paddingTop: 8 },
+  abovePill: { marginBottom: PILL_OVERHANG + 2, paddingBottom: 8 },
+  ride: { marginBottom: 4 },
+  alongLeg: { flexDirection: 'row', marginBottom: 4 },
+  besideLeg: { marginLeft: TOUCH_SIZE - CARD_PADDING },
   line: { justifyContent: 'center' },
   caption: { padding: 8, letterSpacing: 0.1 },
   fewer: {

@@ -1,5 +1,6 @@
 // Where each photo of a mosaic goes. It is known before any image loads, so nothing shifts.
 
+import { range } from 'd3-array';
 import { PHOTO_GAP } from '../rowContext';
 
 type Size = { width: number; height: number };
@@ -9,11 +10,7 @@ export type Frame = Size & { left: number; top: number };
 type Edges = readonly [number, number, number, number];
 type Pattern = { aspect: number; tiles: Edges[] };
 
-const LEAD: Edges = [0, 0, 0.5, 1];
-const LOWER: Edges[] = [
-  [0.5, 0.5, 0.75, 1],
-  [0.75, 0.5, 1, 1],
-];
+const STRIP_GAP = 4;
 
 const aspectOf = ({ width, height }: Size, least: number, most: number) =>
   Math.min(most, Math.max(least, width / height));
@@ -34,7 +31,7 @@ function patternFor([first, second, ...others]: readonly Size[]): Pattern {
   }
   if (others.length === 1) {
     return {
-      aspect: 1.8,
+      aspect: 1.5,
       tiles: [
         [0, 0, 0.64, 1],
         [0.64, 0, 1, 0.5],
@@ -42,14 +39,12 @@ function patternFor([first, second, ...others]: readonly Size[]): Pattern {
       ],
     };
   }
-  const upper: Edges[] =
-    others.length === 2
-      ? [[0.5, 0, 1, 0.5]]
-      : [
-          [0.5, 0, 0.75, 0.5],
-          [0.75, 0, 1, 0.5],
-        ];
-  return { aspect: 2, tiles: [LEAD, ...upper, ...LOWER] };
+  // One across the card, and the rest in a line beneath it.
+  const count = others.length + 1;
+  const lead = 1 / aspectOf(first, 1.3, 1.7);
+  const height = lead + Math.min(0.3, 1 / count);
+  const line = range(count).map((at): Edges => [at / count, lead / height, (at + 1) / count, 1]);
+  return { aspect: 1 / height, tiles: [[0, 0, 1, lead / height], ...line] };
 }
 
 /** For one to five photos. */
@@ -64,5 +59,13 @@ export function mosaicLayout(photos: readonly Size[], width: number) {
     width: across(right) - across(left) - PHOTO_GAP,
     height: down(bottom) - down(top) - PHOTO_GAP,
   }));
+  return { height, frames };
+}
+
+/** A line of squares. */
+export function stripLayout(count: number, width: number) {
+  const pitch = Math.floor((width + STRIP_GAP) / count);
+  const height = pitch - STRIP_GAP;
+  const frames = range(count).map((at): Frame => ({ left: at * pitch, top: 0, width: height, height }));
   return { height, frames };
 }

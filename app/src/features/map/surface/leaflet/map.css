@@ -138,6 +138,31 @@
   translate: -50%;
 }
 
+.map-name {
+  position: absolute;
+  bottom: calc(100% + 12px);
+  left: 50%;
+  padding: 2px 7px;
+  border-radius: 8px;
+  background: var(--map-route);
+  color: var(--map-onRoute);
+  line-height: 14px;
+  pointer-events: none;
+  translate: -50%;
+}
+
+.map-name > * {
+  display: block;
+  max-width: 120px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.map-name span {
+  font-weight: 400;
+}
+
 [data-paper] .map-time {
   display: block;
 }

@@ -32,7 +32,7 @@ function sign(className: string, label: string) {
   return element;
 }
 
-export function pinMark({ first, count }: Pin, at: LatLng): L.Marker {
+export function pinMark({ first, count, name }: Pin, at: LatLng): L.Marker {
   const button = L.DomUtil.create('button', 'map-pin');
   button.type = 'button';
   button.ariaLabel = photoLabel(first, count);
@@ -46,6 +46,11 @@ export function pinMark({ first, count }: Pin, at: LatLng): L.Marker {
   L.DomUtil.create('span', count > 1 ? 'map-count' : 'map-time', button).textContent =
     count > 1 ? pinCount(count) : formatTime(first.takenAt, first.utcOffsetMinutes);
   if (first.placeHidden) L.DomUtil.create('span', 'map-lock', button).innerHTML = glyph(LOCK);
+  if (name) {
+    const label = L.DomUtil.create('span', 'map-name', button);
+    L.DomUtil.create('strong', '', label).textContent = name;
+    L.DomUtil.create('span', '', label).textContent = first.place && placeLabel(first.place);
+  }
 
   return mark(
     at,

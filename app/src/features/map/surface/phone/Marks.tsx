@@ -6,6 +6,7 @@ import { Icon, Text } from 'react-native-paper';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Picture } from '../../../../components/pictures/Picture';
 import { photoPath } from '../../../../data/pictures';
+import { placeLabel } from '../../../../services/placeLabel';
 import { useColors } from '../../../../theme';
 import { END_SIZE, PIN_LIFT, PIN_SIZE, type MapPhoto } from '../../plot';
 import { useMapColors } from '../../useMapTheme';
@@ -19,11 +20,15 @@ export const PIN_BOX = {
   height: BADGE_ROOM + PIN_SIZE + PIN_LIFT,
 };
 
-type Props = { photo: MapPhoto; count: number; onDisplay?: () => void };
+/** What a stop's name takes up beyond that box: above it, and on each side. */
+export const NAME_ROOM = { top: 36, side: 34 };
 
-export function PinMark({ photo, count, onDisplay }: Props) {
+type Props = { photo: MapPhoto; count: number; name?: string; onDisplay?: () => void };
+
+export function PinMark({ photo, count, name, onDisplay }: Props) {
   const { frame, route, onRoute } = useMapColors();
   const badge = { backgroundColor: route, borderColor: frame };
+  const oneLine = { numberOfLines: 1, allowFontScaling: false, style: { color: onRoute } };
   return (
     <View collapsable={false} style={PIN_BOX}>
       <View style={[styles.tip, { backgroundColor: frame }]} />
@@ -45,6 +50,14 @@ export function PinMark({ photo, count, onDisplay }: Props) {
           <Text variant="labelSmall" allowFontScaling={false} style={{ color: onRoute }}>
             {pinCount(count)}
           </Text>
+        </View>
+      )}
+      {!!name && (
+        <View style={styles.nameRoom}>
+          <View style={[styles.name, { backgroundColor: route }]}>
+            <Text variant="labelSmall" {...oneLine}>{name}</Text>
+            {photo.place && <Text variant="bodySmall" {...oneLine}>{placeLabel(photo.place)}</Text>}
+          </View>
         </View>
       )}
       {photo.placeHidden && (
@@ -92,6 +105,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  nameRoom: { position: 'absolute', bottom: PIN_BOX.height + 2, left: -NAME_ROOM.side, right: -NAME_ROOM.side, alignItems: 'center' },
+  name: { alignItems: 'center', paddingHorizontal: 7, borderRadius: 8 },
   count: { top: 0, right: 0, paddingHorizontal: 4 },
   lock: { bottom: PIN_LIFT - 5, left: 3 },
   cursor: { width: END_SIZE, height: END_SIZE, borderRadius: END_SIZE / 2, borderWidth: 4 },

@@ -3,12 +3,13 @@
 import { lngNear, type LatLng } from '@travel-memory/core';
 import { useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Marker, type LatLng as Coordinate, type MapMarker } from 'react-native-maps';
 import { useStore } from 'zustand';
 import type { MapPhoto } from '../../plot';
 import { photoLabel } from '../../words';
 import type { Cursor } from '../types';
-import { CursorMark, PIN_BOX, PinMark } from './Marks';
+import { CursorMark, NAME_ROOM, PIN_BOX, PinMark } from './Marks';
 
 export const coordinateOf = ({ lat, lng }: LatLng): Coordinate => ({
   latitude: lat,
@@ -17,7 +18,7 @@ export const coordinateOf = ({ lat, lng }: LatLng): Coordinate => ({
 });
 
 /** Google's map takes an anchor, and Apple's an offset from the middle. */
-const STANDING = { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -PIN_BOX.height / 2 } };
+const standing = (height: number) => ({ anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -height / 2 } });
 const CENTRED = { x: 0.5, y: 0.5 };
 
 type Props = {
@@ -25,11 +26,13 @@ type Props = {
   coordinate: Coordinate;
   photo: MapPhoto;
   count: number;
+  name?: string;
   onPress: () => void;
 };
 
-export function PinMarker({ coordinate, photo, count, onPress }: Props) {
+export function PinMarker({ coordinate, photo, count, name, onPress }: Props) {
   const marker = useRef<MapMarker>(null);
+  const room = name ? NAME_ROOM : { top: 0, side: 0 };
   return (
     <Marker
       ref={marker}
@@ -38,12 +41,12 @@ export function PinMarker({ coordinate, photo, count, onPress }: Props) {
       accessibilityLabel={photoLabel(photo, count)}
       accessibilityRole="button"
       coordinate={coordinate}
-      {...STANDING}
+      {...standing(PIN_BOX.height + room.top)}
       // Tracking would make a new bitmap on every frame. One is enough, once the photo is there.
       tracksViewChanges={false}
       stopPropagation
       onPress={onPress}>
-      <PinMark photo={photo} count={count} onDisplay={() => marker.current?.redraw()} />
+      <View collapsable={false} style={{ paddingTop: room.top, paddingHorizontal: room.side }}><PinMark photo={photo} count={count} name={name} onDisplay={() => marker.current?.redraw()} /></View>
     </Marker>
   );
 }
