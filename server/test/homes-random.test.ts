@@ -145,13 +145,18 @@ async function play(steps) {
     seen.hidden += hidden.length;
     seen.hiddenNames += secretNames.size;
     for (const viewer of [reader, ...people]) {
-      const offered = await namesFor(viewer, after.filter((photo) => photo.stopName));
+      const offered = await namesFor(
+        viewer,
+        after.filter((photo) => photo.stopName),
+      );
       seen.offeredNames += offered.length;
       const answers = await Promise.all(trails.map((each) => answersTo(viewer, each)));
       const text = [...answers, JSON.stringify(offered)].join();
       expect([...secretNames.keys()].filter((name) => text.includes(name))).toEqual([]);
       for (const { id } of hidden.slice(0, 2))
-        expect((await viewer.send('GET', `/photos/${id}/name-suggestions`)).body.items ?? []).toEqual([]);
+        expect(
+          (await viewer.send('GET', `/photos/${id}/name-suggestions`)).body.items ?? [],
+        ).toEqual([]);
       const numbers = new Set(text.match(/-?\d+\.\d+/g)?.map(Number));
       for (const photo of hidden)
         expect(numbers.has(photo.lat) && numbers.has(photo.lng), photo.clientId).toBe(

@@ -15,22 +15,23 @@ export type Moment = Pick<JourneyPhoto, 'id' | 'albumId' | 'takenAt' | 'utcOffse
 export type Insert = Moment & { kind: 'note' | 'track'; authorId: string };
 
 /** A stop, a walk or a ride. */
-export type StoryStop = Visit & Ways & {
-  /** Those of its photos that pass the filter. */
-  shown: JourneyPhoto[];
-  place: PlaceName | null;
-  /** The one with most of its photos. */
-  district: string | null;
-  /** The widest part of its place that differs from the last one told. */
-  arrivesIn: 'country' | 'town' | 'district' | null;
-  placeHidden: boolean;
-  /** Its album has no earlier photo in the story. */
-  opensAlbum: boolean;
-  /** The visit before it, if giving both one name would make them one. */
-  joins: Visit | null;
-  /** How far the clocks moved since the stop before. */
-  clockChangeMinutes: number;
-};
+export type StoryStop = Visit &
+  Ways & {
+    /** Those of its photos that pass the filter. */
+    shown: JourneyPhoto[];
+    place: PlaceName | null;
+    /** The one with most of its photos. */
+    district: string | null;
+    /** The widest part of its place that differs from the last one told. */
+    arrivesIn: 'country' | 'town' | 'district' | null;
+    placeHidden: boolean;
+    /** Its album has no earlier photo in the story. */
+    opensAlbum: boolean;
+    /** The visit before it, if giving both one name would make them one. */
+    joins: Visit | null;
+    /** How far the clocks moved since the stop before. */
+    clockChangeMinutes: number;
+  };
 
 export type Entry<I extends Insert = Insert> = StoryStop | I;
 

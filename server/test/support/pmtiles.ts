@@ -31,7 +31,10 @@ export function writeStreetMap(path: string, at: LatLng, landmarks: Landmark[] =
     const point = toMapPoint(position);
     return { type: 1, geometry: [[within(point.x), within(point.y)]], tags: { name, kind } };
   });
-  const layers = { water: { features: [{ type: 3, geometry: [square], tags: { kind: 'lake' } }] }, pois: { features: points } };
+  const layers = {
+    water: { features: [{ type: 3, geometry: [square], tags: { kind: 'lake' } }] },
+    pois: { features: points },
+  };
   const tile = Buffer.from(encoder.fromGeojsonVt(layers, { version: 2, extent: 4096 }));
   const data = gzipSync(tile);
   // One entry: its id, run length, length, and offset plus one.

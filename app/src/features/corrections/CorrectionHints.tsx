@@ -93,7 +93,9 @@ export function CorrectionHints({ scope, folded }: Props) {
   const userId = useAccount().id;
   const outline = useOutline(scope).data;
   const contributes = outline?.people.some((person) => person.id === userId);
-  return outline && contributes ? <Hints trailId={outline.trail.id} scope={scope} folded={folded} /> : null;
+  return outline && contributes ? (
+    <Hints trailId={outline.trail.id} scope={scope} folded={folded} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

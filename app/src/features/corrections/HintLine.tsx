@@ -28,7 +28,19 @@ export function HintLine({ matters, onPress }: { matters: string; onPress: () =>
 
 const styles = StyleSheet.create({
   // What is drawn is slimmer than what can be pressed.
-  target: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginHorizontal: 16, marginBottom: -6 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 7, paddingLeft: 10, borderRadius: 10 },
+  target: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    marginHorizontal: 16,
+    marginBottom: -6,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 7,
+    paddingLeft: 10,
+    borderRadius: 10,
+  },
   text: { flex: 1, fontSize: 13, letterSpacing: 0.1 },
 });

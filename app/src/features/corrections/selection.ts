@@ -4,7 +4,14 @@ import { isLocated, metresBetween, stopOf, type JourneyPhoto } from '@travel-mem
 import { least } from 'd3-array';
 
 export type Step =
-  'caption' | 'nameStop' | 'setTime' | 'shift' | 'zone' | 'matchClock' | 'setPlace' | 'suggestPlaces';
+  | 'caption'
+  | 'nameStop'
+  | 'setTime'
+  | 'shift'
+  | 'zone'
+  | 'matchClock'
+  | 'setPlace'
+  | 'suggestPlaces';
 
 export type StepProps = {
   trailId: string;
@@ -18,7 +25,9 @@ export type StepProps = {
 /** A stop is wider than a house, and one stray fix should not decide where that is. */
 export function midmost(photos: JourneyPhoto[]): JourneyPhoto {
   const { centre, first } = stopOf(photos);
-  return (centre && least(photos.filter(isLocated), (photo) => metresBetween(photo, centre))) ?? first;
+  return (
+    (centre && least(photos.filter(isLocated), (photo) => metresBetween(photo, centre))) ?? first
+  );
 }
 
 export const idsOf = (photos: readonly { id: string }[]) => photos.map(({ id }) => id);

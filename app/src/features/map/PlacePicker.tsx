@@ -74,7 +74,8 @@ function Picker({ near, exact, onPick, onDismiss }: Omit<Props, 'visible'>) {
     <>
       <View aria-live="polite" style={styles.choice}>
         <Text variant={choice ? 'titleSmall' : 'bodyMedium'} numberOfLines={2}>
-          {spotLabel({ stopName: choice?.spot, place }) || (position ?? t(exact ? 'map.picker.exactHint' : 'map.picker.hint'))}
+          {spotLabel({ stopName: choice?.spot, place }) ||
+            (position ?? t(exact ? 'map.picker.exactHint' : 'map.picker.hint'))}
         </Text>
         {place && (
           <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>

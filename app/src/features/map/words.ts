@@ -21,10 +21,7 @@ export const dayName = ({ number, first }: Day<JourneyPhoto>) =>
 /** For screen readers: one photo, or `count` photos of which this is the first. */
 export function photoLabel(photo: JourneyPhoto, count = 1): string {
   const when = (count > 1 ? formatDate : formatDateTime)(photo.takenAt, photo.utcOffsetMinutes);
-  const details = joined(
-    [spotLabel(photo), when, photo.placeHidden && t('map.hidden')],
-    ', ',
-  );
+  const details = joined([spotLabel(photo), when, photo.placeHidden && t('map.hidden')], ', ');
   return count > 1
     ? t('map.cluster', { photos: t('common.photos', { count }), details })
     : t('map.photo', { details });
@@ -32,7 +29,9 @@ export function photoLabel(photo: JourneyPhoto, count = 1): string {
 
 /** A pin is labelled only with a name that is true of all its photos. */
 export const sharedName = (photos: readonly JourneyPhoto[]) =>
-  photos.every(({ stopName }) => stopName === photos[0]!.stopName) ? photos[0]?.stopName : undefined;
+  photos.every(({ stopName }) => stopName === photos[0]!.stopName)
+    ? photos[0]?.stopName
+    : undefined;
 
 export const spotIcons: Record<NamedSpot['source'], string> = {
   mine: 'history',

@@ -1,6 +1,6 @@
 // Who can see a trail, on its cover. For the owner it is also the way to change that.
 
-import { HOUR, type Outline, type Trail } from '@travel-memory/core';
+import { hasCoEditors, HOUR, type Outline, type Trail } from '@travel-memory/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Tap } from '../../components/controls/Tap';
@@ -8,7 +8,6 @@ import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 import { TOUCH_SIZE } from '../../theme';
-import { hasCoEditors, type Trail } from '@travel-memory/core';
 import { VisibilityBadge } from './VisibilityBadge';
 
 type Props = { trail: Trail; outline?: Outline };

@@ -24,6 +24,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
+import { useDrawDistance } from '../../components/lists/drawDistance';
+import { prefetchFullImage } from '../../data/pictures';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 import { Chapter, DayHeading } from './cards/Headings';
@@ -94,11 +96,14 @@ function renderRow({ item: row }: { item: Row }) {
 const keyOf = (row: Row) => row.key;
 /** A card is recycled for one with as many tiles. */
 const typeOf = (row: Row) =>
-  row.kind === 'stop' && !row.open ? `${row.entry.kind} ${Math.min(tilesOf(row.entry), row.entry.shown.length)}` : row.kind;
+  row.kind === 'stop' && !row.open
+    ? `${row.entry.kind} ${Math.min(tilesOf(row.entry), row.entry.shown.length)}`
+    : row.kind;
 
 export function Timeline({ ref, scope, width, outline, photos, ...props }: Props) {
   const { inserts, filter, header, fallback, ...on } = props;
   const go = useGo();
+  const drawDistance = useDrawDistance();
   // A browser's scroll bar takes some of the width.
   const [gutter, setGutter] = useState(0);
   const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
@@ -160,11 +165,26 @@ export function Timeline({ ref, scope, width, outline, photos, ...props }: Props
       menuOf,
       writerAt: (at) => (writable.has(at.albumId) ? () => onWrite(at) : undefined),
       creditOf: (photo) => guests?.find(({ id }) => id === photo.uploaderId),
-      openPhoto: (photo) => go.navigate('Viewer', { ...scope, photoId: photo.id }),
+      openPhoto(photo) {
+        prefetchFullImage(photo);
+        go.navigate('Viewer', { ...scope, photoId: photo.id });
+      },
       showOnMap: (stop) =>
         onShowOnMap((stop.photos.find(({ lat }) => lat !== null) ?? stop.first).id),
     };
-  }, [outline, photosWidth, columns, setOpen, menuOf, go, scope, onShowOnMap, userId, writes, onWrite]);
+  }, [
+    outline,
+    photosWidth,
+    columns,
+    setOpen,
+    menuOf,
+    go,
+    scope,
+    onShowOnMap,
+    userId,
+    writes,
+    onWrite,
+  ]);
 
   return (
     <RowContext value={rowTools}>
@@ -172,6 +192,7 @@ export function Timeline({ ref, scope, width, outline, photos, ...props }: Props
         <FlashList
           ref={list}
           data={rows}
+          drawDistance={drawDistance}
           renderItem={renderRow}
           keyExtractor={keyOf}
           getItemType={typeOf}

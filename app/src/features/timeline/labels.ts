@@ -74,7 +74,10 @@ function newPlaces({ entry: { name, arrivesIn, place, district }, headings }: Ro
   const far = arrivesIn === 'country' ? [!district && place.region, place.country] : [];
   const isNew = (part: unknown): part is string =>
     typeof part === 'string' && (!!name || !headings.includes(part)) && part !== name;
-  return [near.filter(isNew), far.filter((part) => !near.includes(part) && part !== place.name).filter(isNew)];
+  return [
+    near.filter(isNew),
+    far.filter((part) => !near.includes(part) && part !== place.name).filter(isNew),
+  ];
 }
 
 /** A stop that is nowhere new goes by its time of day, and is `plain`. */

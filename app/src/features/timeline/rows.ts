@@ -72,12 +72,14 @@ export function rowsOf(story: StoryDay<TimelineInsert>[], options: Options): Row
       const { id, albumId } = startOf(entry);
       const at = { dayIndex, entry };
       const daysSkipped = index === 0 ? day.daysSkipped : 0;
-      if (daysSkipped > 0) rows.push({ kind: 'gap', key: `gap ${id}`, ...at, days: daysSkipped + 1 });
+      if (daysSkipped > 0)
+        rows.push({ kind: 'gap', key: `gap ${id}`, ...at, days: daysSkipped + 1 });
       if (index === 0) rows.push({ kind: 'day', key: `day ${id}`, ...at, day });
       if (!hasPhotos(entry)) return rows.push({ kind: 'insert', key: id, dayIndex, entry });
 
       // Weeks later, an hour's difference is summer time, and not worth a line.
-      const seasonal = day.daysSkipped > SEASONAL_GAP_DAYS && Math.abs(entry.clockChangeMinutes) <= 60;
+      const seasonal =
+        day.daysSkipped > SEASONAL_GAP_DAYS && Math.abs(entry.clockChangeMinutes) <= 60;
       const clockChange = seasonal ? 0 : entry.clockChangeMinutes;
       if (entry.leg || clockChange !== 0)
         rows.push({ kind: 'passage', key: `to ${id}`, dayIndex, entry, clockChange });
@@ -89,7 +91,8 @@ export function rowsOf(story: StoryDay<TimelineInsert>[], options: Options): Row
           album: adds(album, subTrail) ? album : undefined,
         };
         begun.add(subTrail.id);
-        if (named.subTrail || named.album) rows.push({ kind: 'chapter', key: album.id, ...at, ...named });
+        if (named.subTrail || named.album)
+          rows.push({ kind: 'chapter', key: album.id, ...at, ...named });
       }
 
       const open = opened.has(id) && entry.shown.length > tilesOf(entry);

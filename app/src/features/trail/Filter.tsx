@@ -13,7 +13,12 @@ type Choice = { key: string; filter: StoryFilter; label: string; icon: string };
 function choicesOf(people: Outline['people'], photos: JourneyPhoto[]): Choice[] {
   const uploaderIds = new Set(photos.map((photo) => photo.uploaderId));
   const uploaders = uploaderIds.size > 1 ? people.filter(({ id }) => uploaderIds.has(id)) : [];
-  const starred: Choice = { key: 'starred', filter: 'starred', label: t('trail.filter.starred'), icon: 'star-outline' };
+  const starred: Choice = {
+    key: 'starred',
+    filter: 'starred',
+    label: t('trail.filter.starred'),
+    icon: 'star-outline',
+  };
   return [
     ...(photos.some((photo) => photo.starred) ? [starred] : []),
     ...uploaders.map(({ id, displayName }) => ({

@@ -50,7 +50,8 @@ export function openLandmarks(path: string) {
     /** In the tile of `at`, and so many rings of tiles around it. */
     async around(at: LatLng, rings: number): Promise<Landmark[]> {
       const { x, y } = toMapPoint(at);
-      const near = (share: number) => range(-rings, rings + 1).map((step) => Math.floor(share * side) + step);
+      const near = (share: number) =>
+        range(-rings, rings + 1).map((step) => Math.floor(share * side) + step);
       const rows = near(y).filter((row) => row >= 0 && row < side);
       const keys = cross(rows, near(x), (row, column) => row * side + ((column + side) % side));
       return (await Promise.all(keys.map((key) => tiles.forceFetch(key)))).flat();

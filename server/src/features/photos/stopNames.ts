@@ -22,6 +22,8 @@ export function undoName(photos: Photo[], step?: number): (photo: Photo) => Patc
   return (photo) => {
     const earlier = earlierNamesOf(photo);
     const last = earlier.pop();
-    return last && undone.has(photo) ? { stopName: last.name, earlierNames: listText(earlier) } : {};
+    return last && undone.has(photo)
+      ? { stopName: last.name, earlierNames: listText(earlier) }
+      : {};
   };
 }

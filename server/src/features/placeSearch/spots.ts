@@ -27,21 +27,31 @@ const SIGHTS = kinds(`attraction viewpoint museum gallery castle palace fort rui
   zoo aquarium theme_park stadium university station aerodrome marina beach park garden
   national_park nature_reserve peak volcano waterfall cave_entrance glacier bay cape alpine_hut`);
 /** Likely only at their door. Shops, banks and bus stops are never suggested. */
-const HAUNTS = kinds('restaurant cafe bar pub hotel hostel guest_house camp_site memorial fountain');
+const HAUNTS = kinds(
+  'restaurant cafe bar pub hotel hostel guest_house camp_site memorial fountain',
+);
 const DOORSTEP_METRES = 60;
 
 const isWorthNaming = (landmark: Landmark, at: LatLng) =>
   SIGHTS.has(landmark.kind) ||
   (HAUNTS.has(landmark.kind) && metresBetween(landmark, at) <= DOORSTEP_METRES);
 
-const spotOf = ({ name, lat, lng }: Landmark): NamedSpot => ({ name, lat, lng, source: 'landmark' });
+const spotOf = ({ name, lat, lng }: Landmark): NamedSpot => ({
+  name,
+  lat,
+  lng,
+  source: 'landmark',
+});
 
 /** Each name once: the first few of each source, by `rank`. */
 function listOf(spots: NamedSpot[], rank: (spot: NamedSpot) => number) {
   const byName = new Map<string, NamedSpot>();
   for (const source of spotSources) {
     const full = byName.size + MOST_OF_A_SOURCE;
-    for (const spot of sort(spots.filter((each) => each.source === source), rank)) {
+    for (const spot of sort(
+      spots.filter((each) => each.source === source),
+      rank,
+    )) {
       const key = foldText(spot.name);
       if (byName.size < full && !byName.has(key)) byName.set(key, spot);
     }
@@ -56,7 +66,8 @@ export const spotRoutes: Feature = (route, { db, settings, throttle }) => {
   function searchedLandmarks(near?: LatLng) {
     if (!streets) return [];
     const { west, south, east, north } = streets.bounds;
-    const covered = near && near.lat >= south && near.lat <= north && near.lng >= west && near.lng <= east;
+    const covered =
+      near && near.lat >= south && near.lat <= north && near.lng >= west && near.lng <= east;
     const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
     return streets.around(covered ? near : middle, SEARCHED_RINGS);
   }
@@ -73,7 +84,10 @@ export const spotRoutes: Feature = (route, { db, settings, throttle }) => {
       ...landmarks.filter((landmark) => isWorthNaming(landmark, at)).map(spotOf),
     ];
     const away = (spot: LatLng) => metresBetween(spot, at);
-    return listOf(spots.filter((spot) => away(spot) <= NEARBY_METRES), away);
+    return listOf(
+      spots.filter((spot) => away(spot) <= NEARBY_METRES),
+      away,
+    );
   });
 
   route(mapsApi.searchSpots, allow.member, async ({ viewer, userId, body: { q, near } }) => {

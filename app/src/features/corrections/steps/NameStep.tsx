@@ -29,7 +29,8 @@ export function NameStep({ trailId, photos, onClose }: StepProps) {
       void announce(trailId, made, name ? 'nameStop' : 'clearName');
     },
   });
-  const save = (name: string) => !form.isSubmitting && form.setFieldValue('name', name).then(form.submitForm);
+  const save = (name: string) =>
+    !form.isSubmitting && form.setFieldValue('name', name).then(form.submitForm);
   const typed = form.dirty ? foldText(form.values.name) : '';
   return (
     <StepSheet

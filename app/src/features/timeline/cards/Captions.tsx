@@ -17,7 +17,8 @@ export function Captions({ stop }: { stop: StoryStop }) {
   const captioned = stop.shown.filter((photo) => photo.caption);
   if (captioned.length === 0) return null;
   const most = tilesOf(stop);
-  const more = captioned.length > most && t('timeline.moreCaptions', { count: captioned.length - most });
+  const more =
+    captioned.length > most && t('timeline.moreCaptions', { count: captioned.length - most });
   return (
     <View style={styles.captions}>
       {captioned.slice(0, most).map((photo, index) => (
@@ -45,6 +46,13 @@ const styles = StyleSheet.create({
   captions: { gap: 8, paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING },
   caption: { flexDirection: 'row', gap: 8 },
   thumb: { width: 24, height: 24, borderRadius: 6 },
-  text: { flex: 1, minWidth: 0, alignSelf: 'center', fontSize: 15, lineHeight: 22, letterSpacing: 0.1 },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'center',
+    fontSize: 15,
+    lineHeight: 22,
+    letterSpacing: 0.1,
+  },
   more: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });

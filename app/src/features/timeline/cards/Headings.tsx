@@ -89,8 +89,20 @@ const styles = StyleSheet.create({
     marginHorizontal: CARD_MARGIN,
   },
   date: { flex: 1, fontSize: 19, lineHeight: 25, letterSpacing: 0 },
-  write: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 4 },
-  chapter: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4, marginHorizontal: CARD_MARGIN },
+  write: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 4,
+  },
+  chapter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginVertical: -4,
+    marginHorizontal: CARD_MARGIN,
+  },
   bare: { maxWidth: '100%' },
   described: { width: '100%', paddingBottom: 4 },
   link: {

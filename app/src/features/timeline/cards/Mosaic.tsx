@@ -56,7 +56,11 @@ export function Mosaic({ stop }: { stop: StoryStop }) {
 }
 
 const styles = StyleSheet.create({
-  mosaic: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS, overflow: 'hidden' },
+  mosaic: {
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+    overflow: 'hidden',
+  },
   strip: { flex: 1 },
   loose: { borderRadius: 10, overflow: 'hidden' },
 });

@@ -66,11 +66,29 @@ export function Passage({ row }: { row: RowOf<'passage'> }) {
 
 const styles = StyleSheet.create({
   passage: { minHeight: 32, flexDirection: 'row', marginHorizontal: CARD_MARGIN, marginBottom: -6 },
-  dots: { width: TOUCH_SIZE, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'space-evenly' },
+  dots: {
+    width: TOUCH_SIZE,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
   dot: { width: 3, height: 3, borderRadius: 1.5 },
-  words: { flex: 1, alignItems: 'flex-start', justifyContent: 'center', gap: 4, paddingVertical: 6 },
+  words: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: 4,
+    paddingVertical: 6,
+  },
   legText: { fontSize: 13, letterSpacing: 0.1 },
-  gap: { flexDirection: 'row', alignItems: 'center', gap: 12, marginHorizontal: CARD_MARGIN, paddingTop: 16, paddingBottom: 2 },
+  gap: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginHorizontal: CARD_MARGIN,
+    paddingTop: 16,
+    paddingBottom: 2,
+  },
   gapText: { flexShrink: 1, textAlign: 'center' },
   rule: { flexGrow: 1, height: 1 },
   clocks: {

@@ -29,7 +29,8 @@ type Props = {
 /** A thumbnail still looks sharp when enlarged this much. */
 const THUMB_STRETCH = 1.4;
 
-function sizeFor({ width, height }: JourneyPhoto, frame: Frame) {
+export function sizeFor({ width, height, uploading }: JourneyPhoto, frame: Frame) {
+  if (uploading) return 'thumb';
   const scale = Math.max(frame.width / width, frame.height / height);
   const pixels = Math.max(width, height) * scale * Math.min(2, PixelRatio.get());
   return pixels > limits.thumbSide * THUMB_STRETCH ? 'card' : 'thumb';

@@ -42,7 +42,10 @@ export function StopBar({ row }: { row: RowOf<'stop'> }) {
   return (
     <View style={styles.bar}>
       {stop.centre ? (
-        <Tap label={t('timeline.showStopOnMap', named)} onPress={() => showOnMap(stop)} style={styles.target}>
+        <Tap
+          label={t('timeline.showStopOnMap', named)}
+          onPress={() => showOnMap(stop)}
+          style={styles.target}>
           {icon}
         </Tap>
       ) : (
@@ -59,9 +62,15 @@ export function StopBar({ row }: { row: RowOf<'stop'> }) {
         )}
       </View>
       {open && (
-        <Control icon="unfold-less-horizontal" label={t('timeline.showFewer')} onPress={() => setOpen(stop, false)} />
+        <Control
+          icon="unfold-less-horizontal"
+          label={t('timeline.showFewer')}
+          onPress={() => setOpen(stop, false)}
+        />
       )}
-      {write && <Control icon="pencil-outline" label={t('timeline.writeAtStop', named)} onPress={write} />}
+      {write && (
+        <Control icon="pencil-outline" label={t('timeline.writeAtStop', named)} onPress={write} />
+      )}
       {menu.length > 0 && (
         <PopupMenu
           label={menuLabel}

@@ -105,8 +105,16 @@ export function StopEnd({ stop }: { stop: StoryStop }) {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: CARD_MARGIN },
-  top: { marginTop: PILL_OVERHANG + 7, borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
-  bottom: { marginBottom: 2, borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  top: {
+    marginTop: PILL_OVERHANG + 7,
+    borderTopLeftRadius: CARD_RADIUS,
+    borderTopRightRadius: CARD_RADIUS,
+  },
+  bottom: {
+    marginBottom: 2,
+    borderBottomLeftRadius: CARD_RADIUS,
+    borderBottomRightRadius: CARD_RADIUS,
+  },
   belowPill: { paddingTop: 8 },
   abovePill: { marginBottom: PILL_OVERHANG + 2, paddingBottom: 8 },
   ride: { marginBottom: 4 },

@@ -66,6 +66,11 @@ export function mosaicLayout(photos: readonly Size[], width: number) {
 export function stripLayout(count: number, width: number) {
   const pitch = Math.floor((width + STRIP_GAP) / count);
   const height = pitch - STRIP_GAP;
-  const frames = range(count).map((at): Frame => ({ left: at * pitch, top: 0, width: height, height }));
+  const frames = range(count).map((at): Frame => ({
+    left: at * pitch,
+    top: 0,
+    width: height,
+    height,
+  }));
   return { height, frames };
 }

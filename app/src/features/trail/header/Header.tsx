@@ -1,6 +1,13 @@
 // The top of a trail or a sub-trail: its cover and its description.
 
-import { figuresOf, type JourneyPhoto, type Layer, type Outline, type Scope, type Trail } from '@travel-memory/core';
+import {
+  figuresOf,
+  type JourneyPhoto,
+  type Layer,
+  type Outline,
+  type Scope,
+  type Trail,
+} from '@travel-memory/core';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../../services/units';

@@ -33,7 +33,9 @@ export function Hero({ trail, layer, outline, figures }: Props) {
       <Cover layer={layer} size="card" style={StyleSheet.absoluteFill} />
       <LinearGradient colors={['transparent', colors.overlay]} style={styles.fade} />
       <View style={[styles.words, { backgroundColor: colors.overlay }]}>
-        <Text variant="titleMedium" style={[styles.title, large && styles.large, ownDirection, onCover]}>
+        <Text
+          variant="titleMedium"
+          style={[styles.title, large && styles.large, ownDirection, onCover]}>
           {layer.title}
         </Text>
         <Tap
@@ -69,12 +71,26 @@ export function Hero({ trail, layer, outline, figures }: Props) {
 const styles = StyleSheet.create({
   short: { minHeight: 148, justifyContent: 'flex-end' },
   tall: { minHeight: 248, justifyContent: 'flex-end' },
-  audience: { position: 'absolute', top: 0, right: 12, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  audience: {
+    position: 'absolute',
+    top: 0,
+    right: 12,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   fade: { height: TOUCH_SIZE },
   words: { paddingHorizontal: 16, paddingBottom: 6 },
   title: { fontSize: 20, lineHeight: 25, letterSpacing: 0 },
   large: { fontSize: 26, lineHeight: 31 },
-  byline: { minHeight: TOUCH_SIZE, maxWidth: '100%', alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 8, borderRadius: 12 },
+  byline: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: 12,
+  },
   facts: { flexShrink: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   name: { flexShrink: 1 },

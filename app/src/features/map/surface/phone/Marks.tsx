@@ -55,8 +55,14 @@ export function PinMark({ photo, count, name, onDisplay }: Props) {
       {!!name && (
         <View style={styles.nameRoom}>
           <View style={[styles.name, { backgroundColor: route }]}>
-            <Text variant="labelSmall" {...oneLine}>{name}</Text>
-            {photo.place && <Text variant="bodySmall" {...oneLine}>{placeLabel(photo.place)}</Text>}
+            <Text variant="labelSmall" {...oneLine}>
+              {name}
+            </Text>
+            {photo.place && (
+              <Text variant="bodySmall" {...oneLine}>
+                {placeLabel(photo.place)}
+              </Text>
+            )}
           </View>
         </View>
       )}
@@ -105,7 +111,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  nameRoom: { position: 'absolute', bottom: PIN_BOX.height + 2, left: -NAME_ROOM.side, right: -NAME_ROOM.side, alignItems: 'center' },
+  nameRoom: {
+    position: 'absolute',
+    bottom: PIN_BOX.height + 2,
+    left: -NAME_ROOM.side,
+    right: -NAME_ROOM.side,
+    alignItems: 'center',
+  },
   name: { alignItems: 'center', paddingHorizontal: 7, borderRadius: 8 },
   count: { top: 0, right: 0, paddingHorizontal: 4 },
   lock: { bottom: PIN_LIFT - 5, left: 3 },

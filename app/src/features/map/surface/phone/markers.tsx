@@ -18,7 +18,10 @@ export const coordinateOf = ({ lat, lng }: LatLng): Coordinate => ({
 });
 
 /** Google's map takes an anchor, and Apple's an offset from the middle. */
-const standing = (height: number) => ({ anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -height / 2 } });
+const standing = (height: number) => ({
+  anchor: { x: 0.5, y: 1 },
+  centerOffset: { x: 0, y: -height / 2 },
+});
 const CENTRED = { x: 0.5, y: 0.5 };
 
 type Props = {
@@ -46,7 +49,14 @@ export function PinMarker({ coordinate, photo, count, name, onPress }: Props) {
       tracksViewChanges={false}
       stopPropagation
       onPress={onPress}>
-      <View collapsable={false} style={{ paddingTop: room.top, paddingHorizontal: room.side }}><PinMark photo={photo} count={count} name={name} onDisplay={() => marker.current?.redraw()} /></View>
+      <View collapsable={false} style={{ paddingTop: room.top, paddingHorizontal: room.side }}>
+        <PinMark
+          photo={photo}
+          count={count}
+          name={name}
+          onDisplay={() => marker.current?.redraw()}
+        />
+      </View>
     </Marker>
   );
 }
