@@ -2,11 +2,11 @@
 
 import { join } from 'node:path';
 import { unpackJourney } from '@travel-memory/core';
-import { expect, onTestFinished, test } from 'vitest';
-import { createLayers, startTestServer, uploadPhoto } from './support';
+import { expect, test } from 'vitest';
+import { createLayers, uploadPhoto } from './support';
 import { CAFE, cast, FLORENCE, HOME, idsOf } from './support/homes';
 import { writeStreetMap } from './support/pmtiles';
-import { scratchFolder } from './support/scratch';
+import { scratchFolder, scratchServer } from './support/scratch';
 import { serverForFile } from './support/suite';
 
 const server = await serverForFile();
@@ -87,8 +87,7 @@ test('a street map adds its sights, and search finds any of its points', async (
     { name: 'Bar Lontano', kind: 'bar', ...north(CAFE, 250) },
     { name: 'Banca Etruria', kind: 'bank', ...CAFE },
   ]);
-  const mapped = await startTestServer({ env: { BASEMAP_FILE: file } });
-  onTestFinished(() => mapped.close());
+  const mapped = await scratchServer({ env: { BASEMAP_FILE: file } });
   const mara = await mapped.signUp('Mara');
   const photo = await uploadPhoto(mara, (await createLayers(mara)).album.id, CAFE);
 

@@ -35,11 +35,11 @@ test('a trip reads as days, stops, legs, gaps and a change of the clocks', async
     'Day 1 · Sun 3 May',
     '3–9 May 2026',
     'Down the coast.',
-    '7 days',
-    '3 places',
+    /^7 days · 1,\d+ km · 3 places · 3 photos$/,
     'Coffee first.',
     '139 km · 1 h 50 min',
-    /^6 days later · 1,\d+ km$/,
+    '6 days later',
+    /^1,\d+ km$/,
     'Clocks go forward 1 h · UTC+3',
     'Day 7 · Sat 9 May',
   ])
@@ -107,12 +107,62 @@ test('the uploader hides a stop, and is asked before revealing it', async () => 
 
   await press('Change this stop: Genoa');
   await press('Hide this place', 'menuitem');
-  await shows('1 photo · Exact place hidden');
+  await shows('Exact place hidden');
   await press('Change this stop: Genoa');
   await press('Reveal this place', 'menuitem');
   await shows(/gives away the address/);
   await press('Reveal');
-  await shows('1 photo · Liguria, Italy');
+  await shows('Liguria, Italy');
+});
+
+test('a place is told once, and stops are named, joined and parted again by Undo', async () => {
+  const mara = await signIn();
+  const { trail, album } = await makeTrail(mara);
+  for (const hour of [10, 15])
+    await addPhoto(mara, album.id, { localTime: `2026-05-03T${hour}:00:00`, ...PISA });
+  openTrail(trail);
+  await shows('Afternoon');
+  expect(screen.getAllByText(/Pisa/)).toHaveLength(1);
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Change this stop: Pisa' })[0]);
+  await press('Name this stop', 'menuitem');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'The tower');
+  await press('Save');
+  await shows('Pisa, Tuscany, Italy');
+  await press('Change this stop: Pisa');
+  await press('Name this stop', 'menuitem');
+  await screen.findByRole('button', { name: 'The tower. One of your stops' });
+  await press('Close');
+
+  await press('Change this stop: The tower');
+  await press('Join with the next stop', 'menuitem');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Photo at 15:00, The tower, Pisa' });
+  expect(screen.getAllByRole('button', { name: /^Change this stop/ })).toHaveLength(1);
+  await press('Undo');
+  await shows('Afternoon');
+  await shows('The tower');
+});
+
+test('the timeline narrows to its starred photos, and a ride is one entry', async () => {
+  const mara = await signIn();
+  const { trail, album } = await makeTrail(mara);
+  for (const at of [0, 1, 2]) {
+    const position = { lat: PISA.lat + at / 100, lng: PISA.lng };
+    await addPhoto(mara, album.id, { localTime: `2026-05-03T10:0${at}:00`, ...position });
+  }
+  const { id } = await addPhoto(mara, album.id, { localTime: '2026-05-04T10:30:00', ...GENOA });
+  await mara.call(photosApi.editPhoto, { params: { id }, body: { starred: true } });
+  openTrail(trail);
+  await shows('On the way');
+  await shows('2.2 km · 2 min');
+
+  await press('Filter the timeline');
+  await press('Starred', 'menuitem');
+  await waitFor(() => expect(tiles()).toHaveLength(1));
+  await shows('Day 2 · Mon 4 May');
+  await press('Starred. Show everything');
+  await waitFor(() => expect(tiles()).toHaveLength(4));
 });
 
 test('a reader goes from a stop to the map and back, and can change nothing', async () => {
@@ -168,6 +218,7 @@ test('with the keyboard up, no list around a sheet takes the tap that was meant 
   const { trail, album } = await makeTrail(mara);
   await addPhoto(mara, album.id, { localTime: '2026-05-05T10:00:00', placeBlanked: true });
   openTrail(trail);
+  await press('To check: 1 without a place');
   await press('Set place');
 
   const lists = [];

@@ -20,6 +20,7 @@ import { undoTime } from './clocks';
 import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, undoablePlace, undoPlace, type Patch } from './patches';
 import { changePrivacy, isPrivacyChange, type PrivacyChange } from './privacy';
+import { nameStop, undoName } from './stopNames';
 import { timedOf } from './times';
 import { photosOfStep } from './undo';
 
@@ -106,6 +107,10 @@ async function patcherFor(
     }
     case 'removePlace':
       return (photo) => removePlace(ctx, photo);
+    case 'nameStop':
+      return (photo) => nameStop(photo, correction.name, step);
+    case 'undoName':
+      return undoName(photos, correction.step);
     case 'undoPlace': {
       const lastOf = (photo: Photo) => undoablePlace(photo, userId);
       const undone = new Set(photosOfStep(photos, lastOf, correction.step));
