@@ -113,6 +113,7 @@ test('“Is this your home?” is asked once for each spot, and Settings lists, 
   const page = await open(mara, path);
   const question = page.getByRole('group', { name: 'Is this your home?' });
 
+  await button(page, 'To check: Is this your home?').click();
   await audit(page, 'the question', question);
   for (const left of [1, 0]) {
     const atHotel = (await question.innerText()).includes('Siena');

@@ -11,6 +11,7 @@ import {
 } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import { updateEach, type Row, type Tx } from '../../foundation/db';
+import { forgetStopNames } from './stopNames';
 
 const SOURCES = [
   'uploaderId',
@@ -77,4 +78,8 @@ export async function storeShown(ctx: Context, tx: Tx, ownerId: string, photos: 
     return { id: photo.id, patch: Object.assign(shown, { placePrivacy: photo.placePrivacy }) };
   });
   await updateEach(ctx.engine, tx, 'photos', patches);
+  await forgetStopNames(
+    tx,
+    patches.flatMap(({ id, patch }) => (patch.placeHidden ? id : [])),
+  );
 }

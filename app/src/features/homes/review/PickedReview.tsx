@@ -2,6 +2,7 @@
 
 import {
   isLocated,
+  markStale,
   telltaleStops,
   type ProposalPhoto,
   type TelltaleStop,
@@ -28,7 +29,8 @@ const UNSENT = { unsent: true, albumId: '', width: 0, height: 0, caption: '' };
 export function PickedReview({ photos, hiddenIds, onHiddenChange, ...review }: Props) {
   const uploaderId = useAccount().id;
   const color = useColors().primaryContainer;
-  const query = usePickedPreview(photos.filter(isLocated).sort((a, b) => a.takenAt - b.takenAt));
+  const pinned = photos.map((photo) => (photo.stalePin ? { ...photo, ...photo.stalePin } : photo));
+  const query = usePickedPreview(pinned.filter(isLocated).sort((a, b) => a.takenAt - b.takenAt));
 
   const preview = useMemo(() => {
     if (!query.data) return undefined;
@@ -44,6 +46,7 @@ export function PickedReview({ photos, hiddenIds, onHiddenChange, ...review }: P
         placeHidden: true,
       }),
     }));
+    for (const photo of shown) if (photo.stalePin) markStale(photo);
     return { photos: shown, stops: telltaleStops(shown, uploaderId) };
   }, [query.data, hiddenIds, uploaderId, color]);
 

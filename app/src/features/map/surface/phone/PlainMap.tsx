@@ -109,7 +109,7 @@ export function PlainMap({ label, plot, size, target, cursor, ...on }: SurfacePr
           <Path testID="map-route" d={drawing.solid} strokeWidth={3.5} strokeLinejoin="round" />
           <Path testID="map-hop" d={drawing.dashed} strokeWidth={2.5} strokeDasharray="5 8" />
         </Svg>
-        {drawing.pins.map(({ key, at, first, count, photos }) => (
+        {drawing.pins.map(({ key, at, first, count, name, photos }) => (
           <Pressable
             key={key}
             role="button"
@@ -117,7 +117,7 @@ export function PlainMap({ label, plot, size, target, cursor, ...on }: SurfacePr
             aria-label={photoLabel(first, count)}
             onPress={() => on.onPressPin?.(photos())}
             style={[styles.pin, placed(drawing.pixel(at))]}>
-            <PinMark photo={first} count={count} />
+            <PinMark photo={first} count={count} name={name} />
           </Pressable>
         ))}
         {endsOf(plot).map(({ kind, at }) => (

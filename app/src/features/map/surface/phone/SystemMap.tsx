@@ -11,6 +11,7 @@ import type Supercluster from 'supercluster';
 import { t } from '../../../../i18n';
 import { CLUSTER_PIXELS, endsOf, type MapPhoto } from '../../plot';
 import { useMapColors, useMapTheme } from '../../useMapTheme';
+import { sharedName } from '../../words';
 import type { SurfaceProps } from '../types';
 import { coordinateOf, CursorMarker, PinMarker, SignMarker } from './markers';
 import { EndMark } from './Marks';
@@ -70,10 +71,11 @@ export function SystemMap({ label, plot, size, target, cursor, ...on }: SurfaceP
     () => [
       ...plot.pins.map((photo) => (
         <PinMarker
-          key={photo.id}
+          key={`${photo.id} ${photo.stopName}`}
           coordinate={coordinateOf(photo)}
           photo={photo}
           count={1}
+          name={photo.stopName}
           onPress={() => onPressPin?.([photo])}
         />
       )),
@@ -102,12 +104,14 @@ export function SystemMap({ label, plot, size, target, cursor, ...on }: SurfaceP
   function renderCluster({ id, geometry: { coordinates } }: Cluster) {
     const photos = membersOf(index.current!, id);
     if (photos.length === 0) return null;
+    const name = sharedName(photos);
     return (
       <PinMarker
-        key={`${photos[0]!.id} ${photos.length}`}
+        key={`${photos[0]!.id} ${photos.length} ${name}`}
         coordinate={{ longitude: coordinates[0], latitude: coordinates[1] }}
         photo={photos[0]!}
         count={photos.length}
+        name={name}
         onPress={() => onPressPin?.(photos)}
       />
     );
