@@ -1,10 +1,11 @@
 // The requests that make a proposal's trails or layers, and taking them back.
 
-import { coversByPhoto, layoutOf } from '@travel-memory/core';
+import { automaticCoversByPhoto, coversByPhoto, layoutOf } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import type { LayersRequest } from '../../data/filing';
 import { cancelLayers, cancelRequests } from '../../services/cancellations';
 import { audienceOf, settled, type Audience } from '../sharing';
+import { useScores } from '../uploads';
 import type { Attempt, Draft } from './draft';
 import { isShared, type ShownTrail } from './trails';
 
@@ -32,7 +33,12 @@ export function attemptOf(
   const photoIds = proposal.subTrails.map(({ albums }) =>
     albums.map(({ photos }) => photos.map(({ id }) => id)),
   );
-  return { request, photoIds, covers: coversByPhoto(draft.covers, proposal, !trailId) };
+  return {
+    request,
+    photoIds,
+    covers: coversByPhoto(draft.covers, proposal, !trailId),
+    proposedCovers: automaticCoversByPhoto(useScores.getState(), proposal, !trailId),
+  };
 }
 
 export async function takeBack(attempts: Attempt[]) {

@@ -19,6 +19,8 @@ export type Attempt = {
   request: LayersRequest;
   photoIds: string[][][];
   covers?: Record<string, LayerKind[]>;
+  /** The automatic ones that were shown. */
+  proposedCovers?: Record<string, LayerKind[]>;
 };
 
 /** Each is null while it follows the photos. */

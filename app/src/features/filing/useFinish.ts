@@ -51,7 +51,8 @@ export function useFinish(state: ProposalState, subTrailId?: string) {
     }
   }
 
-  async function upload({ trailId, albumIds, photoIds, covers }: Made, refusedIds: string[]) {
+  async function upload(made: Made, refusedIds: string[]) {
+    const { trailId, albumIds, photoIds, covers, proposedCovers } = made;
     const { hiddenIds, trustedCameras } = choices.current();
     const hidden = new Set(hiddenIds);
     const photosByAlbum = photoIds.flat();
@@ -61,6 +62,7 @@ export function useFinish(state: ProposalState, subTrailId?: string) {
     const refused = refusedIds.map((id) => [id, filed[0]?.[1]]);
     await fileItems(Object.fromEntries([...refused, ...filed]), (id) => ({
       coverOf: covers?.[id],
+      proposedCoverOf: proposedCovers?.[id],
       hidePlace: hidden.has(id) || undefined,
     }));
     await trustCameras(trailId, trustedCameras);
