@@ -152,6 +152,7 @@ test('a merge tells those who lose their seat, and uploads follow it for those w
   ]);
   expect(await notificationsOf(jo, 'albumMerged')).toEqual([]);
   expect(await upload(ken, beach)).toBe(404);
+  expect((await uploadPhoto(jo, beach.id)).albumId).toBe(last.id);
 });
 
 test('the owner gets one notification, which follows joining, adding and blocks', async () => {
@@ -171,10 +172,20 @@ test('the owner gets one notification, which follows joining, adding and blocks'
   await addCoEditor(mara, jo, beach.id);
   await read();
   expect(await told()).toEqual([['Jo,Ken', '', 0, true]]);
+  for (const user of [ken, ken, mara, jo]) await uploadPhoto(user, beach.id);
+  expect(await told()).toEqual([['Ken,Jo', 'Ken,Jo', 3, false]]);
+  expect(live.notifications).toHaveLength(2);
+  await mara.put(`/users/${jo.id}/block`);
+  expect(await told()).toEqual([['Ken', 'Ken', 2, false]]);
+  await read();
+  own.advanceClock(2 * DAY);
+  await Promise.all([mara.renew(), ken.renew()]);
+  await uploadPhoto(ken, beach.id);
+  expect(await told()).toEqual([['', 'Ken', 1, false]]);
 });
 
-test('word of deleted photos names the album and the count, and knows when its trail has gone', async () => {
-  const { mara, ken, jo, trail, subTrail, beach, later, path } = await setUp();
+test('word of deleted photos names the album and the count', async () => {
+  const { mara, ken, jo, trail, beach, later } = await setUp();
   const cliffs = await later('Cliffs');
   for (const user of [ken, jo]) await addTrailEditor(mara, user, trail.id);
   const photos = [];
@@ -182,4 +193,30 @@ test('word of deleted photos names the album and the count, and knows when its t
   await mara.delete(`/photos/${photos[0].id}`);
   const one = { albumTitle: 'Beach', albumCount: 1, photoCount: 1 };
   expect(await notificationsOf(ken, 'photosDeleted')).toMatchObject([{ ...one, trailGone: false }]);
+});
+
+test('a co-editor of the trail starts layers, and can take back only their own', async () => {
+  const { mara, ken, jo, trail, path } = await setUp();
+  for (const user of [ken, jo]) await addTrailEditor(mara, user, trail.id);
+  const request = { clientId: 'one', subTrails: [{ title: 'Day 2', albums: [{ title: 'Pisa' }] }] };
+  const [[maras]] = (await mara.post(`${path}/layers`, request)).albumIds;
+  const [[kens]] = (await ken.post(`${path}/layers`, request)).albumIds;
+  expect(await jo.get(`/albums/${kens}`)).toMatchObject({
+    ownerId: mara.id,
+    editorIds: [jo.id, ken.id],
+  });
+  await ken.post(`${path}/layers/cancel`, request);
+  const statuses = [maras, kens].map((id) => statusOf(mara, 'GET', `/albums/${id}`));
+  expect(await Promise.all(statuses)).toEqual([200, 404]);
+});
+
+test('a Create of an album is made once, and never after it was taken back', async () => {
+  const { mara, subTrail, path } = await setUp();
+  const create = () =>
+    mara.post(`/sub-trails/${subTrail.id}/albums`, { clientId: 'one', title: 'Pisa' });
+  expect((await create()).id).toBe((await create()).id);
+  const subTrails = [{ id: subTrail.id, albums: [{ title: 'Pisa' }] }];
+  await mara.post(`${path}/layers/cancel`, { clientId: 'one', subTrails });
+  await expect(create()).rejects.toThrow('cancelled');
+  expect((await mara.get(`${path}/outline`)).albums).toMatchObject([{ title: 'Beach' }]);
 });
