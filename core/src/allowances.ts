@@ -9,6 +9,10 @@ export const allowances = {
     most: 100_000,
     refusal: 'A trail can hold at most {most} photos. Add the rest to a new trail.',
   },
+  notes: {
+    most: 5000,
+    refusal: 'A trail can hold at most {most} notes. Delete one to write another.',
+  },
   follows: {
     most: 10_000,
     refusal: 'You can follow at most {most} people. Unfollow someone first.',

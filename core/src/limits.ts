@@ -29,6 +29,7 @@ export const limits = {
   imageSide: 2048,
   cardSide: 1080,
   thumbSide: 400,
+  noteMax: 10_000,
   pageSize: 20,
   homesPerAccount: 50,
   feedCardsPerCheck: 1000,

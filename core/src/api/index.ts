@@ -13,6 +13,7 @@ export * from './layers';
 export * from './live';
 export * from './maps';
 export * from './models';
+export * from './notes';
 export * from './notifications';
 export * from './offline';
 export * from './people';

@@ -8,10 +8,11 @@ import { deletion } from './deletion';
 import { feed } from './feed';
 import { filing } from './filing';
 import { gpx } from './gpx';
-import { invites } from './invites';
 import { homes } from './homes';
+import { invites } from './invites';
 import { journeys } from './journeys';
 import { layers } from './layers';
+import { notes } from './notes';
 import { notifications } from './notifications';
 import { offline } from './offline';
 import { people } from './people';
@@ -36,6 +37,7 @@ export const features: Feature[] = [
   invites,
   journeys,
   layers,
+  notes,
   notifications,
   offline,
   people,

@@ -17,6 +17,7 @@ export const rateLimits = {
   passwordUnderAttack: { points: 3, duration: 3600 },
   upload: { points: 3000, duration: 300 },
   comment: { points: 60, duration: 60 },
+  note: { points: 600, duration: 60 },
   message: { points: 240, duration: 60 },
   search: { points: 300, duration: 60 },
 };

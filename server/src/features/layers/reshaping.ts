@@ -93,8 +93,9 @@ export async function mergeAlbums(
 ) {
   const gains = merged(from, into);
   await tx.updateTable('albums').set(gains).where('id', '=', into.id).execute();
-  // Hidden photos go too, so that they are there when they can be shown again.
-  await tx.updateTable('photos').set({ albumId: into.id }).where('albumId', '=', from.id).execute();
+  // What is withheld goes too, so that it is there when it can be shown again.
+  for (const table of ['photos', 'notes', 'deletedNotes'] as const)
+    await tx.updateTable(table).set({ albumId: into.id }).where('albumId', '=', from.id).execute();
   await recordMerge(ctx, tx, trail, from, into);
   const pictureId = from.pictureId === gains.pictureId ? null : from.pictureId;
   await removeAlbums(ctx, tx, trail, [{ id: from.id, pictureId }]);

@@ -48,10 +48,11 @@ export function canSeeTrail({ userId }: Viewer<UserId>, trails = 'trails') {
 /** The column that names who added a row to a trail. */
 export const contributors = {
   photos: 'uploaderId',
+  notes: 'authorId',
   comments: 'authorId',
   likes: 'userId',
 } as const;
 
-/** For a photo or comment in a trail that the viewer can see. */
+/** For a photo, note or comment in a trail that the viewer can see. */
 export const canSeeContribution = ({ userId }: Viewer<UserId>, table: keyof typeof contributors) =>
   sql<SqlBool>`(${sql.id(table, 'withheld')} = 0 and ${notBlocked(userId, sql.ref<string>(`${table}.${contributors[table]}`))})`;

@@ -2,6 +2,7 @@
 
 import { commentRules } from './comments';
 import { layerRules } from './layers';
+import { noteRules } from './notes';
 import { peopleRules } from './people';
 import { photoRules } from './photos';
 import { callerRules } from './rule';
@@ -10,6 +11,7 @@ export const allow = {
   ...callerRules,
   ...commentRules,
   ...layerRules,
+  ...noteRules,
   ...peopleRules,
   ...photoRules,
 };

@@ -3,6 +3,7 @@
 
 import { sql, type RawBuilder } from 'kysely';
 import { chunksOf, type Tx } from '../db';
+import { followPhotos } from './notes';
 import { summarisePlaces } from './places';
 
 type LayerTable = 'albums' | 'subTrails' | 'trails';
@@ -93,6 +94,7 @@ export async function summarise(tx: Tx, trailId: string, albumIds?: Iterable<str
       ({ id }) => id,
     );
   for (const ids of chunksOf([...new Set(changed)])) {
+    await followPhotos(tx, ids);
     await summariseAlbums(tx, sql`"id" in (${sql.join(ids)})`);
     await summarisePlaces(tx, trailId, ids);
   }

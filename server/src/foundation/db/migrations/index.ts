@@ -25,6 +25,7 @@ import { looks } from './0021-looks';
 import { photoChanges } from './0022-photo-changes';
 import { uploaders } from './0022-uploaders';
 import { together } from './0024-together';
+import { notes } from './0030-notes';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -53,4 +54,5 @@ export const migrations: Record<string, Migration> = {
   '0022-photo-changes': photoChanges,
   '0022-uploaders': uploaders,
   '0024-together': together,
+  '0030-notes': notes,
 };

@@ -8,6 +8,7 @@ import type { DigestTables } from './digests';
 import type { HomeTables } from './homes';
 import type { JobTables } from './jobs';
 import type { LayerColumns, LayerTables } from './layers';
+import type { NoteTables } from './notes';
 import type { NotificationTables } from './notifications';
 import type { PhotoTables } from './photos';
 import type { ReactionTables } from './reactions';
@@ -25,6 +26,7 @@ export type Tables = AccountTables &
   ReactionTables &
   CancellationTables &
   WriteKeyTables &
+  NoteTables &
   SearchTables;
 
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
@@ -56,6 +58,8 @@ export const tableNames = Object.keys({
   pictures: true,
   likes: true,
   comments: true,
+  notes: true,
+  deletedNotes: true,
   notifications: true,
   conversations: true,
   messages: true,
