@@ -1,30 +1,10 @@
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import type { Page } from '@playwright/test';
 import { button, cameraJpeg, createLayers, expect, pickFiles, test, uploadPhoto } from './support';
+import { drop } from './support/drop';
 
 const GENOA = { lat: 44.4095, lng: 8.9265 };
 
 const shot = async (name: string) =>
   (await cameraJpeg(name, { ...GENOA, time: '2026-05-03T10:00:00', width: 40, height: 30 })).buffer;
-
-let drops = 0;
-
-/** Writes the files to disk and drags them in as the system would, so that folders are real. */
-async function drop(page: Page, contents: Record<string, Buffer | string>) {
-  const root = test.info().outputPath(`drop-${drops++}`);
-  for (const [path, content] of Object.entries(contents)) {
-    await mkdir(dirname(join(root, path)), { recursive: true });
-    await writeFile(join(root, path), content);
-  }
-  const files = (await readdir(root)).map((name) => join(root, name));
-  const session = await page.context().newCDPSession(page);
-  const drag = { x: 200, y: 300, data: { items: [], files, dragOperationsMask: 1 } };
-  await session.send('Input.dispatchDragEvent', { type: 'dragEnter', ...drag });
-  await session.send('Input.dispatchDragEvent', { type: 'dragOver', ...drag });
-  await expect(page.getByText('Drop photos to add them')).toBeVisible();
-  await session.send('Input.dispatchDragEvent', { type: 'drop', ...drag });
-}
 
 test('a photo dropped on an album is added, and the same one again is skipped', async ({
   server,

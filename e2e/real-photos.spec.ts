@@ -1,11 +1,11 @@
 // Sends the photos under PHOTO_SAMPLES through the app. Each subfolder has an expected.json.
 
-import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { button, createLayers, expect, pickFiles, test } from './support';
+import { photosByHash, sha256Of } from './support/stored';
 
 const root = process.env.PHOTO_SAMPLES!;
 const samples = readdirSync(root)
@@ -17,8 +17,6 @@ const samples = readdirSync(root)
     })),
   );
 
-const sha256Of = (bytes: Buffer) => createHash('sha256').update(bytes).digest('hex');
-
 async function upload(page: Page, files) {
   await pickFiles(page.getByRole('button', { name: 'Add photos' }), files);
   const outcome = page.getByText(/^\d+ photos? added|\d+ failed/);
@@ -27,6 +25,10 @@ async function upload(page: Page, files) {
 
 function checkTime(photo, sample) {
   const clock = sample.localTime ?? sample.fallbackTime;
+  if (!clock && sample.gpsUtc && sample.lat !== null) {
+    const time = { timeSource: 'exif', takenAt: new Date(sample.gpsUtc).toISOString() };
+    return expect.soft(photo, sample.file).toMatchObject(time);
+  }
   if (!clock) {
     expect.soft(photo.timeSource, sample.file).toBe('file');
     const gap = Date.parse(photo.takenAt) - statSync(sample.path).mtimeMs;
@@ -71,11 +73,9 @@ for (let start = 0; start < samples.length; start += BATCH) {
       batch.map(({ path }) => path),
     );
 
-    const rows = await server.ctx.db.selectFrom('photos').select(['id', 'sha256']).execute();
-    const photos = await owner.all(`/albums/${album.id}/photos`);
+    const photos = await photosByHash(server, owner, `/albums/${album.id}/photos`);
     const byHash = new Map(batch.map((sample) => [sha256Of(readFileSync(sample.path)), sample]));
-    const inOrder = photos.map((photo) => {
-      const { sha256 } = rows.find(({ id }) => id === photo.id)!;
+    const inOrder = [...photos].map(([sha256, photo]) => {
       const sample = byHash.get(sha256);
       checkTime(photo, sample);
       checkPlace(photo, sample);
