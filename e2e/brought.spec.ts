@@ -104,9 +104,13 @@ test('both of a pair can be kept, and captions removed while they are being sent
   await expect(page.getByText(/came along|left out/)).toHaveCount(0);
 });
 
-/** Declares a HEIC's numbers to be BT.2020 and PQ, in place of its optional `pixi` property. */
-function asHdr(heic: Buffer): Buffer {
-  const colr = Buffer.from('\0\0\0\x13colrnclx\0\x09\0\x10\0\x06\x80', 'latin1');
+/**
+ * Says what a HEIC's numbers mean, in place of its optional `pixi` property. They are also called
+ * YCgCo, which turns the fixture's full blue into a middling green that a tone curve can move.
+ */
+function declared(heic: Buffer, primaries: number, transfer: number): Buffer {
+  const codes = String.fromCharCode(0, primaries, 0, transfer, 0, 8, 128);
+  const colr = Buffer.from(`\0\0\0\x13colrnclx${codes}`, 'latin1');
   const [at, iloc] = [heic.indexOf('pixi') - 4, heic.indexOf('iloc')];
   const hdr = Buffer.concat([heic.subarray(0, at), colr, heic.subarray(at + 16)]);
   const sizes = ['meta', 'iprp', 'ipco'].map((type) => heic.indexOf(type) - 4);
@@ -126,8 +130,8 @@ test('Adobe RGB and HDR HEIF are stored in their true colours', async ({ server,
     .withExif({ IFD4: { InteroperabilityIndex: 'R03' } })
     .jpeg()
     .toBuffer();
-  const plain = await readFile(new URL('fixtures/red-corner.heic', import.meta.url));
-  const originals = [adobe, plain, asHdr(plain)];
+  const heic = await readFile(new URL('fixtures/red-corner.heic', import.meta.url));
+  const originals = [adobe, declared(heic, 1, 13), declared(heic, 9, 16)];
   await pickFiles(
     button(page, 'Add photos'),
     originals.map((bytes, at) => file(`${at}.HIF`, bytes)),

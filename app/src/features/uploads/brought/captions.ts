@@ -17,6 +17,7 @@ export const useCaptions = create(() => ({
 }));
 
 const seen = new Set<string>();
+const dropped = new Set<string>();
 
 export const bringsCaption = ({ meta, state }: QueueItem): boolean =>
   !!meta.caption && state !== 'failed' && state !== 'ready';
@@ -36,6 +37,7 @@ export async function dropCaptions(ids: string[]): Promise<void> {
   const chosen = new Set(ids);
   const arrived = useCaptions.getState().arrived.filter(({ id }) => chosen.has(id));
   keepCaptions(ids);
+  for (const id of ids) dropped.add(id);
   // An empty caption marks a photo that the server may be taking with the old one right now.
   await changeEach((item) =>
     chosen.has(item.id)
@@ -54,7 +56,7 @@ shown.subscribe(({ items }) => {
     return { id, albumId: albumOf(item) ?? '', photoId, caption: meta.caption };
   });
   const { arrived, answered } = useCaptions.getState();
-  const late = fresh.filter(({ caption }) => !caption);
+  const late = fresh.filter(({ id, caption }) => !caption || dropped.has(id));
   const open = fresh.filter(({ id, caption }) => caption && !answered.has(id));
   if (late.length > 0) void erase(late.map(({ photoId }) => ({ photoId })));
   if (open.length > 0) useCaptions.setState({ arrived: [...arrived, ...open] });

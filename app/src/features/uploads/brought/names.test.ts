@@ -35,7 +35,6 @@ test.each([
   [`${long(43)}-edi.jpg`, `${long(43)}.jp.json`],
   ['IMG_1.HEIC', 'IMG_1.xmp'],
   ['IMG_1.HEIC', 'IMG_1.HEIC.xmp'],
-  ['IMG_E2207.JPG', 'IMG_2207.XMP'],
 ])('%s gets %s', (photo, sidecar) => {
   expect(sidecarOf(`/Trip/${photo}`, [`/Trip/${sidecar}`])).toBe(`/Trip/${sidecar}`);
 });
@@ -47,6 +46,7 @@ test.each([
   ['/a-edited.jpg', '/a.jpg(1).json'],
   [`/${long(47)}(1).jpg`, `/${long(46)}.json`],
   ['/a.jpg', '/a.png.json'],
+  ['/IMG_E2207.JPG', '/IMG_2207.xmp'],
   ['/Rome/a.jpg', '/Oslo/a.jpg.json'],
   ['/Ann/100CANON/a.jpg', '/Bo/100CANON/a.xmp'],
 ])('%s never gets %s', (photo, sidecar) => expect(sidecarOf(photo, [sidecar])).toBeUndefined());

@@ -38,7 +38,7 @@ function nameOf(path: string): Name {
 }
 
 function uneditedStem(stem: string): string {
-  const whole = stem.replace(APPLE_EDIT, '$1$2').replace(EDIT_MARK, '');
+  const whole = stem.replace(EDIT_MARK, '');
   if (whole !== stem || stem.length <= CUT) return whole;
   // The cut can fall within the mark.
   return stem.replace(/-([^-]+)$/, (mark, start) =>
@@ -52,9 +52,9 @@ function withStem(name: Name, stem: string): Name | null {
   return { ...name, ...(name.number ? { stem } : numbered(stem)) };
 }
 
-const originalOf = (name: Name) => withStem(name, uneditedStem(name.stem));
-const sourceOf = (name: Name) =>
-  originalOf(name) ?? withStem(name, name.stem.replace(CREATION_MARK, ''));
+const originalOf = (name: Name) =>
+  withStem(name, uneditedStem(name.stem).replace(APPLE_EDIT, '$1$2'));
+const sourceOf = (name: Name) => withStem(name, uneditedStem(name.stem).replace(CREATION_MARK, ''));
 /** Without the extension, since the edit of a HEIC is a JPEG. */
 const shotOf = ({ folder, stem, number }: Name) => `${folder}${stem}${number}`;
 
@@ -127,18 +127,23 @@ export function sidecarFinder(sidecars: (Named & { sidecar: Sidecar })[]) {
     }
   }
 
-  function find(name: Name, isSource = false): Sidecar | undefined {
-    const fromXmp = xmp.get(shotOf(name) + name.extension) ?? xmp.get(shotOf(name));
+  /** Takeout gives an edited copy no file of its own. */
+  function findInTakeout(name: Name, isSource = false): Sidecar | undefined {
     const keys = takeoutKeys(name, isSource);
-    const fromTakeout = foldersOf(name)
+    const own = foldersOf(name)
       .flatMap((folder) => keys.map((key) => takeout.get(folder + key)))
       .find(Boolean);
-    if (fromXmp && fromTakeout) {
-      const given = Object.entries(fromXmp).filter(([, value]) => value !== undefined);
-      return { ...fromTakeout, ...Object.fromEntries(given) };
-    }
-    const source = sourceOf(name);
-    return fromXmp ?? fromTakeout ?? (source ? find(source, true) : undefined);
+    const source = !own && sourceOf(name);
+    return source ? findInTakeout(source, true) : own;
   }
-  return (path: string) => (sidecars.length > 0 ? find(nameOf(path)) : undefined);
+
+  return (path: string): Sidecar | undefined => {
+    if (sidecars.length === 0) return undefined;
+    const name = nameOf(path);
+    const fromXmp = xmp.get(shotOf(name) + name.extension) ?? xmp.get(shotOf(name));
+    const fromTakeout = findInTakeout(name);
+    if (!fromXmp || !fromTakeout) return fromXmp ?? fromTakeout;
+    const given = Object.entries(fromXmp).filter(([, value]) => value !== undefined);
+    return { ...fromTakeout, ...Object.fromEntries(given) };
+  };
 }

@@ -31,24 +31,19 @@ async function readSidecars(files: Located[]) {
   return read.flat(2);
 }
 
-/** Without the fraction, which editors drop. Null for a file that could not be uploaded. */
-async function momentOf({ content, bytes, pickerTags, sidecar }: PickedFile) {
-  if (!content || bytes > limits.fileBytes) return null;
-  const facts = await inspect(content, { picker: pickerTags, sidecar }).catch(() => null);
-  return facts?.capture.localTime?.replace(/\.\d+/, '') ?? null;
+/** The file's own time, to the second. Undefined for a file that could not be uploaded. */
+async function momentOf({ content, bytes, pickerTags }: PickedFile) {
+  if (!content || bytes > limits.fileBytes) return undefined;
+  const facts = await inspect(content, { picker: pickerTags }).catch(() => undefined);
+  return facts && (facts.capture.localTime?.slice(0, 19) ?? null);
 }
 
 /** Names alone prove nothing: a camera's numbers come round again. */
-async function editedOriginals(files: Located[]): Promise<Set<PickedFile>> {
-  const found = await mapInTurns(editsAmong(files), async ({ original, edit }) => {
-    const moment = await momentOf(edit);
-    if (!moment) return [];
-    // An edit without tags has only the time of the sidecar that the two share.
-    const sharesSidecar =
-      moment.endsWith('Z') && !!edit.sidecar && edit.sidecar === original.sidecar;
-    return sharesSidecar || moment === (await momentOf(original)) ? [original] : [];
-  });
-  return new Set(found.flat());
+async function isEditOf(edit: PickedFile, original: PickedFile): Promise<boolean> {
+  const moment = await momentOf(edit);
+  if (moment) return moment === (await momentOf(original));
+  const beside = edit.sidecar?.time?.localTime;
+  return moment === null && !!beside && beside === original.sidecar?.time?.localTime;
 }
 
 export async function sortOut(picked: PickedFile[]): Promise<LeftOut & { photos: PickedFile[] }> {
@@ -62,7 +57,12 @@ export async function sortOut(picked: PickedFile[]): Promise<LeftOut & { photos:
   releasePicked(all.filter((file) => !taken.has(file)));
 
   const wanted = files.filter(({ sidecar }) => !sidecar?.putAway);
-  const originals = await editedOriginals(wanted);
+  const originals = new Set<PickedFile>();
+  await mapInTurns(editsAmong(wanted), async ({ original, edit }) => {
+    if (!(await isEditOf(edit, original))) return;
+    originals.add(original);
+    edit.sidecar ??= original.sidecar;
+  });
   return {
     photos: wanted.filter((file) => !originals.has(file)),
     originals: [...originals],
