@@ -6,7 +6,7 @@ import { chooseGrouping, groupShots } from './grouping';
 import { bucketsOf, cheapest, firstFrom, isFilled, lastOf, type Filled } from './lists';
 import { albumsInPlan, refreshedPlan } from './plan';
 import { buildPlan, type PlanBuilder } from './planBuilder';
-import { metresApart, shotsOfTrail, timeBetween, type Shot } from './shots';
+import { countryOf, metresApart, shotsOfTrail, timeBetween, type Shot } from './shots';
 import { NEW_TRAIL } from './types';
 import type {
   FilingTarget,
@@ -18,6 +18,7 @@ import type {
 } from './types';
 import { savedAlbumFit } from './savedAlbums';
 import { fileUndated } from './undated';
+import { STAGE_METRES } from './visits';
 import type { Vocabulary } from './vocabulary';
 
 type Options = {
@@ -84,12 +85,19 @@ function fileDated(builder: PlanBuilder, shots: Shot[], { grouping, target, word
   const anyAlbum = albumsInPlan(builder.plan)[0];
   const titled = albumsInPlan(builder.plan).filter(({ title }) => title);
 
+  /** The name of a saved sub-trail stays, so a journey that has moved on gets a new one. */
+  function sharesStage(shot: Shot, beside: Shot) {
+    const parent = builder.parentOf(builder.albumOf(beside.photo));
+    const movedOn = shot.day !== beside.day && metresApart(shot, beside) > STAGE_METRES;
+    return !parent?.saved || !movedOn || parent.title === countryOf(shot);
+  }
+
   for (const stage of stages) {
     const filedInStage = filed.length > 0 ? stage.flat().filter(isFiled) : [];
     filedInStage.sort((a, b) => a.photo.takenAt - b.photo.takenAt);
     let added: PlannedSubTrail | undefined;
     const parentFor = (shot: Shot) =>
-      builder.parentOf(closestAlbum(builder, shot, filedInStage)) ??
+      builder.parentOf(closestAlbum(builder, shot, filedInStage, sharesStage)) ??
       soleSubTrail ??
       (added ??= builder.addSubTrail(shot.photo));
 

@@ -42,7 +42,7 @@ function fillTitles(layers: Unnamed[], suggest: (shots: Shot[]) => string, namer
       // A saved "Kyoto, Wed 6 May" is a namesake of the next day in Kyoto.
       const alone =
         !namesakes.some((other) => other.layer !== layer && other.parent === parent) &&
-        !saved.some((other) => other.parent === parent && other.name.startsWith(name));
+        !saved.some((other) => other.parent === parent && other.name.includes(name));
       const title = alone && index === 0 ? name : namer.again(name, shots, alone && index === 1);
       const count = given.filter((other) => other === title).length + 1;
       given.push(title);

@@ -120,6 +120,15 @@ describe('later photos', () => {
     expect(propose(on(18), { target }).lines).toEqual(['Italy: Rome, Mon 18 May (2)']);
   });
 
+  test('from far away start a sub-trail, unless that is named for their country', () => {
+    const rome = taken('Rome', '2026-05-06T12:00', 3);
+    expect(propose(rome, { target: coast }).lines).toEqual(['Rome: Rome (3)']);
+    const target = trailOf('Portofino', taken('Portofino', '2026-05-16T10:00', 3));
+    expect(propose(taken('Rome', '2026-05-17T12:00'), { target }).lines).toEqual([
+      'Italy: Rome (1)',
+    ]);
+  });
+
   test('from the evening stay out of an album that we named after the morning', () => {
     const morning = into('Monday morning', taken('Rome', '2026-05-04T09:00', 6));
     const subTrails = [{ ...layer('Rome'), albums: [layer('Monday morning')] }];

@@ -11,7 +11,7 @@ const PHOTOS_PER_FULL_DAY = 8;
 const PAUSE_DAYS = 3;
 const STAGE_VISITS = 4;
 const STAGE_DAYS = 7;
-const STAGE_METRES = 200_000;
+export const STAGE_METRES = 200_000;
 /** On a tour, a country with more visits than this is cut into stages too. */
 const COUNTRY_VISITS = 12;
 /** A country with fewer photos, all from one day, was only passed through. */
