@@ -8,10 +8,10 @@ import { filesIn, hashOf } from './files';
 export async function writeServiceWorker(entry: string, out: string) {
   const page = await readFile(join(out, 'index.html'), 'utf8');
   const linked = page.match(/(?<=(?:src|href)=")\/[^"]+/g) ?? [];
-  // Fonts, drawings, the date pickers, the map, and the worker that prepares photos for the upload queue.
+  // Fonts, drawings, the date pickers, the map, the viewer's gestures, and the worker that prepares uploads.
   const used = await filesIn(
     out,
-    /(icons-\w+|roboto-latin-\d+-[\w-]+)\.woff2$|(plain|Pickers|LeafletMap)-\w+\.js$|^assets.*\.svg$/,
+    /(icons-\w+|roboto-latin-\d+-[\w-]+)\.woff2$|(plain|Pickers|LeafletMap|GestureStrip)-\w+\.js$|^assets.*\.svg$/,
   );
   const urls = [
     '/index.html',

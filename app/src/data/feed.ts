@@ -1,16 +1,20 @@
 // The Explore feed. Its pages are never refetched behind the reader's back, which would reorder
 // them. A separate check updates, removes or adds cards in place and says whether newer ones exist.
 
-import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey, infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { feedApi, limits, SECOND, type FeedCard, type FeedChoice } from '@travel-memory/core';
 import { call } from '../services/api';
 import { queryClient } from './client';
 import { cardsOf, endOf, filled, type Pages } from './feedPages';
 import { listKey } from './keys';
+import { persister } from './offline/answers';
 import { forgetUnavailableTrails } from './offline/forget';
+import { coverPath, prefetchPictures } from './pictures';
 import { useRead } from './read';
 
 const CHECK_EVERY = 30 * SECOND;
+/** As many as a phone shows. */
+const FIRST_COVERS = 2;
 
 const pagesKey = ({ filter, place = '' }: FeedChoice) => listKey('feed', filter, place);
 const checkKey = ({ filter, place = '' }: FeedChoice) => listKey('feedCheck', filter, place);
@@ -50,15 +54,31 @@ const selectFeed = (data: Pages) => ({
   ownTrailsUnlisted: data.pages[0]?.ownTrailsUnlisted ?? false,
 });
 
-export const useFeedPages = (choice: FeedChoice) =>
-  useInfiniteQuery({
+const pagesQuery = (choice: FeedChoice) =>
+  infiniteQueryOptions({
     queryKey: pagesKey(choice),
     queryFn: ({ pageParam, signal }) => fetchPage(choice, pageParam, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 'static',
-    select: selectFeed,
   });
+
+export const useFeedPages = (choice: FeedChoice) =>
+  useInfiniteQuery({ ...pagesQuery(choice), select: selectFeed });
+
+async function fetchFirstCards(choice: FeedChoice) {
+  await queryClient.prefetchInfiniteQuery(pagesQuery(choice));
+  for (const { cover } of cardsOf(heldPages(choice)).slice(0, FIRST_COVERS))
+    if (cover) await prefetchPictures([coverPath(cover, 'card')]);
+}
+
+/** Waits only for the saved feed, so that Explore is drawn once and with its cards. */
+export async function prepareExplore() {
+  const choice: FeedChoice = { filter: 'everyone' };
+  const saved = await persister.retrieveQuery<Pages>(hashKey(pagesKey(choice)));
+  if (saved) queryClient.setQueryData(pagesKey(choice), saved);
+  void fetchFirstCards(choice);
+}
 
 /** Starts again from the newest page. If that fails, the old cards stay. */
 export async function restartFeed(choice: FeedChoice) {

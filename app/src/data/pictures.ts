@@ -10,9 +10,15 @@ export const photoPath = (id: string, size: PictureSize) =>
 
 export const coverPath = picturePath;
 
+const prefetched = new Set<string>();
+
+/** Such a picture is there at once, and needs no fade. */
+export const wasPrefetched = (path: string) => prefetched.has(path);
+
 export async function prefetchPictures(paths: string[]) {
   const sources = paths.map(imageSource);
   if (!sources[0]) return;
+  for (const path of paths) prefetched.add(path);
   await Image.prefetch(
     sources.map(({ uri }) => uri),
     { headers: sources[0].headers, cachePolicy: 'disk' },

@@ -1,46 +1,30 @@
 // The app: finds out who is signed in, then opens the screen that was asked for.
 
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { EmptyState } from '../components/states/EmptyState';
 import { enableOfflineReading } from '../data/offline';
 import { t } from '../i18n';
 import { linking, navigator, redirect } from './linking';
 import { RootStack } from './RootStack';
 import { Providers } from './Providers';
-import {
-  restoreSession,
-  serverProblem,
-  useSession,
-  watchAbandoned,
-  watchConnection,
-} from '../services/api';
-import { watchForCrashes } from '../services/crashes';
+import { serverProblem } from '../services/api';
 import { leaveBreadcrumb } from '../services/crashes/report';
-import { completeKeyboardSupport } from '../services/keyboard';
+import { start } from './start';
+import './listeners';
 
 const documentTitle = {
   formatter: (options?: { title?: string }) =>
     [...new Set([options?.title, t('common.appName')])].filter(Boolean).join(' · '),
 };
 
-async function start() {
-  watchForCrashes();
-  watchConnection();
-  completeKeyboardSupport();
-  // Whatever stops the old session from being read, signing in again is the way forward.
-  await restoreSession().catch(() => undefined);
-  if (useSession.getState().status === 'starting') useSession.setState({ status: 'signedOut' });
-  watchAbandoned();
-}
-
 export function App() {
-  const starting = useSession((session) => session.status === 'starting');
+  const [starting, setStarting] = useState(true);
 
   useEffect(() => {
     if (serverProblem) return;
     const stop = enableOfflineReading();
-    void start();
+    void start().finally(() => setStarting(false));
     return stop;
   }, []);
 

@@ -11,12 +11,13 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a crash stays in its tab, is reported, and Retry draws the tab again', async () => {
   const fault = new Error('A broken screen');
-  const { Search } = rootScreens;
+  const Search = rootScreens.Search();
   let broken = true;
-  rootScreens.Search = function Fragile() {
+  function Fragile() {
     if (broken) throw fault;
     return <Search />;
-  };
+  }
+  rootScreens.Search = () => Fragile;
   // React logs what a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   await signIn();

@@ -5,6 +5,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/states/EmptyState';
 import { reportCrash } from '../services/crashes';
+import { reloadIfOutdated } from '../services/newVersion';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -17,9 +18,14 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
+function onError(error: unknown) {
+  reloadIfOutdated(error);
+  reportCrash(error);
+}
+
 export function Contained({ children }: PropsWithChildren) {
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onError={(error) => reportCrash(error)}>
+    <ErrorBoundary FallbackComponent={Crashed} onError={onError}>
       {children}
     </ErrorBoundary>
   );

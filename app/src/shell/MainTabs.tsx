@@ -2,7 +2,7 @@
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ComponentType } from 'react';
+import { useDeferredValue, type ComponentType } from 'react';
 import { useWide } from '../components/frame/layout';
 import { FilingHost } from '../features/filing';
 import { LiveHost } from '../features/notifications';
@@ -24,10 +24,22 @@ function TabStack({ root }: { root: TabRoot }) {
         screenOptions={stackOptions}
         screenLayout={({ children }) => <Scene>{children}</Scene>}>
         {Object.entries({ [root]: rootScreens[root], ...sharedScreens }).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} />
         ))}
       </Stack.Navigator>
     </Contained>
+  );
+}
+
+/** They draw nothing at first, so the first screen does not wait for them. */
+function Hosts() {
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <>
+      <UploadsHost />
+      <FilingHost />
+      <LiveHost />
+    </>
   );
 }
 
@@ -45,9 +57,7 @@ export function MainTabs() {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <UploadsHost />
-      <FilingHost />
-      <LiveHost />
+      <Hosts />
     </>
   );
 }

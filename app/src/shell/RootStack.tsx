@@ -33,19 +33,19 @@ export function RootStack() {
       )}>
       {gate === 'SignIn' && (
         <Stack.Group screenOptions={{ animation: 'none' }}>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
         </Stack.Group>
       )}
       {gate === 'PendingDeletion' && (
-        <Stack.Screen name="PendingDeletion" component={PendingDeletionScreen} />
+        <Stack.Screen name="PendingDeletion" getComponent={() => PendingDeletionScreen} />
       )}
       {!gate && (
         <Stack.Group navigationKey={userId}>
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen
             name="Viewer"
-            component={ViewerScreen}
+            getComponent={() => ViewerScreen}
             options={{ presentation: 'transparentModal', gestureEnabled: false }}
           />
         </Stack.Group>

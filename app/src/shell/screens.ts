@@ -1,4 +1,5 @@
-// The screens that every tab's stack holds, and the first screen of each tab.
+// The screens that every tab's stack holds, and the first screen of each tab. Each is behind a
+// function, so that its modules run only when it is opened.
 
 import type { ComponentType } from 'react';
 import { AlbumScreen } from '../features/album/AlbumScreen';
@@ -30,38 +31,38 @@ import { UploadsScreen } from '../features/uploads/UploadsScreen';
 import { NotFoundScreen } from './NotFoundScreen';
 import type { Routes, ScreenProps } from '../navigation/routes';
 
-type Screens = { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> };
+type Screens = { [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> };
 
 export const rootScreens = {
-  Explore: ExploreScreen,
-  Search: SearchScreen,
-  Create: CreateScreen,
-  Messages: MessagesScreen,
-  Me: ProfileScreen,
+  Explore: () => ExploreScreen,
+  Search: () => SearchScreen,
+  Create: () => CreateScreen,
+  Messages: () => MessagesScreen,
+  Me: () => ProfileScreen,
 };
 
 export const sharedScreens = {
-  NotFound: NotFoundScreen,
-  PlaceFeed: PlaceFeedScreen,
-  Comments: CommentsScreen,
-  Trail: TrailScreen,
-  SubTrail: SubTrailScreen,
-  Album: AlbumScreen,
-  LayerForm: LayerFormScreen,
-  Organise: OrganiseScreen,
-  Visibility: VisibilityScreen,
-  CoEditors: CoEditorsScreen,
-  Proposal: ProposalScreen,
-  Uploads: UploadsScreen,
-  Profile: ProfileScreen,
-  Follows: FollowsScreen,
-  Conversation: ConversationScreen,
-  Notifications: NotificationsScreen,
-  Settings: SettingsScreen,
-  EditProfile: EditProfileScreen,
-  ChangePassword: ChangePasswordScreen,
-  Homes: HomesScreen,
-  BlockedUsers: BlockedUsersScreen,
-  Credits: CreditsScreen,
-  DeleteAccount: DeleteAccountScreen,
+  NotFound: () => NotFoundScreen,
+  PlaceFeed: () => PlaceFeedScreen,
+  Comments: () => CommentsScreen,
+  Trail: () => TrailScreen,
+  SubTrail: () => SubTrailScreen,
+  Album: () => AlbumScreen,
+  LayerForm: () => LayerFormScreen,
+  Organise: () => OrganiseScreen,
+  Visibility: () => VisibilityScreen,
+  CoEditors: () => CoEditorsScreen,
+  Proposal: () => ProposalScreen,
+  Uploads: () => UploadsScreen,
+  Profile: () => ProfileScreen,
+  Follows: () => FollowsScreen,
+  Conversation: () => ConversationScreen,
+  Notifications: () => NotificationsScreen,
+  Settings: () => SettingsScreen,
+  EditProfile: () => EditProfileScreen,
+  ChangePassword: () => ChangePasswordScreen,
+  Homes: () => HomesScreen,
+  BlockedUsers: () => BlockedUsersScreen,
+  Credits: () => CreditsScreen,
+  DeleteAccount: () => DeleteAccountScreen,
 } satisfies Screens;

@@ -1,7 +1,7 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE } from '@travel-memory/core';
 import { useSession } from '../../services/api';
-import { addPhoto, makeTrail, signIn } from '../../testing';
+import { addPhoto, makeTrail, renderScreen, signIn } from '../../testing';
 import { Picture } from './Picture';
 import { photoPath } from '../../data/pictures';
 
@@ -12,7 +12,7 @@ test('a picture that fails with an old token is asked for again with a new one',
   const { id } = await addPhoto(mara, (await makeTrail(mara)).album.id);
   const now = Date.now.bind(Date);
   jest.spyOn(Date, 'now').mockImplementation(() => now() + 20 * MINUTE);
-  render(<Picture path={photoPath(id, 'thumb')} label="Beach" />);
+  renderScreen(() => <Picture path={photoPath(id, 'thumb')} label="Beach" />);
   const picture = () => screen.getByLabelText('Beach');
   const first = picture().props.source;
 

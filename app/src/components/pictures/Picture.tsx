@@ -1,7 +1,9 @@
 // An image from our server, which fades in over its placeholder colour.
 
 import { Image, type ImageProps } from 'expo-image';
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { useLateImage } from '../../data/lateImage';
+import { wasPrefetched } from '../../data/pictures';
 import { freshAccessToken, imageSource, useOnline } from '../../services/api';
 
 type Props = Omit<ImageProps, 'source'> & {
@@ -14,25 +16,28 @@ type Props = Omit<ImageProps, 'source'> & {
 
 const FADE_MS = 150;
 
-/** A picture that failed, offline or with an old token, is asked for again when that is mended. */
-function useRetries(path: string) {
+type Failure = { path: string; retries: number; small: boolean };
+type RecoveryProps = { path: string; onChange: Dispatch<SetStateAction<Failure | undefined>> };
+
+/**
+ * Stands beside a picture that failed: offline, with an old token, or before its upload ended.
+ * The thumbnail takes its place until that is mended, and then it is asked for again.
+ */
+function Recovery({ path, onChange }: RecoveryProps) {
   const online = useOnline();
-  const [failedPath, setFailedPath] = useState<string>();
-  const [retries, setRetries] = useState(0);
+  const late = useLateImage(online ? path : undefined);
+  const mended = online && late === 'there';
   useEffect(() => {
-    if (!online || !failedPath) return;
+    if (!mended) return onChange((failure) => failure && { ...failure, small: true });
     freshAccessToken().then(
-      () => setRetries((count) => count + 1),
+      () =>
+        onChange(
+          (failure) => failure && { ...failure, retries: failure.retries + 1, small: false },
+        ),
       () => undefined,
     );
-  }, [online, failedPath]);
-  const failed = failedPath === path;
-  return {
-    // Offline, the thumbnail is the size most likely to have been kept.
-    shown: failed && !online ? path.replace(/\/(card|image)$/, '/thumb') : path,
-    attempt: failed ? retries : 0,
-    fail: () => setFailedPath(path),
-  };
+  }, [mended, onChange]);
+  return null;
 }
 
 export const Picture = memo(function Picture({
@@ -43,27 +48,37 @@ export const Picture = memo(function Picture({
   onError,
   ...image
 }: Props) {
-  const { shown, attempt, fail } = useRetries(path);
+  const [failure, setFailure] = useState<Failure>();
+  const failed = failure?.path === path;
+  const shown = failed && failure.small ? path.replace(/\/(card|image)$/, '/thumb') : path;
+  const attempt = failed ? failure.retries : 0;
   // A new source object makes expo-image fetch again.
-  const { source, key } = useMemo(
-    () => ({ source: imageSource(shown), key: `${shown} ${attempt}` }),
+  const { source, key, fade } = useMemo(
+    () => ({
+      source: imageSource(shown),
+      key: `${shown} ${attempt}`,
+      fade: wasPrefetched(shown) ? 0 : FADE_MS,
+    }),
     [shown, attempt],
   );
   return (
-    <Image
-      source={source}
-      recyclingKey={key}
-      accessibilityLabel={label}
-      accessible={label !== ''}
-      transition={FADE_MS}
-      cachePolicy="memory-disk"
-      draggable={false}
-      onError={(event) => {
-        fail();
-        onError?.(event);
-      }}
-      style={[{ backgroundColor: color }, style]}
-      {...image}
-    />
+    <>
+      {failed && <Recovery path={path} onChange={setFailure} />}
+      <Image
+        source={source}
+        recyclingKey={key}
+        accessibilityLabel={label}
+        accessible={label !== ''}
+        transition={fade}
+        cachePolicy="memory-disk"
+        draggable={false}
+        onError={(event) => {
+          if (!failed) setFailure({ path, retries: 0, small: false });
+          onError?.(event);
+        }}
+        style={[{ backgroundColor: color }, style]}
+        {...image}
+      />
+    </>
   );
 });

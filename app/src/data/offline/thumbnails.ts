@@ -1,7 +1,9 @@
 // Keeps the thumbnails and the map of an opened trail, so that offline it shows more than was looked at.
+// Not on a metered connection.
 
 import type { JourneyPhoto } from '@travel-memory/core';
 import { useMemo } from 'react';
+import { useMetered } from '../../services/api';
 import { keepPicture } from '../../services/offline/pictures';
 import { tilesUnder } from '../../services/offline/tiles';
 import { photoPath } from '../pictures';
@@ -19,6 +21,10 @@ function pathsOf(photos: readonly JourneyPhoto[]) {
 }
 
 export function useKeptThumbnails(photos: readonly JourneyPhoto[] | undefined) {
-  const paths = useMemo(() => photos && pathsOf(photos), [photos]);
+  const metered = useMetered();
+  const paths = useMemo(
+    () => (photos && !metered ? pathsOf(photos) : undefined),
+    [photos, metered],
+  );
   useInBackground(paths, keepPicture, DELAY_MS);
 }

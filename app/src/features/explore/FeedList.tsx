@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/controls/Button';
 import { contentWidths, RAIL_WIDTH, useWide } from '../../components/frame/layout';
+import { useDrawDistance } from '../../components/lists/drawDistance';
 import { QueryState } from '../../components/states/QueryState';
 import { useColors } from '../../theme';
 import { CardSkeletons } from './card/CardSkeletons';
@@ -39,6 +40,7 @@ export function FeedList({ feed, empty, header }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const size = useCardSize();
+  const drawDistance = useDrawDistance();
   const renderCard = useCallback(
     ({ item }: { item: FeedCard }) => <JourneyCard card={item} size={size} />,
     [size],
@@ -71,6 +73,7 @@ export function FeedList({ feed, empty, header }: Props) {
             ref={list}
             testID="feed"
             data={cards}
+            drawDistance={drawDistance}
             numColumns={size.columns}
             renderItem={renderCard}
             keyExtractor={idOf}
@@ -78,7 +81,7 @@ export function FeedList({ feed, empty, header }: Props) {
             onEndReached={loadMore}
             onEndReachedThreshold={NEXT_PAGE_WITHIN}
             onViewableItemsChanged={({ viewableItems }) =>
-              lookAhead(viewableItems.at(-1)?.index ?? 0)
+              lookAhead(viewableItems.map(({ index }) => index ?? 0))
             }
             refreshing={refreshing}
             onRefresh={refresh}

@@ -3,13 +3,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { FeedCard, FeedChoice } from '@travel-memory/core';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { coverPath, prefetchPictures } from '../../data/pictures';
 import { useAction } from '../../data/action';
 import { fillFeed, isInDoubt, restartFeed, useFeedCheck, useFeedPages } from '../../data/feed';
 import { useAccount } from '../../services/api';
-
-/** How many cards below the last one in view have their covers fetched. */
-const COVERS_AHEAD = 6;
+import { useLookAhead } from './useLookAhead';
 
 export type Feed = ReturnType<typeof useFeed>;
 
@@ -47,15 +44,7 @@ export function useFeed(choice: FeedChoice) {
     if (check.dataUpdatedAt) afterCheck();
   }, [check.dataUpdatedAt]);
 
-  const fetched = useRef(new Set<string>());
-  function lookAhead(lastInView: number) {
-    const covers = cards
-      .slice(lastInView + 1, lastInView + 1 + COVERS_AHEAD)
-      .flatMap(({ cover }) => (cover ? coverPath(cover, 'card') : []))
-      .filter((path) => !fetched.current.has(path));
-    for (const path of covers) fetched.current.add(path);
-    prefetchPictures(covers);
-  }
+  const lookAhead = useLookAhead(cards);
 
   async function loadMore() {
     if (!pages.hasNextPage || pages.isFetchingNextPage) return;

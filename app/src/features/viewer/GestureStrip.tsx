@@ -11,10 +11,13 @@ import { largestScale, type Point, type Size } from './zoom';
 
 export type StripControls = { zoomBy: (by: number, page?: Point) => void };
 
-type Props = {
+export type StripProps = {
   ref: Ref<StripControls>;
   position: Position;
   size: Size;
+  /** The photo in view has loaded or failed, so its neighbours may load. */
+  settled: boolean;
+  onSettled: (photoId: string) => void;
   onTap: () => void;
   onClose: () => void;
 };
@@ -26,7 +29,8 @@ const CLOSE_DISTANCE = 120;
 const EDGE_DRAG = 0.3;
 const GLIDE = { duration: 220 };
 
-export default function GestureStrip({ ref, position, size, onTap, onClose }: Props) {
+export default function GestureStrip({ ref, position, size, ...props }: StripProps) {
+  const { settled, onSettled, onTap, onClose } = props;
   const { photos, photo, index, slot, goTo } = position;
   const { width, height } = size;
   const zoom = useRef<ResumableZoomRefType>(null);
@@ -101,7 +105,13 @@ export default function GestureStrip({ ref, position, size, onTap, onClose }: Pr
                 }}
                 onOverPanning={onOverPanning}
                 onPanEnd={onPanEnd}>
-                <Slide photo={each} stage={size} inView={inView} />
+                <Slide
+                  photo={each}
+                  stage={size}
+                  inView={inView}
+                  mayLoad={settled}
+                  onSettled={onSettled}
+                />
               </ResumableZoom>
             </View>
           )

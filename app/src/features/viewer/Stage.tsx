@@ -1,10 +1,9 @@
 // Where photos are shown, and what the keyboard and the wheel do there.
 
-import { Suspense, useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesktopInput } from './desktopInput';
 import type { StripControls } from './GestureStrip';
-import { Slide } from './Slide';
 import { Strip } from './Strip';
 import type { Position } from './usePosition';
 import type { Size } from './zoom';
@@ -17,6 +16,7 @@ export function Stage({ position, size, onTap, onClose }: Props) {
   const { photos, photo, index, goTo } = position;
   const stage = useRef<View>(null);
   const strip = useRef<StripControls>(null);
+  const [settledId, setSettledId] = useState<string>();
 
   useDesktopInput({
     stage,
@@ -34,9 +34,15 @@ export function Stage({ position, size, onTap, onClose }: Props) {
 
   return (
     <View ref={stage} style={[styles.stage, size]}>
-      <Suspense fallback={<Slide photo={photo} stage={size} inView />}>
-        <Strip ref={strip} position={position} size={size} onTap={onTap} onClose={onClose} />
-      </Suspense>
+      <Strip
+        ref={strip}
+        position={position}
+        size={size}
+        settled={settledId === photo.id}
+        onSettled={setSettledId}
+        onTap={onTap}
+        onClose={onClose}
+      />
     </View>
   );
 }
@@ -45,7 +51,5 @@ const styles = StyleSheet.create({
   stage: {
     position: 'absolute',
     overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { pathOf, SECOND, systemApi } from '@travel-memory/core';
 import axios from 'axios';
 import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 import { serverUrl } from './address';
 import { watchNetwork } from './network';
 
@@ -13,9 +14,16 @@ const PROBE_TIMEOUT = 8 * SECOND;
 let hasNetwork = true;
 let probing = false;
 
+/** While true, the app fetches no pictures or map tiles that are not about to be shown. */
+export const useMetered = create(() => false);
+export const isMetered = useMetered.getState;
+
 export function watchConnection() {
   onlineManager.setEventListener((setOnline) => {
-    watchNetwork((connected) => {
+    watchNetwork((connected, metered) => {
+      useMetered.setState(metered);
+      // A browser also reports changes of speed, which say nothing about a silent server.
+      if (connected === hasNetwork && probing) return;
       hasNetwork = connected;
       setOnline(connected);
     });

@@ -2,7 +2,7 @@
 
 export { serverProblem, serverUrl } from './address';
 export { call, imageSource } from './call';
-export { isOnline, useOnline, watchConnection } from './connection';
+export { isMetered, isOnline, useMetered, useOnline, watchConnection } from './connection';
 export { ApiError, hasStatus, messageOf } from './error';
 export { leaveSession, revokeAbandoned, watchAbandoned } from './leaving';
 export {

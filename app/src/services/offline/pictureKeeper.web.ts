@@ -3,7 +3,7 @@
 
 import pLimit from 'p-limit';
 import type { RouteHandlerCallbackOptions } from 'workbox-core';
-import { PICTURE_CACHE_PREFIX, PICTURE_URL, REST_MS } from './pictureUrls';
+import { PICTURE_CACHE_PREFIX, PICTURE_URL, REST_MS, type Cancel } from './pictureUrls';
 import { matchOptions, trimmer } from './trim.web';
 
 /** About 200 MB in all, at the usual weight of each size. */
@@ -25,8 +25,15 @@ export function holdOff(): void {
   busyUntil = Date.now() + REST_MS;
 }
 
+export function cancelKeeping({ cancel }: Cancel): void {
+  const ids = new Set<unknown>(cancel);
+  for (const url of waiting)
+    if (cancel === 'all' || ids.has(PICTURE_URL.exec(url)?.[1])) waiting.delete(url);
+}
+
 async function store(url: string) {
   while (Date.now() < busyUntil) await new Promise((wake) => setTimeout(wake, REST_MS / 4));
+  if (!waiting.has(url)) return;
   const cacheName = cacheNameOf(url);
   const cache = await caches.open(cacheName);
   if (await cache.match(url, matchOptions)) return;
@@ -34,7 +41,9 @@ async function store(url: string) {
   const response = await fetch(url, { priority: 'low' }).catch(() =>
     fetch(url, { cache: 'force-cache' }),
   );
-  if (!response.ok) return;
+  // Read to its end first, so that nothing can be dropped between the last check and the write.
+  await response.clone().blob();
+  if (!response.ok || !waiting.has(url)) return;
   // A put fails when the disk is full, and these are the first things that can go.
   await cache.put(url, response).catch(() => caches.delete(cacheName));
   await trimmers.get(cacheName)?.();

@@ -13,6 +13,9 @@ export const TILE_CACHE = 'tiles';
 export type Pictured =
   { kind: 'photo' | 'picture'; id: string } | { kind: 'route'; id: string; version: number };
 
+/** Tells the worker to give up the pictures that it was going to keep: those with these ids, or all. */
+export type Cancel = { cancel: string[] | 'all' };
+
 /** What a page tells the worker while someone scrolls or zooms, and how long that holds. */
 export const IN_USE = 'in use';
 export const REST_MS = 1000;

@@ -1,5 +1,6 @@
 // Pictures in a browser are kept by the service worker, which also lets the app start offline.
 
+import { useMetered } from '../api';
 import {
   IN_USE,
   PICTURE_CACHE_PREFIX,
@@ -7,11 +8,19 @@ import {
   REST_MS,
   TILE_CACHE,
   TILE_URL,
+  type Cancel,
   type Pictured,
 } from './pictureUrls';
 import { matchOptions } from './trim.web';
 
-const tellWorker = (message: string) => navigator.serviceWorker.controller?.postMessage(message);
+/** Browsers offer neither workers nor caches to a page on plain http, except on localhost. */
+const hasWorkers = 'serviceWorker' in navigator;
+
+function tellWorker(message: string | Cancel) {
+  if (hasWorkers) navigator.serviceWorker.controller?.postMessage(message);
+}
+
+const cancelIfMetered = (metered: boolean) => metered && tellWorker({ cancel: 'all' });
 
 let toldAt = 0;
 function reportUse({ timeStamp }: Event) {
@@ -30,8 +39,8 @@ function replayRequests() {
 }
 
 export function keepPictures() {
-  // Browsers offer neither workers nor caches to a page on plain http, except on localhost.
-  if (!('serviceWorker' in navigator)) return;
+  if (!hasWorkers) return;
+  useMetered.subscribe(cancelIfMetered);
   if (!navigator.serviceWorker.controller) {
     navigator.serviceWorker.addEventListener('controllerchange', replayRequests, { once: true });
   }
@@ -42,7 +51,7 @@ export function keepPictures() {
 }
 
 export async function keepPicture(path: string) {
-  if (!('serviceWorker' in navigator)) return;
+  if (!hasWorkers) return;
   if (TILE_URL.test(path)) await fetch(path, { priority: 'low' });
   else tellWorker(new URL(path, location.href).href);
 }
@@ -52,7 +61,9 @@ const holdsPictures = (name: string) => name.startsWith(PICTURE_CACHE_PREFIX);
 
 export async function forgetPictures(pictures: Pictured[]) {
   if (pictures.length === 0) return;
-  const ids = new Set<unknown>(pictures.map(({ id }) => id));
+  const cancel = pictures.map(({ id }) => id);
+  tellWorker({ cancel });
+  const ids = new Set<unknown>(cancel);
   for (const name of (await cacheNames()).filter(holdsPictures)) {
     const cache = await caches.open(name);
     const doomed = (await cache.keys()).filter(({ url }) => ids.has(PICTURE_URL.exec(url)?.[1]));
@@ -62,6 +73,7 @@ export async function forgetPictures(pictures: Pictured[]) {
 
 /** The map's tiles too, which show where someone has looked. */
 export async function forgetAllPictures() {
+  tellWorker({ cancel: 'all' });
   for (const name of await cacheNames())
     if (holdsPictures(name) || name === TILE_CACHE) await caches.delete(name);
 }

@@ -4,16 +4,17 @@ import { clientsClaim, type WorkboxPlugin } from 'workbox-core';
 import { precacheAndRoute, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst, NetworkOnly, StaleWhileRevalidate } from 'workbox-strategies';
-import { answerPicture, holdOff, keepLater } from './pictureKeeper.web';
-import { IN_USE, PICTURE_URL, TILE_CACHE, TILE_URL } from './pictureUrls';
+import { answerPicture, cancelKeeping, holdOff, keepLater } from './pictureKeeper.web';
+import { IN_USE, PICTURE_URL, TILE_CACHE, TILE_URL, type Cancel } from './pictureUrls';
 import { matchOptions, trimmer } from './trim.web';
 
 /** Filled in by the build. */
 declare const SHELL_FILES: { url: string; revision: string | null }[];
 declare const self: {
-  addEventListener(type: 'message', listener: (event: Message) => void): void;
+  addEventListener(type: 'message' | 'activate', listener: (event: Message) => void): void;
+  registration: ServiceWorkerRegistration;
 };
-type Message = { data: string; waitUntil(work: Promise<unknown>): void };
+type Message = { data: string | Cancel; waitUntil(work: Promise<unknown>): void };
 
 const PARTS_KEPT = 60;
 const TILES_KEPT = 600;
@@ -29,6 +30,10 @@ const refuseProxyPages: WorkboxPlugin = {
 // A new version waits until the app's tabs close: taking over from a busy worker stalls page loads.
 // The page itself comes from the server, so it is the new one at once.
 clientsClaim();
+// The page is asked for while this worker is still waking up.
+self.addEventListener('activate', (event) =>
+  event.waitUntil(self.registration.navigationPreload.enable()),
+);
 
 registerRoute(
   new NavigationRoute(
@@ -44,7 +49,8 @@ precacheAndRoute(SHELL_FILES);
 registerRoute(PICTURE_URL, answerPicture);
 // A page says when it is in use, and names pictures to keep that it has not shown.
 self.addEventListener('message', (event) => {
-  if (event.data === IN_USE) holdOff();
+  if (typeof event.data === 'object') cancelKeeping(event.data);
+  else if (event.data === IN_USE) holdOff();
   else if (PICTURE_URL.test(event.data)) event.waitUntil(keepLater(event.data));
 });
 

@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/controls/Button';
 import { Cover } from '../../../components/pictures/Cover';
 import { Picture } from '../../../components/pictures/Picture';
 import { photoPath } from '../../../data/pictures';
+import { isMetered } from '../../../services/api';
 import { TOUCH_SIZE, useColors } from '../../../theme';
 import { CARD_RADIUS } from './size';
 
@@ -19,6 +20,8 @@ export function Highlights({ card, width, height, onOpen }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const pager = useRef<ScrollView>(null);
+  /** A tap focuses the cover too, and must leave the connection to the trail that it opens. */
+  const touched = useRef(false);
   const [page, setPage] = useRecyclingState(0, [card.id]);
   const [interest, setInterest] = useRecyclingState<'none' | 'touch' | 'mouse'>(
     'none',
@@ -45,9 +48,11 @@ export function Highlights({ card, width, height, onOpen }: Props) {
   return (
     <View
       style={size}
-      onPointerEnter={({ nativeEvent }) =>
-        showInterest(nativeEvent.pointerType === 'mouse' ? 'mouse' : 'touch')
-      }
+      onPointerEnter={({ nativeEvent }) => {
+        touched.current = nativeEvent.pointerType !== 'mouse';
+        if (!touched.current) showInterest('mouse');
+      }}
+      onTouchMove={() => !isMetered() && showInterest('touch')}
       onPointerLeave={() => interest === 'mouse' && showInterest('touch')}>
       <ScrollView
         ref={pager}
@@ -65,7 +70,7 @@ export function Highlights({ card, width, height, onOpen }: Props) {
           role="link"
           aria-label={t('explore.open', { title: card.title })}
           onPress={onOpen}
-          onFocus={() => showInterest('mouse')}
+          onFocus={() => !touched.current && showInterest('mouse')}
           style={styles.cover}>
           <Cover layer={card} size="card" style={size} />
         </Pressable>

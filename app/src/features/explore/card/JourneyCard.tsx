@@ -9,6 +9,7 @@ import { useColors } from '../../../theme';
 import { VisibilityBadge } from '../../sharing';
 import { CommentsButton } from '../CommentsButton';
 import { LikeButton } from '../LikeButton';
+import { prefetchTrail } from '../useLookAhead';
 import { CoverCaption } from './CoverCaption';
 import { Highlights } from './Highlights';
 import { hasRoute, RouteStrip } from './RouteStrip';
@@ -25,7 +26,11 @@ export const JourneyCard = memo(function JourneyCard({
   const go = useGo();
   const { dates, figures } = useCardText(card);
   const routed = hasRoute(card);
-  const open = () => go.push('Trail', { id: card.id });
+  function open() {
+    // It travels while the trail's screen is drawn.
+    void prefetchTrail(card.id);
+    go.push('Trail', { id: card.id });
+  }
 
   return (
     <View

@@ -4,6 +4,7 @@ import { lazy, Suspense } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { reloadIfOutdated } from '../../../services/newVersion';
 import type { SurfaceProps } from './types';
 
 export const canPinch = () => true;
@@ -23,7 +24,7 @@ function Failed({ resetErrorBoundary }: FallbackProps) {
 
 export function MapSurface(props: SurfaceProps) {
   return (
-    <ErrorBoundary FallbackComponent={Failed} onReset={reload}>
+    <ErrorBoundary FallbackComponent={Failed} onError={reloadIfOutdated} onReset={reload}>
       <Suspense>
         <Leaflet {...props} />
       </Suspense>
