@@ -19,7 +19,7 @@ const path = `/trails/${trail.id}`;
 
 const shot = (localTime: string) => ({ localTime, lat: 43.77, lng: 11.25 });
 const first = await uploadPhoto(mara, album.id, shot('2026-05-01T10:00:00'));
-const ids = await copyPhoto(ctx.db, first.id, 5000, (at) => ({
+const ids = await copyPhoto(ctx.db, first.id, 6000, (at) => ({
   albumId: at % 7 === 0 || (at > 1500 && at < 3500) ? other.id : album.id,
   lat: at % 11 === 0 || (at > 700 && at < 1700) ? null : 43 + at / 1000,
   lng: at % 11 === 0 || (at > 700 && at < 1700) ? null : 11 - at / 2000,
@@ -65,7 +65,7 @@ test('one added, edited or deleted photo is paid for with one piece', async () =
     () => mara.delete(`/photos/${ids[10]}`),
   ]) {
     const before = await pieceIds();
-    expect(before.length).toBeGreaterThan(4);
+    expect(before.length).toBeGreaterThan(5);
     await change();
     const after = await pieceIds();
     expect(before.filter((id) => !after.includes(id))).toHaveLength(1);

@@ -6,6 +6,7 @@ import {
   isTimeGuessed,
   localDayOf,
   metresAlong,
+  metresBetween,
   onRoute,
   placeKey,
   simplifyRoute,
@@ -13,10 +14,10 @@ import {
   type JourneyPhoto,
   type LatLng,
 } from '@travel-memory/core';
-import { greatest, least, sum } from 'd3-array';
+import { greatest, least, pairs, sum } from 'd3-array';
 
 export type Brief = {
-  /** Enough of the photos, in order, to give the same days and places as all of them. */
+  /** Enough of the photos, in order, to give the same days and places as all, and to tell a trip from home. */
   sample: JourneyPhoto[];
   /** How much longer the route is than that of the sample. */
   metres: number;
@@ -28,6 +29,8 @@ export type StoredDigest = Figures & {
   highlights: Pick<JourneyPhoto, 'id' | 'color' | 'uploaderId'>[];
   route: LatLng[];
 };
+
+const SPREAD = 50;
 
 function telling(photos: readonly JourneyPhoto[]) {
   const placed = photos.filter((photo) => photo.place);
@@ -41,7 +44,9 @@ export function briefOf(photos: JourneyPhoto[]): Brief {
   const route = onRoute(photos);
   const known = photos.filter((photo) => !isTimeGuessed(photo));
   const kept = new Set([photos, known, route].flatMap(telling));
-  kept.add(route[0]).add(route.at(-1));
+  const longestHop = greatest(pairs(route), ([from, to]) => metresBetween(from, to)) ?? [];
+  const spread = route.filter((_, at) => at % SPREAD === 0);
+  for (const photo of [...longestHop, ...spread, route.at(-1)]) kept.add(photo);
   const sample = photos.filter((photo) => kept.has(photo));
   return {
     sample,
@@ -50,6 +55,14 @@ export function briefOf(photos: JourneyPhoto[]): Brief {
     highlights: highlightsOf(photos),
   };
 }
+
+/** Leaves nothing out. */
+export const wholeBrief = (photos: JourneyPhoto[]): Brief => ({
+  sample: photos,
+  metres: 0,
+  route: onRoute(photos),
+  highlights: photos,
+});
 
 /** About a metre, which keeps the stored text short. */
 const rounded = (degrees: number) => Math.round(degrees * 1e5) / 1e5;

@@ -71,12 +71,17 @@ export async function loadPieces(ctx: Context, trail: JourneyTrail): Promise<Pie
   return known.pieces;
 }
 
+/** Whether unpacking all of them is quick. */
+export const areFew = (pieces: Piece[]) => pieces.length <= 5;
+
+export const unpackAll = async (pieces: Piece[]) =>
+  (await Promise.all(pieces.map(photosOf))).flat();
+
 /** Whole, a large journey takes tens of megabytes. */
 const oneAtATime = pLimit(1);
 
 /** Every photo in capture order, as anyone may see them. Use them at once and let them go. */
 export async function loadJourney(ctx: Context, trail: JourneyTrail): Promise<JourneyPhoto[]> {
   const pieces = await loadPieces(ctx, trail);
-  const unpack = async () => (await Promise.all(pieces.map(photosOf))).flat();
-  return pieces.length > 1 ? oneAtATime(unpack) : unpack();
+  return areFew(pieces) ? unpackAll(pieces) : oneAtATime(unpackAll, pieces);
 }

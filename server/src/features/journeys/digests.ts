@@ -5,21 +5,24 @@ import type { Digest, LatLng } from '@travel-memory/core';
 import type { Context } from '../../foundation/context';
 import { preparedForIds, transact } from '../../foundation/db';
 import { blockedAmong } from './blocked';
-import { digestOf, type StoredDigest } from './brief';
-import { loadPieces } from './cache';
+import { digestOf, wholeBrief, type StoredDigest } from './brief';
+import { areFew, loadPieces, unpackAll } from './cache';
 import type { Piece } from './pieces';
 import type { JourneyTrail } from './read';
 
 export type RoutedDigest = Digest & { route: LatLng[] };
 
-const texts = new WeakMap<Piece[], string>();
+async function writeDigest(pieces: Piece[]) {
+  const briefs = areFew(pieces)
+    ? [wholeBrief(await unpackAll(pieces))]
+    : pieces.map(({ brief }) => brief);
+  return JSON.stringify(digestOf(briefs));
+}
 
 /** Many readers can wait for the same pieces. */
-function digestText(pieces: Piece[]) {
-  if (!texts.has(pieces))
-    texts.set(pieces, JSON.stringify(digestOf(pieces.map(({ brief }) => brief))));
-  return texts.get(pieces)!;
-}
+const texts = new WeakMap<Piece[], Promise<string>>();
+const digestText = (pieces: Piece[]) =>
+  texts.get(pieces) ?? texts.set(pieces, writeDigest(pieces)).get(pieces)!;
 
 const idsOf = (trails: JourneyTrail[]) => trails.map(({ id }) => id);
 
@@ -28,7 +31,7 @@ async function rebuild(ctx: Context, trails: JourneyTrail[]) {
     trails.map(async (trail) => ({
       trailId: trail.id,
       version: trail.version,
-      json: digestText(await loadPieces(ctx, trail)),
+      json: await digestText(await loadPieces(ctx, trail)),
     })),
   );
   await transact(ctx.db, async (tx) => {
