@@ -11,6 +11,7 @@ import { handleFileRemoval } from './foundation/files';
 import { createApp } from './foundation/http/app';
 import { routeFor } from './foundation/http/route';
 import { createJobs } from './foundation/jobs';
+import { handleSteps } from './foundation/jobs/steps';
 import { createLive } from './foundation/live/server';
 import { openPlaces } from './foundation/places';
 import { createTokens } from './foundation/sessions/tokens';
@@ -62,6 +63,7 @@ export async function startServer(
   };
 
   handleFileRemoval(jobs, files);
+  handleSteps(ctx);
   const route = routeFor(app, ctx);
   for (const feature of features) feature(route, ctx);
 

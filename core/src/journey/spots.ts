@@ -31,6 +31,9 @@ function addressOf(cell: number) {
   return { row, column: cell - row * MOST_COLUMNS, columns: columnsIn(row) };
 }
 
+/** How far apart the keys of cells are that lie so many rows apart. */
+export const cellsInRows = (rows: number) => rows * MOST_COLUMNS;
+
 /** These keys are stored, so a change to them needs a migration. */
 export function cellKey(at: LatLng): number {
   const row = Math.round(at.lat / CELL_DEGREES);

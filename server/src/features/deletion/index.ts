@@ -1,7 +1,7 @@
 // Deleting an account: hidden at once, restored if the user cancels in time, and purged after that.
 
 import { limits, settingsApi } from '@travel-memory/core';
-import { allow } from '../../foundation/access';
+import { allow, coEditing } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
 import { HttpError, invalidField } from '../../foundation/errors';
@@ -17,7 +17,7 @@ import { isDue, schedulePurge } from './purge';
 async function warnContributors(ctx: Context, tx: Tx, ownerId: string) {
   const own = tx.selectFrom('trails').where('ownerId', '=', ownerId);
   const contributions = await own
-    .innerJoin('albumEditors', 'trailId', 'trails.id')
+    .innerJoin(coEditing.as('editors'), 'trailId', 'trails.id')
     .select(['trailId', 'title', 'userId'])
     .union(
       own
@@ -30,14 +30,19 @@ async function warnContributors(ctx: Context, tx: Tx, ownerId: string) {
     await notify(ctx, tx, [userId], { type: 'ownerLeaving', actorId: ownerId, targetId, title });
 }
 
-async function setLeaving(tx: Tx, userId: string, deletionRequestedAt: number | null) {
+async function setLeaving(
+  ctx: Context,
+  tx: Tx,
+  userId: string,
+  deletionRequestedAt: number | null,
+) {
   const status = deletionRequestedAt === null ? 'active' : 'pendingDeletion';
   await tx
     .updateTable('users')
     .set({ status, deletionRequestedAt })
     .where('id', '=', userId)
     .execute();
-  await applyWithholding(tx, userId);
+  await applyWithholding(ctx, tx, userId);
   personChanged(tx, userId);
 }
 
@@ -47,7 +52,7 @@ export const deletion: Feature = (route, ctx) => {
       if ((await holdUser(tx, userId)).handle !== body.handle)
         throw invalidField('handle', 'This is not your handle');
       await warnContributors(ctx, tx, userId);
-      await setLeaving(tx, userId, ctx.now());
+      await setLeaving(ctx, tx, userId, ctx.now());
       await endSessions(ctx, tx, { userId });
     });
     writeCookie(reply, 'refresh');
@@ -63,7 +68,7 @@ export const deletion: Feature = (route, ctx) => {
           const message = `More than ${limits.deletionGraceDays} days have passed, and this account is being erased.`;
           throw new HttpError(409, 'too_late', message);
         }
-        await setLeaving(tx, userId, null);
+        await setLeaving(ctx, tx, userId, null);
         await eraseNotifications(ctx, tx, (eb) =>
           eb.and({ actorId: userId, type: 'ownerLeaving' }),
         );

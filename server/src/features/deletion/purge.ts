@@ -1,16 +1,16 @@
 // Erases accounts whose time is up. The user's own row goes last, so a purge that was interrupted
 // finds the account again and carries on.
 
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY, limits } from '@travel-memory/core';
 import { sql } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { transact, type Tx } from '../../foundation/db';
 import { eraseNotifications } from '../../foundation/live';
-import { removeTrail } from '../layers';
-import { removePhotos } from '../photos';
+import { removeSomeOfTrail } from '../layers';
+import { removeSomePhotos } from '../photos';
 import { removePictures } from '../pictures';
 import { applyWithholding, claimTrail, holdWithTrails } from '../../foundation/summaries';
+import { giveWay } from '../../foundation/turns';
 
 const ERASE_DELETED = 'erase-deleted';
 
@@ -18,31 +18,35 @@ const lastDueRequest = (ctx: Context) => ctx.now() - limits.deletionGraceDays * 
 
 export const isDue = (ctx: Context, requestedAt: number) => requestedAt <= lastDueRequest(ctx);
 
-async function withdrawPhotos(ctx: Context, tx: Tx, trailId: string, uploaderId: string) {
-  const theirs = tx
-    .selectFrom('photos')
-    .select('id')
-    .where((eb) => eb.and({ trailId, uploaderId }));
-  if (!(await claimTrail(tx, trailId))) return;
+/** Says whether there may be more. */
+async function withdrawSomePhotos(ctx: Context, tx: Tx, trailId: string, uploaderId: string) {
+  const isTheirs = sql<boolean>`exists (select 1 from "photos"
+    where "photos"."id" = "pickedPhotoId" and "uploaderId" = ${uploaderId})`;
+  if (!(await claimTrail(tx, trailId))) return false;
   for (const table of ['trails', 'subTrails', 'albums'] as const)
     await tx
       .updateTable(table)
       .set({ pickedPhotoId: null })
       .where(sql.ref(table === 'trails' ? 'id' : 'trailId'), '=', trailId)
-      .where('pickedPhotoId', 'in', theirs)
+      .where(isTheirs)
       .execute();
-  await removePhotos(ctx, tx, { trailId, uploaderId });
+  const more = await removeSomePhotos(ctx, tx, { trailId, uploaderId });
+  // It holds the times of the photos that went.
+  if (!more) await tx.deleteFrom('photoChanges').where('trailId', '=', trailId).execute();
+  return !!more;
 }
 
-async function purge(ctx: Context, userId: string) {
+async function purge(ctx: Context, userId: string, stopping: AbortSignal) {
   const { db } = ctx;
-  /** Requests are served between one trail and the next. */
-  const step = (work: (tx: Tx) => Promise<void>) => nextTurn().then(() => transact(db, work));
+  async function repeat(step: (tx: Tx) => Promise<unknown>) {
+    do await giveWay().then(() => stopping.throwIfAborted());
+    while (await transact(db, step));
+  }
   // A like or comment that was under way when deletion was asked for must leave the counts too.
-  await step((tx) => applyWithholding(tx, userId));
+  await repeat((tx) => applyWithholding(ctx, tx, userId));
 
   const own = await db.selectFrom('trails').select('id').where('ownerId', '=', userId).execute();
-  for (const { id } of own) await step((tx) => removeTrail(ctx, tx, id));
+  for (const { id } of own) await repeat((tx) => removeSomeOfTrail(ctx, tx, id));
 
   const addedTo = await db
     .selectFrom('photos')
@@ -50,7 +54,8 @@ async function purge(ctx: Context, userId: string) {
     .distinct()
     .where('uploaderId', '=', userId)
     .execute();
-  for (const { trailId } of addedTo) await step((tx) => withdrawPhotos(ctx, tx, trailId, userId));
+  for (const { trailId } of addedTo)
+    await repeat((tx) => withdrawSomePhotos(ctx, tx, trailId, userId));
 
   await ctx.files.removeUser(userId);
   await transact(db, async (tx) => {
@@ -75,7 +80,7 @@ async function purge(ctx: Context, userId: string) {
 
 export function schedulePurge(ctx: Context) {
   ctx.jobs.long(ERASE_DELETED, (_, stopping) => ctx.engine.eraseDeleted(ctx.db, stopping));
-  ctx.jobs.daily('purge-accounts', async () => {
+  ctx.jobs.daily('purge-accounts', async (_, stopping) => {
     const due = await ctx.db
       .selectFrom('users')
       .select('id')
@@ -83,7 +88,8 @@ export function schedulePurge(ctx: Context) {
       .execute();
     // One account that cannot be purged today does not hold up the others.
     const failures: unknown[] = [];
-    for (const { id } of due) await purge(ctx, id).catch((error: unknown) => failures.push(error));
+    for (const { id } of due)
+      await purge(ctx, id, stopping).catch((error: unknown) => failures.push(error));
     if (failures.length > 0) throw failures[0];
   });
 }

@@ -20,14 +20,21 @@ export async function inChunks<Key, Found>(keys: Key[], read: (keys: Key[]) => P
 export type Claim = Pick<Row<'homes'>, 'id' | 'userId' | 'centre' | 'standing'>;
 
 /** These people's spots, by `placedKey`. The cells of one spot share one object. */
-export async function claimsOf(db: Db, userIds: string[], cells?: number[]) {
+export async function claimsOf(
+  db: Db,
+  userIds: string[],
+  cells?: number[] | { from: number; to: number },
+) {
   const rows = await inChunks(userIds, (ids) =>
     db
       .selectFrom('homeCells')
       .innerJoin('homes', 'homes.id', 'homeCells.homeId')
       .select(['id', 'homes.userId', 'centre', 'standing', 'cell'])
       .where('homeCells.userId', 'in', ids)
-      .$if(!!cells, (query) => query.where('cell', 'in', cells!))
+      .where((eb) => {
+        if (!cells) return eb.lit(true);
+        return 'to' in cells ? eb.between('cell', cells.from, cells.to) : eb('cell', 'in', cells);
+      })
       .execute(),
   );
   const byId = new Map<string, Claim>(rows.map((row) => [row.id, row]));

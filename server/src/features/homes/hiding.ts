@@ -1,6 +1,7 @@
 // Applies the rule for homes to an open trail. Nothing here ever uncovers a photo.
 
 import { isOpenToStrangers, placedKey, placesToHide, type Placed } from '@travel-memory/core';
+import { group } from 'd3-array';
 import { sql } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { hold, type Db, type Row, type Tx } from '../../foundation/db';
@@ -14,7 +15,7 @@ type Trail = Pick<Row<'trails'>, 'id' | 'ownerId' | 'visibility'>;
 type Nearby = { cells: number[]; homes: Claim[] };
 
 /** Steps through the index from one person to the next, without reading their photos. */
-function placersIn(trailId: string) {
+export function placersIn(trailId: string) {
   const first = sql`select min("placerId") from "photos" where "trailId" = ${trailId}`;
   return sql<string>`(with recursive "placers"("id") as (
       ${first} and "placerId" is not null
@@ -23,8 +24,8 @@ function placersIn(trailId: string) {
     select "id" from "placers")`;
 }
 
-/** The homes at which the trail holds a hidden photo. */
-export const homesIn = (db: Db, trailId: string): Promise<Claim[]> =>
+/** The homes at which the trail holds a hidden photo, or with `every`, one that will be once it is open. */
+export const homesIn = (db: Db, trailId: string, every?: 'every'): Promise<Claim[]> =>
   db
     .selectFrom('homes')
     .select(['id', 'userId', 'centre', 'standing'])
@@ -32,12 +33,13 @@ export const homesIn = (db: Db, trailId: string): Promise<Claim[]> =>
     .where('standing', '=', 'home')
     .where(
       sql<boolean>`exists (select 1 from "photos"
-        where "trailId" = ${trailId} and "placerId" = "homes"."userId" and "placeHidden" = 1
+        where "trailId" = ${trailId} and "placerId" = "homes"."userId"
+          and ${every ? sql`"placePrivacy" != 'shown'` : sql`"placeHidden" = 1`}
           and "cell" in (select "cell" from "homeCells" where "homeId" = "homes"."id"))`,
     )
     .execute();
 
-const placedIn = (db: Db, trailId: string, cells?: number[]) =>
+export const placedIn = (db: Db, trailId: string, cells?: number[]) =>
   db
     .selectFrom('photos')
     .where('trailId', '=', trailId)
@@ -45,6 +47,53 @@ const placedIn = (db: Db, trailId: string, cells?: number[]) =>
     .$if(!!cells, (query) =>
       query.where('placerId', 'in', placersIn(trailId)).where('cell', 'in', cells!),
     );
+
+export const sightingsIn = (photos: ReturnType<typeof placedIn>) =>
+  photos.select(['placerId', 'cell', 'placePrivacy', 'day']).distinct().$castTo<Placed>().execute();
+
+export const placersOf = (placed: Placed[]) => [...new Set(placed.map((each) => each.placerId))];
+
+/** What the `auto` photos of each person and cell must become, by `placedKey`, and those cells. */
+export function verdictsOn(
+  ctx: Context,
+  placed: Placed[],
+  claims: Map<string, Claim>,
+  homes: Claim[],
+) {
+  const verdicts = placesToHide(placed, {
+    standingOf: ({ placerId, cell }) => claims.get(placedKey(placerId, cell))?.standing,
+    homes: homes.map(({ userId, centre }) => ({
+      userId,
+      isInTown: townAround(ctx.places, centre),
+    })),
+  });
+  return placed.flatMap(({ placerId, cell }) => {
+    const placePrivacy = verdicts.get(placedKey(placerId, cell));
+    return placePrivacy ? { placerId, cell, placePrivacy } : [];
+  });
+}
+export type Verdict = ReturnType<typeof verdictsOn>[number];
+
+/** The photos that verdicts apply to, each with its new privacy. `limit` is for each few hundred. */
+export async function photosUnder(db: Db, trailId: string, verdicts: Verdict[], limit?: number) {
+  const photos: PlaceRow[][] = [];
+  for (const [placerId, theirs] of group(verdicts, (verdict) => verdict.placerId)) {
+    const privacies = new Map(theirs.map(({ cell, placePrivacy }) => [cell, placePrivacy]));
+    const found = await inChunks([...privacies.keys()], (cells) =>
+      placedIn(db, trailId)
+        .select(PLACE_COLUMNS)
+        .where('placerId', '=', placerId)
+        .where('cell', 'in', cells)
+        .where('placePrivacy', '=', 'auto')
+        .$if(!!limit, (query) => query.limit(limit!))
+        .execute(),
+    );
+    photos.push(
+      found.map((photo) => Object.assign(photo, { placePrivacy: privacies.get(photo.cell!)! })),
+    );
+  }
+  return photos.flat();
+}
 
 /** The photos to hide if the trail is open, each with its new privacy. Writes nothing. */
 export async function photosToHide(
@@ -54,38 +103,18 @@ export async function photosToHide(
   nearby?: Nearby,
 ): Promise<PlaceRow[]> {
   const around = nearby && surroundings(nearby.cells);
-  const placed = await placedIn(db, trailId, around)
-    .select(['placerId', 'cell', 'placePrivacy', 'day'])
-    .distinct()
-    .$castTo<Placed>()
-    .execute();
-  const claims = await claimsOf(db, [...new Set(placed.map((each) => each.placerId))], around);
-  const claimOf = ({ placerId, cell }: Placed) => claims.get(placedKey(placerId, cell));
+  const placed = await sightingsIn(placedIn(db, trailId, around));
+  const claims = await claimsOf(db, placersOf(placed), around);
 
   const homes = new Map((around ? nearby.homes : []).map((home) => [home.id, home]));
-  for (const each of placed) {
-    const home = each.placePrivacy === 'shown' ? undefined : claimOf(each);
+  for (const { placerId, cell, placePrivacy } of placed) {
+    const home = placePrivacy === 'shown' ? undefined : claims.get(placedKey(placerId, cell));
     if (home?.standing !== 'home' || homes.has(home.id)) continue;
     // A home that is new to the trail reaches across its town.
     if (around) return photosToHide(ctx, db, trailId);
     homes.set(home.id, home);
   }
-
-  const verdicts = placesToHide(placed, {
-    standingOf: (each) => claimOf(each)?.standing,
-    homes: [...homes.values()].map(({ userId, centre }) => ({
-      userId,
-      isInTown: townAround(ctx.places, centre),
-    })),
-  });
-  const judged = placed.filter(({ placerId, cell }) => verdicts.has(placedKey(placerId, cell)));
-  const photos = await inChunks([...new Set(judged.map(({ cell }) => cell))], (cells) =>
-    placedIn(db, trailId, cells).select(PLACE_COLUMNS).where('placePrivacy', '=', 'auto').execute(),
-  );
-  return photos.flatMap((photo) => {
-    const placePrivacy = verdicts.get(placedKey(photo.placerId!, photo.cell!));
-    return placePrivacy ? Object.assign(photo, { placePrivacy }) : [];
-  });
+  return photosUnder(db, trailId, verdictsOn(ctx, placed, claims, [...homes.values()]));
 }
 
 /** Call, with the trail held, when it may have become open. Says whether anything was hidden. */

@@ -5,7 +5,7 @@ import { previewRoute } from './preview';
 import { homeRoutes } from './routes';
 import { handleFirstSearch } from './settle';
 
-export { hideInTrail } from './hiding';
+export { hideOnOpening, prepareToOpen } from './opening';
 export { settlePlaces } from './settle';
 export { shownColumns } from './shown';
 

@@ -7,7 +7,7 @@ import type { Row, Tx } from '../../foundation/db';
 import { notFound } from '../../foundation/errors';
 import { coEditorIds } from '../invites';
 import { notify } from '../../foundation/live';
-import { hideInTrail } from '../homes';
+import { hideOnOpening } from '../homes';
 
 export async function setCustomList(tx: Tx, trail: Row<'trails'>, userIds: string[]) {
   const listed = tx.selectFrom('trailViewers').select('userId').where('trailId', '=', trail.id);
@@ -67,7 +67,7 @@ export async function changeAudience(ctx: Context, tx: Tx, trail: Row<'trails'>,
   const list = edit.allowedUserIds ?? (trail.visibility === 'custom' ? [] : undefined);
   if (list) await setCustomList(tx, { ...trail, visibility }, list);
   await tx.updateTable('trails').set({ visibility }).where('id', '=', trail.id).execute();
-  if (moved) await hideInTrail(ctx, tx, { ...trail, visibility });
+  if (moved) await hideOnOpening(ctx, tx, { ...trail, visibility });
 
   const widened =
     trail.visibility !== 'public' &&

@@ -5,6 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { allow, type Checked } from '../../foundation/access';
 import type { Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
+import { prepareToOpen } from '../homes';
 import { receivePicture } from '../pictures';
 import { claimTrail, summarise } from '../../foundation/summaries';
 import { albumView, subTrailView, trailView } from '../../foundation/views';
@@ -48,6 +49,7 @@ export const editingRoutes: Feature = (route, ctx) => {
     });
 
   route(layersApi.editTrail, allow.ownTrail, async (call) => {
+    if (call.body.visibility === 'public') await prepareToOpen(ctx, call.subject.trail);
     const { trail } = await edit(call, (tx, now) => changeAudience(ctx, tx, now.trail, call.body));
     return trailView(db, call.userId, trail);
   });

@@ -14,4 +14,4 @@ export const layers: Feature = (route, ctx) => {
 export { insertAlbums, insertSubTrails, insertTrail } from './insert';
 export { closeGaps, sortByDate } from './order';
 export { mergeAlbums } from './reshaping';
-export { removeAlbums, removeTrail } from './removal';
+export { removeAlbums, removeSomeOfTrail, removeTrail } from './removal';

@@ -64,9 +64,9 @@ function announceBlock(ctx: Context, tx: Tx, a: string, b: string) {
   noticesChanged(ctx, tx, [a, b]);
 }
 
-async function hideBothWays(tx: Tx, a: string, b: string) {
-  await applyWithholding(tx, a, b);
-  await applyWithholding(tx, b, a);
+async function hideBothWays(ctx: Context, tx: Tx, a: string, b: string) {
+  await applyWithholding(ctx, tx, a, b);
+  await applyWithholding(ctx, tx, b, a);
 }
 
 export async function block(ctx: Context, tx: Tx, blockerId: string, blockedId: string) {
@@ -78,7 +78,7 @@ export async function block(ctx: Context, tx: Tx, blockerId: string, blockedId: 
     .execute();
   await unfollow(ctx, tx, blockerId, blockedId);
   await unfollow(ctx, tx, blockedId, blockerId);
-  await hideBothWays(tx, blockerId, blockedId);
+  await hideBothWays(ctx, tx, blockerId, blockedId);
   await endCoEditing(ctx, tx, blockerId, blockedId);
   if (seen) announceBlock(ctx, tx, blockerId, blockedId);
 }
@@ -90,6 +90,6 @@ export async function unblock(ctx: Context, tx: Tx, blockerId: string, blockedId
     .returning('blockedId')
     .executeTakeFirst();
   if (!undone) return;
-  await hideBothWays(tx, blockerId, blockedId);
+  await hideBothWays(ctx, tx, blockerId, blockedId);
   if (await sees(tx, blockerId, blockedId)) announceBlock(ctx, tx, blockerId, blockedId);
 }

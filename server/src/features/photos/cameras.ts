@@ -5,7 +5,14 @@ import { allow } from '../../foundation/access';
 import { invalidField, notFound } from '../../foundation/errors';
 import type { Feature } from '../../foundation/http';
 import { changePhotos } from './change';
-import { cameraOf, matchesOf, photosFrom, resetCameraClock, setCameraClock } from './clocks';
+import {
+  cameraOf,
+  clockedIds,
+  matchesOf,
+  photosFrom,
+  resetCameraClock,
+  setCameraClock,
+} from './clocks';
 
 export const cameraRoutes: Feature = (route, ctx) => {
   route(correctionsApi.getCamera, allow.changePhoto, async ({ subject: { photo } }) => {
@@ -36,8 +43,8 @@ export const cameraRoutes: Feature = (route, ctx) => {
         throw invalidField('referenceId', 'Pick a dated photo from another camera.');
 
       const match = matchClock(cameraClock, reference);
-      const photoIds = await setCameraClock(ctx, tx, cameraOf(photo), match);
-      return { photoIds, step: trail.version };
+      await setCameraClock(ctx, tx, cameraOf(photo), match);
+      return { photoIds: await clockedIds(tx, cameraOf(photo)), step: trail.version };
     }),
   );
 

@@ -8,7 +8,7 @@ import {
   type Viewer,
 } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
-import { updateEach, type Db, type Row, type Tx } from '../../foundation/db';
+import { transact, updateEach, type Db, type Row, type Tx } from '../../foundation/db';
 import { changeTrail, summarise } from '../../foundation/summaries';
 import { settlePlaces } from '../homes';
 import { retryNaming } from './naming';
@@ -41,6 +41,23 @@ export async function changeSelection<Result>(
   );
 }
 
+const rehearsals = new WeakSet<Tx>();
+
+class Rehearsed extends Error {}
+
+/** Runs `work` for its answer or refusal alone. Nothing is kept, so `patchPhotos` spares the writing. */
+export async function rehearse<Result>(ctx: Context, work: (tx: Tx) => Promise<Result>) {
+  let result!: Result;
+  await transact(ctx.db, async (tx) => {
+    rehearsals.add(tx);
+    result = await work(tx);
+    throw new Rehearsed();
+  }).catch((error: unknown) => {
+    if (!(error instanceof Rehearsed)) throw error;
+  });
+  return result;
+}
+
 /** The part of a patch that the photo does not have already. */
 function changedFields(photo: Photo, patch: Patch): Patch {
   const changed: Record<string, unknown> = {};
@@ -61,6 +78,8 @@ export async function patchPhotos(
     .map((before) => ({ before, patch: changedFields(before, patchOf(before)) }))
     .filter(({ patch }) => Object.keys(patch).length > 0)
     .map(({ before, patch }) => ({ id: before.id, before, patch, after: { ...before, ...patch } }));
+  const ids = edits.map(({ id }) => id);
+  if (ids.length === 0 || rehearsals.has(tx)) return ids;
   const replaced = edits.map(({ before }) => before);
   const written = edits.map(({ after }) => after);
   const times = timesOf(ctx, written);
@@ -71,7 +90,6 @@ export async function patchPhotos(
   await updateEach(ctx.engine, tx, 'photos', edits);
   const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
   await settleFixes(ctx, tx, trailId, written);
-  const ids = written.map(({ id }) => id);
   await settlePlaces(ctx, tx, trailId, ids);
   await retryNaming(ctx, tx, trailId, written);
   await summarise(

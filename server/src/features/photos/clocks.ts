@@ -8,11 +8,14 @@ import {
   type ClockReading,
 } from '@travel-memory/core';
 import { group } from 'd3-array';
+import { sql, type SqlBool } from 'kysely';
 import { checkRoomBeside } from '../../foundation/allowances';
 import type { Context } from '../../foundation/context';
-import type { Db, Row, Tx } from '../../foundation/db';
+import { hold, type Db, type Row, type Tx } from '../../foundation/db';
+import { inSteps, PHOTOS_PER_STEP } from '../../foundation/jobs/steps';
+import { claimTrail } from '../../foundation/summaries';
 import { patchPhotos } from './change';
-import { setTime } from './patches';
+import { setTime, type Patch } from './patches';
 import { correctionsOf } from './times';
 import { listText, photosOfStep, UNDO_STEPS } from './undo';
 
@@ -67,7 +70,51 @@ function comesFrom(match: Match | undefined, photo: Photo, reading?: ClockReadin
   return !!matched && isDeepStrictEqual({ step: 0, ...reading }, matched);
 }
 
-/** For the camera's photos in the trail and its later uploads. Answers with those that changed. */
+/** With neither match, all are dropped. `restored` is in force again once `undone` is gone. */
+type ClockChange = { set?: Match; undone?: Match; restored?: Match };
+type Work = { camera: Camera; change: ClockChange; after?: Pick<Photo, 'localTime' | 'id'> };
+
+function patchUnder({ set, undone, restored }: ClockChange, photo: Photo): Patch {
+  const readings = correctionsOf(photo);
+  if (set) {
+    const reading = readingUnder(photo, set);
+    // One that was uploaded while the steps ran has it already.
+    const needed = reading && !comesFrom(set, photo, readings.at(-1));
+    return needed ? setTime(photo, reading, set.step) : {};
+  }
+  if (!undone) return { timeCorrections: listText(readings.filter((each) => !each.matchedZone)) };
+  // A photo that came after the match never had the one before.
+  const instead = readingUnder(photo, restored) ?? [];
+  const kept = readings.flatMap((reading, index) =>
+    comesFrom(undone, photo, reading) ? (index === 0 ? instead : []) : reading,
+  );
+  return { timeCorrections: listText(kept) };
+}
+
+/** No match applies to a photo without a clock reading. */
+const clockedPhotos = (db: Db, camera: Camera) =>
+  photosFrom(db, camera).where('localTime', 'is not', null);
+
+const applyInSteps = inSteps<Work>('camera-clock', async (ctx, tx, { camera, change, after }) => {
+  await hold(tx, { trails: [camera.trailId] });
+  const photos = await clockedPhotos(tx, camera)
+    .selectAll()
+    .where(sql<SqlBool>`("localTime", "id") > (${after?.localTime ?? ''}, ${after?.id ?? ''})`)
+    .orderBy('localTime')
+    .orderBy('id')
+    .limit(PHOTOS_PER_STEP)
+    .execute();
+  if (photos.length === 0) return;
+  await claimTrail(tx, camera.trailId);
+  await patchPhotos(ctx, tx, camera.trailId, photos, (photo) => patchUnder(change, photo));
+  const last = photos[PHOTOS_PER_STEP - 1];
+  return last && { camera, change, after: { localTime: last.localTime, id: last.id } };
+});
+
+export const clockedIds = async (db: Db, camera: Camera) =>
+  (await clockedPhotos(db, camera).select('id').execute()).map(({ id }) => id);
+
+/** For the camera's photos in the trail and its later uploads. */
 export async function setCameraClock(ctx: Context, tx: Tx, camera: Camera, clock: ClockMatch) {
   const { trailId, uploaderId } = camera;
   const clocks = tx.selectFrom('cameraClocks').where((eb) => eb.and({ trailId, uploaderId }));
@@ -79,20 +126,13 @@ export async function setCameraClock(ctx: Context, tx: Tx, camera: Camera, clock
     .executeTakeFirstOrThrow();
   const match = { ...clock, step };
   await saveMatches(tx, camera, [...(await matchesOf(tx, camera)), match]);
-  const photos = await photosFrom(tx, camera).selectAll().execute();
-  return patchPhotos(ctx, tx, trailId, photos, (photo) => {
-    const reading = readingUnder(photo, match);
-    return reading ? setTime(photo, reading, step) : {};
-  });
+  await applyInSteps(ctx, tx, { camera, change: { set: match } });
 }
 
 /** Drops every match, and whatever was shifted from one. */
 export async function resetCameraClock(ctx: Context, tx: Tx, camera: Camera) {
   await saveMatches(tx, camera, []);
-  const photos = await photosFrom(tx, camera).selectAll().execute();
-  await patchPhotos(ctx, tx, camera.trailId, photos, (photo) => ({
-    timeCorrections: listText(correctionsOf(photo).filter((reading) => !reading.matchedZone)),
-  }));
+  await applyInSteps(ctx, tx, { camera, change: {} });
 }
 
 /**
@@ -108,6 +148,7 @@ export async function undoTime(
 ) {
   const lastOf = (photo: Photo) => correctionsOf(photo).at(-1);
   const undone = new Map<Photo, ClockReading[]>();
+  const unmatched: string[][] = [];
   const byCamera = group(photosOfStep(chosen, lastOf, step), (photo) =>
     JSON.stringify(cameraOf(photo)),
   );
@@ -120,16 +161,11 @@ export async function undoTime(
       continue;
     }
     await saveMatches(tx, camera, matches);
-    for (const photo of await photosFrom(tx, camera).selectAll().execute()) {
-      // A photo that came after the match never had the one before.
-      const instead = readingUnder(photo, matches.at(-1)) ?? [];
-      const readings = correctionsOf(photo).flatMap((reading, index) =>
-        comesFrom(match, photo, reading) ? (index === 0 ? instead : []) : reading,
-      );
-      undone.set(photo, readings);
-    }
+    await applyInSteps(ctx, tx, { camera, change: { undone: match, restored: matches.at(-1) } });
+    unmatched.push(await clockedIds(tx, camera));
   }
-  return patchPhotos(ctx, tx, trailId, [...undone.keys()], (photo) => ({
+  const ids = await patchPhotos(ctx, tx, trailId, [...undone.keys()], (photo) => ({
     timeCorrections: listText(undone.get(photo) ?? []),
   }));
+  return ids.concat(unmatched.flat());
 }

@@ -15,8 +15,9 @@ import { allow } from '../../foundation/access';
 import type { Context } from '../../foundation/context';
 import type { Row, Tx } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
-import { changeSelection, patchPhotos } from './change';
+import { patchPhotos } from './change';
 import { undoTime } from './clocks';
+import { correctionOfAnySize } from './manyCorrections';
 import { placeColumns } from './naming';
 import { removePlace, setPlace, setTime, undoablePlace, undoPlace, type Patch } from './patches';
 import { changePrivacy, isPrivacyChange, type PrivacyChange } from './privacy';
@@ -119,23 +120,17 @@ async function patcherFor(
   }
 }
 
+const correct = correctionOfAnySize(async (ctx, tx, photos, request) => {
+  const { trailId, userId, correction } = request;
+  if (correction.action === 'undoTime') return undoTime(ctx, tx, trailId, photos, correction.step);
+  if (isPrivacyChange(correction))
+    return changePrivacy(ctx, tx, trailId, photos, { userId, ...correction });
+  const patchOf = await patcherFor(ctx, tx, photos, { ...request, correction });
+  return patchPhotos(ctx, tx, trailId, photos, patchOf);
+});
+
 export const correctionRoutes: Feature = (route, ctx) => {
-  route(correctionsApi.correctPhotos, allow.viewTrail, (call) =>
-    changeSelection(ctx, call, async (tx, trail, photos) => {
-      const { userId, body } = call;
-      const { correction, photoIds } = body;
-      const step = trail.version;
-      if (correction.action === 'undoTime')
-        return { photoIds: await undoTime(ctx, tx, trail.id, photos, correction.step), step };
-      if (isPrivacyChange(correction))
-        return {
-          photoIds: await changePrivacy(ctx, tx, trail.id, photos, { userId, ...correction }),
-          step,
-        };
-      const patchOf = await patcherFor(ctx, tx, photos, { userId, photoIds, correction, step });
-      return { photoIds: await patchPhotos(ctx, tx, trail.id, photos, patchOf), step };
-    }),
-  );
+  route(correctionsApi.correctPhotos, allow.viewTrail, (call) => correct(ctx, call));
 
   route(correctionsApi.findZones, allow.member, async ({ userId, query }) => {
     await ctx.throttle('search', userId);

@@ -7,12 +7,13 @@ import { editingRoutes } from './editing';
 import { hintRoute } from './hints';
 import { handleNaming } from './naming';
 import { readingRoutes } from './reading';
+import { handleRescoring } from './rescore';
 import { uploadRoute } from './upload';
 
 export { setCameraClock } from './clocks';
 export { changePhotos } from './change';
 export { previewTimes, type Origin } from './recorded';
-export { removePhotos } from './removal';
+export { removePhotos, removeSomePhotos } from './removal';
 
 const parts = [
   uploadRoute,
@@ -25,5 +26,6 @@ const parts = [
 
 export const photos: Feature = (route, ctx) => {
   handleNaming(ctx);
+  handleRescoring(ctx);
   for (const part of parts) part(route, ctx);
 };

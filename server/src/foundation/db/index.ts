@@ -7,6 +7,6 @@ export { openDatabase } from './open';
 export { readCursor, readPage, toPage, type SortKey } from './paging';
 export { prepared, preparedForIds } from './prepared';
 export type { LayerRow, Row, Tables } from './tables';
-export { afterCommit, isDuplicate, transact } from './transaction';
+export { afterCommit, beforeAnswer, isDuplicate, transact } from './transaction';
 export { holdsWords, mayHoldWords, type Searched } from './text';
 export { updateEach } from './updateEach';

@@ -6,10 +6,12 @@ import type { Db, Tx } from './engine';
 import { inLockOrder } from './locks';
 
 type FollowUp = (db: Db) => void;
+type Sequel = () => Promise<void>;
 /** Runs inside a transaction, and calls the transaction's own `work`. */
 export type Wrapper = <Result>(tx: Tx, work: () => Promise<Result>) => Promise<Result>;
 
 const followUps = new WeakMap<Tx, FollowUp[]>();
+const sequels = new WeakMap<Tx, Sequel[]>();
 const scopes = new AsyncLocalStorage<{ wrapper?: Wrapper }>();
 let openScopes = 0;
 
@@ -40,15 +42,18 @@ export async function transact<Result>(db: Db, work: (tx: Tx) => Promise<Result>
   const wrapper = scopes.getStore()?.wrapper;
   for (let attempt = 1; ; attempt++) {
     let actions: FollowUp[] = [];
+    let awaited: Sequel[] = [];
     try {
       const result = await inLockOrder(db, (tx) => {
         followUps.set(tx, (actions = []));
+        sequels.set(tx, (awaited = []));
         return wrapper ? wrapper(tx, () => work(tx)) : work(tx);
       });
       const followUp = () => actions.forEach((action) => action(db));
       // What these set off, such as jobs, is no part of the request.
       if (wrapper) await wrapTransactions(undefined, followUp);
       else followUp();
+      for (const sequel of awaited) await wrapTransactions(undefined, sequel);
       return result;
     } catch (error) {
       if (errorCode(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
@@ -60,6 +65,13 @@ export function afterCommit(tx: Tx, action: FollowUp): void {
   const actions = followUps.get(tx);
   if (!actions) throw new Error('afterCommit needs a transaction made by transact');
   actions.push(action);
+}
+
+/** Like `afterCommit`, but `transact` waits for it. It must not throw. */
+export function beforeAnswer(tx: Tx, sequel: Sequel): void {
+  const awaited = sequels.get(tx);
+  if (!awaited) throw new Error('beforeAnswer needs a transaction made by transact');
+  awaited.push(sequel);
 }
 
 /** A unique index refused the row. */

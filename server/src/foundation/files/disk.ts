@@ -1,7 +1,7 @@
 // Files on this machine's disk: written under a temporary name, synced, then renamed.
 
 import { readFile } from 'node:fs';
-import { mkdir, open, opendir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, rename, rm, unlink, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { errorCode } from '../errors';
@@ -48,7 +48,8 @@ export function diskStore(root: string): FileStore {
     },
     get: (key) => readBytes(join(root, key)).catch(undefinedIfMissing),
     async remove(keys) {
-      await Promise.all(keys.map((key) => rm(join(root, key), { force: true })));
+      // One at a time: hundreds at once would take every thread that reads and writes files.
+      for (const key of keys) await unlink(join(root, key)).catch(undefinedIfMissing);
     },
     list: () => keysUnder(''),
     removeUser: (userId) => rm(join(root, userId), { recursive: true, force: true }),

@@ -116,7 +116,7 @@ export function createJobs({ db, engine, log, now }: Needs) {
       handlers.set(kind, { run: handler, long: true });
     },
     /** Runs at start-up and then once a day, on one node. */
-    daily(kind: string, handler: () => Promise<void>) {
+    daily(kind: string, handler: Run<null>) {
       handlers.set(kind, { run: handler, daily: true });
     },
     async enqueue(tx: Tx, kind: string, payload: unknown, delay = 0) {
