@@ -8,7 +8,7 @@ import { serverForFile } from './support/suite';
 const server = await serverForFile();
 const [mara, ken] = [await server.signUp('Mara'), await server.signUp('Ken')];
 
-test('regrouping moves photos and merges albums, and leaves seats and descriptions', async () => {
+test('regrouping moves photos and merges albums, and keeps seats, descriptions and notes', async () => {
   const { trailId, albumIds } = await mara.post('/filing/trails', {
     clientId: randomUUID(),
     title: 'Weekend',
@@ -28,6 +28,14 @@ test('regrouping moves photos and merges albums, and leaves seats and descriptio
     await add(shared, 16),
     await add(written, 14),
   ];
+  const note = (albumId: string, day: number) =>
+    mara.post(`/albums/${albumId}/notes`, {
+      clientId: randomUUID(),
+      text: 'Dear diary',
+      localTime: `2026-05-${day}T10:05:00`,
+    });
+  await note(written, 14);
+  await note(friday, 16);
   const before = await mara.get(`/trails/${trailId}/outline`);
 
   const albums = [
@@ -40,7 +48,11 @@ test('regrouping moves photos and merges albums, and leaves seats and descriptio
     replacedSubTrailIds: before.subTrails.map(({ id }) => id),
   });
 
-  expect(await mara.get(`/trails/${trailId}/outline`)).toMatchObject({
+  const after = await mara.get(`/trails/${trailId}/outline`);
+  expect(await mara.all(`/trails/${trailId}/notes`)).toMatchObject(
+    [0, 2].map((index) => ({ albumId: after.albums[index].id })),
+  );
+  expect(after).toMatchObject({
     trail: { photoCount: 4 },
     subTrails: [{ title: 'Rome', photoCount: 4, order: 0 }],
     albums: [
@@ -84,4 +96,17 @@ test('a preview says that a town without a region is a town', async () => {
     photos: [{ lat: 12.524, lng: -70.027 }],
   });
   expect(photos[0].place).toMatchObject({ region: null, country: 'Aruba', isTown: true });
+});
+
+test('taking back new layers spares an album that has a note by then', async () => {
+  const { trail } = await createLayers(mara);
+  const body = {
+    clientId: randomUUID(),
+    subTrails: [{ title: 'New', albums: [{ title: 'New' }] }],
+  };
+  const { albumIds } = await mara.post(`/trails/${trail.id}/layers`, body);
+  const note = { clientId: randomUUID(), text: 'Dear diary', localTime: '2026-05-14T10:00:00' };
+  await mara.post(`/albums/${albumIds[0][0]}/notes`, note);
+  await mara.post(`/trails/${trail.id}/layers/cancel`, body);
+  expect(await mara.all(`/trails/${trail.id}/notes`)).toHaveLength(1);
 });

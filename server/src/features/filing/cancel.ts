@@ -39,12 +39,14 @@ async function removeUnusedTrails(ctx: Context, tx: Tx, ownerId: string, clientI
 
 /** Of these sub-trails and albums, the ones with nothing in them. */
 async function removeEmptyLayers(ctx: Context, tx: Tx, trail: Row<'trails'>, ids: Set<string>) {
-  const withPhotos = tx.selectFrom('photos').select('albumId').where('trailId', '=', trail.id);
+  const holding = (table: 'photos' | 'notes') =>
+    tx.selectFrom(table).select('albumId').where('trailId', '=', trail.id);
   const emptyAlbums = await tx
     .selectFrom('albums')
     .select(['id', 'pictureId', 'subTrailId'])
     .where('trailId', '=', trail.id)
-    .where('id', 'not in', withPhotos)
+    .where('id', 'not in', holding('photos'))
+    .where('id', 'not in', holding('notes'))
     .execute();
   const albums = emptyAlbums.filter(({ id }) => ids.has(id));
   await removeAlbums(ctx, tx, trail, albums);
