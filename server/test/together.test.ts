@@ -184,8 +184,8 @@ test('the owner gets one notification, which follows joining, adding and blocks'
   expect(await told()).toEqual([['', 'Ken', 1, false]]);
 });
 
-test('word of deleted photos names the album and the count', async () => {
-  const { mara, ken, jo, trail, beach, later } = await setUp();
+test('word of deleted photos names the album and the count, and knows when its trail has gone', async () => {
+  const { mara, ken, jo, trail, subTrail, beach, later, path } = await setUp();
   const cliffs = await later('Cliffs');
   for (const user of [ken, jo]) await addTrailEditor(mara, user, trail.id);
   const photos = [];
@@ -193,6 +193,14 @@ test('word of deleted photos names the album and the count', async () => {
   await mara.delete(`/photos/${photos[0].id}`);
   const one = { albumTitle: 'Beach', albumCount: 1, photoCount: 1 };
   expect(await notificationsOf(ken, 'photosDeleted')).toMatchObject([{ ...one, trailGone: false }]);
+  server.advanceClock(5);
+  await mara.delete(`/sub-trails/${subTrail.id}`);
+  await mara.delete(path);
+  expect(await notificationsOf(ken, 'photosDeleted')).toMatchObject([
+    { albumTitle: 'Cliffs', albumCount: 2, photoCount: 3, trailGone: true },
+    { ...one, trailGone: true },
+  ]);
+  expect(await notificationsOf(jo, 'trailDeleted')).toMatchObject([{ title: 'Coast week' }]);
 });
 
 test('a co-editor of the trail starts layers, and can take back only their own', async () => {
@@ -208,6 +216,13 @@ test('a co-editor of the trail starts layers, and can take back only their own',
   await ken.post(`${path}/layers/cancel`, request);
   const statuses = [maras, kens].map((id) => statusOf(mara, 'GET', `/albums/${id}`));
   expect(await Promise.all(statuses)).toEqual([200, 404]);
+});
+
+test('co-editors of a whole trail are warned when its owner is leaving', async () => {
+  const { mara, ken, trail } = await setUp();
+  await addTrailEditor(mara, ken, trail.id);
+  await mara.delete('/me', { handle: mara.handle });
+  expect(await notificationsOf(ken, 'ownerLeaving')).toMatchObject([{ title: 'Coast week' }]);
 });
 
 test('a Create of an album is made once, and never after it was taken back', async () => {
