@@ -99,7 +99,9 @@ test('on a small phone photos show at once, and the days of an album stick', asy
   await mara.patch(`/trails/${trail.id}`, { description: 'Down the coast by train. '.repeat(80) });
   await page.setViewportSize(SMALL);
   await open(mara, `/trails/${trail.id}`);
-  await expect(photos(page).first()).toBeInViewport({ ratio: 0.1 });
+  await expect(page.getByTestId('timeline').getByText('Coast week')).toBeInViewport();
+  await expect(page.getByText('Anyone signed in can see this')).toHaveCount(1);
+  await expect(photos(page).first()).toBeInViewport({ ratio: 0.3 });
   await button(page, 'Read more').click();
   await expect(photos(page).first()).not.toBeInViewport();
   await button(page, 'Show less').click();

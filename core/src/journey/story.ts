@@ -97,6 +97,7 @@ function arrival({ place, district }: Whereabouts, told?: Whereabouts): StorySto
   if (!place) return null;
   if (place.country !== told?.place?.country) return 'country';
   if (place.name !== told.place.name || place.region !== told.place.region) return 'town';
+  if (told.place.near && !place.near) return 'town';
   return district !== null && district !== told.district ? 'district' : null;
 }
 

@@ -66,24 +66,23 @@ export function legLabel({ metres, milliseconds, rough }: Leg, units: Units) {
   ]);
 }
 
-/** The parts of a stop's place that the reader has not just been told, the smallest first. */
+/** What the reader has not just been told of a stop's place. A name keeps its town beneath it. */
 function newPlaces({ entry: { name, arrivesIn, place, district }, headings }: RowOf<'stop'>) {
-  if (!place) return [];
+  const told = new Set(name ? [name] : headings);
+  const untold = (parts: (string | false | null)[]) =>
+    parts.flatMap((part) => (part && !told.has(part) && told.add(part) ? part : []));
+  if (!place) return { near: [], far: [] };
   const inTown = !!name || arrivesIn === 'country' || arrivesIn === 'town';
-  const near = [!name && arrivesIn && district, inTown && placeLabel(place)];
-  const far = arrivesIn === 'country' ? [!district && place.region, place.country] : [];
-  const isNew = (part: unknown): part is string =>
-    typeof part === 'string' && (!!name || !headings.includes(part)) && part !== name;
-  return [
-    near.filter(isNew),
-    far.filter((part) => !near.includes(part) && part !== place.name).filter(isNew),
-  ];
+  return {
+    near: untold([!name && arrivesIn && district, inTown && placeLabel(place)]),
+    far: untold(arrivesIn === 'country' ? [!district && place.region, place.country] : []),
+  };
 }
 
 /** A stop that is nowhere new goes by its time of day, and is `plain`. */
 export function stopWords(row: RowOf<'stop'>, units: Units) {
   const { name, kind, covered, placeHidden, first, shown } = row.entry;
-  const [near = [], far = []] = newPlaces(row);
+  const { near, far } = newPlaces(row);
   const place = name ? undefined : near.shift();
   const titles = {
     stop: place,

@@ -4,7 +4,6 @@
 import {
   hasPhotos,
   runsOf,
-  startOf,
   type Album,
   type Entry,
   type Insert,
@@ -27,15 +26,17 @@ export type Row = { key: string; dayIndex: number; entry: Entry } & (
   | { kind: 'chapter'; subTrail?: SubTrail; album?: Album }
   | { kind: 'insert'; entry: TimelineInsert }
   /** `headings` are the titles that have just been read. */
-  | { kind: 'stop'; entry: StoryStop; open: boolean; headings: string[] }
+  | { kind: 'stop'; entry: StoryStop; open: boolean; headings: (string | undefined)[] }
   | { kind: 'photos'; photos: JourneyPhoto[] }
   | { kind: 'stopEnd'; entry: StoryStop }
 );
 
 export type RowOf<Kind extends Row['kind']> = Extract<Row, { kind: Kind }>;
 
+const TILES = { stop: 5, walk: 10, ride: 4 };
+
 /** How many photos a closed stop shows. */
-export const tilesOf = ({ kind }: StoryStop) => (kind === 'ride' ? 4 : 5);
+export const tilesOf = ({ kind }: StoryStop) => TILES[kind];
 
 type Options = {
   scope: Scope;
@@ -59,50 +60,63 @@ export function layersByAlbum({ albums, subTrails }: Outline) {
 const adds = (layer: Album | SubTrail, above: { title: string }) =>
   layer.title !== above.title || layer.description !== '';
 
-export function rowsOf(story: StoryDay<TimelineInsert>[], options: Options): Row[] {
-  const { scope, outline, opened, columns } = options;
+/** Gives the headings that a stop opens. Ask about each stop once, in order. */
+function chapterFinder({ scope, outline }: Options) {
   const layers = layersByAlbum(outline);
   // A trail's only sub-trail is named just above the timeline.
   const [only, ...others] = outline.subTrails;
   const begun = new Set([scope.id, others.length === 0 && !only?.description && only?.id]);
+  return ({ opensAlbum, first }: StoryStop): { subTrail?: SubTrail; album?: Album } => {
+    const { album, subTrail } = (opensAlbum && layers.get(first.albumId)) || {};
+    if (!album || !subTrail) return {};
+    const begins = !begun.has(subTrail.id) && adds(subTrail, outline.trail);
+    begun.add(subTrail.id);
+    return { ...(begins && { subTrail }), ...(adds(album, subTrail) && { album }) };
+  };
+}
+
+/** Weeks later, an hour's difference is summer time, and not worth a line. */
+const clockChangeAt = ({ clockChangeMinutes: change }: StoryStop, { daysSkipped }: StoryDay) =>
+  daysSkipped > SEASONAL_GAP_DAYS && Math.abs(change) <= 60 ? 0 : change;
+
+export function rowsOf(story: StoryDay<TimelineInsert>[], options: Options): Row[] {
+  const { outline, opened, columns } = options;
+  const chapterAt = chapterFinder(options);
   const rows: Row[] = [];
+  // The header has these.
+  let headings = [outline.trail.title, outline.subTrails[0]?.title];
+
+  function addStop(entry: StoryStop, day: StoryDay, dayIndex: number) {
+    const { id } = entry.first;
+    const at = { dayIndex, entry };
+    const clockChange = clockChangeAt(entry, day);
+    if (entry.leg || clockChange !== 0)
+      rows.push({ kind: 'passage', key: `to ${id}`, ...at, clockChange });
+
+    const { subTrail, album } = chapterAt(entry);
+    if (subTrail || album) {
+      rows.push({ kind: 'chapter', key: `in ${id}`, ...at, subTrail, album });
+      headings.push(subTrail?.title, album?.title);
+    }
+
+    const open = opened.has(id) && entry.shown.length > tilesOf(entry);
+    rows.push({ kind: 'stop', key: id, ...at, open, headings });
+    headings = [];
+    if (!open) return;
+    for (const { first, photos } of linesOf(entry.shown, columns))
+      rows.push({ kind: 'photos', key: `from ${first.id}`, ...at, photos });
+    rows.push({ kind: 'stopEnd', key: `end ${id}`, ...at });
+  }
 
   story.forEach((day, dayIndex) => {
-    day.entries.forEach((entry, index) => {
-      const { id, albumId } = startOf(entry);
-      const at = { dayIndex, entry };
-      const daysSkipped = index === 0 ? day.daysSkipped : 0;
-      if (daysSkipped > 0)
-        rows.push({ kind: 'gap', key: `gap ${id}`, ...at, days: daysSkipped + 1 });
-      if (index === 0) rows.push({ kind: 'day', key: `day ${id}`, ...at, day });
-      if (!hasPhotos(entry)) return rows.push({ kind: 'insert', key: id, dayIndex, entry });
-
-      // Weeks later, an hour's difference is summer time, and not worth a line.
-      const seasonal =
-        day.daysSkipped > SEASONAL_GAP_DAYS && Math.abs(entry.clockChangeMinutes) <= 60;
-      const clockChange = seasonal ? 0 : entry.clockChangeMinutes;
-      if (entry.leg || clockChange !== 0)
-        rows.push({ kind: 'passage', key: `to ${id}`, dayIndex, entry, clockChange });
-
-      const { album, subTrail } = (entry.opensAlbum && layers.get(albumId)) || {};
-      if (album && subTrail) {
-        const named = {
-          subTrail: !begun.has(subTrail.id) && adds(subTrail, outline.trail) ? subTrail : undefined,
-          album: adds(album, subTrail) ? album : undefined,
-        };
-        begun.add(subTrail.id);
-        if (named.subTrail || named.album)
-          rows.push({ kind: 'chapter', key: album.id, ...at, ...named });
-      }
-
-      const open = opened.has(id) && entry.shown.length > tilesOf(entry);
-      const headings = album && subTrail ? [outline.trail.title, subTrail.title, album.title] : [];
-      rows.push({ kind: 'stop', key: id, dayIndex, entry, open, headings });
-      if (!open) return;
-      for (const { first, photos } of linesOf(entry.shown, columns))
-        rows.push({ kind: 'photos', key: `from ${first.id}`, ...at, photos });
-      rows.push({ kind: 'stopEnd', key: `end ${id}`, dayIndex, entry });
-    });
+    const { first, entries, daysSkipped } = day;
+    const at = { dayIndex, entry: entries[0]! };
+    if (daysSkipped > 0)
+      rows.push({ kind: 'gap', key: `gap ${first.id}`, ...at, days: daysSkipped + 1 });
+    rows.push({ kind: 'day', key: `day ${first.id}`, ...at, day });
+    for (const entry of entries)
+      if (hasPhotos(entry)) addStop(entry, day, dayIndex);
+      else rows.push({ kind: 'insert', key: entry.id, dayIndex, entry });
   });
   return rows;
 }

@@ -23,7 +23,7 @@ export function useStopMenu(story: StoryDay[], outline: Outline | undefined, onC
   }, [story]);
 
   return useCallback(
-    ({ photos, first, name, joins, placeHidden }: StoryStop): MenuItem[] => {
+    ({ kind, photos, first, name, joins, placeHidden }: StoryStop): MenuItem[] => {
       if (!outline) return [];
       const mayEdit = (photo: JourneyPhoto) => mayEditPhoto(userId, outline.trail, photo);
       const editable = photos.filter(mayEdit);
@@ -33,18 +33,16 @@ export function useStopMenu(story: StoryDay[], outline: Outline | undefined, onC
         (photo) => photo.uploaderId === userId && (placeHidden || isLocated(photo)),
       );
       const action = placeHidden ? 'revealPlace' : 'hidePlace';
-      const privacy = [
-        {
-          label: t(`timeline.${action}`),
-          icon: placeHidden ? 'lock-open-variant-outline' : 'lock-outline',
-          onPress: () => correct(idsOf(placed), { action }),
-        },
-        {
-          label: t('homes.mark.menu'),
-          icon: 'home-outline',
-          onPress: () => markByPhoto(midmost(placed).id),
-        },
-      ];
+      const hiding = {
+        label: t(`timeline.${action}`),
+        icon: placeHidden ? 'lock-open-variant-outline' : 'lock-outline',
+        onPress: () => correct(idsOf(placed), { action }),
+      };
+      const home = {
+        label: t('homes.mark.menu'),
+        icon: 'home-outline',
+        onPress: () => markByPhoto(midmost(placed).id),
+      };
       // Stops are joined by giving them one name.
       const joining = (way: 'Earlier' | 'Later', others?: JourneyPhoto[]) =>
         others?.every(mayEdit) && editable.length === photos.length
@@ -65,7 +63,9 @@ export function useStopMenu(story: StoryDay[], outline: Outline | undefined, onC
       ].flat();
       return [
         ...(placeHidden ? [] : naming),
-        ...(placed.length > 0 ? privacy : []),
+        ...(placed.length > 0 ? [hiding] : []),
+        // A walk or a ride has no one spot.
+        ...(placed.length > 0 && kind === 'stop' ? [home] : []),
         {
           label: t('timeline.correct'),
           icon: 'pencil-outline',

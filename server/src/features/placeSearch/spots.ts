@@ -31,6 +31,8 @@ const HAUNTS = kinds(
   'restaurant cafe bar pub hotel hostel guest_house camp_site memorial fountain',
 );
 const DOORSTEP_METRES = 60;
+/** A sight ranks with a café that is this many times nearer. */
+const SIGHT_WEIGHT = 5;
 
 const isWorthNaming = (landmark: Landmark, at: LatLng) =>
   SIGHTS.has(landmark.kind) ||
@@ -43,15 +45,12 @@ const spotOf = ({ name, lat, lng }: Landmark): NamedSpot => ({
   source: 'landmark',
 });
 
-/** Each name once: the first few of each source, by `rank`. */
-function listOf(spots: NamedSpot[], rank: (spot: NamedSpot) => number) {
+/** Each name once: the first few of each source. */
+function listOf(spots: NamedSpot[]) {
   const byName = new Map<string, NamedSpot>();
   for (const source of spotSources) {
     const full = byName.size + MOST_OF_A_SOURCE;
-    for (const spot of sort(
-      spots.filter((each) => each.source === source),
-      rank,
-    )) {
+    for (const spot of spots.filter((each) => each.source === source)) {
       const key = foldText(spot.name);
       if (byName.size < full && !byName.has(key)) byName.set(key, spot);
     }
@@ -78,15 +77,14 @@ export const spotRoutes: Feature = (route, { db, settings, throttle }) => {
     if (photo.placeHidden || photo.placeStale || lat === null || lng === null)
       return { items: [], nextCursor: null };
     const at = { lat, lng };
-    const landmarks = (await streets?.around(at, 1)) ?? [];
-    const spots = [
-      ...(await namesAround(db, viewer, at, NEARBY_METRES)),
-      ...landmarks.filter((landmark) => isWorthNaming(landmark, at)).map(spotOf),
-    ];
     const away = (spot: LatLng) => metresBetween(spot, at);
+    const landmarks = sort(
+      ((await streets?.around(at, 1)) ?? []).filter((landmark) => isWorthNaming(landmark, at)),
+      (landmark) => away(landmark) / (SIGHTS.has(landmark.kind) ? SIGHT_WEIGHT : 1),
+    );
+    const given = sort(await namesAround(db, viewer, at, NEARBY_METRES), away);
     return listOf(
-      spots.filter((spot) => away(spot) <= NEARBY_METRES),
-      away,
+      [...given, ...landmarks.map(spotOf)].filter((spot) => away(spot) <= NEARBY_METRES),
     );
   });
 
@@ -102,6 +100,6 @@ export const spotRoutes: Feature = (route, { db, settings, throttle }) => {
       const folded = foldText(name);
       return words.every((word) => folded.includes(word));
     });
-    return listOf(found, (spot) => (near ? metresBetween(spot, near) : 0));
+    return listOf(near ? sort(found, (spot) => metresBetween(spot, near)) : found);
   });
 };

@@ -44,7 +44,7 @@ export function Mosaic({ stop }: { stop: StoryStop }) {
               photo={photo}
               frame={frame}
               stacked={stacks.get(photo)}
-              showTime={!more && shown.length > 1}
+              showTime={shown.length > 1 && (!more || stop.kind !== 'stop')}
               more={index === tiles - 1 ? more : undefined}
               style={onLeg && styles.loose}
             />

@@ -62,7 +62,7 @@ export function PhotoTile({ photo, frame, showTime, stacked = 1, more, style }: 
         color={photo.color}
         style={StyleSheet.absoluteFill}
       />
-      {showTime && (
+      {showTime && !more && (
         <Text variant="labelSmall" maxFontSizeMultiplier={1.3} style={[styles.time, overlay]}>
           {time}
         </Text>

@@ -38,7 +38,7 @@ export function StopCard({ row }: Props) {
   const colors = useColors();
   const { entry: stop, open } = row;
   if (stop.kind === 'ride' && !open) return <Ride row={row} />;
-  const [arrival, departure] = [timeLabel(stop.first), timeLabel(stop.last)];
+  const [arrival, departure] = [timeLabel(stop.shown[0]!), timeLabel(stop.shown.at(-1)!)];
   const stayed = !open && departure !== arrival;
   return (
     <View
@@ -98,7 +98,7 @@ export function StopEnd({ stop }: { stop: StoryStop }) {
           {label}
         </Text>
       </Tap>
-      <TimePill time={timeLabel(stop.last)} edge="bottom" />
+      <TimePill time={timeLabel(stop.shown.at(-1)!)} edge="bottom" />
     </View>
   );
 }

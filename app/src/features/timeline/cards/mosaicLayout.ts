@@ -10,6 +10,8 @@ export type Frame = Size & { left: number; top: number };
 type Edges = readonly [number, number, number, number];
 type Pattern = { aspect: number; tiles: Edges[] };
 
+/** As a share of the width. */
+const LINE_HEIGHT = 0.3;
 const STRIP_GAP = 4;
 
 const aspectOf = ({ width, height }: Size, least: number, most: number) =>
@@ -39,15 +41,26 @@ function patternFor([first, second, ...others]: readonly Size[]): Pattern {
       ],
     };
   }
-  // One across the card, and the rest in a line beneath it.
-  const count = others.length + 1;
-  const lead = 1 / aspectOf(first, 1.3, 1.7);
-  const height = lead + Math.min(0.3, 1 / count);
-  const line = range(count).map((at): Edges => [at / count, lead / height, (at + 1) / count, 1]);
-  return { aspect: 1 / height, tiles: [[0, 0, 1, lead / height], ...line] };
+  return leadAndLines(first, others.length + 1);
 }
 
-/** For one to five photos. */
+/** One photo across the card, and `count` more in even lines beneath it. */
+function leadAndLines(lead: Size, count: number): Pattern {
+  const lineCount = count <= 4 ? 1 : Math.ceil(count / 3);
+  let height = 1 / aspectOf(lead, 1.3, 1.7);
+  const tiles: Edges[] = [[0, 0, 1, height]];
+  for (const line of range(lineCount)) {
+    const across = Math.floor((count + line) / lineCount);
+    const top = height;
+    height += Math.min(LINE_HEIGHT, 1 / across);
+    for (const at of range(across)) tiles.push([at / across, top, (at + 1) / across, height]);
+  }
+  return {
+    aspect: 1 / height,
+    tiles: tiles.map(([left, top, right, bottom]) => [left, top / height, right, bottom / height]),
+  };
+}
+
 export function mosaicLayout(photos: readonly Size[], width: number) {
   const { aspect, tiles } = patternFor(photos);
   const height = Math.round(width / aspect);
