@@ -1,5 +1,5 @@
 // Takes back requests that may have reached the server. Each cancellation is stored until the
-// server has it, so it outlasts being offline, a restart and an expired session.
+// server has it, so it outlasts being offline, a restart, an expired session and signing out.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { filingApi, limits, SECOND, type BodyOf } from '@travel-memory/core';
@@ -80,13 +80,19 @@ export async function cancelRequests(clientIds: string[]) {
     await store({ clientIds: left.splice(0, limits.photosPerPreview) });
 }
 
-export const cancelLayers = (id: string, body: AddedLayers['body']) =>
-  store({ params: { id }, body });
+/** The server goes by the layers' positions alone, so their titles need not stay on the device. */
+const untitled = <Layer extends object>(layer: Layer) =>
+  'title' in layer ? { ...layer, title: '-' } : layer;
+
+export function cancelLayers(id: string, { clientId, subTrails }: AddedLayers['body']) {
+  const bare = subTrails.map((subTrail) => ({
+    ...untitled(subTrail),
+    albums: subTrail.albums.map(untitled),
+  })) as typeof subTrails;
+  return store({ params: { id }, body: { clientId, subTrails: bare } });
+}
 
 onSignOut({
   warning: () => (undelivered ? t('uploads.cancellationWarning') : undefined),
-  async wipe(userId) {
-    undelivered = false;
-    for (const key of await storedKeys(userId)) await AsyncStorage.removeItem(key);
-  },
+  wipe: () => (undelivered = false),
 });
