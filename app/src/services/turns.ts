@@ -1,8 +1,13 @@
 // Long work on the thread that draws, in turns short enough that the screen keeps answering.
 
+import { range } from 'd3-array';
+
 const TURN_MS = 20;
 
 export const nextTurn = () => new Promise<void>((resolve) => setTimeout(resolve));
+
+export const inSlices = <Value>(values: Value[], size: number): Value[][] =>
+  range(0, values.length, size).map((start) => values.slice(start, start + size));
 
 /** One after the other, also when `each` answers later. */
 export async function mapInTurns<Value, Result>(
@@ -12,10 +17,11 @@ export async function mapInTurns<Value, Result>(
   const results: Result[] = [];
   let turnEnds = Date.now() + TURN_MS;
   for (const value of values) {
+    if (Date.now() >= turnEnds) {
+      await nextTurn();
+      turnEnds = Date.now() + TURN_MS;
+    }
     results.push(await each(value, results.length));
-    if (Date.now() < turnEnds) continue;
-    await nextTurn();
-    turnEnds = Date.now() + TURN_MS;
   }
   return results;
 }

@@ -9,7 +9,7 @@ import { Icon, Portal, Text } from 'react-native-paper';
 import { toast } from '../../services/notices';
 import { useColors } from '../../theme';
 import type { Props } from './DropZone';
-import { pickedFile } from './pick/browserFile';
+import { pickedFiles } from './pick/browserFile';
 import { takePicked } from './usePhotoPicker';
 
 export const canDrop = matchMedia('(pointer: fine)').matches;
@@ -33,7 +33,7 @@ export function DropZone({ destination, onDrop, children }: Props) {
     setListing(true);
     const found = await fromEvent(event).catch(() => toast(t('uploads.pickerFailed')));
     const taken = found
-      ? await takePicked((found as FileWithPath[]).map(pickedFile), destination)
+      ? await takePicked(await pickedFiles(found as FileWithPath[]), destination)
       : 0;
     setListing(false);
     if (taken > 0) onDrop?.();

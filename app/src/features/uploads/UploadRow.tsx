@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { Button, IconButton } from '../../components/controls/Button';
+import { useGo } from '../../navigation/routes';
 import { TOUCH_SIZE, useColors } from '../../theme';
 import { discardItems, retryItems } from './queue/actions';
-import { isHeld, type QueueItem } from './queue/item';
+import { isHeld, remedyFor, retryDestination, type QueueItem } from './queue/item';
 import { QueuedThumb } from './QueuedThumb';
 import { usePhotoPicker } from './usePhotoPicker';
 
@@ -17,21 +18,25 @@ function statusKey(item: QueueItem) {
   if (item.state === 'failed') return `uploads.reasons.${item.reason ?? 'server'}` as const;
   if (item.duplicate) return 'uploads.states.duplicate';
   if (isHeld(item)) return 'uploads.states.held';
+  if (item.photoId && item.state === 'queued') return 'uploads.states.shown';
   return `uploads.states.${item.state === 'reading' ? 'queued' : item.state}` as const;
 }
 
 export const UploadRow = memo(function UploadRow({ item }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
+  const go = useGo();
   const pick = usePhotoPicker();
-  const { id, name, state } = item;
+  const { id, name, state, unfiledIn } = item;
+  const remedy = remedyFor(item);
   const failed = state === 'failed';
   const percent = Math.round(item.progress * 100);
 
   async function retry() {
-    if (item.copy !== 'none') return retryItems([id]);
-    // The queue never had this file, so it takes picking again.
-    if (await pick(item.destination)) await discardItems([id]);
+    if (remedy === 'retry') await retryItems([id]);
+    else if (await pick(retryDestination(item))) await discardItems([id]);
+    else return;
+    if (unfiledIn) go.navigate('Proposal', { trailId: unfiledIn });
   }
 
   return (
@@ -56,7 +61,7 @@ export const UploadRow = memo(function UploadRow({ item }: Props) {
           </View>
         )}
       </View>
-      {failed && (
+      {remedy && (
         <Button compact accessibilityLabel={t('uploads.retryNamed', { name })} onPress={retry}>
           {t('uploads.retry')}
         </Button>

@@ -11,11 +11,12 @@ import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { onSignOut, useAccount, useOnline } from '../../services/api';
 import { watchCancellations } from '../../services/cancellations';
+import { joined } from '../../services/format';
 import { AccessExplainer } from './AccessExplainer';
 import { isQueueInView } from './inView';
 import { clearPickedCopies } from './pick/copies';
 import { forgetItems, wipeQueue } from './queue/actions';
-import { albumOf, tally } from './queue/item';
+import { albumOf, isUnfinished, tally } from './queue/item';
 import { resume, runQueue } from './queue/runner';
 import { queue, shown } from './queue/state';
 
@@ -24,8 +25,16 @@ const FINISHED_STAY_MS = 10_000;
 
 onSignOut({
   warning: () => {
-    const unsent = queue.getState().items.filter((item) => !item.photoId && item.copy !== 'none');
-    return unsent.length > 0 ? t('uploads.signOutWarning', { count: unsent.length }) : undefined;
+    const unsent = queue.getState().items.filter(isUnfinished);
+    const previews = unsent.filter(({ photoId }) => photoId).length;
+    if (unsent.length === 0) return undefined;
+    return joined(
+      [
+        t('uploads.signOutWarning', { count: unsent.length }),
+        previews > 0 && t('uploads.signOutPreviews', { count: previews }),
+      ],
+      ' ',
+    );
   },
   wipe: wipeQueue,
 });
@@ -88,6 +97,14 @@ export function UploadsHost() {
     else if (failed) toast(t('uploads.failedToast', { count: failed }), review(go));
     else if (duplicates) toast(t('uploads.duplicatesToast', { count: duplicates }), review(go));
   }, [idle, needAlbum, failed, duplicates, go]);
+
+  // Last, because it takes the place of the other notices.
+  const lost = useStore(shown, (state) => state.lost);
+  useEffect(() => {
+    const [name] = lost;
+    const counts = { count: lost.length, others: lost.length - 1 };
+    if (name) toast(t('uploads.lostToast', { name, ...counts }), review(go));
+  }, [lost, go]);
 
   return <AccessExplainer />;
 }

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { readFileSync } from 'node:fs';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
-import { forgetSession, signOutWarnings } from '../../services/api';
+import { beginSession, forgetSession, signOutWarnings } from '../../services/api';
 import {
   failNext,
   JPEG_URI,
@@ -14,7 +14,10 @@ import {
   setOffline,
   signIn,
 } from '../../testing';
-import { pickPicture, UploadPanel, UploadsHost, usePhotoPicker } from '.';
+import { discardItems, pickPicture, UploadPanel, UploadsHost, usePhotoPicker } from '.';
+import { wipeQueue } from './queue/actions';
+import { queue } from './queue/state';
+import * as uplink from './queue/uplink';
 import { UploadsScreen } from './UploadsScreen';
 
 jest.mock('expo-image-picker', () => ({
@@ -74,12 +77,10 @@ function onPhone(...originals: { name: string; bytes: Buffer; exif?: object }[])
       file.write(bytes);
       return file;
     });
-  jest
-    .spyOn(File, 'pickFileAsync')
-    .mockImplementation(async () => ({
-      canceled: false,
-      result: filesIn(new Directory(Paths.document, 'camera')),
-    }));
+  jest.spyOn(File, 'pickFileAsync').mockImplementation(async () => ({
+    canceled: false,
+    result: filesIn(new Directory(Paths.document, 'camera')),
+  }));
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockImplementation(async () => ({
     canceled: false,
     assets: filesIn(new Directory(Paths.cache, 'ImagePicker')).map((file, index) => ({
@@ -143,7 +144,11 @@ test('a picked photo is read from its own bytes, resized twice and sent', async 
   if (android) expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
   else
     expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' }),
+      expect.objectContaining({
+        quality: 1,
+        preferredAssetRepresentationMode: 'current',
+        selectionLimit: 50,
+      }),
     );
 });
 
@@ -221,6 +226,7 @@ test.each([
   await press('Add photos');
   await screen.findByText(reason);
   await screen.findByText('This file is not an image');
+  expect(screen.queryByLabelText('Retry notes.jpg')).toBeNull();
   await press('Retry a.jpg');
   await screen.findByText('1 photo added · 1 failed');
 });
@@ -231,6 +237,7 @@ test('photos whose album is gone are kept, and can start a new trail', async () 
   await me.call(layersApi.deleteAlbum, { params });
   await press('Add photos');
   await screen.findByText('The album is no longer there');
+  expect(screen.queryByText('Retry')).toBeNull();
   unmount();
 
   const Uploads = () => (
@@ -255,6 +262,76 @@ test('signing out warns about unsent photos, and leaves none on the phone', asyn
   );
   await act(forgetSession);
   expect(new Directory(Paths.document, 'uploads', me.id).list()).toEqual([]);
+});
+
+test('a photo left as a preview is warned of at sign-out, and completed when added again', async () => {
+  const files = ['a', 'b', 'c', 'd'].map((name) => distinct(`${name}.jpg`));
+  onPhone(...files);
+  const { me, params, photos, unmount } = await openAlbum();
+  const slow = jest.spyOn(uplink, 'goesQuickly').mockReturnValue(false);
+  for (const _ of files) failNext(uploadsApi.uploadImage, 400);
+  await press('Add photos');
+  await screen.findByText('4 failed');
+  expect((await photos()).map(({ status }) => status)).toEqual(Array(4).fill('uploading'));
+  expect(signOutWarnings()).toEqual([
+    expect.stringMatching(/^4 photos have not.* 4 photos show only/),
+  ]);
+
+  unmount();
+  await wipeQueue(me.id);
+  renderScreen(Album, 'Album', params);
+  await press('Add photos');
+  await screen.findByText('4 photos added');
+  expect((await photos()).map(({ status }) => status)).toEqual(Array(4).fill('ready'));
+  slow.mockRestore();
+});
+
+test('a cancellation that is unsent at sign-out goes at that account’s next sign-in', async () => {
+  const me = await signIn();
+  const { album } = await makeTrail(me);
+  const params = { id: album.id };
+  const photos = async () => (await me.call(photosApi.listAlbumPhotos, { params })).items;
+  onPhone(distinct('a.jpg'));
+  const { unmount } = renderScreen(Album, 'Album', params);
+  await press('Add photos');
+  await screen.findByText('1 photo added');
+  const ids = queue.getState().items.map(({ id }) => id);
+  setOffline(true);
+  await act(() => discardItems(ids));
+  unmount();
+  await act(forgetSession);
+  setOffline(false);
+  expect(await photos()).toHaveLength(1);
+
+  await beginSession(me.session);
+  renderScreen(Album, 'Album', params);
+  await waitFor(async () => expect(await photos()).toEqual([]));
+});
+
+test('a queue stored by 0.2.0 opens whole, and a file that it never copied is named', async () => {
+  const me = await signIn();
+  const { album } = await makeTrail(me);
+  const encoding = { format: 'jpeg', orientation: 1 };
+  const stages = {
+    lost: [{ state: 'reading', copy: 'none' }, []],
+    unread: [{ state: 'reading', copy: 'original' }, ['original']],
+    unsized: [{ state: 'queued', copy: 'original', encoding }, ['original']],
+    unsent: [{ state: 'queued', copy: 'resized', encoding }, ['image', 'thumb']],
+  };
+  Object.entries(stages).forEach(([name, [stage, parts]], order) => {
+    const id = `${name}-${me.id}`;
+    const folder = new Directory(Paths.document, 'uploads', me.id, id);
+    folder.create({ intermediates: true });
+    for (const part of parts) new File(folder, part).write(distinct(name).bytes);
+    const meta = { clientId: id, sha256: stage.encoding && String(order).repeat(64) };
+    const placing = { id, accountId: me.id, destination: { albumId: album.id }, order };
+    const rest = { progress: 0, reason: null, day: null, width: 4, height: 3, brokenResizes: 0 };
+    const item = { storedFormat: 1, name: `${name}.jpg`, meta, ...placing, ...stage, ...rest };
+    new File(folder, 'item.json').write(JSON.stringify(item));
+  });
+  renderScreen(Album, 'Album', { id: album.id });
+  await screen.findByText('lost.jpg was not copied before the app closed. Pick it again.');
+  await screen.findByText('3 photos added · 1 failed');
 });
 
 test('the pickers’ copies of originals go once they are used, and any others at sign-out', async () => {

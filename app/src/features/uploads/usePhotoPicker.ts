@@ -2,6 +2,7 @@
 
 import { limits } from '@travel-memory/core';
 import { confirm, toast } from '../../services/notices';
+import { inSlices } from '../../services/turns';
 import { t } from '../../i18n';
 import { explainDenial } from './AccessExplainer';
 import { leaveOut } from './brought/leftOut';
@@ -45,25 +46,23 @@ async function offerTheRest(batches: Batch[]): Promise<void> {
   if (leftOver !== asked) return;
   leftOver = [];
   if (!wanted) return releasePicked(asked.flatMap(({ files }) => files));
-  for (const { files, destination } of asked) {
-    void addFiles(files, destination);
-    // Storing thousands of files in one task would stall the page.
-    await new Promise((resolve) => setTimeout(resolve));
-  }
+  for (const { files, destination } of asked) await addFiles(files, destination);
 }
 
-/** Returns how many files were taken at once. One answer takes all the rest. */
-export function takeBatch(picked: PickedFile[], destination: Destination): number {
+/** A proposal takes any number, and an album a batch at a time. */
+const mostFor = (destination: Destination) =>
+  'albumId' in destination ? limits.photosPerBatch : Infinity;
+
+/** Resolves with how many files were taken at once. One answer takes all the rest. */
+export async function takeBatch(picked: PickedFile[], destination: Destination): Promise<number> {
   // Cameras number their files, which is all that orders a burst without sub-seconds.
   const { compare } = new Intl.Collator('en', { numeric: true });
   const files = [...picked].sort((a, b) => compare(a.name, b.name));
-  const batches: Batch[] = [];
-  while (files.length > 0)
-    batches.push({ files: files.splice(0, limits.photosPerBatch), destination });
-  const [first, ...rest] = batches;
-  if (first) void addFiles(first.files, destination);
+  const first = files.splice(0, mostFor(destination));
+  if (first.length > 0) await addFiles(first, destination);
+  const rest = inSlices(files, limits.photosPerBatch).map((some) => ({ files: some, destination }));
   if (rest.length > 0) void offerTheRest(rest);
-  return first?.files.length ?? 0;
+  return first.length;
 }
 
 /** For everything that was picked or dropped. Resolves with how many photos were taken at once. */
@@ -81,7 +80,7 @@ export async function takePicked(picked: PickedFile[], destination: Destination)
 }
 
 async function pickPhotos(destination: Destination): Promise<number> {
-  const picked = await chooseFiles({ multiple: true, withPlaces: true });
+  const picked = await chooseFiles({ most: mostFor(destination), withPlaces: true });
   return picked.length > 0 ? takePicked(picked, destination) : 0;
 }
 

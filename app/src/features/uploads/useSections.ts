@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '../../services/notices';
 import { useGo } from '../../navigation/routes';
 import { discardItems, holdItems, retryItems } from './queue/actions';
-import { isHeld, isUnderWay, needsAlbum, NEW_TRAIL_DRAFT, type QueueItem } from './queue/item';
+import {
+  isHeld,
+  isUnderWay,
+  needsAlbum,
+  NEW_TRAIL_DRAFT,
+  remedyFor,
+  type QueueItem,
+} from './queue/item';
 
 type Action = { label: string; run: (items: QueueItem[]) => unknown };
 export type Section = { title: string; items: QueueItem[]; actions: Action[] };
@@ -37,7 +44,7 @@ export function useSections(all: QueueItem[]): Section[] {
   };
 
   const refused = all.filter((item) => item.state === 'failed' && !needsAlbum(item));
-  const canRetry = refused.some(({ copy }) => copy !== 'none');
+  const canRetry = refused.some((item) => remedyFor(item) === 'retry');
   const sections = [
     ['noAlbum', all.filter(needsAlbum), [newTrail, remove]],
     ['failed', refused, canRetry ? [retry, remove] : [remove]],

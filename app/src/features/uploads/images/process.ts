@@ -5,24 +5,49 @@ import {
   storedSizes,
   withAdobeProfile,
   type Beside,
+  type ImageFormat,
+  type PhotoFacts,
   type Sidecar,
   type Size,
 } from '@travel-memory/core/exif';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { inspectBytes } from './inspect';
-import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
+import pLimit from 'p-limit';
+import { nextTurn } from '../../../services/turns';
+import { factsOf, fingerprintOf, notKept } from './inspect';
+import { Refusal, type Content, type Encoding, type Resized } from './types';
 
 /** One decoded photo at a time is all that a small phone has memory for. */
 export const imageSlots = 1;
 
-export async function inspect(original: Content, beside?: Beside): Promise<Inspection> {
-  const bytes = await new File(original as string).bytes().catch(() => {
-    throw new Refusal('notKept');
-  });
-  return inspectBytes(bytes, (data) => digest(CryptoDigestAlgorithm.SHA256, data), beside);
+const oneAtATime = pLimit(1);
+
+function readRange(file: File, start: number, end: number): Uint8Array {
+  const handle = file.open();
+  try {
+    handle.offset = start;
+    return handle.readBytes(Math.max(0, Math.min(end, file.size) - start));
+  } finally {
+    handle.close();
+  }
 }
+
+/** This is the thread that draws, so the screen has a turn before each file. */
+export const inspect = (original: Content, beside?: Beside): Promise<PhotoFacts> =>
+  oneAtATime(async () => {
+    await nextTurn();
+    const file = new File(original as string);
+    const read = async (start: number, end: number) => readRange(file, start, end);
+    return factsOf((start, end) => read(start, end).catch(notKept), file.size, beside);
+  });
+
+export const fingerprint = (original: Content, format: ImageFormat): Promise<string> =>
+  oneAtATime(async () =>
+    fingerprintOf(await new File(original as string).bytes().catch(notKept), format, (bytes) =>
+      digest(CryptoDigestAlgorithm.SHA256, bytes),
+    ),
+  );
 
 export const inspectSidecar = async (content: Content): Promise<Sidecar | null> =>
   readSidecar(await new File(content as string).bytes());

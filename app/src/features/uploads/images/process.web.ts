@@ -1,9 +1,10 @@
 // Reads and resizes picked files in the browser, in a few workers so that the page never stalls.
 
-import type { Beside, Sidecar } from '@travel-memory/core/exif';
+import type { Beside, ImageFormat, PhotoFacts, Sidecar } from '@travel-memory/core/exif';
 import pLimit from 'p-limit';
-import { Refusal, type Content, type Encoding, type Inspection, type Resized } from './types';
-import type { Answer, Job } from './worker/serve';
+import { inSlices } from '../../../services/turns';
+import { Refusal, type Content, type Encoding, type Resized } from './types';
+import type { Answer, Head, Job } from './worker/serve';
 
 /** Each holds a decoded photo, so more than four would cost memory. */
 const WORKERS = Math.max(2, Math.min(4, navigator.hardwareConcurrency));
@@ -78,8 +79,28 @@ async function run<Result>(job: Job): Promise<Result> {
   return run(job);
 }
 
-export const inspect = (original: Content, beside?: Beside): Promise<Inspection> =>
-  run({ task: 'inspect', file: original as Blob, beside });
+/** A head is read so quickly that a message for each would leave the workers waiting for the page. */
+const HEADS_PER_JOB = 25;
+const unread: { head: Head; answer: (answer: Promise<Answer | undefined>) => void }[] = [];
+
+function readTogether(): void {
+  for (const some of inSlices(unread.splice(0), HEADS_PER_JOB)) {
+    const answers = run<Answer[]>({ task: 'inspect', heads: some.map(({ head }) => head) });
+    some.forEach(({ answer }, index) => answer(answers.then((each) => each[index])));
+  }
+}
+
+export async function inspect(original: Content, beside?: Beside): Promise<PhotoFacts> {
+  const answer = await new Promise<Answer | undefined>((resolve) => {
+    const head = { file: original as Blob, beside };
+    if (unread.push({ head, answer: resolve }) === 1) setTimeout(readTogether);
+  });
+  if (answer && 'result' in answer) return answer.result as PhotoFacts;
+  throw new Refusal(answer?.reason ?? 'damaged');
+}
+
+export const fingerprint = (original: Content, format: ImageFormat): Promise<string> =>
+  run({ task: 'fingerprint', file: original as Blob, format });
 
 export const inspectSidecar = (content: Content): Promise<Sidecar | null> =>
   run({ task: 'sidecar', file: content as Blob });

@@ -5,7 +5,6 @@ import type { FileFault, PhotoFacts, Size } from '@travel-memory/core/exif';
 /** A file's bytes: a Blob in the browser, a file URI on phones. */
 export type Content = Blob | string;
 
-export type Inspection = PhotoFacts & { sha256: string };
 export type Encoding = Pick<PhotoFacts, 'format' | 'orientation' | 'needsAdobeProfile'>;
 export type Resized = Size & { image: Content; thumb: Content };
 
@@ -17,6 +16,7 @@ export type Reason =
   | 'notKept'
   | 'albumGone'
   | 'notYours'
+  | 'trailFull'
   | 'storageFull'
   | 'server';
 

@@ -1,8 +1,9 @@
 // A file that was picked in the browser or dropped on the page.
 
+import { mapInTurns } from '../../../services/turns';
 import type { PickedFile } from './types';
 
-export const pickedFile = (file: File & { path?: string }): PickedFile => ({
+const pickedFile = (file: File & { path?: string }): PickedFile => ({
   name: file.name,
   path: file.path,
   bytes: file.size,
@@ -10,3 +11,6 @@ export const pickedFile = (file: File & { path?: string }): PickedFile => ({
   modifiedAt: file.lastModified,
   content: file,
 });
+
+/** Asking for a file's size can wait for the disk. */
+export const pickedFiles = (files: File[]): Promise<PickedFile[]> => mapInTurns(files, pickedFile);

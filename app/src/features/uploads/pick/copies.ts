@@ -14,6 +14,9 @@ function remove(entry: File | Directory) {
   if (entry.exists) entry.delete();
 }
 
+/** The queue takes these over by moving them, which costs next to nothing. */
+export const areQuickToKeep = (_files: PickedFile[]): boolean => true;
+
 /** Call when done with them. Those that the queue took have been moved away. */
 export function releasePicked(files: PickedFile[]): void {
   for (const { content } of files) if (content) remove(new File(content as string));

@@ -1,17 +1,16 @@
 // A phone's own photo picker, set to hand over the original bytes.
 
-import { limits } from '@travel-memory/core';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import type { PickResult } from './types';
+import type { PickOptions, PickResult } from './types';
 
-export async function pickFromLibrary(multiple: boolean): Promise<PickResult> {
+export async function pickFromLibrary({ most }: PickOptions): Promise<PickResult> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],
-    allowsMultipleSelection: multiple,
-    selectionLimit: multiple ? limits.photosPerBatch : 1,
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most < Infinity ? most : 0,
     exif: true,
     // With any other two values the picker encodes the photo anew, without its metadata.
     quality: 1,

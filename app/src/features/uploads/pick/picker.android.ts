@@ -36,8 +36,8 @@ async function copyOf(document: File): Promise<PickedFile> {
   }
 }
 
-export async function pickFiles({ multiple, withPlaces }: PickOptions): Promise<PickResult> {
-  if (!withPlaces) return pickFromLibrary(multiple);
+export async function pickFiles(options: PickOptions): Promise<PickResult> {
+  if (!options.withPlaces) return pickFromLibrary(options);
   if (!(await mayReadPlaces())) return { denied: 'places' };
   const { result } = await File.pickFileAsync({ multipleFiles: true, mimeTypes: MIME_TYPES });
   const files: PickedFile[] = [];

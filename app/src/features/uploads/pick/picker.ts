@@ -4,8 +4,8 @@ import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { pickFromLibrary } from './library';
 import type { PickOptions, PickResult } from './types';
 
-export async function pickFiles({ multiple }: PickOptions): Promise<PickResult> {
+export async function pickFiles(options: PickOptions): Promise<PickResult> {
   // Limited access counts as granted.
   const { granted } = await requestMediaLibraryPermissionsAsync();
-  return granted ? pickFromLibrary(multiple) : { denied: 'photos' };
+  return granted ? pickFromLibrary(options) : { denied: 'photos' };
 }

@@ -1,8 +1,8 @@
 // Picking in the browser.
 
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { pickedFile } from './browserFile';
-import type { PickedFile, PickOptions, PickResult } from './types';
+import { pickedFiles } from './browserFile';
+import type { PickOptions, PickResult } from './types';
 
 /** Some systems do not count these among `image/*`. */
 const IMAGES = 'image/*,.heic,.heif,.hif,.avif';
@@ -15,8 +15,9 @@ const fileInputOf = ({ target }: Event) =>
  * The library would load every image on the main thread, and refuse the whole batch over one file
  * with an unknown type. So the files are taken from its input first, and it sees a cancel.
  */
-export async function pickFiles({ multiple }: PickOptions): Promise<PickResult> {
-  let files: PickedFile[] = [];
+export async function pickFiles({ most }: PickOptions): Promise<PickResult> {
+  const multiple = most > 1;
+  let files: File[] = [];
   const done = new AbortController();
   const early = { capture: true, signal: done.signal };
 
@@ -25,12 +26,12 @@ export async function pickFiles({ multiple }: PickOptions): Promise<PickResult> 
   const take = (event: Event) => {
     const input = fileInputOf(event);
     if (!input) return;
-    files = Array.from(input.files ?? [], pickedFile);
+    files = Array.from(input.files ?? []);
     input.value = '';
   };
   document.addEventListener('click', widen, early);
   document.addEventListener('change', take, early);
 
   await launchImageLibraryAsync({ allowsMultipleSelection: multiple }).finally(() => done.abort());
-  return { files };
+  return { files: await pickedFiles(files) };
 }

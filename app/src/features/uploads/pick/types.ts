@@ -18,7 +18,8 @@ export type PickedFile = {
 };
 
 export type PickOptions = {
-  multiple: boolean;
+  /** How many files are wanted. Only a phone's photo picker can be held to more than one. */
+  most: number;
   /** Whether the GPS position is wanted, which on Android takes a permission and another picker. */
   withPlaces: boolean;
 };

@@ -2,33 +2,31 @@
 
 import { albumOf, type QueueItem } from './item';
 
-export type Step = 'read' | 'resize' | 'send';
+/** `finish` sends the image of a photo whose thumbnail went ahead. */
+export type Step = 'read' | 'resize' | 'send' | 'finish';
 
 export function stepOf(item: QueueItem): Step | null {
-  if (item.state === 'ready' || item.state === 'failed' || item.copy === 'none') return null;
+  if (item.state === 'ready' || item.state === 'failed') return null;
   if (item.state === 'reading') return 'read';
-  if (item.copy === 'original') return 'resize';
-  return albumOf(item) === null ? null : 'send';
+  if (item.copy !== 'resized') return 'resize';
+  if (albumOf(item) === null) return null;
+  return item.photoId ? 'finish' : 'send';
 }
 
-const isCover = (item: QueueItem) => !!item.meta.coverOf?.length;
+export const needing = (step: Step, items: QueueItem[]): QueueItem[] =>
+  items.filter((item) => stepOf(item) === step);
 
-const puttingFirst = (items: QueueItem[], isUrgent: (item: QueueItem) => boolean) => [
-  ...items.filter(isUrgent),
-  ...items.filter((item) => !isUrgent(item)),
-];
+const isCover = ({ meta }: QueueItem) => !!(meta.coverOf?.length || meta.proposedCoverOf?.length);
 
-/**
- * Reading is quick and tells screens where a photo belongs, so all of it comes before resizing.
- * That begins with covers, and with the photos whose thumbnail `isAwaited` on screen.
- */
-export const toPrepare = (items: QueueItem[], isAwaited: (id: string) => boolean): QueueItem[] => [
-  ...items.filter((item) => stepOf(item) === 'read'),
-  ...puttingFirst(
-    items.filter((item) => stepOf(item) === 'resize'),
+const puttingFirst = (items: QueueItem[], isUrgent: (item: QueueItem) => boolean) =>
+  items.filter(isUrgent).concat(items.filter((item) => !isUrgent(item)));
+
+/** Covers and the photos whose thumbnail `isAwaited` on screen, then those that have an album. */
+export const toResize = (items: QueueItem[], isAwaited: (id: string) => boolean): QueueItem[] =>
+  puttingFirst(
+    puttingFirst(needing('resize', items), (item) => albumOf(item) !== null),
     (item) => isCover(item) || isAwaited(item.id),
-  ),
-];
+  );
 
 /**
  * The server orders photos of one moment by arrival. So that a burst without sub-seconds keeps its
@@ -39,16 +37,33 @@ export const toPrepare = (items: QueueItem[], isAwaited: (id: string) => boolean
 export function toSend(items: QueueItem[], hasFailedBefore: (id: string) => boolean): QueueItem[] {
   const moments = new Set<string>();
   const unread = new Set<string | null>();
-  const free = items.filter((item) => {
+  const end = items.findLastIndex((item) => stepOf(item) === 'send') + 1;
+  const free = items.slice(0, end).filter((item) => {
     const step = stepOf(item);
     if (step === 'read' && !hasFailedBefore(item.id)) unread.add(albumOf(item));
-    if (step === null || step === 'read' || unread.has(albumOf(item))) return false;
+    if ((step !== 'resize' && step !== 'send') || unread.has(albumOf(item))) return false;
     const moment = `${albumOf(item)} ${item.meta.localTime ?? item.meta.fileDate}`;
     const isFirst = !moments.has(moment);
     moments.add(moment);
     return isFirst && step === 'send';
   });
   return puttingFirst(free, isCover);
+}
+
+export const toFinish = (items: QueueItem[]): QueueItem[] =>
+  puttingFirst(needing('finish', items), isCover);
+
+const FILES_PER_COPY = 8;
+/** Past this, a file is safe only once it is resized: the originals would fill the browser's share. */
+const MOST_COPIED_BYTES = 4 * 2 ** 30;
+
+/** Of the `picked` files, those that resizing would reach last. */
+export function toCopy(items: QueueItem[], picked: QueueItem[]): QueueItem[] {
+  const copied = items.reduce(
+    (sum, { copy, bytes = 0 }) => (copy === 'original' ? sum + bytes : sum),
+    0,
+  );
+  return copied < MOST_COPIED_BYTES ? picked.slice(-FILES_PER_COPY) : [];
 }
 
 const FIRST_WAIT_MS = 1_000;

@@ -1,9 +1,10 @@
-// The two steps that happen on the device: reading an item's metadata, and resizing it.
+// What happens to an original on the device once it has been read: copying it, and resizing it.
 
-import { inspect, resize } from '../images/process';
+import { fingerprint, resize } from '../images/process';
 import { Refusal, type Content } from '../images/types';
 import type { Part, QueueItem } from './item';
-import { commit } from './state';
+import { pickedContent } from './picked';
+import { commit, commitAll } from './state';
 import { changeItems, loadFile } from './store';
 
 /** A photo that takes the app down must not do so at every start. */
@@ -15,32 +16,29 @@ export async function storedFile(item: QueueItem, part: Part): Promise<Content> 
   return content;
 }
 
-export async function readItem(item: QueueItem): Promise<void> {
-  const original = await storedFile(item, 'original');
-  const beside = { picker: item.pickerTags, sidecar: item.sidecar };
-  const { capture, sha256, width, height, ...encoding } = await inspect(original, beside);
-  await commit(item, {
-    state: 'queued',
-    meta: { ...item.meta, ...capture, sha256 },
-    day: capture.localTime?.slice(0, 10) ?? item.day,
-    width,
-    height,
-    encoding,
-    pickerTags: undefined,
-    sidecar: undefined,
-  });
-}
+export const originalOf = async (item: QueueItem): Promise<Content> =>
+  pickedContent(item.id) ?? storedFile(item, 'original');
+
+export const copyItems = (items: QueueItem[]): Promise<void> =>
+  commitAll(
+    items.map((item) => [item, { copy: 'original' }, { original: pickedContent(item.id) }]),
+  );
 
 export async function resizeItem(item: QueueItem): Promise<void> {
   const { encoding, brokenResizes } = item;
   if (!encoding || brokenResizes >= MOST_BROKEN_RESIZES) throw new Refusal('tooHeavy');
-  const original = await storedFile(item, 'original');
-  await changeItems([[item, { brokenResizes: brokenResizes + 1 }]]);
+  const original = await originalOf(item);
+  const sha256 = item.meta.sha256 ?? (await fingerprint(original, encoding.format));
+  // Only a copy is there to be tried again at the next start.
+  const countBroken = async (count: number) =>
+    item.copy === 'original' && changeItems([[item, { brokenResizes: count }]]);
+  await countBroken(brokenResizes + 1);
   const { image, thumb, ...size } = await resize(original, encoding).catch(async (error) => {
-    await changeItems([[item, { brokenResizes }]]);
+    await countBroken(brokenResizes);
     throw error;
   });
-  await commit(item, { ...size, copy: 'resized' }, { image, thumb, original: null }).catch(() => {
+  const change = { ...size, copy: 'resized', meta: { sha256 } } as const;
+  await commit(item, change, { image, thumb, original: null }).catch(() => {
     throw new Refusal('notKept');
   });
 }

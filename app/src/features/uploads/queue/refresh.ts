@@ -22,7 +22,7 @@ async function refreshNow(): Promise<void> {
 /** Called on every change to the queue, also one that was made in another tab. */
 export function refreshForArrivals(): void {
   if (refreshing || unlisted().length === 0) return;
-  if (queue.getState().items.some(isUnderWay)) {
+  if (queue.getState().items.some((item) => isUnderWay(item) && !item.photoId)) {
     refresh ??= setTimeout(refreshNow, REFRESH_MS);
   } else {
     clearTimeout(refresh);

@@ -1,60 +1,51 @@
 // Works through the queue for as long as its account is signed in.
 
 import { imageSlots } from '../images/process';
-import { Refusal } from '../images/types';
 import { isAwaited } from './awaited';
-import { NOT_KEPT, STORED_FORMAT, type QueueItem } from './item';
-import { backoffMs, stepOf, toPrepare, toSend, type Step } from './plan';
-import { readItem, resizeItem } from './prepare';
+import { albumOf, NOT_KEPT, STORED_FORMAT, type QueueItem } from './item';
+import { watchForLost } from './lost';
+import { isAtHand, pickedContent } from './picked';
+import { needing, stepOf, toCopy, toFinish, toResize, toSend, type Step } from './plan';
+import { copyItems, resizeItem } from './prepare';
+import { readItems } from './read';
 import { refreshForArrivals } from './refresh';
-import { sendItem, Unreachable } from './send';
-import { announce, applyUpdate, commit, queue, shown, showNow } from './state';
+import { finishItem, sendItem } from './send';
+import * as setbacks from './setbacks';
+import { applyUpdate, queue, shown, showNow } from './state';
 import { loadItem, loadItems } from './store';
-import { exclusively, hearOtherTabs } from './tabs';
+import { exclusively, hearOtherTabs, whenFree } from './tabs';
+import { forgetUplink } from './uplink';
 
 const SEND_SLOTS = 3;
-/** How often the server may stumble over one photo before the person is told. */
-const MOST_SERVER_FAULTS = 5;
+const FINISH_SLOTS = 2;
+const FILES_PER_READ = 100;
 const OTHER_TAB_MS = 1_000;
+/** Resizing replaces an original, and gets through a batch in about this time. */
+const COPY_AFTER_MS = 5_000;
+/** The device is probably full. */
+const COPY_AGAIN_MS = 60_000;
 
-const STEPS = { read: readItem, resize: resizeItem, send: sendItem };
+const STEPS = { resize: resizeItem, send: sendItem, finish: finishItem };
 
-const busy = new Map<string, { step: Step; stop: AbortController }>();
-const setbacks = new Map<string, { failures: number; faults: number; until: number }>();
-/** While the server is out of reach, no item is sent: fifty tries would tell no more than one. */
-let outage = { failures: 0, until: 0 };
+type Job = { step: Step | 'copy'; stop: AbortController };
+
+const busy = new Map<string, Job>();
 let online = true;
+let copyFrom = 0;
 let alarm: ReturnType<typeof setTimeout> | undefined;
 
-function setBack(id: string, waitMs: (failures: number) => number, isFault = false) {
-  const { failures = 0, faults = 0 } = setbacks.get(id) ?? {};
-  const setback = {
-    failures: failures + 1,
-    faults: faults + Number(isFault),
-    until: Date.now() + waitMs(failures + 1),
-  };
-  setbacks.set(id, setback);
-  return setback;
+const running = (step: Job['step']) =>
+  new Set([...busy.values()].filter((job) => job.step === step)).size;
+
+async function occupy(items: QueueItem[], step: Job['step'], work: (job: Job) => Promise<unknown>) {
+  const job = { step, stop: new AbortController() };
+  for (const { id } of items) busy.set(id, job);
+  await work(job).catch(() => items.forEach(({ id }) => setbacks.setBack(id)));
+  for (const { id } of items) busy.delete(id);
+  advance();
 }
 
-async function handleFailure(item: QueueItem, step: Step, error: unknown): Promise<void> {
-  if (error instanceof Unreachable && outage.until <= Date.now()) {
-    const failures = outage.failures + 1;
-    outage = { failures, until: Date.now() + backoffMs(failures) };
-  }
-  const isFault = step === 'send' && !(error instanceof Unreachable);
-  const { faults } = setBack(item.id, backoffMs, isFault);
-  if (error instanceof Refusal || faults >= MOST_SERVER_FAULTS) {
-    const reason = error instanceof Refusal ? error.reason : 'server';
-    const failed = { state: 'failed', reason, progress: 0 } as const;
-    setbacks.delete(item.id);
-    await commit(item, failed).catch(() => announce({ changed: [[item.id, failed]] }));
-  } else if (step === 'send') {
-    announce({ changed: [[item.id, { state: 'queued', progress: 0 }]] });
-  }
-}
-
-async function attempt(known: QueueItem, step: Step, signal: AbortSignal): Promise<void> {
+async function attempt(known: QueueItem, step: keyof typeof STEPS, signal: AbortSignal) {
   // Storage has the last word: another tab may have got here first.
   const item = await loadItem(known);
   if (signal.aborted) return;
@@ -62,92 +53,112 @@ async function attempt(known: QueueItem, step: Step, signal: AbortSignal): Promi
   if (stepOf(item) !== step) return applyUpdate({ added: [item] });
   try {
     await STEPS[step](item, signal);
-    setbacks.delete(item.id);
-    if (step === 'send') outage = { failures: 0, until: 0 };
+    setbacks.noteSuccess(item.id, step);
   } catch (error) {
-    if (!signal.aborted) await handleFailure(item, step, error);
+    if (!signal.aborted) await setbacks.handleFailure(item, step, error);
   }
 }
 
-async function work(item: QueueItem, step: Step): Promise<void> {
-  const stop = new AbortController();
-  busy.set(item.id, { step, stop });
-  try {
-    const ran = await exclusively(item.id, () => attempt(item, step, stop.signal));
-    if (!ran) setBack(item.id, () => OTHER_TAB_MS);
-  } catch {
-    setBack(item.id, backoffMs);
+function start(step: keyof typeof STEPS, candidates: QueueItem[], slots: number) {
+  for (const item of candidates.slice(0, Math.max(0, slots - running(step)))) {
+    void occupy([item], step, async ({ stop }) => {
+      const ran = await exclusively(item.id, () => attempt(item, step, stop.signal));
+      if (!ran) setbacks.setBack(item.id, () => OTHER_TAB_MS);
+    });
   }
-  busy.delete(item.id);
-  advance();
+}
+
+type IsFree = (item: QueueItem) => boolean;
+
+/** Reading is quick and tells screens where a photo belongs, so all of it comes first. */
+function prepare(items: QueueItem[], isFree: IsFree, now: number) {
+  if (running('read') > 0) return;
+  const unread = needing('read', items).filter(isFree).slice(0, FILES_PER_READ);
+  if (unread.length > 0) {
+    copyFrom = now + COPY_AFTER_MS;
+    return void occupy(unread, 'read', () => whenFree('reading', () => readItems(unread)));
+  }
+  if (running('resize') < imageSlots)
+    start('resize', toResize(items, isAwaited).filter(isFree), imageSlots);
+
+  if (now < copyFrom || running('copy') > 0) return;
+  const picked = items.filter((item) => item.copy === 'none' && pickedContent(item.id));
+  const copies = toCopy(items, picked.filter(isFree));
+  const pause = () => (copyFrom = Date.now() + COPY_AGAIN_MS);
+  if (copies.length > 0) void occupy(copies, 'copy', () => copyItems(copies).catch(pause));
+}
+
+/** An image takes the line only while no photo waits to be shown, and shares it with those to come. */
+function send(items: QueueItem[], isFree: IsFree) {
+  if (running('send') < SEND_SLOTS)
+    start('send', toSend(items, setbacks.hasFailedBefore).filter(isFree), SEND_SLOTS);
+  if (running('send') > 0) return;
+  const moreToCome = items.some((item) => albumOf(item) !== null && stepOf(item) === 'resize');
+  start('finish', toFinish(items).filter(isFree), moreToCome ? 1 : FINISH_SLOTS);
 }
 
 function advance(): void {
   const { items } = queue.getState();
   const now = Date.now();
-  const ids = new Set(items.map(({ id }) => id));
-  for (const [id, { stop }] of busy) if (!ids.has(id)) stop.abort();
-  for (const id of setbacks.keys()) if (!ids.has(id)) setbacks.delete(id);
-
-  function start(candidates: QueueItem[], slots: number) {
-    const free = candidates.filter(
-      ({ id }) => !busy.has(id) && (setbacks.get(id)?.until ?? 0) <= now,
-    );
-    for (const item of free.slice(0, slots)) {
-      const step = stepOf(item);
-      if (step) void work(item, step);
-    }
-  }
-  const sending = [...busy.values()].filter(({ step }) => step === 'send').length;
-  start(toPrepare(items, isAwaited), imageSlots - (busy.size - sending));
-  if (online && outage.until <= now)
-    start(
-      toSend(items, (id) => setbacks.has(id)),
-      SEND_SLOTS - sending,
-    );
+  const isFree: IsFree = (item) =>
+    isAtHand(item) && !busy.has(item.id) && setbacks.isDue(item.id, now);
+  prepare(items, isFree, now);
+  if (online && !setbacks.inOutage(now)) send(items, isFree);
 
   clearTimeout(alarm);
-  const waits = [outage, ...setbacks.values()].map(({ until }) => until - now);
-  const soonest = Math.min(...waits.filter((wait) => wait > 0));
-  if (ids.size > 0 && soonest < Infinity) alarm = setTimeout(advance, soonest);
+  const soonest = [copyFrom, ...setbacks.waitEnds()]
+    .filter((end) => end > now)
+    .reduce((a, b) => Math.min(a, b), Infinity);
+  if (items.length > 0 && soonest < Infinity) alarm = setTimeout(advance, soonest - now);
+}
+
+function stopRemoved(items: QueueItem[]) {
+  const ids = new Set(items.map(({ id }) => id));
+  for (const [id, { stop }] of busy) if (!ids.has(id)) stop.abort();
+  setbacks.keepSetbacksOf(ids);
 }
 
 /** Ends every wait, for when the connection has changed or the app is back in front. */
 export function resume(isOnline: boolean): void {
+  if (online !== isOnline) forgetUplink();
   online = isOnline;
-  outage = { failures: 0, until: 0 };
-  for (const setback of setbacks.values()) setback.until = 0;
+  setbacks.endWaits();
   advance();
 }
 
 /** Returns the function that stops it. What is left stays stored for the account's next time. */
 export function runQueue(accountId: string): () => void {
-  let running = true;
-  const unsubscribe = queue.subscribe(() => {
+  let started = true;
+  const unsubscribe = queue.subscribe(({ items }, before) => {
+    if (items.length < before.items.length) stopRemoved(items);
     advance();
     refreshForArrivals();
   });
   queue.setState({ accountId, items: [] });
-  hearOtherTabs(applyUpdate);
+  hearOtherTabs((update) => {
+    applyUpdate(update);
+    watchForLost(update.added ?? []);
+  });
   void loadItems(accountId)
     .then((stored) => {
+      if (!started) return;
       const known = new Set(queue.getState().items.map(({ id }) => id));
-      const added = stored
-        .filter(({ id, storedFormat }) => storedFormat === STORED_FORMAT && !known.has(id))
-        // Its copy was cut off.
-        .map((item) => (item.copy === 'none' && !item.reason ? { ...item, ...NOT_KEPT } : item));
-      if (running) applyUpdate({ added });
+      const added = stored.filter(
+        ({ id, storedFormat }) => storedFormat === STORED_FORMAT && !known.has(id),
+      );
+      applyUpdate({ added });
+      watchForLost(added);
     })
     .finally(() => {
       showNow();
-      shown.setState({ loaded: running });
+      shown.setState({ loaded: started });
     });
 
   return () => {
-    running = false;
+    started = false;
     queue.setState({ accountId: null, items: [] });
     unsubscribe();
     showNow();
-    shown.setState({ loaded: false });
+    shown.setState({ loaded: false, lost: [] });
   };
 }

@@ -1,8 +1,8 @@
 // The signed-in account's queue as this tab knows it. Only records live here; images stay stored.
 
 import { createStore } from 'zustand';
-import type { Content } from '../images/types';
-import type { Change, Part, QueueItem } from './item';
+import { withChange, type Change, type Files, type QueueItem } from './item';
+import { letGo } from './picked';
 import { changeItems } from './store';
 import { tellOtherTabs } from './tabs';
 import type { Update } from './update';
@@ -16,8 +16,14 @@ export const queue = createStore(() => ({
   items: [] as QueueItem[],
 }));
 
-/** What screens draw. `loaded` is false until the stored items are in. */
-export const shown = createStore(() => ({ items: [] as QueueItem[], loaded: false }));
+/** What screens draw. */
+export const shown = createStore(() => ({
+  items: [] as QueueItem[],
+  /** False until the stored items are in. */
+  loaded: false,
+  /** The names of picked files that were found uncopied since the start. */
+  lost: [] as string[],
+}));
 
 let redraw: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,10 +37,14 @@ export function applyUpdate({ added = [], changed = [], removed = [] }: Update):
   const { accountId, items } = queue.getState();
   const changes = new Map(changed);
   const gone = new Set([...removed, ...added.map(({ id }) => id)]);
-  const next = items
-    .filter(({ id }) => !gone.has(id))
-    .map((item) => (changes.has(item.id) ? { ...item, ...changes.get(item.id) } : item))
+  const next = (gone.size > 0 ? items.filter(({ id }) => !gone.has(id)) : items)
+    .map((item) => {
+      const change = changes.get(item.id);
+      return change ? withChange(item, change) : item;
+    })
     .concat(added.filter((item) => item.accountId === accountId));
+  for (const id of removed) letGo(id);
+  for (const [id, { copy }] of changed) if (copy) letGo(id);
   if (added.length > 0) next.sort((a, b) => a.order - b.order);
   queue.setState({ items: next });
   redraw ??= setTimeout(showNow, REDRAW_MS);
@@ -46,12 +56,12 @@ export function announce(update: Update): void {
   tellOtherTabs(update);
 }
 
-/** Changes an item for good. */
-export async function commit(
-  item: QueueItem,
-  change: Change,
-  files?: Partial<Record<Part, Content | null>>,
-): Promise<void> {
-  await changeItems([[item, change, files]]);
-  announce({ changed: [[item.id, change]] });
+export type ItemChange = [item: QueueItem, change: Change, files?: Files];
+
+/** Changes items for good. */
+export async function commitAll(changes: ItemChange[]): Promise<void> {
+  await changeItems(changes);
+  announce({ changed: changes.map(([{ id }, change]) => [id, change]) });
 }
+
+export const commit = (...change: ItemChange): Promise<void> => commitAll([change]);

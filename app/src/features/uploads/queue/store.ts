@@ -2,10 +2,9 @@
 
 import { Directory, File, Paths } from 'expo-file-system';
 import type { Content } from '../images/types';
-import type { Change, Part, QueueItem } from './item';
+import { withChange, type Change, type Files, type Part, type QueueItem } from './item';
 
 type Key = Pick<QueueItem, 'id' | 'accountId'>;
-type Files = Partial<Record<Part, Content | null>>;
 
 const RECORD = 'item.json';
 const NEXT_RECORD = 'item.next.json';
@@ -66,13 +65,15 @@ export async function saveItems(entries: [QueueItem, Files][]): Promise<void> {
 export async function changeItems(changes: [Key, Change, Files?][]): Promise<void> {
   for (const [item, change, files = {}] of changes) {
     const stored = readRecord(folderOf(item));
-    if (stored) write({ ...stored, ...change }, files);
+    if (stored) write(withChange(stored, change), files);
   }
 }
 
 export async function deleteItems(items: Key[]): Promise<void> {
   for (const folder of items.map(folderOf)) if (folder.exists) folder.delete();
 }
+
+export const sizeOf = (content: Content): number => new File(content as string).size;
 
 /** An address to show a stored file at, until it is released. */
 export const addressOf = (content: Content): { uri: string; release?(): void } => ({

@@ -2,10 +2,9 @@
 
 import { createStore, get, promisifyRequest } from 'idb-keyval';
 import type { Content } from '../images/types';
-import type { Change, Part, QueueItem } from './item';
+import { withChange, type Change, type Files, type Part, type QueueItem } from './item';
 
 type Key = Pick<QueueItem, 'id' | 'accountId'>;
-type Files = Partial<Record<Part, Content | null>>;
 
 const database = createStore('travel-memory-uploads', 'queue');
 const itemKey = ({ accountId, id }: Key) => ['item', accountId, id];
@@ -46,7 +45,7 @@ export const changeItems = (changes: [Key, Change, Files?][]): Promise<void> =>
       const request = store.get(itemKey(item));
       request.onsuccess = () => {
         if (!request.result) return;
-        store.put({ ...request.result, ...change }, itemKey(item));
+        store.put(withChange(request.result, change), itemKey(item));
         writeFiles(store, item, files);
       };
     }
@@ -61,6 +60,8 @@ export const deleteItems = (items: Key[]): Promise<void> =>
     }
     return promisifyRequest(store.transaction);
   });
+
+export const sizeOf = (content: Content): number => (content as Blob).size;
 
 /** An address to show a stored file at, until it is released. */
 export function addressOf(content: Content): { uri: string; release(): void } {

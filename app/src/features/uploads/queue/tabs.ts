@@ -9,6 +9,6 @@ export const hearOtherTabs = (_listener: (update: Update) => void): void => {};
 export const exclusively = (_id: string, work: () => Promise<void>): Promise<boolean> =>
   work().then(() => true);
 
-export async function whileCopying(work: () => Promise<unknown>): Promise<void> {
-  await work();
-}
+export const whenFree = (_name: string, work: () => Promise<void>): Promise<void> => work();
+
+export const whileCopying = whenFree;

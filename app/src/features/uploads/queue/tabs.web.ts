@@ -17,11 +17,17 @@ export const exclusively = (id: string, work: () => Promise<void>): Promise<bool
     return lock !== null;
   });
 
+/** Does the work once no tab is doing any of this name. */
+export const whenFree = (name: string, work: () => Promise<void>): Promise<void> =>
+  navigator.locks.request(`upload ${name}`, work).then(() => undefined);
+
 /** Has the browser ask before the page is left while picked files are still being copied. */
-export async function whileCopying(work: () => Promise<unknown>): Promise<void> {
+export async function whileCopying(pickId: string, work: () => Promise<void>): Promise<void> {
   const ask = (event: Event) => event.preventDefault();
   window.addEventListener('beforeunload', ask);
   // Otherwise a browser that is short of space may clear the queue.
   void navigator.storage.persist();
-  await work().finally(() => window.removeEventListener('beforeunload', ask));
+  // The work does not wait for the lock, which nobody else can know of yet.
+  const copied = work().finally(() => window.removeEventListener('beforeunload', ask));
+  await whenFree(pickId, () => copied);
 }
