@@ -269,7 +269,7 @@ test('a photo left as a preview is warned of at sign-out, and completed when add
   onPhone(...files);
   const { me, params, photos, unmount } = await openAlbum();
   const slow = jest.spyOn(uplink, 'goesQuickly').mockReturnValue(false);
-  for (const _ of files) failNext(uploadsApi.uploadImage, 400);
+  files.forEach(() => failNext(uploadsApi.uploadImage, 400));
   await press('Add photos');
   await screen.findByText('4 failed');
   expect((await photos()).map(({ status }) => status)).toEqual(Array(4).fill('uploading'));
