@@ -1,6 +1,8 @@
-// Expo's bundler settings, leaving out of the bundles two large parts of libraries that go unused.
+// Expo's bundler settings, leaving out of the bundles three large parts of libraries that go unused.
 
 const { getDefaultConfig } = require('expo/metro-config');
+
+const THEME = require.resolve('./src/theme/index.ts');
 
 const config = getDefaultConfig(__dirname);
 
@@ -8,6 +10,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // The browser draws icons from a subset of the font, and needs no table of 7,000 names.
   if (platform === 'web' && name.endsWith('vector-icons/MaterialCommunityIcons')) {
     return { type: 'sourceFile', filePath: require.resolve('./src/theme/Glyph.web.tsx') };
+  }
+  // Paper's Babel plugin does not know where its themes are, and would bring in every component.
+  if (name === 'react-native-paper/lib/module/index.js' && context.originModulePath === THEME) {
+    return context.resolveRequest(context, 'react-native-paper/lib/module/styles/themes', platform);
   }
   // zod's messages in every other language. It loads English by itself.
   if (/[\\/]zod[\\/]/.test(context.originModulePath) && name.includes('/locales/index.')) {

@@ -1,9 +1,9 @@
 // Kilometres or miles: one setting for the device, which starts from its locale.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceRegion } from './region';
 
 export type Units = 'km' | 'mi';
 
@@ -12,7 +12,7 @@ const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
 const useStore = create<{ units: Units }>()(
   persist(
     (): { units: Units } => ({
-      units: MILE_REGIONS.includes(getLocales()[0]?.regionCode ?? '') ? 'mi' : 'km',
+      units: MILE_REGIONS.includes(deviceRegion() ?? '') ? 'mi' : 'km',
     }),
     {
       name: 'units',

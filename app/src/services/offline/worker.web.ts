@@ -11,8 +11,7 @@ import { matchOptions, trimmer } from './trim.web';
 /** Filled in by the build. */
 declare const SHELL_FILES: { url: string; revision: string | null }[];
 declare const self: {
-  addEventListener(type: 'message' | 'activate', listener: (event: Message) => void): void;
-  registration: ServiceWorkerRegistration;
+  addEventListener(type: 'message', listener: (event: Message) => void): void;
 };
 type Message = { data: string | Cancel; waitUntil(work: Promise<unknown>): void };
 
@@ -30,10 +29,6 @@ const refuseProxyPages: WorkboxPlugin = {
 // A new version waits until the app's tabs close: taking over from a busy worker stalls page loads.
 // The page itself comes from the server, so it is the new one at once.
 clientsClaim();
-// The page is asked for while this worker is still waking up.
-self.addEventListener('activate', (event) =>
-  event.waitUntil(self.registration.navigationPreload.enable()),
-);
 
 registerRoute(
   new NavigationRoute(
