@@ -1,3 +1,4 @@
+import { lookOf, POOR_SCORE } from '@travel-memory/core';
 import sharp from 'sharp';
 import { dark, blurred, scene } from '../server/test/support/scenes';
 import { button, cameraJpeg, expect, pickFiles, test } from './support';
@@ -12,11 +13,17 @@ async function shot(time: string, picture: Promise<Buffer>, at = TOKYO) {
     width: 400,
     height: 280,
   });
-  const buffer = await sharp(tagged.buffer).composite([{ input: await picture }]).keepExif().toBuffer();
+  const buffer = await sharp(tagged.buffer)
+    .composite([{ input: await picture }])
+    .keepExif()
+    .toBuffer();
   return { ...tagged, buffer };
 }
 
-test('the proposal’s cover is a good photo and stays, like shots stack, and a star wins', async ({ server, open }) => {
+test('the proposal’s cover is a good photo and stays, like shots stack, and a star wins', async ({
+  server,
+  open,
+}) => {
   const mara = await server.signUp('Mara');
   const page = await open(mara, '/create');
   await pickFiles(button(page, /^From photos/), [
@@ -28,10 +35,15 @@ test('the proposal’s cover is a good photo and stays, like shots stack, and a 
   ]);
   await expect(page.getByLabel('Title', { exact: true })).toHaveValue(/^Tokyo, /);
   const shown = button(page, 'Choose the trail’s cover').locator('..').locator('img').last();
-  const good = await scene(2);
-  await expect
-    .poll(() => shown.evaluate(async (image: HTMLImageElement) => (await (await fetch(image.src)).blob()).size))
-    .toBeGreaterThan(good.length * 0.9);
+  const scoreShown = async () => {
+    const bytes = await shown.evaluate((image: HTMLImageElement) => {
+      const context = new OffscreenCanvas(200, 140).getContext('2d')!;
+      context.drawImage(image, 0, 0, 200, 140);
+      return [...context.getImageData(0, 0, 200, 140).data];
+    });
+    return lookOf({ data: bytes, width: 200, height: 140 }).coverScore;
+  };
+  await expect.poll(scoreShown).toBeGreaterThan(2 * POOR_SCORE);
   await button(page, 'Create trail and upload').click();
 
   const stack = button(page, /^Photo at 0?9:10.*best of 2 similar shots/);

@@ -35,7 +35,8 @@ function isTooFar(a: LatLng, b: LatLng, time: number): boolean {
 const gap = (a: Fix, b: Fix) => Math.abs(a.cameraAt - b.cameraAt);
 const clash = (a: Fix, b: Fix) => isTooFar(a, b, gap(a, b));
 const isFresh = ({ gpsAt, takenAt }: Fix) => gpsAt !== null && Math.abs(takenAt - gpsAt) <= FRESH;
-const spotOf = ({ lat, lng }: LatLng) => `${lat.toFixed(5)} ${lng.toFixed(5)}`;
+/** To about a metre. */
+const spotOf = ({ lat, lng }: LatLng) => Math.round(lat * 1e5) * 1e8 + Math.round(lng * 1e5);
 
 /** Each fix with the photos that contradict it: those just across the jumps before and after it. */
 function disputes(fixes: Fix[]): [suspect: number, witness: number][] {
@@ -72,17 +73,20 @@ function isOutvoted(fixes: Fix[], at: number, witnessAt: number, stale: Set<Fix>
   const [suspect, witness] = [fixes[at]!, fixes[witnessAt]!];
   // A clock without a tag may just have been set to another zone.
   if (stale.has(witness) || (!suspect.tagged && isFresh(suspect))) return false;
-  const [against, behind] = [new Set<string>(), new Set<string>()];
-  for (const centre of [at, witnessAt])
-    for (let index = centre - VOTERS_EACH_WAY; index <= centre + VOTERS_EACH_WAY; index++) {
-      const voter = fixes[index];
-      if (!voter || stale.has(voter) || gap(voter, suspect) > VOTER_REACH) continue;
-      const [opposes, supports] = [clash(voter, suspect), clash(voter, witness)];
-      const beyond = (index - at) * (witnessAt - at) < 0;
-      if (opposes && !supports && (beyond || spotOf(voter) !== spotOf(witness)))
-        against.add(spotOf(voter));
-      if (supports && !opposes && spotOf(voter) !== spotOf(suspect)) behind.add(spotOf(voter));
-    }
+  const [against, behind] = [new Set<number>(), new Set<number>()];
+  const [first, last] = [Math.min(at, witnessAt), Math.max(at, witnessAt)];
+  for (let index = first - VOTERS_EACH_WAY; index <= last + VOTERS_EACH_WAY; index++) {
+    // Only those next to either of the two vote.
+    if (index > first + VOTERS_EACH_WAY) index = Math.max(index, last - VOTERS_EACH_WAY);
+    const voter = fixes[index];
+    if (!voter || stale.has(voter) || gap(voter, suspect) > VOTER_REACH) continue;
+    const opposes = clash(voter, suspect);
+    const supports = clash(voter, witness);
+    const beyond = (index - at) * (witnessAt - at) < 0;
+    if (opposes && !supports && (beyond || spotOf(voter) !== spotOf(witness)))
+      against.add(spotOf(voter));
+    if (supports && !opposes && spotOf(voter) !== spotOf(suspect)) behind.add(spotOf(voter));
+  }
   // Two phones of one model, or a day lived twice over the date line, have many on both sides.
   return against.size > 2 * behind.size;
 }

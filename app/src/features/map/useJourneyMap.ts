@@ -58,7 +58,10 @@ export function useJourneyMap({
     if (!inFilter) setFilterKey(undefined);
     replay.pause();
     replay.show(photo.id);
-    steer.reveal(photo, closeUp ? (photo.placeHidden ? TOWN_ZOOM : STREET_ZOOM) : 0);
+    steer.reveal(
+      photo,
+      closeUp ? (photo.placeHidden || photo.stalePin ? TOWN_ZOOM : STREET_ZOOM) : 0,
+    );
   });
   // eslint-disable-next-line react-hooks/set-state-in-effect -- a new focus is an event from outside
   useEffect(() => follow(), [focusPhotoId, closeUp]);
