@@ -52,7 +52,8 @@ describe('HEIF', () => {
           'ipco',
           codes(9, 16),
           codes(9, 18),
-          box('colr', Buffer.from('prof\0Display P3', 'utf8')),
+          box('colr', Buffer.from('prof\0Display P3')),
+          box('colr', Buffer.from('prof\0cicp'), V0, [9, 16, 0, 1]),
         ),
         box('ipma', V0, [0, 0, 0, 3], ...colors.map((place, at) => [0, at + 1, 1, 128 + place])),
       ),
@@ -62,6 +63,7 @@ describe('HEIF', () => {
     expect(heifColors(heif(1, 0, 0))).toEqual({ primaries: 'bt2020', transfer: 'pq' });
     expect(heifColors(heif(0, 2, 1))).toEqual({ primaries: 'bt2020', transfer: 'hlg' });
     expect(heifColors(heif(3, 0, 1))).toEqual({ primaries: 'p3', transfer: 'sdr' });
+    expect(heifColors(heif(4, 0, 0))).toEqual({ primaries: 'bt2020', transfer: 'pq' });
     expect(heifColors(heif(0, 0, 1))).toEqual({ primaries: 'srgb', transfer: 'sdr' });
   });
 

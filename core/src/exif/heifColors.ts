@@ -1,6 +1,6 @@
 // How the numbers in a HEIF's main picture stand for colours. Its gain map or preview may differ.
 
-import { ascii, chunksOf, viewOf } from './container';
+import { ascii, chunksOf } from './container';
 
 export type HeifColors = {
   primaries: 'srgb' | 'p3' | 'bt2020';
@@ -62,13 +62,15 @@ export function heifColors(bytes: Uint8Array): HeifColors {
   const iprp = boxesIn(bodyOf(meta, 'iprp'));
   const colors = mainItems(meta)
     .flatMap((item) => propertiesOf(item, iprp))
-    .flatMap(({ type, body }) => (type === 'colr' && body.length >= 8 ? [body] : []));
-  const codes = colors.find((body) => ascii(body, 0, 4) === 'nclx');
-  const named = (body: Uint8Array) => ascii(body, 0, PROFILE_HEAD).replaceAll('\0', '');
-  const hasP3Profile = colors.some((body) => /Display P3|DCI-P3/.test(named(body)));
-  const primaries = codes && PRIMARIES[viewOf(codes).getUint16(4)];
+    .flatMap(({ type, body }) => (type === 'colr' ? ascii(body, 0, PROFILE_HEAD) : []));
+  // The codes stand in a box of their own, or in a tag of an ICC profile.
+  const [, primaries = '', transfer = ''] =
+    colors
+      .map((text) => /^nclx\0([^])\0([^])/.exec(text) ?? /cicp\0{4}([^])([^])/.exec(text))
+      .find(Boolean) ?? [];
+  const isP3 = colors.some((text) => /Display P3|DCI-P3/.test(text.replaceAll('\0', '')));
   return {
-    primaries: hasP3Profile ? 'p3' : (primaries ?? 'srgb'),
-    transfer: (codes && TRANSFERS[viewOf(codes).getUint16(6)]) ?? 'sdr',
+    primaries: isP3 ? 'p3' : (PRIMARIES[primaries.charCodeAt(0)] ?? 'srgb'),
+    transfer: TRANSFERS[transfer.charCodeAt(0)] ?? 'sdr',
   };
 }
