@@ -41,9 +41,10 @@ async function momentOf({ content, bytes, pickerTags }: PickedFile) {
 /** Names alone prove nothing: a camera's numbers come round again. */
 async function isEditOf(edit: PickedFile, original: PickedFile): Promise<boolean> {
   const moment = await momentOf(edit);
-  if (moment) return moment === (await momentOf(original));
+  const other = moment && (await momentOf(original));
+  if (other) return moment === other;
   const beside = edit.sidecar?.time?.localTime;
-  return moment === null && !!beside && beside === original.sidecar?.time?.localTime;
+  return moment !== undefined && !!beside && beside === original.sidecar?.time?.localTime;
 }
 
 export async function sortOut(picked: PickedFile[]): Promise<LeftOut & { photos: PickedFile[] }> {
