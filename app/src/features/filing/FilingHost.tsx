@@ -5,7 +5,9 @@ import { toast } from '../../services/notices';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { useOnline } from '../../services/api';
-import { isQueueInView, useQueueLoaded } from '../uploads';
+import { isQueueInView, onDraftEmptied, useQueueLoaded } from '../uploads';
+import { takeBack } from './attempts';
+import { abandonDraft } from './draft';
 import { proposalParams, useHeldPhotos } from './held';
 
 export function FilingHost() {
@@ -32,5 +34,7 @@ export function FilingHost() {
   useEffect(() => {
     if (loaded) offer('waiting');
   }, [loaded]);
+
+  useEffect(() => onDraftEmptied((draftId) => abandonDraft(draftId, takeBack)), []);
   return null;
 }

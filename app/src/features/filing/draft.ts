@@ -95,9 +95,24 @@ function storable({ audience: _, attempt, ...stored }: Stored = {}): Draft {
 
 const useDrafts = createDraftMemory<Draft>();
 
+const nameOf = (draftId: string) => `filing:${draftId}`;
+
+function clear(name: string) {
+  useDrafts.setState({ [name]: UNTOUCHED });
+  return clearDraft(name);
+}
+
+/** Drops a draft, after `takeBack` has had the requests that got no answer. */
+export async function abandonDraft(draftId: string, takeBack: (attempts: Attempt[]) => unknown) {
+  const name = nameOf(draftId);
+  const draft = useDrafts.getState()[name] ?? storable(await loadDraft<Stored>(name));
+  await takeBack(draft.attempts);
+  await clear(name);
+}
+
 /** `items` are the photos held for this draft. It is undefined until it has been read. */
 export function useFilingDraft(draftId: string, items: QueueItem[]) {
-  const name = `filing:${draftId}`;
+  const name = nameOf(draftId);
   const [changedHere, setChangedHere] = useState(false);
   const lastOrder = items.at(-1)?.order ?? 0;
 
@@ -127,9 +142,6 @@ export function useFilingDraft(draftId: string, items: QueueItem[]) {
       useDrafts.setState({ [name]: next });
       return saveDraft(name, storable(next));
     },
-    clear() {
-      useDrafts.setState({ [name]: UNTOUCHED });
-      return clearDraft(name);
-    },
+    clear: () => clear(name),
   };
 }

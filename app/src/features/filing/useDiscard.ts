@@ -7,9 +7,11 @@ import { confirm } from '../../services/notices';
 import { audienceOf } from '../sharing';
 import { discardItems } from '../uploads';
 import { takeBack } from './attempts';
+import { abandonDraft } from './draft';
 import type { ProposalState } from './useProposal';
 
-export function useDiscard({ choices, chooseAudience, held, items, usable }: ProposalState) {
+export function useDiscard(state: ProposalState) {
+  const { draftId, choices, chooseAudience, held, items, usable } = state;
   const go = useGo();
 
   const dropLeftOut = useEffectEvent(async () => {
@@ -27,9 +29,9 @@ export function useDiscard({ choices, chooseAudience, held, items, usable }: Pro
       destructive: true,
     });
     if (!sure) return;
-    await takeBack(choices.current().attempts);
+    await abandonDraft(draftId, takeBack);
     chooseAudience(audienceOf());
-    await Promise.all([discardItems(held.map(({ id }) => id)), choices.clear()]);
+    await discardItems(held.map(({ id }) => id));
     if (go.canGoBack()) go.goBack();
   };
 }

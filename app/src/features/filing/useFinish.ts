@@ -60,11 +60,15 @@ export function useFinish(state: ProposalState, subTrailId?: string) {
       .flat()
       .flatMap((id, index) => photosByAlbum[index]?.map((photo) => [photo, id]) ?? []);
     const refused = refusedIds.map((id) => [id, filed[0]?.[1]]);
-    await fileItems(Object.fromEntries([...refused, ...filed]), (id) => ({
-      coverOf: covers?.[id],
-      proposedCoverOf: proposedCovers?.[id],
-      hidePlace: hidden.has(id) || undefined,
-    }));
+    await fileItems(
+      Object.fromEntries([...refused, ...filed]),
+      (id) => ({
+        coverOf: covers?.[id],
+        proposedCoverOf: proposedCovers?.[id],
+        hidePlace: hidden.has(id) || undefined,
+      }),
+      trailId,
+    );
     await trustCameras(trailId, trustedCameras);
   }
 
