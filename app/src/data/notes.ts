@@ -15,7 +15,11 @@ const notesQuery = (id: string) =>
       const notes: Note[] = [];
       let cursor: string | undefined;
       do {
-        const page = await call(notesApi.listNotes, { params: { id }, query: { cursor } }, { signal });
+        const page = await call(
+          notesApi.listNotes,
+          { params: { id }, query: { cursor } },
+          { signal },
+        );
         notes.push(...page.items);
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
@@ -33,8 +37,7 @@ function show({ trailId, id }: Note, now?: Note) {
   );
 }
 
-const shown = (write: Promise<Note>) =>
-  refreshing(write.then((note) => (show(note, note), note)));
+const shown = (write: Promise<Note>) => refreshing(write.then((note) => (show(note, note), note)));
 
 export const createNote = (albumId: string, body: NewNote) =>
   shown(call(notesApi.createNote, { params: { id: albumId }, body }));

@@ -25,6 +25,15 @@ export type Routes = {
   Album: { id: string };
   Viewer: Scope & { photoId: string };
   LayerForm: { kind: Scope['kind']; id?: string; parentId?: string };
+  /** A saved note or a draft by its id, or a new one at a time in milliseconds and its offset. */
+  Note: {
+    trailId: string;
+    id: string;
+    at?: string;
+    offset?: string;
+    albumId?: string;
+    subTrailId?: string;
+  };
   Organise: { id: string };
   Visibility: { id: string };
   CoEditors: { kind: 'trail' | 'album'; id: string };

@@ -4,6 +4,9 @@
 import '../data/client';
 import '../data/refresh';
 import '../features/chat/outbox';
+import '../features/notes/drafts';
+import '../features/uploads/brought/captions';
+import '../features/uploads/brought/leftOut';
 import '../features/uploads/pick/copies';
 import '../features/uploads/UploadsHost';
 import '../services/cancellations';

@@ -30,6 +30,7 @@ const screens = {
   Album: 'albums/:id',
   Viewer: 'photos/:photoId',
   LayerForm: 'edit/:kind(trail|subTrail|album)',
+  Note: 'trails/:trailId/notes/:id',
   Organise: 'trails/:id/organise',
   Visibility: 'trails/:id/visibility',
   CoEditors: 'co-editors/:kind(trail|album)/:id',
@@ -103,6 +104,10 @@ export function stateAt(path: string): State {
     const name = layerScreens[kind];
     if (!name || !id) return { routes: [inTab('Explore', [NOT_FOUND])] };
     return { index: 1, routes: [inTab('Explore', [{ name, params: { id } }]), screen] };
+  }
+  if (screen.name === 'Note') {
+    const id = (screen.params as Routes['Note']).trailId;
+    return { routes: [inTab('Explore', [{ name: 'Trail', params: { id } }, screen])] };
   }
   const [section = ''] = screens[screen.name as keyof Routes].split('/');
   return { routes: [inTab(homes[section] ?? 'Explore', [screen])] };

@@ -40,6 +40,7 @@ test('the whole app opens every screen, with its content and without a complaint
     Album: ['Sun 3 May', { id: album.id }],
     Viewer: ['1 of 1', { kind: 'album', id: album.id, photoId: photo.id }],
     LayerForm: ['Save', { kind: 'trail', id }],
+    Note: ['New note', { trailId: id, id: 'new', at: '0', offset: '0' }],
     Organise: ['Beach', { id }],
     Visibility: ['Save', { id }],
     CoEditors: ['Invite co-editors', { kind: 'album', id: album.id }],

@@ -13,6 +13,7 @@ import { ProposalScreen } from '../features/filing/ProposalScreen';
 import { HomesScreen } from '../features/homes/HomesScreen';
 import { LayerFormScreen } from '../features/layers/LayerFormScreen';
 import { OrganiseScreen } from '../features/layers/OrganiseScreen';
+import { NoteScreen } from '../features/notes/NoteScreen';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
 import { FollowsScreen } from '../features/people/FollowsScreen';
 import { ProfileScreen } from '../features/people/ProfileScreen';
@@ -49,6 +50,7 @@ export const sharedScreens = {
   SubTrail: () => SubTrailScreen,
   Album: () => AlbumScreen,
   LayerForm: () => LayerFormScreen,
+  Note: () => NoteScreen,
   Organise: () => OrganiseScreen,
   Visibility: () => VisibilityScreen,
   CoEditors: () => CoEditorsScreen,

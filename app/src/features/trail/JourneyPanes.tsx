@@ -20,6 +20,7 @@ import { useFocusReturn } from '../../services/keyboard';
 import { useColors } from '../../theme';
 import { CorrectionHints, useCorrections } from '../corrections';
 import { JourneyMap } from '../map';
+import { useNoteCards, useWrite } from '../notes';
 import { Timeline } from '../timeline';
 import { FilterChip, FilterMenu, useFilter } from './Filter';
 import { Header } from './header/Header';
@@ -59,8 +60,16 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const onMap = view === 'map';
   // While the photos load, a route is the better guess: the header then stays where it is.
   const split = useWide() && (photos ? photos.some(isLocated) : shown.layer.photoCount > 0);
+  const notes = useNoteCards(trail.id, scope, outline);
+  const write = useWrite(trail.id, scope);
+  const isEmpty = photos?.length === 0 && notes.inserts.length === 0;
   const ready = !!outline && !!photos;
-  const { timeline, ...link } = useLink({ view, photoId, ready, sideBySide: split && !onMap });
+  const { timeline, ...link } = useLink({
+    view,
+    photoId,
+    ready: ready && !notes.isLoading,
+    sideBySide: split && !onMap,
+  });
 
   const mapInView = onMap || split;
   const [mapSeen, setMapSeen] = useState(mapInView);
@@ -76,10 +85,11 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
       scope={scope}
       view={view}
       onView={link.setView}
-      // Without photos, the empty state leads with this button.
+      // With nothing to show, the empty state leads with this button.
       adding={
         !!outline &&
-        !!photos?.length &&
+        !!photos &&
+        !isEmpty &&
         mayAddPhotos(userId, outline.trail, albumsIn(outline, scope))
       }
       style={styles.column}>
@@ -90,7 +100,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
     <>
       <Header {...shown} />
       {viewBar(true)}
-      {outline && photos?.length !== 0 && <PartStrip scope={scope} outline={outline} />}
+      {outline && !isEmpty && <PartStrip scope={scope} outline={outline} />}
       <CorrectionHints scope={scope} folded />
       <FilterChip {...filtering} />
     </>
@@ -98,7 +108,9 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
   const fallback = (
     <QueryState query={awaited} skeleton={<Skeleton />}>
       {() =>
-        outline && photos?.length === 0 ? <NoPhotos scope={scope} outline={outline} /> : null
+        outline && isEmpty && !notes.isLoading ? (
+          <NoPhotos scope={scope} outline={outline} onWrite={() => write()} />
+        ) : null
       }
     </QueryState>
   );
@@ -115,6 +127,8 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
           width={split ? TIMELINE_WIDTH : Math.min(width, COLUMN_WIDTH)}
           outline={outline}
           photos={photos}
+          inserts={notes.inserts}
+          onWrite={write}
           filter={filtering.chosen?.filter}
           onClearFilter={() => filtering.choose(undefined)}
           header={header}
@@ -153,6 +167,7 @@ export function JourneyPanes({ awaited, view, photoId, ...shown }: Props) {
         </View>
       )}
       {corrections.element}
+      {notes.sheets}
     </View>
   );
 }

@@ -13,9 +13,9 @@ import { useAddPhotos } from '../filing';
 import { useQueue } from '../uploads';
 import { PartTree } from './Parts';
 
-type Props = { scope: Scope; outline: Outline };
+type Props = { scope: Scope; outline: Outline; onWrite: () => void };
 
-export function NoPhotos({ scope, outline }: Props) {
+export function NoPhotos({ scope, outline, onWrite }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const go = useGo();
@@ -43,6 +43,9 @@ export function NoPhotos({ scope, outline }: Props) {
           <View style={styles.actions}>
             <Button mode="contained" icon="image-plus" onPress={addPhotos}>
               {t('trail.addPhotos')}
+            </Button>
+            <Button icon="pencil-outline" onPress={onWrite}>
+              {t('notes.write')}
             </Button>
             {owner.id === userId && (
               <Button onPress={() => go.navigate('LayerForm', { kind, parentId: scope.id })}>

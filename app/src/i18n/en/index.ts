@@ -12,6 +12,7 @@ import filing from './filing.json';
 import homes from './homes.json';
 import layers from './layers.json';
 import map from './map.json';
+import notes from './notes.json';
 import notifications from './notifications.json';
 import people from './people.json';
 import search from './search.json';
@@ -35,6 +36,7 @@ export const translation = {
   homes,
   layers,
   map,
+  notes,
   notifications,
   people,
   search,

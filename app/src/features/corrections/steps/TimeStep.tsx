@@ -1,102 +1,16 @@
-// Sets one photo's local date and time, typed or picked.
+// Sets one photo's local date and time.
 
-import { formatClock, parseClock, shownClock } from '@travel-memory/core';
-import { lazy, Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import * as z from 'zod';
-import { IconButton } from '../../../components/controls/Button';
-import { TextField } from '../../../components/forms/TextField';
-import { useForm } from '../../../components/forms/useForm';
+import { shownClock } from '@travel-memory/core';
 import { correctPhotos } from '../../../data/photos';
-import { t as translate } from '../../../i18n';
 import type { StepProps } from '../selection';
 import { announce } from '../useCorrect';
-import { StepSheet } from './StepSheet';
-
-const Pickers = lazy(() => import('./Pickers'));
-
-const schema = z.object({
-  date: z
-    .string()
-    .trim()
-    .refine(
-      (date) => parseClock(`${date}T00:00`) !== null,
-      translate('corrections.setTime.dateHint'),
-    ),
-  time: z
-    .string()
-    .trim()
-    .regex(/^([01]?\d|2[0-3]):[0-5]\d(:[0-5]\d)?$/, translate('corrections.setTime.timeHint'))
-    .transform((time) => time.replace(/^\d:/, '0$&')),
-});
-
-const fields = [
-  { name: 'date', icon: 'calendar', picker: 'pickDate' },
-  { name: 'time', icon: 'clock-outline', picker: 'pickTime' },
-] as const;
+import { TimeSheet } from './TimeSheet';
 
 export function TimeStep({ trailId, photos: [photo], onClose }: StepProps) {
-  const { t } = useTranslation();
-  const [picking, setPicking] = useState<'date' | 'time'>();
-  const shown = formatClock(shownClock(photo));
-  const form = useForm({
-    schema,
-    initialValues: { date: shown.slice(0, 10), time: shown.slice(11, 16) },
-    async onSubmit({ date, time }) {
-      // An untouched time keeps its seconds, and with them its turn in a burst.
-      const clock = time === shown.slice(11, 16) ? shown.slice(11) : time;
-      const localTime = `${date}T${clock}`;
-      const made = await correctPhotos(trailId, [photo.id], { action: 'setTime', localTime });
-      onClose();
-      void announce(trailId, made, 'setTime');
-    },
-  });
-  const { date, time } = form.values;
-
-  return (
-    <StepSheet
-      title={t('corrections.menu.setTime')}
-      action={t('common.save')}
-      busy={form.isSubmitting}
-      onApply={form.submitForm}
-      onClose={onClose}>
-      {fields.map(({ name, icon, picker }) => (
-        <View key={name}>
-          <TextField
-            form={form}
-            name={name}
-            label={t(`corrections.setTime.${name}`)}
-            hint={t(`corrections.setTime.${name}Hint`)}
-            keyboardType="numbers-and-punctuation"
-            autoCorrect={false}
-          />
-          <View style={styles.picker}>
-            <IconButton
-              icon={icon}
-              label={t(`corrections.setTime.${picker}`)}
-              onPress={() => setPicking(name)}
-            />
-          </View>
-        </View>
-      ))}
-      {picking && (
-        <Suspense>
-          <Pickers
-            field={picking}
-            from={parseClock(`${date}T${time}`) ?? parseClock(date) ?? shownClock(photo)}
-            onPick={(text) => {
-              void form.setFieldValue(picking, text);
-              setPicking(undefined);
-            }}
-            onDismiss={() => setPicking(undefined)}
-          />
-        </Suspense>
-      )}
-    </StepSheet>
-  );
+  async function save(localTime: string) {
+    const made = await correctPhotos(trailId, [photo.id], { action: 'setTime', localTime });
+    onClose();
+    void announce(trailId, made, 'setTime');
+  }
+  return <TimeSheet clock={shownClock(photo)} onSave={save} onClose={onClose} />;
 }
-
-const styles = StyleSheet.create({
-  picker: { position: 'absolute', top: 9, right: 4 },
-});

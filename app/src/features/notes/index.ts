@@ -1,0 +1,4 @@
+// Writing in a timeline.
+
+export { useNoteCards } from './useNoteCards';
+export { useWrite } from './useWrite';
