@@ -101,6 +101,8 @@ test('every layer has its dates without guessed times, before an upgrade and aft
     endAt: '2026-11-01T00:00:00.000Z',
   });
   const after = await upgrade(server);
+  // Its photos have been judged anew.
+  before[0].version++;
   expect(await read(after.as(mara))).toEqual(before);
 });
 
