@@ -23,6 +23,7 @@ import { nearPlaces } from './0018-near-places';
 import { clockSteps } from './0020-clock-steps';
 import { looks } from './0021-looks';
 import { photoChanges } from './0022-photo-changes';
+import { rescore } from './0022-rescore';
 import { uploaders } from './0022-uploaders';
 import { together } from './0024-together';
 import { notes } from './0030-notes';
@@ -52,6 +53,7 @@ export const migrations: Record<string, Migration> = {
   '0020-clock-steps': clockSteps,
   '0021-looks': looks,
   '0022-photo-changes': photoChanges,
+  '0022-rescore': rescore,
   '0022-uploaders': uploaders,
   '0024-together': together,
   '0030-notes': notes,
