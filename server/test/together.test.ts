@@ -235,3 +235,29 @@ test('a Create of an album is made once, and never after it was taken back', asy
   await expect(create()).rejects.toThrow('cancelled');
   expect((await mara.get(`${path}/outline`)).albums).toMatchObject([{ title: 'Beach' }]);
 });
+
+test('notes are credited, counted, taken along on leaving, and missed when their album goes', async () => {
+  const { mara, ken, trail, beach, later, path } = await setUp();
+  const cliffs = await later('Cliffs');
+  await addTrailEditor(mara, ken, trail.id);
+  const write = (user, { id }, clientId: string) =>
+    user.post(`/albums/${id}/notes`, { clientId, text: 'Rain', localTime: '2026-05-05T08:00:00' });
+  await write(mara, beach, 'mine');
+  await write(ken, beach, 'taken');
+  await ken.delete(`/notes/${(await write(ken, beach, 'deleted')).id}`);
+  await write(ken, cliffs, 'left');
+  await ken.post(`/albums/${beach.id}/leave`, { removePhotos: true });
+  expect(await mara.get(`/albums/${beach.id}/contents`)).toMatchObject({ noteCount: 1 });
+  expect(await server.ctx.db.selectFrom('deletedNotes').selectAll().execute()).toEqual([]);
+
+  await ken.post(`${path}/leave`, {});
+  expect(await mara.get(`${path}/contents`)).toMatchObject({ noteCount: 2 });
+  expect((await mara.get(`${path}/outline`)).people).toMatchObject([
+    { id: ken.id },
+    { id: mara.id },
+  ]);
+  await mara.delete(`/albums/${cliffs.id}`);
+  expect(await notificationsOf(ken, 'photosDeleted')).toMatchObject([
+    { photoCount: 0, noteCount: 1 },
+  ]);
+});

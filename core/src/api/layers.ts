@@ -43,6 +43,8 @@ const contentsSchema = z.object({
   photoCount: z.int(),
   /** Not in `photoCount`: those of people who are in a block with the owner, or are leaving. */
   withheldPhotoCount: z.int(),
+  /** Withheld ones included. */
+  noteCount: z.int(),
   /** Most photos first. */
   uploaders: z.array(z.object({ person: personSchema, photoCount: z.int() })),
 });

@@ -193,6 +193,8 @@ export const notificationSchema = z.object({
   albumCount: z.int(),
   /** How many photos were deleted or added. 0 if it is about none, or they were not counted. */
   photoCount: z.int(),
+  /** How many of their notes were deleted. */
+  noteCount: z.int(),
   /** With `contributed`: who accepted an invite, and who added the photos. */
   joined: z.array(personSchema).optional(),
   added: z.array(personSchema).optional(),

@@ -97,14 +97,15 @@ export const sharingApi = {
   leaveAlbum: endpoint({
     method: 'POST',
     path: '/albums/:id/leave',
-    summary: 'Stop co-editing an album, with or without removing your photos from it',
+    summary: 'Stop co-editing an album, with or without removing your photos and notes from it',
     keyed: true,
     body: leaveSchema,
   }),
   leaveTrail: endpoint({
     method: 'POST',
     path: '/trails/:id/leave',
-    summary: 'Stop co-editing a whole trail, with or without removing your photos from it',
+    summary:
+      'Stop co-editing a whole trail, with or without removing your photos and notes from it',
     keyed: true,
     body: leaveSchema,
   }),

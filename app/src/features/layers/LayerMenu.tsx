@@ -81,6 +81,7 @@ export function LayerMenu({ scope, outline, extraItems = [] }: Props) {
         <LeaveSheet
           scope={{ kind, id }}
           title={layerOf(outline, scope)?.title ?? ''}
+          trailId={trail.id}
           endsWholeTrail={kind === 'album' && mayStartLayers(me.id, trail)}
           onDismiss={() => setLeaving(false)}
         />

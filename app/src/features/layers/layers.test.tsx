@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { layersApi, peopleApi, sharingApi } from '@travel-memory/core';
+import { layersApi, notesApi, peopleApi, sharingApi } from '@travel-memory/core';
 import {
   addPhoto,
   failNext,
@@ -174,6 +174,10 @@ describe('an album', () => {
     const { trail, album } = await makeTrail(mara);
     await coEdit(mara, ken, album);
     await Promise.all([mara, ken].map((user) => addPhoto(user, album.id)));
+    await ken.call(notesApi.createNote, {
+      params: { id: album.id },
+      body: { clientId: 'one', text: 'Rain', localTime: '2026-05-05T08:00:00' },
+    });
     renderScreen(AlbumScreen, 'Album', { id: album.id });
     await press('Select photos');
     await press('Select all');
@@ -183,7 +187,7 @@ describe('an album', () => {
 
     await press('Back');
     await choose('Leave album');
-    await press(/^Take my photo out/, 'radio');
+    await press(/^Take my photo and note out/, 'radio');
     await press('Leave');
     await shows('You left “Beach”');
     expect((await outlineOf(mara, trail)).albums).toMatchObject([{ photoCount: 1, editorIds: [] }]);

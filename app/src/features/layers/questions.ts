@@ -19,11 +19,13 @@ function whosePhotos(shares: Share[]) {
 }
 
 export function deletionQuestion(title: string, contents: Contents, userId: string): Question {
-  const { subTrailCount, albumCount, photoCount, withheldPhotoCount, uploaders } = contents;
+  const { subTrailCount, albumCount, photoCount, withheldPhotoCount, noteCount, uploaders } =
+    contents;
   const things = [
     subTrailCount > 0 && t('layers.subTrails', { count: subTrailCount }),
     albumCount > 0 && t('layers.albums', { count: albumCount }),
     photoCount > 0 && t('common.photos', { count: photoCount }),
+    noteCount > 0 && t('layers.notes', { count: noteCount }),
   ].flatMap((thing) => thing || []);
   const whose = whosePhotos(
     uploaders.map(({ person, photoCount: count }) => ({

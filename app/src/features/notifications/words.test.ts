@@ -15,11 +15,11 @@ test.each([
   [{ type: 'photosDeleted' }, 'Ken deleted some of your photos from “Coast”'],
   [
     { type: 'photosDeleted', ...beach, photoCount: 1 },
-    'Ken deleted one of your photos from “Beach” in “Coast”',
+    'Ken deleted 1 photo that you added to “Beach” in “Coast”',
   ],
   [
-    { type: 'photosDeleted', ...beach, albumCount: 3, photoCount: 9 },
-    'Ken deleted 9 of your photos from “Beach” and 2 other albums in “Coast”',
+    { type: 'photosDeleted', ...beach, albumCount: 3, photoCount: 9, noteCount: 1 },
+    'Ken deleted 9 photos and 1 note that you added to “Beach” and 2 other albums in “Coast”',
   ],
   [
     { type: 'trailDeleted', title: null, photoCount: 9 },

@@ -38,9 +38,16 @@ function albumsOf({ albumTitle, albumCount }: Notification, trail: string) {
 
 export function sentenceOf(notification: Notification): string {
   // A list that an earlier version saved on the device has no counts.
-  const { type, actor, title, photoCount: count = 0 } = notification;
+  const { type, actor, title, photoCount = 0, noteCount = 0 } = notification;
   const trail = title === null ? t('notifications.aTrail') : quoted(title);
   if (type === 'contributed') return contributionOf(notification, trail);
+  const things = listOf(
+    [
+      photoCount > 0 && t('common.photos', { count: photoCount }),
+      noteCount > 0 && t('layers.notes', { count: noteCount }),
+    ].flatMap((thing) => thing || []),
+  );
+  const count = photoCount + noteCount;
   const where = albumsOf(notification, trail);
-  return t(`notifications.says.${type}`, { name: actor.displayName, trail, where, count });
+  return t(`notifications.says.${type}`, { name: actor.displayName, trail, where, things, count });
 }

@@ -1,4 +1,4 @@
-// Asks a co-editor who is leaving whether their photos stay or go.
+// Asks a co-editor who is leaving whether their photos and notes stay or go.
 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,24 +12,37 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useAction } from '../../data/action';
 import { leave, type SharedScope } from '../../data/invites';
 import { useJourney } from '../../data/journey';
+import { useNotes } from '../../data/notes';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
 
 type Props = {
   scope: SharedScope;
+  trailId: string;
   title: string;
   /** They co-edit the whole trail, and leave one of its albums. */
   endsWholeTrail: boolean;
   onDismiss: () => void;
 };
 
-export function LeaveSheet({ scope, title, endsWholeTrail, onDismiss }: Props) {
+export function LeaveSheet({ scope, trailId, title, endsWholeTrail, onDismiss }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const me = useAccount();
   const journey = useJourney(scope);
   const [removePhotos, setRemovePhotos] = useState(false);
-  const count = journey.data?.filter(({ uploaderId }) => uploaderId === me.id).length ?? 0;
+  const notes = useNotes(trailId);
+  const photoCount = journey.data?.filter(({ uploaderId }) => uploaderId === me.id).length ?? 0;
+  const noteCount =
+    notes.data?.filter(
+      ({ authorId, albumId }) =>
+        authorId === me.id && (scope.kind === 'trail' || albumId === scope.id),
+    ).length ?? 0;
+  const [first, last] = [
+    photoCount > 0 && t('sharing.leave.myPhotos', { count: photoCount }),
+    noteCount > 0 && t('sharing.leave.myNotes', { count: noteCount }),
+  ].flatMap((thing) => thing || []);
+  const things = last ? t('layers.and', { first, last }) : first;
   const leaving = useAction({
     mutationFn: () => leave(scope, removePhotos),
     onSuccess() {
@@ -48,7 +61,7 @@ export function LeaveSheet({ scope, title, endsWholeTrail, onDismiss }: Props) {
       footer={
         <Button
           mode="contained"
-          disabled={!journey.data || leaving.isPending}
+          disabled={!journey.data || !notes.data || leaving.isPending}
           onPress={() => leaving.run()}>
           {t('sharing.leave.confirm')}
         </Button>
@@ -56,14 +69,14 @@ export function LeaveSheet({ scope, title, endsWholeTrail, onDismiss }: Props) {
       <Text variant="bodyMedium">
         {t(endsWholeTrail ? 'sharing.leave.narrows' : 'sharing.leave.message')}
       </Text>
-      <QueryState query={journey}>
+      <QueryState<unknown> query={journey.data ? notes : journey}>
         {() =>
-          count > 0 && (
+          !!things && (
             <View role="radiogroup" aria-label={t('sharing.leave.photos')}>
               <ChoiceRow
                 radio
                 icon="image-multiple-outline"
-                label={t('sharing.leave.keep', { count })}
+                label={t('sharing.leave.keep', { things })}
                 hint={t('sharing.leave.keepHint')}
                 checked={!removePhotos}
                 onPress={() => setRemovePhotos(false)}
@@ -71,7 +84,7 @@ export function LeaveSheet({ scope, title, endsWholeTrail, onDismiss }: Props) {
               <ChoiceRow
                 radio
                 icon="delete-outline"
-                label={t('sharing.leave.remove', { count })}
+                label={t('sharing.leave.remove', { things })}
                 hint={t('sharing.leave.removeHint')}
                 checked={removePhotos}
                 onPress={() => setRemovePhotos(true)}

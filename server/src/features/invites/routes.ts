@@ -14,6 +14,19 @@ import { readCoEditors, readInvite, visiblePeople } from './views';
 
 type Shared = { trail: Row<'trails'>; album?: Row<'albums'> };
 
+/** Those that Undo could still bring back go too. */
+async function removeNotes(tx: Tx, authorId: string, { trail, album }: Shared) {
+  const theirs = { authorId, trailId: trail.id, ...(album && { albumId: album.id }) };
+  const from = (table: 'notes' | 'deletedNotes') =>
+    tx
+      .deleteFrom(table as 'notes')
+      .where((eb) => eb.and(theirs))
+      .returning('id')
+      .execute();
+  await from('deletedNotes');
+  return from('notes');
+}
+
 export const invites: Feature = (route, ctx) => {
   const { db } = ctx;
   const quietly = <Result>(
@@ -90,7 +103,8 @@ export const invites: Feature = (route, ctx) => {
       await unseat(ctx, tx, trail.id, call.userId, album?.id);
       if (!call.body.removePhotos) return;
       const theirs = { trailId: trail.id, uploaderId: call.userId, albumIds: album && [album.id] };
-      if ((await removePhotos(ctx, tx, theirs)).length > 0)
+      const notes = await removeNotes(tx, call.userId, { trail, album });
+      if ((await removePhotos(ctx, tx, theirs)).length + notes.length > 0)
         await claimTrail(tx, trail.id, ctx.now());
     });
   route(sharingApi.leaveAlbum, allow.coEditAlbum, leave);

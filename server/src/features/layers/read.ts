@@ -12,12 +12,13 @@ import {
   subTrailView,
   trailView,
 } from '../../foundation/views';
-import { photosIn, type Subject } from './subject';
+import { notesIn, photosIn, type Subject } from './subject';
 
 export async function readOutline(db: Db, userId: string, trail: Row<'trails'>): Promise<Outline> {
   const involved = sql<string>`(
     select "ownerId" from "trails" where "id" = ${trail.id}
     union select "userId" from ${coEditing} as "editors" where "trailId" = ${trail.id}
+    union select "authorId" from "notes" where "trailId" = ${trail.id} and "withheld" = 0
     union select "uploaderId" from "photos" where "trailId" = ${trail.id} and "withheld" = 0)`;
   const [subTrails, albums, people, editors] = await Promise.all([
     db
@@ -80,11 +81,17 @@ export async function readContents(db: Db, subject: Subject): Promise<Contents> 
     .where(photosIn(subject))
     .where('withheld', '=', 1)
     .executeTakeFirstOrThrow();
+  const notes = await db
+    .selectFrom('notes')
+    .select((eb) => eb.fn.countAll<number>().as('rows'))
+    .where(notesIn(subject))
+    .executeTakeFirstOrThrow();
   return {
     subTrailCount: subTrail || album ? 0 : await count('subTrails'),
     albumCount: album ? 0 : await count('albums'),
     photoCount: uploaders.reduce((sum, { photoCount }) => sum + photoCount, 0),
     withheldPhotoCount: withheld.rows,
+    noteCount: notes.rows,
     uploaders: uploaders.map((row) => ({ person: personView(row), photoCount: row.photoCount })),
   };
 }

@@ -17,12 +17,16 @@ export function layerIn({ trail, subTrail, album }: Subject): {
   return subTrail ? { table: 'subTrails', row: subTrail } : { table: 'trails', row: trail };
 }
 
-/** A condition on `photos`. */
-export function photosIn({ trail, subTrail, album }: Subject) {
-  if (album) return sql<SqlBool>`"photos"."albumId" = ${album.id}`;
-  if (!subTrail) return sql<SqlBool>`"photos"."trailId" = ${trail.id}`;
-  return sql<SqlBool>`"photos"."albumId" in (select "id" from "albums" where "subTrailId" = ${subTrail.id})`;
+function inLayer(table: 'photos' | 'notes', { trail, subTrail, album }: Subject) {
+  const albumId = sql.id(table, 'albumId');
+  if (album) return sql<SqlBool>`${albumId} = ${album.id}`;
+  if (!subTrail) return sql<SqlBool>`${sql.id(table, 'trailId')} = ${trail.id}`;
+  return sql<SqlBool>`${albumId} in (select "id" from "albums" where "subTrailId" = ${subTrail.id})`;
 }
+
+/** Conditions on `photos` and on `notes`. */
+export const photosIn = (subject: Subject) => inLayer('photos', subject);
+export const notesIn = (subject: Subject) => inLayer('notes', subject);
 
 /**
  * Runs `work` with the trail held and the access rule checked afresh. The trail moves up the feed

@@ -1,7 +1,8 @@
-// Tells people that the owner is deleting their photos: how many, and from which album.
+// Tells people that the owner is deleting their photos and notes: how many, and from which album.
 
 import { greatest, group, sum } from 'd3-array';
-import { seatsTaken } from '../access';
+import { sql } from 'kysely';
+import { contributors, seatsTaken } from '../access';
 import type { Context } from '../context';
 import { chunksOf, type Row, type Tx } from '../db';
 import { notify } from './notify';
@@ -9,27 +10,29 @@ import { notify } from './notify';
 /** Some of a trail's albums, or some of its photos. */
 type Part = { albumIds: string[] } | { ids: string[] };
 
-async function sharesOf(tx: Tx, trail: Row<'trails'>, part?: Part) {
+/** How many rows each person but the owner has in each album. */
+async function sharesOf(tx: Tx, table: 'photos' | 'notes', trail: Row<'trails'>, part?: Part) {
   const [column, ids] = !part
-    ? (['photos.trailId', [trail.id]] as const)
+    ? (['trailId', [trail.id]] as const)
     : 'ids' in part
-      ? (['photos.id', part.ids] as const)
-      : (['photos.albumId', part.albumIds] as const);
+      ? (['id', part.ids] as const)
+      : (['albumId', part.albumIds] as const);
+  const userId = sql.ref<string>(contributors[table]);
   const shares = [];
   for (const some of chunksOf([...new Set(ids)]))
     shares.push(
       await tx
-        .selectFrom('photos')
-        .innerJoin('albums', 'albums.id', 'photos.albumId')
-        .select(['uploaderId', 'albumId', 'albums.title'])
-        .select((eb) => eb.fn.countAll<number>().as('photos'))
-        .where(column, 'in', some)
+        .selectFrom(`${table as 'photos'} as added`)
+        .innerJoin('albums', 'albums.id', 'added.albumId')
+        .select([userId.as('userId'), 'albumId', 'albums.title'])
+        .select((eb) => eb.fn.countAll<number>().as('rows'))
+        .where(`added.${column}`, 'in', some)
         .where('albums.trailId', '=', trail.id)
-        .where('uploaderId', '!=', trail.ownerId)
-        .groupBy(['uploaderId', 'albumId', 'albums.title'])
+        .where(userId, '!=', trail.ownerId)
+        .groupBy([userId, 'albumId', 'albums.title'])
         .execute(),
     );
-  return group(shares.flat(), ({ uploaderId }) => uploaderId);
+  return shares.flat().map((share) => ({ ...share, table }));
 }
 
 /**
@@ -37,18 +40,23 @@ async function sharesOf(tx: Tx, trail: Row<'trails'>, part?: Part) {
  * titles. Without a `part` the whole trail goes, and co-editors who added nothing hear of it too.
  */
 export async function notifyOfDeletion(ctx: Context, tx: Tx, trail: Row<'trails'>, part?: Part) {
-  const shares = await sharesOf(tx, trail, part);
+  const photos = await sharesOf(tx, 'photos', trail, part);
+  const notes = part && 'ids' in part ? [] : await sharesOf(tx, 'notes', trail, part);
+  const shares = group([...photos, ...notes], ({ userId }) => userId);
   const editors = part ? [] : await seatsTaken(tx, trail.id).execute();
   for (const userId of new Set([...shares.keys(), ...editors.map((seat) => seat.userId)])) {
     const theirs = shares.get(userId) ?? [];
+    const count = (wanted: string) =>
+      sum(theirs, ({ table, rows }) => (table === wanted ? rows : 0));
     await notify(ctx, tx, [userId], {
       type: part ? 'photosDeleted' : 'trailDeleted',
       actorId: trail.ownerId,
       targetId: trail.id,
       title: trail.title,
-      albumTitle: greatest(theirs, ({ photos }) => photos)?.title,
+      albumTitle: greatest(theirs, ({ rows }) => rows)?.title,
       albumCount: new Set(theirs.map(({ albumId }) => albumId)).size,
-      photoCount: sum(theirs, ({ photos }) => photos),
+      photoCount: count('photos'),
+      noteCount: count('notes'),
     });
   }
 }

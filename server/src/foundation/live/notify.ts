@@ -68,6 +68,7 @@ type Notice = {
   albumTitle?: string;
   albumCount?: number;
   photoCount?: number;
+  noteCount?: number;
 };
 
 /**

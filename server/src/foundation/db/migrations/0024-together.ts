@@ -24,6 +24,7 @@ export const together: Migration = async ({ db, type, table, index }) => {
     `alter table "notifications" add "albumTitle" ${type.optionalText}`,
     `alter table "notifications" add "albumCount" ${type.counter}`,
     `alter table "notifications" add "photoCount" ${type.counter}`,
+    `alter table "notifications" add "noteCount" ${type.counter}`,
     `alter table "notifications" add "joined" ${type.counter}`,
   ])
     await sql.raw(statement).execute(db);

@@ -14,6 +14,7 @@ export type NotificationTables = {
     albumTitle: string | null;
     albumCount: Generated<number>;
     photoCount: Generated<number>;
+    noteCount: Generated<number>;
     /** With `contributed`, which has a row for each co-editor: 1 if they accepted an invite. */
     joined: Generated<number>;
     read: Generated<number>;
