@@ -11,6 +11,7 @@ import {
 } from '@travel-memory/core';
 import { paint } from './paint';
 import type { Cast, Member } from './social';
+import { tellStory, type PostedPhoto } from './story';
 import { photosOf, type SamplePhoto, type SampleTrail } from './trails/sample';
 
 async function upload({ call }: Member, albumId: string, { painting, meta, caption }: SamplePhoto) {
@@ -70,9 +71,11 @@ export async function postTrail(cast: Cast, sample: SampleTrail): Promise<string
     },
   });
   const albums = subTrails.flatMap((subTrail) => subTrail.albums);
+  const posted: PostedPhoto[] = [];
   for (const [index, albumId] of albumIds.flat().entries()) {
     const photos = albums[index]?.photos ?? [];
     const photoIds = await fillAlbum(cast, owner, albumId, photos);
+    posted.push(...photos.map((photo, at) => ({ ...photo, albumId, id: photoIds[at] ?? '' })));
     await owner.call(layersApi.editAlbum, {
       params: { id: albumId },
       body: { coverPhotoId: photoIds[0] },
@@ -81,6 +84,7 @@ export async function postTrail(cast: Cast, sample: SampleTrail): Promise<string
     if (coverPhotoId)
       await owner.call(layersApi.editTrail, { params: { id: trailId }, body: { coverPhotoId } });
   }
+  await tellStory(cast, sample, trailId, posted);
   await coverSubTrails(owner, trailId);
   return trailId;
 }

@@ -6,6 +6,7 @@ import { scenes } from './paint/scenes';
 import { people } from './people';
 import { sampleTrails } from './trails';
 import { photosOf } from './trails/sample';
+import { stories } from './trails/stories';
 
 test('the samples cover every level of visibility', () => {
   const levels = new Set(sampleTrails.map(({ visibility = 'public' }) => visibility));
@@ -17,6 +18,9 @@ test.each(sampleTrails)('$title is a sound table in time order', (sample) => {
   const times = photos.map(({ meta }) => meta.localTime);
   expect(times).toEqual(times.toSorted());
   expect(photos.filter(({ isCover }) => isCover)).toHaveLength(Math.min(1, photos.length));
+  const stops = photos.map(({ when }) => when);
+  const told = stories[sample.title]?.map(({ when }) => when) ?? [];
+  expect([told.length > 0, stops]).toEqual([stops.length > 0, expect.arrayContaining(told)]);
   for (const { subTrail, album, uploader, meta } of photos) {
     expect([subTrail, album].every((title) => titleField.safeParse(title).success)).toBe(true);
     expect(people).toHaveProperty(uploader);

@@ -25,6 +25,8 @@ export type SampleTrail = {
 export type SamplePhoto = {
   subTrail: string;
   album: string;
+  /** Its stop's day and hour, as the table gives them. */
+  when?: string;
   uploader: Handle;
   caption: string;
   isCover: boolean;
@@ -66,6 +68,7 @@ export function photosOf({ owner, title, from, table }: SampleTrail): SamplePhot
       return {
         subTrail,
         album,
+        when,
         uploader: uploader as Handle,
         isCover: view.startsWith('*'),
         caption: index === 0 ? caption : '',
