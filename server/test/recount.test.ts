@@ -27,6 +27,15 @@ const operations = {
     const path = `/albums/${pick(w.albums, a).id}/photos`;
     return pick(w.people, b >> 2).send('POST', path, await uploadForm(meta));
   },
+  write: (w, a, b, c) =>
+    pick(w.people, b >> 2).send('POST', `/albums/${pick(w.albums, a).id}/notes`, {
+      clientId: `${a} ${b} ${c}`,
+      text: 'Rain',
+      localTime: `2026-05-0${1 + (c % 5)}T1${b % 3}:05:00`,
+    }),
+  moveNote: (w, a, b) =>
+    w.owner.send('PATCH', `/notes/${pick(w.notes, a).id}`, { albumId: pick(w.albums, b).id }),
+  deleteNote: (w, a) => w.owner.send('DELETE', `/notes/${pick(w.notes, a).id}`),
   deletePhoto: (w, a) => w.owner.send('DELETE', `/photos/${pick(w.photos, a).id}`),
   retime: (w, a, b) =>
     w.owner.send('PATCH', `/photos/${pick(w.photos, a).id}`, {
@@ -94,7 +103,7 @@ const operations = {
     return guest.send('POST', '/me/cancel-deletion');
   },
 };
-const DESTRUCTIVE = ['deletePhoto', 'deleteAlbum', 'deleteSubTrail', 'leave'];
+const DESTRUCTIVE = ['deletePhoto', 'deleteNote', 'deleteAlbum', 'deleteSubTrail', 'leave'];
 
 async function look(owner, guests, trailId: string) {
   const path = `/trails/${trailId}`;
@@ -110,6 +119,7 @@ async function look(owner, guests, trailId: string) {
   );
   // Ids are random, so anything that is picked from is put in an order that is not.
   const stored = (await of('photos')).sort((a, b) => a.createdAt - b.createdAt);
+  const storedNotes = (await of('notes')).sort((a, b) => a.createdAt - b.createdAt);
   const rows = [
     ...(await db.selectFrom('trails').selectAll().where('id', '=', trailId).execute()),
     ...(await of('subTrails')),
@@ -124,6 +134,9 @@ async function look(owner, guests, trailId: string) {
     blocked,
     leaving,
     stored,
+    storedNotes,
+    notes: storedNotes.filter(({ authorId }) => ![...blocked, ...leaving].includes(authorId)),
+    listedNotes: await owner.all(`${path}/notes`),
     journey: unpackJourney(await owner.get(`${path}/journey`)),
     photos: stored.filter(({ uploaderId }) => ![...blocked, ...leaving].includes(uploaderId)),
     choices: new Map(rows.map((row) => [row.id, row])),
@@ -161,6 +174,12 @@ function checkSummaries(w) {
     (a, b) => a.takenAt - b.takenAt || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1),
   );
   expect(route(w.journey)).toEqual(route(inOrder));
+  expect(ids(w.listedNotes).sort()).toEqual(ids(w.notes).sort());
+  for (const { photoId, albumId, photoTakenAt } of w.storedNotes.filter((note) => note.photoId))
+    expect(w.stored.find(({ id }) => id === photoId)).toMatchObject({
+      albumId,
+      takenAt: photoTakenAt,
+    });
   checkLayer(w, w.trail, w.albums);
   for (const subTrail of w.subTrails) checkLayer(w, subTrail, albumsOf(w, subTrail));
   for (const album of w.albums) checkLayer(w, album, [album]);
@@ -172,7 +191,8 @@ function checkSummaries(w) {
 function checkStep(before, after, names: string[]) {
   const did = (...wanted: string[]) => names.some((name) => wanted.includes(name));
   if (!did(...DESTRUCTIVE))
-    expect(ids(after.stored)).toEqual(expect.arrayContaining(ids(before.stored)));
+    for (const kind of ['stored', 'storedNotes'])
+      expect(ids(after[kind])).toEqual(expect.arrayContaining(ids(before[kind])));
   if (!did('invite', 'toggleAccount'))
     for (const album of before.albums)
       expect(album.editorIds).toEqual(
@@ -190,7 +210,17 @@ function checkStep(before, after, names: string[]) {
 }
 
 const choice = fc.nat(2 ** 16);
-const COMMON = ['upload', 'upload', 'upload', 'upload', 'upload', 'addAlbum', 'invite', 'cover'];
+const COMMON = [
+  'upload',
+  'upload',
+  'upload',
+  'upload',
+  'upload',
+  'addAlbum',
+  'invite',
+  'cover',
+  'write',
+];
 const operation = fc.tuple(
   fc.constantFrom(...Object.keys(operations), ...COMMON),
   choice,
