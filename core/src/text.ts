@@ -28,3 +28,26 @@ export function foldText(text: string): string {
     .trim()
     .normalize('NFC');
 }
+
+const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*|\p{Extended_Pictographic}/gu;
+/** Scripts that put no space between words, or join small words to the next. */
+const UNSPACED = /[\u0590-\u06ff\u0e00-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af]/;
+
+/** Each word once, folded. An emoji is a word, and punctuation is none. */
+export const foldedWords = (text: string): string[] => [...new Set(foldText(text).match(WORD))];
+
+/** The words of a text with a space on both sides of each, for `includes`. */
+export const spacedWords = (text: string) => ['', ...foldedWords(text), ''].join(' ');
+
+/** What `spacedWords` includes if one of them begins with `word`: "art" must not find "party". */
+export const wordStart = (word: string) => (UNSPACED.test(word) ? word : ` ${word}`);
+
+/** Cuts a text into runs, and marks the words that a query finds. */
+export function markWords(text: string, query: string) {
+  const starts = foldedWords(query).map(wordStart);
+  const runs = text.split(new RegExp(`(${WORD.source})`, 'u')).filter(Boolean);
+  return runs.map((run) => {
+    const words = spacedWords(run);
+    return { text: run, marked: starts.some((start) => words.includes(start)) };
+  });
+}

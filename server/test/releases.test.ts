@@ -29,4 +29,16 @@ test.each(readdirSync(fixtures))('the data of version %s opens whole', async (ve
       expected,
     );
   }
+
+  const client = callerFor(server.url, () => accessToken);
+  const { id: userId } = await client.get('/me');
+  const { id, trailId, placeName } = await server.ctx.db
+    .selectFrom('photos')
+    .select(['id', 'trailId', 'placeName'])
+    .where((eb) => eb.and({ uploaderId: userId, withheld: 0 }))
+    .where('placeName', 'is not', null)
+    .orderBy('takenAt')
+    .executeTakeFirstOrThrow();
+  const found = await client.get(`/search/memories?q=${encodeURIComponent(placeName!)}`);
+  expect(found.items).toContainEqual(expect.objectContaining({ trailId, photoId: id }));
 });

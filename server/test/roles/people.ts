@@ -54,6 +54,7 @@ export const table: RoleTable = {
   'GET /search': { expect: anyMember, request: search },
   'GET /search/users': { expect: anyMember, request: search },
   'GET /search/trails': { expect: anyMember, request: search },
+  'GET /search/memories': { expect: anyMember, request: search },
   'GET /search/recent': { expect: anyMember },
   'POST /search/recent': { expect: anyMember, request: () => ({ body: { query: 'coast' } }) },
   'DELETE /search/recent': { expect: anyMember },

@@ -6,6 +6,7 @@ import { transact, type Db } from '../../foundation/db';
 import type { Feature } from '../../foundation/http';
 import { isoTime } from '../../foundation/views';
 import { findTrails, findUsers } from './find';
+import { memoryFinder } from './memories';
 
 const RECENT_KEPT = 10;
 
@@ -18,6 +19,7 @@ const recentOf = (db: Db, userId: string) =>
 
 export const search: Feature = (route, ctx) => {
   const { db } = ctx;
+  const memories = memoryFinder(ctx);
 
   async function admit({ userId, query }: { userId: string; query: { q: string } }) {
     await ctx.throttle('search', userId);
@@ -31,8 +33,11 @@ export const search: Feature = (route, ctx) => {
   });
   route(searchApi.searchUsers, allow.member, async (call) => findUsers(ctx, await admit(call)));
   route(searchApi.searchTrails, allow.member, async (call) => findTrails(ctx, await admit(call)));
+  route(searchApi.searchMemories, allow.member, async (call) => memories.find(await admit(call)));
 
   route(searchApi.listRecent, allow.member, async ({ userId }) => {
+    // Asked as the search screen opens, which leaves the time that it takes to type a word.
+    memories.readAhead(userId);
     const entries = await recentOf(db, userId).select(['query', 'at']).execute();
     return {
       items: entries.map(({ query, at }) => ({ query, at: isoTime(at) })),

@@ -21,7 +21,7 @@ function runsOf(words: string[], length: number): string[] {
   return [...new Set(runs)];
 }
 
-function onSqlite(table: Searched, words: string[]) {
+function rowsOnSqlite(table: Searched, words: string[]) {
   const index = sql.id(`${table}_text`);
   const trigrams = runsOf(words, 3).map((run) => `"${run.replaceAll('"', '""')}"`);
   const [pair = ''] = runsOf(words, 2);
@@ -31,13 +31,23 @@ function onSqlite(table: Searched, words: string[]) {
     : sql`(select coalesce(group_concat('"' || replace("term", '"', '""') || '"', ' OR '), '"   "')
         from ${sql.id(`${table}_text_terms`)}
         where "term" >= ${pair} and "term" <= ${`${pair}\u{10ffff}`})`;
-  return sql<SqlBool>`${sql.id(table)}.rowid in (
-    select rowid from ${index} where ${index} match ${query})`;
+  return sql`select rowid from ${index} where ${index} match ${query}`;
 }
 
-const onPostgres = (table: Searched, words: string[]) =>
+const holdsPairs = (table: Searched, words: string[]) =>
   sql<SqlBool>`("pairsOf"(${sql.raw(TEXTS[table])}) collate "C") @> ${runsOf(words, 2)}::text[]`;
 
-/** True for every row that holds all the words, and for a few others. One must have two characters. */
-export const mayHoldWords = (engine: Engine, table: Searched, words: string[]) =>
-  (engine.name === 'sqlite' ? onSqlite : onPostgres)(table, words);
+/**
+ * True for every row that holds all the words of any list, and for a few others. Each list needs a
+ * word of two characters.
+ */
+export function mayHoldWords(engine: Engine, table: Searched, lists: string[][]) {
+  const each = (ask: typeof rowsOnSqlite, between: string) =>
+    sql.join(
+      lists.map((words) => ask(table, words)),
+      sql.raw(between),
+    );
+  return engine.name === 'sqlite'
+    ? sql<SqlBool>`${sql.id(table)}.rowid in (${each(rowsOnSqlite, ' union all ')})`
+    : sql<SqlBool>`(${each(holdsPairs, ' or ')})`;
+}

@@ -82,11 +82,19 @@ export function openTowns(dir: string) {
         AND r.country = @country ORDER BY t.population DESC`,
       )
       .pluck(),
+    alsoCalled: db.prepare<{ key: string; limit: number }, Town>(`${TOWNS}
+      JOIN names n ON n.townId = t.id
+      WHERE n.isOther IN (0, 1) AND n.key = @key AND (n.isOther = 1 OR t.cityId IS NOT NULL)
+      ORDER BY t.population DESC LIMIT @limit`),
+    countriesWithOtherNames: db.prepare<[], { name: string; otherNames: string }>(
+      'SELECT name, otherNames FROM countries WHERE otherNames IS NOT NULL',
+    ),
     otherCountryNames: db
       .prepare<[string], string>('SELECT otherNames FROM countries WHERE name = ?')
       .pluck(),
   }));
   const countriesByZone = new Map<string, string[]>();
+  let countriesByOtherName: Map<string, string> | undefined;
   const byId = (id: number) => file.queries().town.get(id);
 
   function readDistricts(box: Bounds) {
@@ -129,6 +137,20 @@ export function openTowns(dir: string) {
         otherNames.get({ name, region, country, key: searchKey(name) }),
         otherCountryNames.get(country ?? name),
       ].flatMap((names) => (names ? names.split(NAME_SEPARATOR) : []));
+    },
+    /** The towns that have this as another name, and the districts that have it as any. */
+    alsoCalled: (name: string, limit: number) =>
+      file.queries().alsoCalled.all({ key: searchKey(name), limit }),
+    countryAlsoCalled(other: string) {
+      countriesByOtherName ??= new Map(
+        file
+          .queries()
+          .countriesWithOtherNames.all()
+          .flatMap(({ name, otherNames }) =>
+            otherNames.split(NAME_SEPARATOR).map((each) => [searchKey(each), name] as const),
+          ),
+      );
+      return countriesByOtherName.get(searchKey(other));
     },
     close: file.close,
   };
