@@ -195,7 +195,7 @@ test('the screens about people are accessible', async ({ page, open, server }) =
   await visit(page, ['/sign-in', '/sign-up']);
   await open(mara);
   await page.goto('/search');
-  await page.getByPlaceholder('People, trails and places').fill('llan');
+  await page.getByPlaceholder('Memories, people and trails').fill('llan');
   await expect(page.getByRole('heading', { name: 'Trails' })).toBeVisible();
   await audit(page, 'search results');
   await visit(page, [

@@ -9,7 +9,7 @@ async function choose(page, item: string, note: string) {
   await page.getByRole('menuitem', { name: item }).click();
 }
 
-test('two people write a day’s story, one of them offline for a while', async ({
+test('two people write a day’s story, one of them offline for a while, and find it again', async ({
   server,
   open,
   openElsewhere,
@@ -47,6 +47,20 @@ test('two people write a day’s story, one of them offline for a while', async 
   await expect(notesOn(kens)).toHaveCount(1);
   await button(page, 'Undo').click();
   await expect(notesOn(kens)).toHaveCount(2);
+
+  // With a week before it, the story is far down the timeline.
+  for (let day = 21; day <= 28; day++)
+    await uploadPhoto(mara, album.id, {
+      localTime: `2026-04-${day}T10:00:00`,
+      lat: day + 20,
+      lng: 12,
+    });
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await page.getByPlaceholder('Memories, people and trails').fill('porchetta Arezzo');
+  await expect(page.getByRole('heading', { name: 'Your memories' })).toBeVisible();
+  await audit(page, 'A memory that was found');
+  await button(page, /Porchetta under the arcades.*5 May 2026.*Arezzo/).click();
+  await expect(notesOn(page).filter({ hasText: 'Porchetta', visible: true })).toBeInViewport();
 });
 
 test('a trail begins with a note, and two devices that edit it lose neither text', async ({

@@ -31,6 +31,16 @@ export function useTrailSearch(text: string) {
   );
 }
 
+export function useMemorySearch(text: string) {
+  const q = text.trim();
+  return usePaged(
+    listKey('search', q, 'memories'),
+    (cursor, signal) => call(searchApi.searchMemories, { query: { q, cursor } }, { signal }),
+    // A result can be edited or deleted in the timeline that it opens.
+    { enabled: isSearchable(q), staleTime: 0 },
+  );
+}
+
 export const searchAgain = (text: string) =>
   void queryClient.invalidateQueries({ queryKey: listKey('search', text.trim()) });
 

@@ -78,7 +78,7 @@ test('search waits for two characters, and remembers a query that led somewhere'
   const { trail } = await makeTrail(ken, { title: `Kyoto ${ken.handle}`, visibility: 'public' });
   const { navigations } = renderScreen(SearchScreen, 'Search');
   const type = (text: string) =>
-    userEvent.paste(screen.getByPlaceholderText('People, trails and places'), text);
+    userEvent.paste(screen.getByPlaceholderText('Memories, people and trails'), text);
   await type('k');
   await press('Find');
   await shows('Find people and trails');

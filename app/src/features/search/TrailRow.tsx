@@ -1,41 +1,30 @@
-// One trail among the results.
+// One trail among the results, with the places that it was found by.
 
-import type { Trail } from '@travel-memory/core';
+import type { FoundTrail } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { Cover } from '../../components/pictures/Cover';
 import { formatDateRange, joined } from '../../services/format';
-import { useColors } from '../../theme';
+import { ResultLine, ResultRow } from './ResultRow';
 
-type Props = { trail: Trail; onPress: () => void };
+type Props = { trail: FoundTrail; query: string; onPress: () => void };
 
-export function TrailRow({ trail, onPress }: Props) {
+export function TrailRow({ trail, query, onPress }: Props) {
   const { t } = useTranslation();
-  const quiet = { color: useColors().onSurfaceVariant };
   const details = [formatDateRange(trail), t('common.photos', { count: trail.photoCount })];
+  const places = joined(trail.matchedPlaces ?? []);
   return (
-    <TouchableRipple role="button" onPress={onPress}>
-      <View style={styles.row}>
-        <Cover layer={trail} style={styles.cover} />
-        <View style={styles.fill}>
-          <Text variant="titleMedium" numberOfLines={1}>
-            {trail.title}
-          </Text>
-          <Text variant="bodyMedium" numberOfLines={1} style={quiet}>
-            {trail.owner.displayName}
-          </Text>
-          <Text variant="bodySmall" numberOfLines={1} style={quiet}>
-            {joined(details)}
-          </Text>
-        </View>
-      </View>
-    </TouchableRipple>
+    <ResultRow picture={<Cover layer={trail} style={StyleSheet.absoluteFill} />} onPress={onPress}>
+      <ResultLine variant="titleMedium" text={trail.title} query={query} />
+      <ResultLine variant="bodyMedium" text={trail.owner.displayName} quiet />
+      <ResultLine variant="bodySmall" text={joined(details)} quiet />
+      <ResultLine
+        variant="bodySmall"
+        text={places && t('search.photosIn', { places })}
+        query={query}
+        lines={2}
+        quiet
+      />
+    </ResultRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 16, paddingVertical: 8 },
-  cover: { width: 88, height: 66, borderRadius: 10, overflow: 'hidden' },
-  fill: { flex: 1 },
-});
