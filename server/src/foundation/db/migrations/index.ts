@@ -27,6 +27,7 @@ import { rescore } from './0022-rescore';
 import { uploaders } from './0022-uploaders';
 import { together } from './0024-together';
 import { notes } from './0030-notes';
+import { shownDistricts } from './0031-shown-districts';
 import type { Migration } from './builder';
 
 export const migrations: Record<string, Migration> = {
@@ -57,4 +58,5 @@ export const migrations: Record<string, Migration> = {
   '0022-uploaders': uploaders,
   '0024-together': together,
   '0030-notes': notes,
+  '0031-shown-districts': shownDistricts,
 };
