@@ -27,6 +27,13 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// A page runs the app once the bundle's own frame has left the stack. A stack trace taken beneath
+// that frame makes V8 parse the whole bundle again.
+config.serializer.getRunModuleStatement = (moduleId) => {
+  const run = `__r(${JSON.stringify(moduleId)})`;
+  return `globalThis.document ? queueMicrotask(() => ${run}) : ${run};`;
+};
+
 // These settings are written into the code, so a cached file must not outlive their values.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),

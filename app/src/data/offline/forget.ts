@@ -28,9 +28,12 @@ import { removeAnswer, rewriteAnswer, savedAnswers } from './answers';
 
 const savedButJourneys = () => savedAnswers((words) => !words.includes('journey'));
 
+/** The answers that list photos' ids. A trail's `opening` names those fetched before it was opened. */
+const PHOTO_LISTS: unknown[] = ['journey', 'opening'];
+
 export const photosIn = ({ queryKey, state }: Held): Pictured[] =>
-  nameIn(queryKey) === 'journey' && state.data
-    ? (state.data as PackedJourney).id.map((id) => ({ kind: 'photo', id }))
+  PHOTO_LISTS.includes(nameIn(queryKey)) && state.data
+    ? (state.data as Pick<PackedJourney, 'id'>).id.map((id) => ({ kind: 'photo', id }))
     : [];
 
 function picturesOf(inside: Set<unknown>, held: Held): Pictured[] {

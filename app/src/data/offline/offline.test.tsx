@@ -1,19 +1,22 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { layersApi } from '@travel-memory/core';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { Text } from 'react-native';
 import { QueryState } from '../../components/states/QueryState';
 import { Screen } from '../../components/frame/Screen';
-import { forgetSession, serverUrl } from '../../services/api';
+import { forgetSession, serverUrl, watchConnection } from '../../services/api';
 import { listTexts, writeText } from '../../services/offline/textStore';
 import { makeTrail, renderScreen, setOffline, signIn, signUp, addPhoto } from '../../testing';
+import { prefetchOpening, readTrailAhead } from '../ahead';
 import { queryClient } from '../client';
 import { journeyQuery } from '../journey';
 import { listKey } from '../keys';
 import { useOutline } from '../outline';
 import { enableOfflineReading } from '.';
 import { dropOldest, savedAnswers } from './answers';
+import { useKeptThumbnails } from './thumbnails';
 
 let stop: () => void;
 beforeAll(() => void (stop = enableOfflineReading()));
@@ -123,4 +126,58 @@ test('past the size limit, the oldest answers go', async () => {
   }
   await dropOldest(2500);
   expect((await savedAnswers()).map(({ queryKey }) => queryKey[1]).sort()).toEqual(['b', 'c']);
+});
+
+test('a trail read ahead is saved only once it is opened', async () => {
+  const { trail } = await makeTrail(await signIn());
+  expect(await readTrailAhead(trail.id)).toEqual([]);
+  expect(await savedAnswers()).toEqual([]);
+  open(trail.id);
+  expect(screen.getByText('Coast week')).toBeOnTheScreen();
+  await waitFor(async () => expect(await savedAnswers()).toHaveLength(1));
+});
+
+test('pictures fetched ahead go with a trail that was never opened', async () => {
+  const ken = await signUp('Ken');
+  const { trail } = await makeTrail(ken, { visibility: 'public' });
+  await signIn();
+  const file = new File(Paths.cache, 'opening');
+  file.write('bytes');
+  Image.getCachePathAsync.mockImplementation(async (uri) =>
+    uri.endsWith('/beach/thumb') ? file.uri.replace('file://', '') : null,
+  );
+  await prefetchOpening(trail.id, ['/api/photos/beach/thumb']);
+  await waitFor(async () => expect(await savedAnswers()).toHaveLength(1));
+  queryClient.clear();
+
+  await editTrail(ken, trail.id, { visibility: 'private' });
+  setOffline(true);
+  setOffline(false);
+  await waitFor(async () => expect(await savedAnswers()).toEqual([]));
+  expect(file.exists).toBe(false);
+});
+
+test('thumbnails are kept only once the phone is off its data plan', async () => {
+  await signIn();
+  watchConnection();
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  const connect = (isConnectionExpensive: boolean) =>
+    act(async () => {
+      report({ isConnected: true, details: { isConnectionExpensive } });
+      await jest.advanceTimersByTimeAsync(0);
+    });
+  const photos = [{ id: 'beach' }];
+  Image.prefetch.mockClear();
+  jest.useFakeTimers();
+  try {
+    await connect(true);
+    renderHook(() => useKeptThumbnails(photos));
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(Image.prefetch).not.toHaveBeenCalled();
+    await connect(false);
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(Image.prefetch.mock.lastCall[0]).toBe(`${serverUrl}/api/photos/beach/thumb`);
+  } finally {
+    jest.useRealTimers();
+  }
 });

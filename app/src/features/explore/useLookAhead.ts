@@ -4,7 +4,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FeedCard } from '@travel-memory/core';
 import { useEffect, useRef } from 'react';
-import { readTrailAhead } from '../../data/ahead';
+import { prefetchOpening, readTrailAhead } from '../../data/ahead';
 import { coverPath, prefetchPictures, wasPrefetched } from '../../data/pictures';
 import { isMetered } from '../../services/api';
 import { openingPictures } from '../timeline';
@@ -17,7 +17,7 @@ const REST_MS = 400;
 const MOST_PHOTOS = 20_000;
 
 export async function prefetchTrail(id: string) {
-  await prefetchPictures(openingPictures((await readTrailAhead(id)) ?? []));
+  await prefetchOpening(id, openingPictures((await readTrailAhead(id)) ?? []));
 }
 
 /** Call the result with the positions of the cards in view. */
