@@ -2,7 +2,7 @@
 
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './support/chromium';
+import { HEADLESS_SHELL, launchOptions } from './support/chromium';
 import { PHONE } from './support/pages';
 
 export default defineConfig({
@@ -17,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(HEADLESS_SHELL),
     viewport: PHONE,
     locale: 'en-GB',
     // Far from the test photos' zones, so that using the viewer's zone by mistake shows.

@@ -1,7 +1,7 @@
 // Runs every check, or those named, and ends with a list of what passed.
 
 import { spawnSync } from 'node:child_process';
-import { findChromium } from '../e2e/support/chromium';
+import { findChromium, HEADLESS_SHELL } from '../e2e/support/chromium';
 
 const checks: Record<string, string> = {
   format: 'prettier --check --log-level warn .',
@@ -16,11 +16,11 @@ const succeeds = (command: string) =>
   spawnSync(command, { shell: true, stdio: 'inherit' }).status === 0;
 
 function hasChromium() {
-  if (findChromium()) return true;
+  if (findChromium(HEADLESS_SHELL)) return true;
   console.log('No Chromium or Chrome was found. Downloading one…');
   if (succeeds('playwright install chromium')) return true;
   console.error(
-    'The browser tests need Chromium. Install it (Debian: sudo apt-get install chromium; macOS and Windows: Google Chrome), or set CHROMIUM_PATH to its program file.',
+    'The browser tests need Chromium. Install it (Debian: sudo apt-get install chromium-headless-shell; macOS and Windows: Google Chrome), or set CHROMIUM_PATH to its program file.',
   );
   return false;
 }

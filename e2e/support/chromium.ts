@@ -12,9 +12,12 @@ const NAMES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+/** Chromium without its windows. A test costs a third less in it, but it is not what people time. */
+export const HEADLESS_SHELL = 'chromium-headless-shell';
+
 /** CHROMIUM_PATH, else an installed browser, else the one that Playwright downloaded. */
-export function findChromium(): string | undefined {
-  const installed = NAMES.map((name) => which.sync(name, { nothrow: true }));
+export function findChromium(...preferred: string[]): string | undefined {
+  const installed = [...preferred, ...NAMES].map((name) => which.sync(name, { nothrow: true }));
   return (
     [process.env.CHROMIUM_PATH, ...installed, chromium.executablePath()].find(
       (path) => path && existsSync(path),
@@ -22,4 +25,7 @@ export function findChromium(): string | undefined {
   );
 }
 
-export const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic'] });
+export const launchOptions = (...preferred: string[]) => ({
+  executablePath: findChromium(...preferred),
+  args: ['--disable-quic'],
+});
