@@ -69,9 +69,7 @@ export function formatAge(at: Instant, now = Date.now()) {
   return shortDuration(age - (age % unit));
 }
 
-/** The first number that a locale formats is slow, and most need nothing of it. */
-export const formatCount = (count: number) =>
-  count < 1000 ? `${count}` : count.toLocaleString('en');
+export const formatCount = (count: number) => count.toLocaleString('en');
 
 /** Like "350 m", "3.4 km" or "1,214 km". */
 export function formatDistance(metres: number, units: Units) {
