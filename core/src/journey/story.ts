@@ -116,7 +116,7 @@ function storyStops(photos: readonly JourneyPhoto[], filter?: StoryFilter): Stor
   let knownOffset: number | undefined;
 
   return visits.flatMap((visit, index) => {
-    const { kind, first } = visit;
+    const { kind, name, first, last, centre } = visit;
     const shown = filter ? visit.photos.filter((photo) => passes(photo, filter)) : visit.photos;
     if (shown.length === 0) return [];
     // A guessed time carries the uploading device's zone, which says nothing about the trip.
@@ -131,8 +131,14 @@ function storyStops(photos: readonly JourneyPhoto[], filter?: StoryFilter): Stor
     const opensAlbum = !opened.has(first.albumId);
     opened.add(first.albumId);
     return {
-      ...visit,
-      ...here,
+      kind,
+      name,
+      photos: visit.photos,
+      first,
+      last,
+      centre,
+      place,
+      district: here.district,
       shown,
       arrivesIn,
       opensAlbum,

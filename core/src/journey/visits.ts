@@ -8,8 +8,7 @@ import { isTimeGuessed, type JourneyPhoto } from './photo';
 import { runsOf } from './runs';
 import { kmPerHour, stopOf, stopsOf, type Stop } from './stops';
 
-type Halt = Stop<JourneyPhoto> & { name: string | null };
-export type Visit = Halt & { kind: 'stop' | 'walk' | 'ride' };
+export type Visit = Stop<JourneyPhoto> & { kind: 'stop' | 'walk' | 'ride'; name: string | null };
 
 /** From the last position of one halt to the first of the next. */
 type Hop = { milliseconds: number; speed: number };
@@ -20,7 +19,7 @@ type Way = {
   longestHalt: number;
   takes: (hop: Hop) => boolean;
   /** Whether these halts are enough to be sure. */
-  shownBy: (halts: Halt[], metres: number) => boolean;
+  shownBy: (halts: Visit[], metres: number) => boolean;
 };
 
 const FASTEST_WALK = 9;
@@ -44,16 +43,19 @@ const walk: Way = {
   shownBy: (halts, metres) => metres >= 500 && photosOf(halts).filter(isLocated).length > 2,
 };
 
-const photosOf = (halts: Halt[]) => halts.flatMap((halt) => halt.photos);
+const photosOf = (halts: Visit[]) => halts.flatMap((halt) => halt.photos);
 
-/** The name of its first named photo. */
-const haltOf = (photos: JourneyPhoto[]): Halt => ({
-  ...stopOf(photos),
-  name: photos.find((photo) => photo.stopName)?.stopName ?? null,
-});
+/** It has the name of its first named photo. */
+function visitOf({ photos, first, last, centre }: Stop<JourneyPhoto>, kind: Visit['kind']): Visit {
+  const name = photos.find((photo) => photo.stopName)?.stopName ?? null;
+  return { photos, first, last, centre, kind, name };
+}
 
 /** Cuts a stop where one name gives way to another for good. Names that alternate share it. */
-function byName({ photos }: Stop<JourneyPhoto>): Halt[] {
+function byName(stop: Stop<JourneyPhoto>): Visit[] {
+  const { photos } = stop;
+  const whole = visitOf(stop, 'stop');
+  if (whole.name === null) return [whole];
   const lastWith = new Map(photos.map((photo, index) => [photo.stopName, index]));
   let [index, namedUntil] = [-1, -1];
   const startsAnew = ({ stopName }: JourneyPhoto) => {
@@ -64,10 +66,10 @@ function byName({ photos }: Stop<JourneyPhoto>): Halt[] {
     return follows;
   };
   startsAnew(photos[0]!);
-  return runsOf(photos, startsAnew).map((run) => haltOf(run.photos));
+  return runsOf(photos, startsAnew).map((run) => visitOf(stopOf(run.photos), 'stop'));
 }
 
-function hopBetween(from: Halt, to: Halt): Hop | null {
+function hopBetween(from: Visit, to: Visit): Hop | null {
   const [start, end] = [from.photos.filter(isLocated).at(-1), to.photos.find(isLocated)];
   if (!start || !end) return null;
   const milliseconds = end.takenAt - start.takenAt;
@@ -75,7 +77,7 @@ function hopBetween(from: Halt, to: Halt): Hop | null {
 }
 
 /** Two people who are apart take turns in a timeline, and seem to dart to and fro. */
-function movesAsOne(halts: Halt[]): boolean {
+function movesAsOne(halts: Visit[]): boolean {
   if (new Set(photosOf(halts).map((photo) => photo.uploaderId)).size === 1) return true;
   const changes = pairs(halts).filter(([a, b]) => a.last.uploaderId !== b.first.uploaderId);
   const centres = halts.map((halt) => halt.centre!);
@@ -97,7 +99,7 @@ function gather(visits: Visit[], way: Way): Visit[] {
       const photos = photosOf(chain);
       const sure = way.shownBy(chain, metresAlong(photos.filter(isLocated)));
       return sure && (way === walk || movesAsOne(chain))
-        ? { ...haltOf(photos), kind: way.kind }
+        ? visitOf(stopOf(photos), way.kind)
         : chain;
     },
   );
@@ -111,9 +113,7 @@ const belongTogether = (a: Visit, b: Visit) =>
 
 /** Takes photos in capture order that are all hidden or all shown, and all guessed or all dated. */
 export function visitsOf(photos: readonly JourneyPhoto[]): Visit[] {
-  const stops = stopsOf(photos)
-    .flatMap(byName)
-    .map((halt): Visit => ({ ...halt, kind: 'stop' }));
+  const stops = stopsOf(photos).flatMap(byName);
   // Neither a town's centre nor a guessed time gives a speed.
   const exact = photos[0] && !photos[0].placeHidden && !isTimeGuessed(photos[0]);
   const visits = exact ? [ride, walk].reduce(gather, stops) : stops;
@@ -121,7 +121,7 @@ export function visitsOf(photos: readonly JourneyPhoto[]): Visit[] {
     ({ photos: parts, first }) => {
       if (parts.length === 1) return first;
       const alike = parts.every(({ kind }) => kind === first.kind);
-      return { ...haltOf(photosOf(parts)), kind: alike ? first.kind : 'stop' };
+      return visitOf(stopOf(photosOf(parts)), alike ? first.kind : 'stop');
     },
   );
 }

@@ -142,6 +142,13 @@ test('a place is told once, and stops are named, joined and parted again by Undo
   await press('Undo');
   await shows('Afternoon');
   await shows('The tower');
+
+  await press('Change this stop: Pisa');
+  await press('Correct time or place', 'menuitem');
+  await press('Set place');
+  fireEvent.changeText(await screen.findByLabelText('Search for a town'), 'the tow');
+  await press(/^The tower/);
+  await shows('The tower, Pisa');
 });
 
 test('the timeline narrows to its starred photos, and a ride is one entry', async () => {
