@@ -80,7 +80,7 @@ test('acceptance 6: Custom visibility', async ({ server, open, openElsewhere }) 
   const [a, c, d] = await Promise.all(['Mara', 'Cleo', 'Dan'].map(server.signUp));
   const { trail, album } = await createLayers(a);
   const page = await open(a, `/trails/${trail.id}`);
-  await button(page, 'Visibility: Private').click();
+  await button(page, /^Visibility: Private/).click();
   await page.getByRole('radio', { name: /^Custom/ }).click();
   await button(page, 'Choose people').click();
   await page.getByRole('searchbox').fill('cle');

@@ -132,6 +132,7 @@ test('a photo whose location was blanked gets a place by a tap on the map', asyn
   const meta = { localTime: '2026-05-05T14:00:00', placeBlanked: true };
   const { id } = await uploadPhoto(mara, albumId, meta);
   const page = await open(mara, `/trails/${trail.id}`);
+  await button(page, 'To check: 1 without a place').click();
   await expect(page.getByText('1 photo arrived with its location blanked out.')).toBeVisible();
   await button(page, 'Set place').click();
 

@@ -7,6 +7,7 @@ import { Tap } from '../../components/controls/Tap';
 import { t } from '../../i18n';
 import { useGo } from '../../navigation/routes';
 import { useAccount } from '../../services/api';
+import { joined } from '../../services/format';
 import { TOUCH_SIZE } from '../../theme';
 import { VisibilityBadge } from './VisibilityBadge';
 
@@ -25,16 +26,16 @@ export function AudienceBadge({ trail, outline }: Props) {
   // Later on one word is enough.
   const [isNew] = useState(() => Date.now() - Date.parse(trail.createdAt) < HOUR);
   if (useAccount().id !== ownerId) return <VisibilityBadge visibility={visibility} />;
+  const words = isNew ? inWords({ trail, outline }) : undefined;
   return (
     <Tap
-      label={t('sharing.badge', { level: t(`sharing.levels.${visibility}`) })}
+      label={joined(
+        [t('sharing.badge', { level: t(`sharing.levels.${visibility}`) }), words],
+        '. ',
+      )}
       onPress={() => go.navigate('Visibility', { id })}
       style={styles.target}>
-      <VisibilityBadge
-        visibility={visibility}
-        text={isNew ? inWords({ trail, outline }) : undefined}
-        changeable
-      />
+      <VisibilityBadge visibility={visibility} text={words} changeable />
     </Tap>
   );
 }

@@ -139,6 +139,7 @@ test('a place is told once, and stops are named, joined and parted again by Undo
   await press('Save');
   await screen.findByRole('button', { name: 'Photo at 15:00, The tower, Pisa' });
   expect(screen.getAllByRole('button', { name: /^Change this stop/ })).toHaveLength(1);
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
   await press('Undo');
   await shows('Afternoon');
   await shows('The tower');

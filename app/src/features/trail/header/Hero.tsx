@@ -17,6 +17,7 @@ import { AudienceBadge } from '../../sharing';
 type Props = { trail: Trail; layer: Layer; outline?: Outline; figures: string };
 
 const LARGE_TITLE_LENGTH = 24;
+const FIGURES_HEIGHT = 16;
 
 export function Hero({ trail, layer, outline, figures }: Props) {
   const { t } = useTranslation();
@@ -44,22 +45,18 @@ export function Hero({ trail, layer, outline, figures }: Props) {
           onPress={() => go.push('Profile', { id: owner.id })}
           style={styles.byline}>
           <Avatar person={owner} size={32} ring />
-          <View style={styles.facts}>
-            <View style={styles.line}>
-              <Text variant="labelLarge" numberOfLines={1} style={[styles.name, onCover]}>
-                {owner.displayName}
-              </Text>
-              <Text variant="bodySmall" style={[styles.plain, onCover]}>
-                {dates}
-              </Text>
-            </View>
-            {!!figures && (
-              <Text variant="bodySmall" style={[styles.plain, onCover]}>
-                {figures}
-              </Text>
-            )}
+          <View style={styles.line}>
+            <Text variant="labelLarge" numberOfLines={1} style={[styles.name, onCover]}>
+              {owner.displayName}
+            </Text>
+            <Text variant="bodySmall" style={[styles.plain, onCover]}>
+              {dates}
+            </Text>
           </View>
         </Tap>
+        <Text variant="bodySmall" style={[styles.plain, styles.figures, onCover]}>
+          {figures}
+        </Text>
       </View>
       <View style={styles.audience}>
         <AudienceBadge trail={trail} outline={outline} />
@@ -91,8 +88,20 @@ const styles = StyleSheet.create({
     gap: 8,
     borderRadius: 12,
   },
-  facts: { flexShrink: 1 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  // Beside the avatar, over the part of the link that is empty.
+  figures: {
+    minHeight: FIGURES_HEIGHT + 4,
+    marginTop: -FIGURES_HEIGHT - 4,
+    marginLeft: 40,
+    pointerEvents: 'none',
+  },
+  line: {
+    flexShrink: 1,
+    marginBottom: FIGURES_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 8,
+  },
   name: { flexShrink: 1 },
   plain: { letterSpacing: 0.1 },
 });
