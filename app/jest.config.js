@@ -1,4 +1,4 @@
-// Every test runs twice, as the iOS app and as the Android app, against one real server.
+// Every test can run as the iOS app and as the Android app, against one real server.
 
 /** Packages that ship only as ES modules or with JSX. */
 const UNCOMPILED = [
