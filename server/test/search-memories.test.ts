@@ -82,6 +82,8 @@ describe('what is found', async () => {
     expect([await ids(mara, 'supper'), await ids(mara, 'cafe')]).toEqual([[lucca.id], []]);
     await mara.patch(`/albums/${empty.id}`, { title: 'Never' });
     expect([await ids(mara, 'never'), await ids(mara, 'someday')]).toEqual([[empty.id], []]);
+    await mara.patch(`/albums/${album.id}`, { title: 'Tuscany' });
+    expect(await ids(mara, 'tuscany')).toEqual([lucca.id, note.id, florence.id]);
     await mara.delete(`/notes/${note.id}`);
     expect(await ids(mara, 'tordelli')).toEqual([]);
     await mara.delete(`/trails/${trail.id}`);
@@ -161,5 +163,6 @@ test('a trail is found by other names of its towns and countries, and says why',
     expect(await reasons(mara, q), q).toHaveLength(1);
     expect(await ids(mara, q), q).toHaveLength(1);
   }
+  await mara.patch(`/trails/${album.trailId}`, { title: 'Far from Venice' });
   expect(await reasons(mara, 'Firenze Venezia')).toEqual([]);
 });

@@ -1,7 +1,8 @@
 // Which moments of a trail hold every word of a query, and which of them count as one result.
 
 import { wordStart } from '@travel-memory/core';
-import { NO_PLACE, NO_TERM, type Moment, type Moments, type Term } from './moments';
+import { NO_PLACE, type Moment, type Moments } from './moments';
+import { NO_TERM, type Term } from './terms';
 
 export type Match = {
   moment: Moment;
@@ -57,13 +58,17 @@ export function matchesIn(
   }
 
   const results = new Map<string, Match>();
+  const albumsFound = new Set<string>();
   for (let moment of moments) {
+    // Albums come last, and many are named after the town that their photos were found by.
+    if (moment.kind === 'album' && albumsFound.has(moment.albumId)) continue;
     if (unseen.size > 0) {
       if (unseen.has(moment.authorId)) continue;
       if (unseen.has(moment.placedBy)) moment = { ...moment, ...NO_PLACE };
     }
     if (!holders.every((held) => holdsAnywhere(held, moment))) continue;
     const fields = holders.map((held) => FIELDS.find((field) => held[moment[field]])!);
+    albumsFound.add(moment.albumId);
     const key = resultKey(moment, fields);
     const result = results.get(key);
     if (result) result.photoCount += moment.photoCount;

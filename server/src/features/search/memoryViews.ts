@@ -4,7 +4,7 @@ import { foldedWords, markWords, spacedWords, wordStart, type Memory } from '@tr
 import type { Context } from '../../foundation/context';
 import { isoTime } from '../../foundation/views';
 import { isAlbumMatch, otherNameStart, type Match } from './matching';
-import type { Term } from './moments';
+import type { Term } from './terms';
 
 export type Found = { trail: { id: string; title: string }; match: Match; terms: Term[] };
 

@@ -1,21 +1,12 @@
 // What can be found in one trail, read once for each of its versions. It is the same for every
 // reader, and holds only what everyone who sees the trail is shown.
 
-import { DAY, localDayOf, placeKey, spacedWords, type PlaceName } from '@travel-memory/core';
+import { localDayOf } from '@travel-memory/core';
 import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../../foundation/context';
 import { readBulk } from '../../foundation/db';
 import { giveWay } from '../../foundation/turns';
-
-/** A text that moments share. Each field of a moment is the number of one. */
-export type Term = {
-  text: string;
-  /** Found by the start of a word. */
-  words: string;
-  /** Found by a whole word or a long start: every city has some name that begins with "lun". */
-  others: string;
-  town?: PlaceName;
-};
+import { dictionary, NO_TERM, type Term } from './terms';
 
 /** A note, an album, or a run of photos that search cannot tell apart. */
 export type Moment = {
@@ -41,7 +32,6 @@ export type Moment = {
 
 export type Moments = { terms: Term[]; moments: Moment[]; authorIds: string[] };
 
-export const NO_TERM = 0;
 export const NO_PLACE = { placedBy: null, stop: NO_TERM, district: NO_TERM, town: NO_TERM };
 const PHOTOS_AT_ONCE = 2500;
 const NOTES_AT_ONCE = 100;
@@ -62,54 +52,7 @@ const PHOTO_COLUMNS = [
   'placeHidden',
   'placeStale',
 ] as const;
-const MONTHS =
-  'January February March April May June July August September October November December'.split(
-    ' ',
-  );
 const SAME_RUN = ['albumId', 'authorId', 'day', 'writing', 'stop', 'district', 'town'] as const;
-
-function dictionary({ places, log }: Context) {
-  const terms: Term[] = [{ text: '', words: '', others: '' }];
-  const add = (term: Term) => terms.push(term) - 1;
-  function once<Key>() {
-    const numbers = new Map<Key, number>();
-    return (key: Key, make: () => Term) =>
-      numbers.get(key) ?? numbers.set(key, add(make())).get(key)!;
-  }
-  const [texts, towns, months] = [once<string>(), once<string>(), once<number>()];
-
-  function otherNames(town: PlaceName) {
-    try {
-      return places.otherNames(town);
-    } catch (error) {
-      log.warn({ err: error }, 'Other names of a town could not be looked up');
-      return [];
-    }
-  }
-
-  return {
-    terms,
-    /** The text itself can be long, and is read only for a result. */
-    note: (text: string) => add({ text: '', words: spacedWords(text), others: '' }),
-    text: (text: string | null) =>
-      text ? texts(text, () => ({ text, words: spacedWords(text), others: '' })) : NO_TERM,
-    town: (town: PlaceName) =>
-      towns(placeKey(town), () => ({
-        text: town.name,
-        words: spacedWords(placeKey(town)),
-        others: spacedWords(otherNames(town).join(' ')),
-        town,
-      })),
-    month(day: number) {
-      const date = new Date(day * DAY);
-      const [year, month] = [date.getUTCFullYear(), date.getUTCMonth()];
-      return months(year * 12 + month, () => {
-        const name = MONTHS[month]!;
-        return { text: '', words: '', others: spacedWords(`${name} ${name.slice(0, 3)} ${year}`) };
-      });
-    },
-  };
-}
 
 type InOrder = { takenAt: number; createdAt: number; id: string };
 

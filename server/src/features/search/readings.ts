@@ -1,7 +1,7 @@
 // A trail's row holds one name for each town and country. Other names and districts are looked up
 // in the gazetteer when someone asks, so nothing stored can outlast the hiding of a place.
 
-import { foldText, type Place } from '@travel-memory/core';
+import { foldText, placeKey } from '@travel-memory/core';
 import { group } from 'd3-array';
 import { sql, type SqlBool } from 'kysely';
 import { canSeeContribution, type Viewer } from '../../foundation/access';
@@ -15,6 +15,8 @@ export type Reading = {
   words: string[];
   /** Those of them that were typed. */
   typed: string[];
+  /** Each a `placeKey`. The words alone would take Romeno for Rome. */
+  towns: string[];
   districts: string[];
   /** The places that stand in for the other typed words. */
   labels: string[];
@@ -25,39 +27,46 @@ const TOWNS_PER_NAME = 3;
 const MOST_READINGS = 16;
 const MOST_LABELS = 3;
 
-const nameWords = ({ name, country }: Pick<Place, 'name' | 'country'>) =>
-  foldText(`${name} ${country ?? ''}`).split(' ');
+const asTyped = (words: string[]): Reading => ({
+  words,
+  typed: words,
+  towns: [],
+  districts: [],
+  labels: [],
+});
+
+const standIn = (names: string, label: string): Reading => ({
+  ...asTyped([]),
+  words: foldText(names).split(' '),
+  labels: [label],
+});
 
 /** Leaves out what the words find by themselves. */
 function placesCalled(towns: TownStore, words: string[], spelling: string): Reading[] {
   const phrase = words.join(' ');
   const country = towns.countryAlsoCalled(phrase);
-  const places = [
-    ...(country ? [{ name: country, country: null, cityId: null }] : []),
-    ...towns.alsoCalled(phrase, TOWNS_PER_NAME),
-  ];
-  return places.flatMap((place) => {
+  const readings = country ? [standIn(country, `${country} (${spelling})`)] : [];
+  for (const place of towns.alsoCalled(phrase, TOWNS_PER_NAME)) {
     const isOwnName = words.every((word) => foldText(place.name).includes(word));
     const name = isOwnName ? place.name : `${place.name} (${spelling})`;
     const city = place.cityId === null ? undefined : towns.byId(place.cityId);
-    if (!city && isOwnName) return [];
-    return {
-      words: nameWords(city ?? place),
-      typed: [],
+    if (!city && isOwnName) continue;
+    readings.push({
+      ...standIn(`${(city ?? place).name} ${place.country}`, city ? `${name}, ${city.name}` : name),
+      towns: [placeKey(city ?? place)],
       districts: city ? [place.name] : [],
-      labels: [city ? `${name}, ${city.name}` : name],
-    };
-  });
+    });
+  }
+  return readings;
 }
 
 const joinReadings = (first: Reading, rest: Reading): Reading => ({
   words: [...new Set([...first.words, ...rest.words])],
   typed: [...first.typed, ...rest.typed],
+  towns: [...first.towns, ...rest.towns],
   districts: [...first.districts, ...rest.districts],
   labels: [...first.labels, ...rest.labels],
 });
-
-const asTyped = (words: string[]): Reading => ({ words, typed: words, districts: [], labels: [] });
 
 /** The words as typed come first, and are all there is while the gazetteer cannot be read. */
 export function readingsOf({ places, log }: Context, words: string[], query: string): Reading[] {
@@ -82,13 +91,17 @@ export function readingsOf({ places, log }: Context, words: string[], query: str
   }
 }
 
-export function fitsReading(viewer: Viewer, { words, districts }: Reading) {
+export function fitsReading(viewer: Viewer, { words, towns, districts }: Reading) {
+  const visited = towns.map(
+    (town) => sql`exists (select 1 from "albumPlaces"
+      where "placeKey" = ${town} and "albumPlaces"."trailId" = "trails"."id")`,
+  );
   const shown = districts.map(
     (district) => sql`exists (select 1 from "photos"
       where "shownDistrict" = ${district} and "photos"."trailId" = "trails"."id"
         and "placeStale" = 0 and ${canSeeContribution(viewer, 'photos')})`,
   );
-  return sql<SqlBool>`(${sql.join([holdsWords('trails', words), ...shown], sql` and `)})`;
+  return sql<SqlBool>`(${sql.join([holdsWords('trails', words), ...visited, ...shown], sql` and `)})`;
 }
 
 /** For each trail, the places that it was found by. */
