@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { sum } from 'd3-array';
 import { clientFor } from './client';
 
 const BUILT = fileURLToPath(new URL('../../../dist/server/cli.js', import.meta.url));
@@ -29,6 +30,12 @@ export function runCommand(args: string[], variables: Variables, cli = BUILT) {
   );
 }
 
+const kibibytes = (pid: number | string | undefined, field: string) =>
+  Number(readFileSync(`/proc/${pid}/status`, 'utf8').match(`${field}:\\s+(\\d+)`)?.[1]);
+
+/** Past this heap the server dies, as it would on a small machine. */
+export const MEMORY_CAP = { NODE_OPTIONS: '--max-old-space-size=256' };
+
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
 export async function spawnServer(variables: Variables & { DATA_DIR: string }, cli = BUILT) {
@@ -51,11 +58,19 @@ export async function spawnServer(variables: Variables & { DATA_DIR: string }, c
     output: () => output,
     /** Resident memory in MiB, now or at its peak. Linux only. */
     memory: (when: 'now' | 'peak' = 'now') =>
-      Number(
-        readFileSync(`/proc/${child.pid}/status`, 'utf8').match(
-          when === 'now' ? /VmRSS:\s+(\d+)/ : /VmHWM:\s+(\d+)/,
-        )![1],
-      ) / 1024,
+      kibibytes(child.pid, when === 'now' ? 'VmRSS' : 'VmHWM') / 1024,
+    /** The same now, with the processes that it has started. What they share counts once. */
+    memoryWithChildren() {
+      const children = readFileSync(`/proc/${child.pid}/task/${child.pid}/children`, 'utf8');
+      const ownOf = (pid: string) => {
+        try {
+          return kibibytes(pid, 'RssAnon') || 0;
+        } catch {
+          return 0;
+        }
+      };
+      return (kibibytes(child.pid, 'VmRSS') + sum(children.split(' '), ownOf)) / 1024;
+    },
     /** Answers with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

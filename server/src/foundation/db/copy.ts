@@ -10,7 +10,7 @@ export async function tablesInOrder(db: Db): Promise<(keyof Tables)[]> {
     select own.name, link."table" as parent
     from pragma_table_list own left join pragma_foreign_key_list(own.name) link
     where own.schema = 'main' and own.type = 'table'
-      and own.name not glob 'sqlite_*' and own.name not glob 'kysely_*' and own.name not glob '~*'
+      and own.name not glob 'sqlite_*' and own.name not glob 'kysely_*'
   `.execute(db);
 
   const ordered = new Set<keyof Tables>();

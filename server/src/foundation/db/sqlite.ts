@@ -1,10 +1,11 @@
 // SQLite, for one machine.
 
+import { closeSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { SNAPSHOT_BATCH, type Engine } from './engine';
-import { rewriteFile, stopMirroring } from './rewrite';
+import { scrubFile } from './scrub';
 
 /** SQLite can roll a schema change back, but Kysely assumes otherwise and would leave half of one. */
 class AtomicMigrationsDialect extends SqliteDialect {
@@ -22,9 +23,12 @@ export function sqliteEngine(file: string, { existing = false } = {}): Engine {
   const database = new Database(file, { fileMustExist: existing });
   for (const pragma of ['synchronous = FULL', 'secure_delete = ON', 'foreign_keys = ON'])
     database.pragma(pragma);
-  if (!existing) {
-    database.pragma('journal_mode = WAL');
-    database.transaction(stopMirroring).immediate(database);
+  if (!existing) database.pragma('journal_mode = WAL');
+
+  let descriptor: number | undefined;
+  function close() {
+    database.close();
+    if (descriptor !== undefined) closeSync(descriptor);
   }
 
   const statements = new LRUCache<string, Database.Statement>({
@@ -46,7 +50,7 @@ export function sqliteEngine(file: string, { existing = false } = {}): Engine {
   return {
     name: 'sqlite',
     dialect: new AtomicMigrationsDialect({
-      database: { prepare, close: () => database.close() },
+      database: { prepare, close },
     }),
     idType: 'text',
     // A transaction already has the whole database to itself.
@@ -65,6 +69,7 @@ export function sqliteEngine(file: string, { existing = false } = {}): Engine {
           if (batch.length > 0) yield batch;
         }, reader).finally(() => sql`rollback`.execute(reader));
       }),
-    eraseDeleted: (db, signal) => rewriteFile(db, database, signal),
+    eraseDeleted: (db, signal) =>
+      scrubFile(db, database, () => (descriptor ??= openSync(file, 'r+')), signal),
   };
 }
