@@ -53,11 +53,16 @@ export const shownClock = (time: { takenAt: number; utcOffsetMinutes: number }):
 export const fixedZone = (offsetMinutes: number): string =>
   FixedOffsetZone.instance(offsetMinutes).name;
 
+/** Checking a name takes 0.1 ms, and tens of kilobytes that are freed only much later. */
+const realZones = new Map<string, Zone>();
+
 function zoneNamed(name: string): Zone | null {
   const fixed: FixedOffsetZone | null = FixedOffsetZone.parseSpecifier(name);
   if (fixed) return validOffset(fixed.offset(0)) === null ? null : fixed;
+  const key = name.toLowerCase();
   // Checked first, because Luxon keeps every name that it is asked to create.
-  return IANAZone.isValidZone(name) ? IANAZone.create(name) : null;
+  if (!realZones.has(key) && IANAZone.isValidZone(name)) realZones.set(key, IANAZone.create(name));
+  return realZones.get(key) ?? null;
 }
 
 /** An IANA name or a fixed zone. */
@@ -68,11 +73,9 @@ export type ZoneRules = ReturnType<typeof zoneRules>;
 /** Looks up offsets. Asking `Intl` is slow, so it is asked once per zone and day without a change. */
 export function zoneRules() {
   const atMidnight = new Map<string, number>();
-  const known = new Map<string, Zone>();
 
   function lookUp(name: string, instant: number): number {
-    const zone = known.get(name) ?? zoneNamed(name) ?? FixedOffsetZone.utcInstance;
-    known.set(name, zone);
+    const zone = zoneNamed(name) ?? FixedOffsetZone.utcInstance;
     return Math.round(zone.offset(instant)) + 0;
   }
 

@@ -25,6 +25,12 @@ async function warnContributors(ctx: Context, tx: Tx, ownerId: string) {
         .select(['trailId', 'title', 'uploaderId as userId'])
         .where('uploaderId', '!=', ownerId),
     )
+    .union(
+      own
+        .innerJoin('notes', 'trailId', 'trails.id')
+        .select(['trailId', 'title', 'authorId as userId'])
+        .where('authorId', '!=', ownerId),
+    )
     .execute();
   for (const { trailId: targetId, title, userId } of contributions)
     await notify(ctx, tx, [userId], { type: 'ownerLeaving', actorId: ownerId, targetId, title });

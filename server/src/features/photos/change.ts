@@ -41,6 +41,9 @@ export async function changeSelection<Result>(
   );
 }
 
+/** Only these can turn the verdict on a stale fix. */
+const FIX_COLUMNS = ['lat', 'lng', 'placedBy', 'placeConfirmed', 'placeStale'];
+
 const rehearsals = new WeakSet<Tx>();
 
 class Rehearsed extends Error {}
@@ -89,7 +92,13 @@ export async function patchPhotos(
   }
   await updateEach(ctx.engine, tx, 'photos', edits);
   const moved = await settleTimes(ctx, tx, trailId, { written, replaced });
-  await settleFixes(ctx, tx, trailId, written);
+  const relocated = edits.filter(({ patch }) => FIX_COLUMNS.some((column) => column in patch));
+  await settleFixes(
+    ctx,
+    tx,
+    trailId,
+    relocated.map(({ after }) => after),
+  );
   await settlePlaces(ctx, tx, trailId, ids);
   await retryNaming(ctx, tx, trailId, written);
   await summarise(

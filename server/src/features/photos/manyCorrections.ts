@@ -30,8 +30,9 @@ type Call = Parameters<typeof changeSelection>[1] & { body: { correction: Correc
 /** Whether it means the same for each photo, whatever else is selected. */
 async function isDivisible(ctx: Context, trailId: string, correction: Correction) {
   if (correction.action === 'dateFromNames' || correction.action === 'dateFromAlbum') return false;
-  if (correction.action !== 'undoTime' && correction.action !== 'undoPlace') return true;
-  const { step } = correction;
+  if (!correction.action.startsWith('undo') || correction.action === 'undoReveal') return true;
+  // Without a number, the step is the latest in the whole selection.
+  const step = 'step' in correction ? correction.step : undefined;
   if (step === undefined) return false;
   // A clock match is undone for its whole camera, which has steps of its own.
   const clocks = ctx.db.selectFrom('cameraClocks').select('step');
