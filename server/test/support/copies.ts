@@ -8,6 +8,9 @@ import { claimTrail, summarise } from '../../src/foundation/summaries';
 
 type Photo = Row<'photos'>;
 const AT_ONCE = 5000;
+const MOVED = ['lendsClockAt', 'borrowsClockAt', 'lendsZoneAt', 'borrowsZoneAt', 'cameraAt'];
+/** The times that a copy gets anew, unless `vary` gives them. */
+export const OWN_IN_COPIES = ['takenAt', 'localTime', ...MOVED];
 
 /** Answers with their ids. They are a minute apart unless `vary` says otherwise. */
 export async function copyPhoto(
@@ -26,8 +29,14 @@ export async function copyPhoto(
     const id = ids[index];
     const takenAt = original.takenAt + (index + 1) * 60_000;
     const localTime = new Date(takenAt + original.utcOffsetMinutes * 60_000).toISOString();
-    const own = { id, clientId: id, sha256: null, takenAt, localTime: localTime.slice(0, -1) };
-    for (const link of ['lendsClockAt', 'borrowsClockAt', 'lendsZoneAt', 'borrowsZoneAt'])
+    const own: Partial<Photo> = {
+      id,
+      clientId: id,
+      sha256: null,
+      takenAt,
+      localTime: localTime.slice(0, -1),
+    };
+    for (const link of MOVED)
       own[link] = original[link] && original[link] + takenAt - original.takenAt;
     Object.assign(own, vary(index, original));
     return Object.assign(
@@ -61,3 +70,13 @@ export async function copyPhoto(
     .execute();
   return ids;
 }
+
+const ENDS_OF_THE_EARTH = [
+  { lat: 40.4168, lng: -3.7038, placeName: 'Madrid', country: 'Spain' },
+  { lat: -41.2866, lng: 174.7756, placeName: 'Wellington', country: 'New Zealand' },
+];
+/** For `vary`: the longest route that so many photos can make, placed by hand. */
+export const toAndFro = (index: number, { uploaderId }: Photo) => ({
+  ...ENDS_OF_THE_EARTH[index % 2],
+  placedBy: uploaderId,
+});

@@ -9,10 +9,16 @@ import { refusal } from './refusals';
 import { heavyWork, lightWork } from './workers';
 
 /**
- * What can be decoded in about 200 MB. Most JPEGs and 8-bit PNGs are decoded a strip at a time. The
- * other kinds take up to 10 bytes a pixel, or 17 for AVIF and 28 for AVIF of over 8 bits.
+ * What can be decoded in about 160 MB, with up to three channels and with four. Most JPEGs and 8-bit
+ * PNGs are decoded a strip at a time. The other kinds take up to 2.5 bytes a pixel for each channel,
+ * or 4.25 for AVIF and 7 for AVIF of over 8 bits.
  */
-const MOST_PIXELS = { inStrips: 120e6, whole: 17e6, avif: 12.5e6, deepAvif: 7e6 };
+const MOST_PIXELS = {
+  inStrips: [120e6, 120e6],
+  whole: [17e6, 16e6],
+  avif: [12.5e6, 9e6],
+  deepAvif: [7e6, 5.5e6],
+} as const;
 /** Any kind of image up to this size is cheap to decode. */
 const FEW_PIXELS = 1e6;
 const LONGEST_SIDE = 32_000;
@@ -88,8 +94,8 @@ async function inspect(bytes: Buffer) {
   const header = await (await open(bytes)).metadata().catch(damaged);
   const { width, height } = header;
   const longSide = Math.max(width, height);
-  if (longSide > LONGEST_SIDE || width * height > MOST_PIXELS[kindOf(format, header)])
-    throw refusal('too_many_pixels');
+  const most = MOST_PIXELS[kindOf(format, header)][header.channels > 3 ? 1 : 0];
+  if (longSide > LONGEST_SIDE || width * height > most) throw refusal('too_many_pixels');
   const heavy = format !== 'jpeg' || longSide > limits.imageSide;
   const costly =
     heavy && width * height > FEW_PIXELS && (format !== 'jpeg' || header.isProgressive);
