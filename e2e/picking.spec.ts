@@ -70,3 +70,29 @@ test('the replacement of a file that was too large goes to the album of its own 
   const [a, b, c] = (await photos()).map(({ albumId }) => albumId);
   expect([c === a, c === b]).toEqual([false, true]);
 });
+
+test('Remove all takes back the trail of a Create that was never answered', async ({
+  server,
+  open,
+  context,
+}) => {
+  const owner = await server.signUp();
+  const trails = () => owner.all(`/users/${owner.id}/trails`);
+  const page = await open(owner, '/create');
+  await pickFiles(button(page, 'From photos'), [await shot('a.jpg', '2026-05-05T08:00:00')]);
+  await expect(button(page, 'Create trail and upload')).toBeEnabled();
+  await context.route('**/api/**', async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    await route.fulfill({ status: 503 });
+  });
+  await button(page, 'Create trail and upload').click();
+  await expect.poll(trails).toHaveLength(1);
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await context.unrouteAll({ behavior: 'wait' });
+
+  await page.goto('/uploads');
+  await button(page, /^Remove all/).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect.poll(trails).toEqual([]);
+});

@@ -36,7 +36,10 @@ function takeWorker(decodesHeic: boolean): PooledWorker {
   const worker = decodesHeic
     ? new Worker(new URL('./worker/heic', window.location.href))
     : new Worker(new URL('./worker/plain', window.location.href));
-  return { worker, decodesHeic };
+  const started = { worker, decodesHeic };
+  // One that fails to load before it has a job must not be given one.
+  worker.onerror = () => idle.delete(started);
+  return started;
 }
 
 function release(pooled: PooledWorker): void {
@@ -79,12 +82,18 @@ async function run<Result>(job: Job): Promise<Result> {
   return run(job);
 }
 
-/** A head is read so quickly that a message for each would leave the workers waiting for the page. */
-const HEADS_PER_JOB = 25;
+/** Starts the workers for so many files while the page is still listing them. */
+export function expectFiles(count: number): void {
+  const wanted = Math.min(count, WORKERS - inTurn.activeCount);
+  Array.from({ length: wanted }, () => takeWorker(false)).forEach(release);
+}
+
 const unread: { head: Head; answer: (answer: Promise<Answer | undefined>) => void }[] = [];
 
+/** A head is read so quickly that a message for each would leave the workers waiting for the page. */
 function readTogether(): void {
-  for (const some of inSlices(unread.splice(0), HEADS_PER_JOB)) {
+  const share = Math.ceil(unread.length / WORKERS);
+  for (const some of inSlices(unread.splice(0), share)) {
     const answers = run<Answer[]>({ task: 'inspect', heads: some.map(({ head }) => head) });
     some.forEach(({ answer }, index) => answer(answers.then((each) => each[index])));
   }

@@ -1,6 +1,7 @@
 // A file that was picked in the browser or dropped on the page.
 
 import { mapInTurns } from '../../../services/turns';
+import { expectFiles } from '../images/process.web';
 import type { PickedFile } from './types';
 
 const pickedFile = (file: File & { path?: string }): PickedFile => ({
@@ -13,4 +14,7 @@ const pickedFile = (file: File & { path?: string }): PickedFile => ({
 });
 
 /** Asking for a file's size can wait for the disk. */
-export const pickedFiles = (files: File[]): Promise<PickedFile[]> => mapInTurns(files, pickedFile);
+export function pickedFiles(files: File[]): Promise<PickedFile[]> {
+  expectFiles(files.length);
+  return mapInTurns(files, pickedFile);
+}

@@ -3,7 +3,7 @@
 import { limits, timeInName } from '@travel-memory/core';
 import { randomUUID } from 'expo-crypto';
 import { DateTime } from 'luxon';
-import { inSlices, mapInTurns } from '../../../services/turns';
+import { inSlices, mapInTurns, nextTurn } from '../../../services/turns';
 import type { Content, Reason } from '../images/types';
 import { areQuickToKeep, releasePicked } from '../pick/copies';
 import type { PickedFile } from '../pick/types';
@@ -137,10 +137,12 @@ export async function addFiles(files: PickedFile[], destination: Destination): P
   const answered = answeredBy(added);
   applyUpdate({ added });
   if (answered.length > 0) void forgetItems(answered);
-  // Drawing fifty tiles and storing fifty files in one task would stall the page.
-  setTimeout(showNow);
   void whileCopying(pickId, async () => {
     await Promise.all(await noteIntake(takeIn(entries, areQuickToKeep(files))));
     releasePicked(files);
   });
+  // Storing, drawing and opening the next screen each get a task, or the page would stall.
+  await nextTurn();
+  showNow();
+  await nextTurn();
 }

@@ -6,7 +6,7 @@ import { Refusal } from '../images/types';
 import { draftOf, failure, NEW_TRAIL_DRAFT, withChange, type QueueItem } from './item';
 import { pickedContent } from './picked';
 import { originalOf } from './prepare';
-import { applyUpdate, commitAll, queue, type ItemChange } from './state';
+import { applyUpdate, commitAll, queue, showNow, type ItemChange } from './state';
 import { loadItem } from './store';
 
 /** Without those that another tab has read meanwhile. */
@@ -76,4 +76,6 @@ export async function readItems(batch: QueueItem[]): Promise<void> {
     }),
     ...prints.filter(([{ id }]) => !ids.has(id)),
   ]);
+  // A proposal is waiting for this.
+  if (read.some(draftOf)) showNow();
 }

@@ -18,7 +18,7 @@ import { forgetUplink } from './uplink';
 
 const SEND_SLOTS = 3;
 const FINISH_SLOTS = 2;
-const FILES_PER_READ = 100;
+const FILES_PER_READ = 250;
 const OTHER_TAB_MS = 1_000;
 /** Resizing replaces an original, and gets through a batch in about this time. */
 const COPY_AFTER_MS = 5_000;
@@ -43,6 +43,7 @@ async function occupy(items: QueueItem[], step: Job['step'], work: (job: Job) =>
   await work(job).catch(() => items.forEach(({ id }) => setbacks.setBack(id)));
   for (const { id } of items) busy.delete(id);
   advance();
+  if (busy.size === 0) showNow();
 }
 
 async function attempt(known: QueueItem, step: keyof typeof STEPS, signal: AbortSignal) {

@@ -9,6 +9,9 @@ import type { Update } from './update';
 
 /** A batch makes hundreds of changes, and screens need not draw each one. */
 const REDRAW_MS = 300;
+/** On a slow device, drawing the queue must leave most of the time for working through it. */
+const REST_PER_REDRAW = 8;
+const LONGEST_REST_MS = 2_000;
 
 /** What the runner works from: always current, in the order of picking. */
 export const queue = createStore(() => ({
@@ -26,6 +29,17 @@ export const shown = createStore(() => ({
 }));
 
 let redraw: ReturnType<typeof setTimeout> | undefined;
+
+let restMs = REDRAW_MS;
+
+function showAndTime(): void {
+  const began = Date.now();
+  showNow();
+  // Screens draw in a microtask that is queued by now.
+  queueMicrotask(() => {
+    restMs = Math.min(LONGEST_REST_MS, Math.max(REDRAW_MS, REST_PER_REDRAW * (Date.now() - began)));
+  });
+}
 
 export function showNow(): void {
   clearTimeout(redraw);
@@ -47,7 +61,7 @@ export function applyUpdate({ added = [], changed = [], removed = [] }: Update):
   for (const [id, { copy }] of changed) if (copy) letGo(id);
   if (added.length > 0) next.sort((a, b) => a.order - b.order);
   queue.setState({ items: next });
-  redraw ??= setTimeout(showNow, REDRAW_MS);
+  redraw ??= setTimeout(showAndTime, restMs);
 }
 
 /** Changes the queue here and in the other tabs, but not in storage. */

@@ -1,18 +1,22 @@
-// How fast this device can send, judged by its last few uploads.
+// How fast this device can send, judged by its uploads so far.
 
-const SAMPLES = 4;
 /** In bytes a second: about 1 Mbit/s. */
 const ASSUMED_RATE = 128 * 1024;
 
-let rates: number[] = [];
+let rate = ASSUMED_RATE;
 
+/**
+ * Each time includes waiting for the server, so it shows only how fast the line is at least. That
+ * wait is most of a small upload's time, so only a large one can lower the estimate.
+ */
 export function noteUpload(bytes: number, ms: number): void {
-  rates = [...rates, (1000 * bytes) / Math.max(1, ms)].slice(-SAMPLES);
+  const earlier = bytes > ASSUMED_RATE ? rate / 2 : rate;
+  rate = Math.max(ASSUMED_RATE, earlier, (1000 * bytes) / Math.max(1, ms));
 }
 
 export function forgetUplink(): void {
-  rates = [];
+  rate = ASSUMED_RATE;
 }
 
-/** Within a second. Each time includes waiting for the server, so the best is nearest the truth. */
-export const goesQuickly = (bytes: number): boolean => bytes <= Math.max(ASSUMED_RATE, ...rates);
+/** Within a second. */
+export const goesQuickly = (bytes: number): boolean => bytes <= rate;
