@@ -62,7 +62,7 @@ test('the replacement of a file that was too large goes to the album of its own 
   await expect(page.getByText('2 photos added · 1 failed')).toBeVisible();
 
   await pickFiles(button(page, 'Retry c.jpg'), [small]);
-  await button(page, /^Add 1 photo/).click();
+  await button(page, 'Upload 1 photo').click();
   await expect(page.getByText('Larger than 25 MB')).toBeHidden();
   const [trail] = await owner.all(`/users/${owner.id}/trails`);
   const photos = () => owner.all(`/trails/${trail.id}/photos`);

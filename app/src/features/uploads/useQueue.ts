@@ -1,9 +1,8 @@
 // The queue, for screens.
 
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { albumOf, type QueueItem } from './queue/item';
+import { albumOf, draftOf, type QueueItem } from './queue/item';
 import { shown } from './queue/state';
 
 export type QueueFilter = { albumIds?: readonly string[]; draftId?: string };
@@ -12,15 +11,19 @@ export function matches(
   item: Pick<QueueItem, 'destination'>,
   { albumIds, draftId }: QueueFilter,
 ): boolean {
-  if (draftId) return 'draftId' in item.destination && item.destination.draftId === draftId;
+  if (draftId) return draftOf(item) === draftId;
   return !albumIds || albumIds.includes(albumOf(item) ?? '');
 }
 
+/** zustand's `useShallow` would build two maps of a list that can hold 10,000. */
 function useItems(keep: (item: QueueItem) => boolean): QueueItem[] {
-  return useStore(
-    shown,
-    useShallow(({ items }) => items.filter(keep)),
-  );
+  const last = useRef<QueueItem[]>([]);
+  return useStore(shown, ({ items }) => {
+    const kept = items.filter(keep);
+    const before = last.current;
+    const same = kept.length === before.length && kept.every((item, at) => item === before[at]);
+    return same ? before : (last.current = kept);
+  });
 }
 
 /** In the order of picking. With no filter, every item. */
