@@ -4,8 +4,8 @@
 import { placedKey, spotsAround } from '@travel-memory/core';
 import { chunksOf, type Db, type Row } from '../../foundation/db';
 
-/** For more cells than this, reading everything is quicker than asking for each. */
-const MOST_CELLS = 200;
+/** With their surroundings, more would not fit in one statement. Everything is read instead. */
+const MOST_CELLS = 800;
 
 /** Every cell of every spot that one of `cells` lies in. Undefined stands for everywhere. */
 export const surroundings = (cells: number[]) =>

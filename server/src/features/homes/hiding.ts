@@ -24,6 +24,12 @@ export function placersIn(trailId: string) {
     select "id" from "placers")`;
 }
 
+/** Only then can a home hide anything beyond its own spot. */
+async function hasSeveralPlacers(db: Db, trailId: string) {
+  const placers = db.selectFrom('users').select('id').where('id', 'in', placersIn(trailId));
+  return (await placers.limit(2).execute()).length > 1;
+}
+
 /** The homes at which the trail holds a hidden photo, or with `every`, one that will be once it is open. */
 export const homesIn = (db: Db, trailId: string, every?: 'every'): Promise<Claim[]> =>
   db
@@ -111,7 +117,7 @@ export async function photosToHide(
     const home = placePrivacy === 'shown' ? undefined : claims.get(placedKey(placerId, cell));
     if (home?.standing !== 'home' || homes.has(home.id)) continue;
     // A home that is new to the trail reaches across its town.
-    if (around) return photosToHide(ctx, db, trailId);
+    if (around && (await hasSeveralPlacers(db, trailId))) return photosToHide(ctx, db, trailId);
     homes.set(home.id, home);
   }
   return photosUnder(db, trailId, verdictsOn(ctx, placed, claims, [...homes.values()]));
@@ -125,15 +131,21 @@ export async function hideInTrail(ctx: Context, tx: Tx, trail: Trail, nearby?: N
   return photos.length > 0;
 }
 
-/** For trails that the caller does not hold. With `cells`, only their surroundings have changed. */
-export async function hideInTrails(ctx: Context, tx: Tx, trailIds: string[], cells?: number[]) {
+/** A spot that has become a home reaches across its town, if others have placed photos too. */
+type Changed = { cells: number[]; isNewHome?: boolean };
+
+/** For trails that the caller does not hold. With `changed`, only its surroundings are judged. */
+export async function hideInTrails(ctx: Context, tx: Tx, trailIds: string[], changed?: Changed) {
   // Closed ones too: one that is being opened just now cannot see this change yet.
   await hold(tx, { trails: trailIds });
   const trails = await inChunks([...new Set(trailIds)], (ids) =>
     tx.selectFrom('trails').selectAll().where('id', 'in', ids).execute(),
   );
   for (const trail of trails.filter(isOpenToStrangers)) {
-    const nearby = cells && { cells, homes: await homesIn(tx, trail.id) };
+    const isLocal = changed && !(changed.isNewHome && (await hasSeveralPlacers(tx, trail.id)));
+    const nearby = isLocal
+      ? { cells: changed.cells, homes: await homesIn(tx, trail.id) }
+      : undefined;
     if (await hideInTrail(ctx, tx, trail, nearby)) await claimTrail(tx, trail.id);
   }
 }
@@ -154,7 +166,11 @@ export async function hideAtHome(
   const atHomes = await inChunks(homeIds, (ids) =>
     theirs.where('cell', 'in', cellsOfHomes(tx, ids)).execute(),
   );
-  await hideInTrails(ctx, tx, idsOf(atHomes));
+  const spots = await inChunks(homeIds, (ids) => cellsOfHomes(tx, ids).execute());
+  await hideInTrails(ctx, tx, idsOf(atHomes), {
+    cells: spots.map(({ cell }) => cell),
+    isNewHome: true,
+  });
   const inCells = await inChunks(cells, (chunk) => theirs.where('cell', 'in', chunk).execute());
-  await hideInTrails(ctx, tx, idsOf(inCells), cells);
+  await hideInTrails(ctx, tx, idsOf(inCells), { cells });
 }
