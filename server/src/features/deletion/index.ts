@@ -28,7 +28,7 @@ async function warnContributors(ctx: Context, tx: Tx, ownerId: string) {
     .union(
       own
         .innerJoin('notes', 'trailId', 'trails.id')
-        .select(['trailId', 'title', 'authorId as userId'])
+        .select(['trailId', 'trails.title', 'authorId as userId'])
         .where('authorId', '!=', ownerId),
     )
     .execute();
