@@ -57,9 +57,8 @@ test('Tab reaches every photo of a long timeline, in order', async ({ open, serv
   for (const n of minutes.slice(1)) {
     const next = page.getByRole('button', { name: `Photo at 08:${n}` });
     await expect(next).toBeAttached();
-    // Past the stop's menu.
-    await page.keyboard.press('Tab');
-    await page.keyboard.press('Tab');
+    // Past the stop's Write and menu, and the next day's Write.
+    for (let step = 0; step < 4; step++) await page.keyboard.press('Tab');
     await expect(next).toBeFocused();
   }
 });
