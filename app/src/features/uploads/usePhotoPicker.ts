@@ -1,6 +1,7 @@
 // From a press on "Add photos", or a drop on the page, to items in the queue.
 
 import { limits } from '@travel-memory/core';
+import { signedInUserId, useSession } from '../../services/api';
 import { confirm, toast } from '../../services/notices';
 import { inSlices } from '../../services/turns';
 import { t } from '../../i18n';
@@ -12,7 +13,7 @@ import { pickFiles } from './pick/picker';
 import type { PickedFile, PickOptions } from './pick/types';
 import { addFiles } from './queue/add';
 import type { Destination } from './queue/item';
-import { queue } from './queue/state';
+import { queue, untilStarted } from './queue/state';
 
 /** Empty when the user cancelled, or was told why there is nothing. */
 export async function chooseFiles(options: PickOptions): Promise<PickedFile[]> {
@@ -67,9 +68,10 @@ export async function takeBatch(picked: PickedFile[], destination: Destination):
 
 /** For everything that was picked or dropped. Resolves with how many photos were taken at once. */
 export async function takePicked(picked: PickedFile[], destination: Destination): Promise<number> {
-  const { accountId } = queue.getState();
+  const accountId = signedInUserId(useSession.getState());
+  if (accountId) await untilStarted();
   const { photos, ...leftOut } = await sortOut(picked);
-  if (queue.getState().accountId !== accountId) return 0;
+  if (!accountId || queue.getState().accountId !== accountId) return 0;
   if (photos.length > 0) leaveOut(destination, leftOut);
   else {
     const count = leftOut.putAway.length;

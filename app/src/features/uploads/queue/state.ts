@@ -19,6 +19,17 @@ export const queue = createStore(() => ({
   items: [] as QueueItem[],
 }));
 
+/** The queue starts after the first screen is drawn, and a drop can come sooner. */
+export const untilStarted = (): Promise<void> =>
+  new Promise((resolve) => {
+    if (queue.getState().accountId) return resolve();
+    const stop = queue.subscribe(({ accountId }) => {
+      if (!accountId) return;
+      stop();
+      resolve();
+    });
+  });
+
 /** What screens draw. */
 export const shown = createStore(() => ({
   items: [] as QueueItem[],
