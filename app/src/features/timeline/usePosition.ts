@@ -37,7 +37,9 @@ function chase(list: FlashListRef<Row>, { index, margin }: Jump, onArrival: () =
   let frame = 0;
   (function step() {
     const offset = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0) - margin;
-    stillFrames = offset === last ? stillFrames + 1 : 0;
+    // On a slow device, frames pass before the list has drawn where it was sent.
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    stillFrames = offset === last && startIndex <= index && index <= endIndex ? stillFrames + 1 : 0;
     last = offset;
     list.scrollToOffset({ offset, animated: false });
     if (stillFrames < STILL_FRAMES && ++frames < MOST_FRAMES) frame = requestAnimationFrame(step);
@@ -50,6 +52,8 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
   const list = useRef<FlashListRef<Row>>(null);
   const [position] = useState<Position>(() => createStore(() => ({ row: null })));
   const jumping = useRef<{ cancel: () => void; quiet: boolean }>(undefined);
+  /** What was gone to, until the reader scrolls. A fresh answer can move it, or first bring it. */
+  const held = useRef<string>(undefined);
   useEffect(() => () => jumping.current?.cancel(), []);
 
   const moves = useMemo(() => {
@@ -60,34 +64,45 @@ export function usePosition(rows: Row[], onRead?: (photoId: string | undefined) 
       jumping.current = { cancel, quiet };
     }
 
+    function locate() {
+      const view = list.current;
+      if (!view) return;
+      const inHeader =
+        rows.length === 0 || view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
+      const row = (!inHeader && rows[rowIndexAt(view, DAY_BAR_HEIGHT / 2)]) || null;
+      if (row !== position.getState().row) position.setState({ row });
+      if (!onRead || jumping.current?.quiet) return;
+      const read = row && rows[rowIndexAt(view, view.getWindowSize().height * READING_LINE)];
+      const photo = read && hasPhotos(read.entry) ? read.entry.photos.find(isLocated) : undefined;
+      if (!row || photo) onRead(photo?.id);
+    }
+
     return {
+      locate,
       onScroll() {
-        const view = list.current;
-        if (!view) return;
-        const inHeader =
-          rows.length === 0 || view.getAbsoluteLastScrollOffset() < view.getFirstItemOffset() - 1;
-        const row = (!inHeader && rows[rowIndexAt(view, DAY_BAR_HEIGHT / 2)]) || null;
-        if (row !== position.getState().row) position.setState({ row });
-        if (!onRead || jumping.current?.quiet) return;
-        const read = row && rows[rowIndexAt(view, view.getWindowSize().height * READING_LINE)];
-        const photo = read && hasPhotos(read.entry) ? read.entry.photos.find(isLocated) : undefined;
-        if (!row || photo) onRead(photo?.id);
+        if (!jumping.current) held.current = undefined;
+        locate();
       },
-      toDay: (dayIndex: number) =>
+      toDay(dayIndex: number) {
+        held.current = undefined;
         jump({
           index: rows.findIndex((row) => row.kind === 'day' && row.dayIndex === dayIndex),
           margin: 0,
-        }),
+        });
+      },
       /** Whoever asks already knows which photo is being read, and is not told again. */
-      toPhoto: (photoId: string) =>
-        jump({ index: rowIndexOf(rows, photoId), margin: DAY_BAR_HEIGHT + 8 }, true),
+      toPhoto(photoId: string) {
+        held.current = photoId;
+        jump({ index: rowIndexOf(rows, photoId), margin: DAY_BAR_HEIGHT + 8 }, true);
+      },
       toTop: () => list.current?.scrollToTop({ animated: false }),
     };
   }, [rows, onRead, position]);
 
   // New rows can put another day under the reader.
   useEffect(() => {
-    if (position.getState().row) moves.onScroll();
+    if (held.current) moves.toPhoto(held.current);
+    if (position.getState().row) moves.locate();
   }, [moves, position]);
 
   return { list, position, ...moves };
