@@ -84,7 +84,7 @@ test.for(writes.filter((route) => endpoints.get(route)?.keyed))(
 
 /** POSTs only because their question does not fit in an address. */
 const READS =
-  /^POST \/(user-lookups|places\/near|trails\/hidden|feed\/changes|filing\/preview|me\/public-preview)$/;
+  /^POST \/(user-lookups|places\/(near|named)|trails\/hidden|feed\/changes|filing\/preview|me\/public-preview)$/;
 
 test.for(writes.filter((route) => !WITHOUT_SESSION.includes(route) && !READS.test(route)))(
   '%s is refused if its session ends just before its transaction',

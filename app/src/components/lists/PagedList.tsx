@@ -1,9 +1,10 @@
 // A list that loads its next page as the end comes near, with every state that a list can be in.
 
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RecyclingList } from './RecyclingList';
 import type { Paged } from '../../data/paging';
 import { Button } from '../controls/Button';
 import { Loading, QueryState } from '../states/QueryState';
@@ -43,7 +44,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <QueryState query={query} skeleton={skeleton}>
       {(items) => (
-        <FlashList
+        <RecyclingList
           data={items}
           keyExtractor={idOf}
           onEndReached={loadMore}

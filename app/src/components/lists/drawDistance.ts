@@ -1,8 +1,16 @@
 // How far beyond the screen a list draws. Nothing at first, so that what is in view shows sooner.
 
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 
 /** FlashList's own. */
 const USUAL = 250;
 
-export const useDrawDistance = (distance = USUAL) => useDeferredValue(distance, 0);
+export function useDrawDistance(distance = USUAL) {
+  // Not useDeferredValue: FlashList crashes when React abandons one of its renders.
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true));
+    return () => clearTimeout(timer);
+  }, []);
+  return drawn ? distance : 0;
+}

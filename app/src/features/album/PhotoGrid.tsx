@@ -1,9 +1,9 @@
 // An album's photos by day. Only the rows in view are drawn, so its size makes no difference.
 
-import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto, Person } from '@travel-memory/core';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { contentWidths, useWide } from '../../components/frame/layout';
 import { useDrawDistance } from '../../components/lists/drawDistance';
 import { refreshContent } from '../../data/cache';
@@ -96,7 +96,7 @@ export function PhotoGrid({ albumId, photos, people, selection, header, empty }:
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       drawDistance={drawDistance}
       keyExtractor={keyOf}

@@ -1,13 +1,13 @@
 // A feed's cards, in as many columns as fit, under the "New trails" pill.
 
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { FeedCard } from '@travel-memory/core';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from 'react-native-paper';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { Button } from '../../components/controls/Button';
 import { contentWidths, RAIL_WIDTH, useWide } from '../../components/frame/layout';
 import { useDrawDistance } from '../../components/lists/drawDistance';
@@ -67,7 +67,7 @@ export function FeedList({ feed, empty, header }: Props) {
     <QueryState query={pages} skeleton={skeleton}>
       {({ cards, headAt }) => (
         <>
-          <FlashList
+          <RecyclingList
             // The list holds its place through any change, so a feed with a new head needs a new one.
             key={headAt}
             ref={list}

@@ -1,9 +1,9 @@
 // Picks one of a layer's photos as its cover.
 
-import { FlashList } from '@shopify/flash-list';
 import type { Scope } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { formatDateTime } from '../../services/format';
 import { Picture } from '../../components/pictures/Picture';
 import { photoPath } from '../../data/pictures';
@@ -22,7 +22,7 @@ export function CoverPhotoSheet({ scope, onPick, onDismiss }: Props) {
     <Sheet visible tall title={t('layers.cover.choose')} onDismiss={onDismiss}>
       <QueryState query={journey}>
         {(photos) => (
-          <FlashList
+          <RecyclingList
             data={photos}
             numColumns={3}
             renderItem={({ item: { id, color, takenAt, utcOffsetMinutes } }) => (

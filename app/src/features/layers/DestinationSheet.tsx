@@ -1,9 +1,9 @@
 // Asks where something should go: one of a trail's sub-trails, or one of its albums.
 
-import { FlashList } from '@shopify/flash-list';
 import type { Album, SubTrail } from '@travel-memory/core';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useColors } from '../../theme';
 import { LayerLine } from './LayerLine';
@@ -61,7 +61,7 @@ export function DestinationSheet<Choice extends Album | SubTrail>({
   return (
     <Sheet visible tall={choices.length > FEW} {...sheet}>
       {choices.length > FEW ? (
-        <FlashList
+        <RecyclingList
           data={choices}
           contentContainerStyle={styles.list}
           renderItem={({ item, index }) => row(item, index)}

@@ -1,10 +1,10 @@
 // Every day of the journey as a list, for the exact jump that dragging cannot make in ten years.
 
-import { FlashList } from '@shopify/flash-list';
 import type { StoryDay } from '@travel-memory/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { joined } from '../../services/format';
 import { Picture } from '../../components/pictures/Picture';
 import { photoPath } from '../../data/pictures';
@@ -34,7 +34,7 @@ export function DayPicker({ visible, story, current, onPick, onDismiss }: Props)
     ]);
   return (
     <Sheet tall visible={visible} title={t('timeline.jumpToDay')} onDismiss={onDismiss}>
-      <FlashList
+      <RecyclingList
         data={story}
         keyExtractor={(day) => day.first.id}
         initialScrollIndex={Math.max(0, current - DAYS_ABOVE)}

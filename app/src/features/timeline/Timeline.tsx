@@ -1,6 +1,5 @@
 // A journey as a story to scroll through: days, stops and the legs between them.
 
-import { FlashList } from '@shopify/flash-list';
 import {
   hasPhotos,
   mayAddPhotos,
@@ -24,6 +23,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { useDrawDistance } from '../../components/lists/drawDistance';
 import { prefetchFullImage } from '../../data/pictures';
 import { useGo } from '../../navigation/routes';
@@ -189,7 +189,7 @@ export function Timeline({ ref, scope, width, outline, photos, ...props }: Props
   return (
     <RowContext value={rowTools}>
       <View testID="timeline" style={styles.fill}>
-        <FlashList
+        <RecyclingList
           ref={list}
           data={rows}
           drawDistance={drawDistance}

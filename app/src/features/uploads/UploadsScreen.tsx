@@ -1,9 +1,9 @@
 // Everything in the queue, grouped by what it needs.
 
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { RecyclingList } from '../../components/lists/RecyclingList';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Screen } from '../../components/frame/Screen';
@@ -48,7 +48,7 @@ export function UploadsScreen() {
   return (
     <Screen title={t('uploads.title')} subtitle={headline} loading={!loaded}>
       {rows.length > 0 ? (
-        <FlashList
+        <RecyclingList
           role="list"
           data={rows}
           keyExtractor={(row) => (isSection(row) ? row.title : row.id)}

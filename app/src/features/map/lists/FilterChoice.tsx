@@ -1,10 +1,10 @@
 // The button that narrows the map to a sub-trail or a day, and its list of choices.
 
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { RecyclingList } from '../../../components/lists/RecyclingList';
 import { joined } from '../../../services/format';
 import { placeLabels } from '../../../services/placeLabel';
 import { Button } from '../../../components/controls/Button';
@@ -96,7 +96,7 @@ export function FilterChoice({ filters, value, onChange }: Props) {
         title={t('map.filter.title')}
         onDismiss={() => setOpen(false)}>
         {tall ? (
-          <FlashList
+          <RecyclingList
             data={choices.map((filter) => ({ filter }))}
             renderItem={({ item, index }) => row(item.filter, index)}
           />

@@ -1,11 +1,11 @@
 // The photos that cannot be on the map, and the way to give them a place.
 
-import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto } from '@travel-memory/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { RecyclingList } from '../../../components/lists/RecyclingList';
 import { Button } from '../../../components/controls/Button';
 import { OutlinedButton } from '../../../components/controls/FilterButton';
 import { formatCount } from '../../../services/format';
@@ -53,7 +53,7 @@ export function NoLocation({ photos, editable, onOpen, onSetPlace }: Props) {
       </View>
       <View style={styles.row}>
         <View style={styles.strip}>
-          <FlashList
+          <RecyclingList
             horizontal
             data={photos}
             keyExtractor={(photo) => photo.id}

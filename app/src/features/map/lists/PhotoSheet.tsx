@@ -1,9 +1,9 @@
 // A sheet with a grid of photos, only as tall as they need.
 
-import { FlashList } from '@shopify/flash-list';
 import type { JourneyPhoto } from '@travel-memory/core';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RecyclingList } from '../../../components/lists/RecyclingList';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { PhotoTile } from './PhotoTile';
 
@@ -27,7 +27,7 @@ export function PhotoSheet({ photos, chosen, onPress, children, ...sheet }: Prop
   return (
     <Sheet visible tall={tall} {...sheet}>
       {tall ? (
-        <FlashList
+        <RecyclingList
           data={photos}
           extraData={chosen}
           numColumns={COLUMNS}
