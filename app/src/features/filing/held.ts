@@ -2,12 +2,10 @@
 
 import { groups } from 'd3-array';
 import type { Routes } from '../../navigation/routes';
-import { NEW_TRAIL_DRAFT, useQueue, type QueueItem } from '../uploads';
+import { draftOf, NEW_TRAIL_DRAFT, useQueue, type QueueItem } from '../uploads';
 
 export function useHeldPhotos(): [draftId: string, items: QueueItem[]][] {
-  const draftOf = ({ destination }: QueueItem) =>
-    'draftId' in destination ? destination.draftId : '';
-  return groups(useQueue().filter(draftOf), draftOf);
+  return groups(useQueue().filter(draftOf), (item) => draftOf(item) ?? '');
 }
 
 export const proposalParams = (draftId: string): Routes['Proposal'] =>

@@ -6,7 +6,7 @@ export { isQueueInView, useShowsQueue } from './inView';
 export { PendingTile } from './PendingTile';
 export { pickPicture } from './pickPicture';
 export { discardItems, fileItems, holdItems, onDraftEmptied } from './queue/actions';
-export { NEW_TRAIL_DRAFT, type Destination, type QueueItem } from './queue/item';
+export { draftOf, NEW_TRAIL_DRAFT, type Destination, type QueueItem } from './queue/item';
 export { QueuedThumb } from './QueuedThumb';
 export { useJudging, useScores } from './scores';
 export { UploadPanel } from './UploadPanel';

@@ -3,7 +3,7 @@
 import { create } from 'zustand';
 import { releasePicked } from '../pick/copies';
 import type { PickedFile } from '../pick/types';
-import type { Destination, QueueItem } from '../queue/item';
+import { draftOf, type Destination, type QueueItem } from '../queue/item';
 import { queue } from '../queue/state';
 import type { LeftOut } from './sortOut';
 
@@ -27,13 +27,11 @@ export function giveUp(offers: Left[]): void {
   releasePicked(offers.flatMap(({ files }) => files));
 }
 
-const draftOf = (destination: Destination) => 'draftId' in destination && destination.draftId;
-
 // An offer ends with its proposal, and at sign-out.
 queue.subscribe((now, before) => {
-  const ended = useLeftOut.getState().all.filter(({ destination }) => {
-    const draftId = draftOf(destination);
-    const isHeld = (item: QueueItem) => draftOf(item.destination) === draftId;
+  const ended = useLeftOut.getState().all.filter((offer) => {
+    const draftId = draftOf(offer);
+    const isHeld = (item: QueueItem) => draftOf(item) === draftId;
     return !now.accountId || (draftId && !now.items.some(isHeld) && before.items.some(isHeld));
   });
   if (ended.length > 0) giveUp(ended);
