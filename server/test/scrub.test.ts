@@ -45,8 +45,15 @@ async function usedDatabase() {
   const other = new Database(join(server.dataDir, DATABASE_FILE));
   onTestFinished(() => void other.close());
   const ask = (query: string) => other.prepare(query).raw().all();
-  const faults = () =>
-    [...ask('pragma integrity_check'), ...ask('pragma foreign_key_check')].flat();
+  /** On a new connection: the check trusts what one remembers of a text index that was since merged. */
+  function faults() {
+    const fresh = new Database(join(server.dataDir, DATABASE_FILE));
+    const found = ['integrity_check', 'foreign_key_check'].flatMap((check) =>
+      fresh.prepare(`pragma ${check}`).raw().all().flat(),
+    );
+    fresh.close();
+    return found;
+  }
   /** Every row but those that the test or the server goes on writing. */
   const rest = () =>
     ['sqlite_schema', ...tableNames]
