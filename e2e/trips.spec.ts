@@ -1,5 +1,6 @@
 // Whole collections, from the picker to their trails.
 
+import { storyOf, unpackJourney } from '@travel-memory/core';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
@@ -166,6 +167,9 @@ test.describe('the collections of PHOTO_CASES', () => {
       expect.stringMatching(/^Interlaken /),
       expect.stringMatching(/Grindelwald /),
     ]);
+    const [day] = storyOf(unpackJourney(await user.get(`/trails/${trail.id}/journey`)));
+    const told = day.entries.map(({ kind, photos }) => `${kind} of ${photos.length}`);
+    expect(told).toEqual(['stop of 4', 'ride of 24', 'stop of 8', 'walk of 28', 'stop of 22']);
   });
 
   test('camera stays on the first zone', async ({ server, open }) => {
