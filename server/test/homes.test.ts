@@ -217,3 +217,12 @@ test('saving a custom list keeps a member who is pending deletion', async () => 
   await ken.post('/me/cancel-deletion');
   expect((await mara.get(path)).allowedUserIds.sort()).toEqual([ken.id, ines.id].sort());
 });
+
+test.each([90, -90])(
+  'a home can be marked at latitude %i, where a spot goes all the way round',
+  async (lat) => {
+    const mara = await server.signUp('Mara');
+    await mara.post('/me/homes', { lat, lng: 10 });
+    expect(await mara.all('/me/homes')).toHaveLength(1);
+  },
+);

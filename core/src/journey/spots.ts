@@ -53,7 +53,8 @@ export function spotAround(cell: number): number[] {
   for (let row = own.row - 1; row <= own.row + 1; row++) {
     const columns = columnsIn(row);
     const west = Math.floor(((own.column - 1) * columns) / own.columns);
-    const east = Math.ceil(((own.column + 2) * columns) / own.columns);
+    // At a pole, a row is too short to go round without meeting itself.
+    const east = Math.min(west + columns, Math.ceil(((own.column + 2) * columns) / own.columns));
     for (let column = west; column < east; column++) keys.push(keyOf(row, column, columns));
   }
   return keys;

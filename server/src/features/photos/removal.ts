@@ -30,6 +30,10 @@ const GONE = [
   'borrowsZoneAt',
 ] as const;
 
+/** PostgreSQL refuses an empty list. */
+const namesNothing = ({ ids, albumIds }: PhotoFilter) =>
+  ids?.length === 0 || albumIds?.length === 0;
+
 function someOf(tx: Tx, { trailId, uploaderId, albumIds, ids }: PhotoFilter) {
   // As a plain column beside a list, the trail would have SQLite walk all of its photos.
   const trail = albumIds || ids ? sql`"trailId" || ''` : sql.ref('trailId');
@@ -52,7 +56,7 @@ function someOf(tx: Tx, { trailId, uploaderId, albumIds, ids }: PhotoFilter) {
  */
 export async function removeSomePhotos(ctx: Context, tx: Tx, where: PhotoFilter) {
   const { trailId, uploaderId, albumIds, ids } = where;
-  if (ids?.length === 0 || albumIds?.length === 0 || !(await claimTrail(tx, trailId))) return;
+  if (namesNothing(where) || !(await claimTrail(tx, trailId))) return;
   const gone = await tx
     .deleteFrom('photos')
     .where('id', 'in', someOf(tx, where))
@@ -80,6 +84,7 @@ const removeInSteps = inSteps<PhotoFilter>('remove-photos', removeSomePhotos);
 
 /** Answers with the first of those that it removes: an empty list means that there are none. */
 export async function removePhotos(ctx: Context, tx: Tx, where: PhotoFilter) {
+  if (namesNothing(where)) return [];
   const first = await someOf(tx, where).execute();
   await removeInSteps(ctx, tx, where);
   return first;
