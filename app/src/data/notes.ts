@@ -11,7 +11,7 @@ import { useRead } from './read';
 const notesQuery = (id: string) =>
   queryOptions({
     queryKey: keyOf({ kind: 'trail', id }, 'notes'),
-    async queryFn({ signal }) {
+    async queryFn({ queryKey, signal }) {
       const notes: Note[] = [];
       let cursor: string | undefined;
       do {
@@ -22,12 +22,17 @@ const notesQuery = (id: string) =>
         );
         notes.push(...page.items);
         cursor = page.nextCursor ?? undefined;
+        // The top of a long story shows while the rest comes. As old as can be, since it is partial.
+        if (cursor && !queryClient.getQueryData(queryKey))
+          queryClient.setQueryData(queryKey, page.items, { updatedAt: 1 });
       } while (cursor);
       return notes;
     },
   });
 
-export const useNotes = (trailId: string) => useRead(notesQuery(trailId));
+/** Without an id, nothing is asked yet. */
+export const useNotes = (trailId: string | undefined) =>
+  useRead({ ...notesQuery(trailId ?? ''), enabled: !!trailId });
 
 /** Without waiting for the list, so that a posted draft gives way to its note in one step. */
 function show({ trailId, id }: Note, now?: Note) {

@@ -7,6 +7,7 @@ import { QueryState } from '../../components/states/QueryState';
 import { Screen } from '../../components/frame/Screen';
 import { cachedTrail } from '../../data/cache';
 import { albumsIn, useJourney } from '../../data/journey';
+import { useNotes } from '../../data/notes';
 import { useKeptThumbnails } from '../../data/offline/thumbnails';
 import { layerOf, useOutline } from '../../data/outline';
 import type { Routes } from '../../navigation/routes';
@@ -26,6 +27,8 @@ export function JourneyScreen({ kind, id, view, photoId }: Props) {
   const scope = useMemo((): Scope => ({ kind, id }), [kind, id]);
   const outlineQuery = useOutline(scope);
   const journey = useJourney(scope);
+  // Beside the other two, not after them.
+  useNotes(kind === 'trail' ? id : undefined);
   useKeptThumbnails(journey.data);
   // The card that was tapped has all that the header needs.
   const [preview] = useState(() => (kind === 'trail' ? cachedTrail(id) : undefined));
