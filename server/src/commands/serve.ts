@@ -1,22 +1,24 @@
 // Serves until a signal, then lets the requests under way finish.
 
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
+import { Session } from 'node:inspector/promises';
 import { SECOND } from '@travel-memory/core';
 import type { Settings } from '../foundation/settings';
 import { startServer } from '../start';
 
 const GRACE = 10 * SECOND;
 
-/** Starting leaves 30 MiB of garbage, and V8 gives none back until it has had a full collection. */
-function collectGarbage() {
-  setFlagsFromString('--expose-gc');
-  (runInNewContext('gc') as () => void)();
+/** Starting leaves 30 MiB that V8 would keep. This session is in-process, and opens no port. */
+async function releaseMemory() {
+  const session = new Session();
+  session.connect();
+  await session.post('HeapProfiler.collectGarbage');
+  // Not from within its own callback, where it would wait for itself.
+  setImmediate(() => session.disconnect());
 }
 
 export async function serve(settings: Settings) {
   const server = await startServer(settings);
-  setTimeout(collectGarbage, SECOND).unref();
+  setTimeout(releaseMemory, SECOND).unref();
   let stopping = false;
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => {
