@@ -7,6 +7,7 @@ import { chunksOf, transact, updateEach, type Db, type Row, type Tx } from '../.
 import { UNNAMED, type Naming } from '../../foundation/places';
 import { claimTrail, summarise } from '../../foundation/summaries';
 import { settlePlaces } from '../homes';
+import { visitTrails } from './everyTrail';
 import { settleTimes, timesOf } from './times';
 
 const NAME_PLACES = 'name-places';
@@ -144,19 +145,10 @@ async function timeAgain(ctx: Context, trailId: string) {
 export function handleNaming(ctx: Context) {
   ctx.jobs.handle<string>(NAME_PLACES, (trailId) => nameAgain(ctx, trailId));
 
-  ctx.jobs.handle<string>(RENAME_PLACES, async (afterId) => {
-    const trails = await ctx.db
-      .selectFrom('trails')
-      .select('id')
-      .where('id', '>', afterId)
-      .orderBy('id')
-      .limit(TRAILS_PER_JOB)
-      .execute();
-    for (const { id } of trails) {
+  ctx.jobs.handle<string>(RENAME_PLACES, (afterId) =>
+    visitTrails(ctx, { job: RENAME_PLACES, afterId, size: TRAILS_PER_JOB }, async (id) => {
       await nameAgain(ctx, id);
       await timeAgain(ctx, id);
-    }
-    const last = trails[TRAILS_PER_JOB - 1];
-    if (last) await transact(ctx.db, (tx) => ctx.jobs.enqueue(tx, RENAME_PLACES, last.id));
-  });
+    }),
+  );
 }

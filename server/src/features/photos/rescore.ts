@@ -6,6 +6,7 @@ import type { Context } from '../../foundation/context';
 import { chunksOf, transact, updateEach } from '../../foundation/db';
 import { claimTrail, summarise } from '../../foundation/summaries';
 import { lookOfStored } from '../pictures';
+import { visitTrails } from './everyTrail';
 import { settleFixes } from './stale';
 import { cameraTimeOf } from './times';
 
@@ -43,16 +44,9 @@ async function judgeTrail(ctx: Context, trailId: string, stopping: AbortSignal) 
 }
 
 export function handleRescoring(ctx: Context) {
-  ctx.jobs.long<string>(JUDGE_PHOTOS, async (afterId, stopping) => {
-    const trails = await ctx.db
-      .selectFrom('trails')
-      .select('id')
-      .where('id', '>', afterId)
-      .orderBy('id')
-      .limit(TRAILS_PER_JOB)
-      .execute();
-    for (const { id } of trails) await judgeTrail(ctx, id, stopping);
-    const last = trails[TRAILS_PER_JOB - 1];
-    if (last) await transact(ctx.db, (tx) => ctx.jobs.enqueue(tx, JUDGE_PHOTOS, last.id));
-  });
+  ctx.jobs.long<string>(JUDGE_PHOTOS, (afterId, stopping) =>
+    visitTrails(ctx, { job: JUDGE_PHOTOS, afterId, size: TRAILS_PER_JOB }, (id) =>
+      judgeTrail(ctx, id, stopping),
+    ),
+  );
 }
